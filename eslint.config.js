@@ -1,0 +1,41 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const prettier = require("eslint-plugin-prettier/recommended");
+const globals = require("globals");
+
+// Top to bottom. A folder may import only from the rows below its own.
+const LAYERS = [
+  ["app"],
+  ["lib/screens"],
+  ["lib/components"],
+  ["lib/hooks"],
+  ["lib/catalogue", "lib/reminders", "lib/widget"],
+  ["lib/journal"],
+  ["lib/stores", "lib/query"],
+  ["lib/db"],
+  ["lib/device"],
+  ["lib/models"],
+  ["lib/config"],
+];
+
+const zones = LAYERS.flatMap((row, depth) =>
+  row.flatMap((target) =>
+    LAYERS.slice(0, depth + 1)
+      .flat()
+      .filter((from) => from !== target)
+      .map((from) => ({ target, from }))
+  )
+);
+
+module.exports = defineConfig([
+  globalIgnores([".build", ".expo", "dist", "ios", "android", "test-results", "expo-env.d.ts"]),
+  expo,
+  prettier,
+  { settings: { "import/resolver": { typescript: true } }, rules: { "import/no-restricted-paths": ["error", { zones }] } },
+  {
+    files: ["lib/models/**", "lib/journal/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*", "@expo/*", "@tanstack/*"] }] },
+  },
+  { files: ["*.js", "plugins/**", "scripts/**", "e2e/**"], languageOptions: { globals: globals.node } },
+  { files: ["__tests__/**", "__mocks__/**"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);
