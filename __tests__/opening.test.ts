@@ -1,0 +1,112 @@
+import { disk } from "expo-sqlite";
+import bundled from "../assets/data/catalogue.json";
+import { emptyJournal, entry, eraseDevice, everythingStored, restart, rowsOf } from "./support/journal";
+
+const formatOnDisk = () => disk.database.exec("PRAGMA user_version")[0].values[0][0];
+const stampOf = (app) => app.read(app.selectCatalogueStamp);
+
+async function withOlderBundle() {
+  await eraseDevice();
+  const app = restart();
+  await app.applyCatalogue(app.parseCatalogue({ version: "older", places: [entry("t1")] }), "bundled");
+  await app.save({ id: "a", place: "t1" });
+  return restart();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("the first launch seeds every place and quote, exactly as bundled", async () => {
+  await eraseDevice();
+  const app = restart();
+  await app.openJournal();
+  expect((await app.read((sql) => app.selectSummary(sql, "overall"))).places).toEqual([
+    { category: "temple", visited: 0, total: 385 },
+    { category: "historic", visited: 0, total: 108 },
+    { category: "visitors_center", visited: 0, total: 21 },
+  ]);
+  expect(await app.read(app.selectPlaces)).toEqual(bundled.places.map((place) => ({ ...place, retired: false })));
+  expect(await app.read(app.selectQuotes)).toHaveLength(50);
+  expect(await stampOf(app)).toMatchObject({ version: bundled.version, origin: "bundled" });
+});
+
+test("a later launch writes nothing", async () => {
+  await eraseDevice();
+  await restart().openJournal();
+  const changes = () => disk.database.exec("SELECT total_changes()")[0].values;
+  const before = changes();
+  await restart().openJournal();
+  expect(changes()).toEqual(before);
+});
+
+test("a new build replaces an older bundled catalogue and keeps the visits", async () => {
+  const app = await withOlderBundle();
+  await app.openJournal();
+  expect((await stampOf(app)).version).toBe(bundled.version);
+  expect(await app.read((sql) => app.selectPlace(sql, "t1"))).toMatchObject({ retired: true });
+  expect(await app.visit("a")).not.toBeNull();
+});
+
+test("a new build never replaces a catalogue from the feed", async () => {
+  await emptyJournal([entry("t1")]);
+  const app = restart();
+  await app.openJournal();
+  expect(await stampOf(app)).toMatchObject({ version: "test", origin: "feed" });
+  expect(rowsOf("places")).toHaveLength(1);
+});
+
+test("a phone too full for the new catalogue still opens its journal", async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => undefined);
+  const app = await withOlderBundle();
+  disk.database.exec("PRAGMA max_page_count = 1");
+  await app.openJournal();
+  expect((await stampOf(app)).version).toBe("older");
+  expect(await app.visit("a")).not.toBeNull();
+});
+
+test("a journal from a newer release is explained and left alone", async () => {
+  await (await emptyJournal()).save({ id: "a", place: "t1" });
+  disk.database.exec("PRAGMA user_version = 999");
+  const before = everythingStored();
+  await expect(restart().openJournal()).rejects.toThrow("newer version of the app");
+  expect(everythingStored()).toEqual(before);
+  expect(formatOnDisk()).toBe(999);
+});
+
+test("a file that is no database is reported and left alone", async () => {
+  await eraseDevice(new Uint8Array(8192).fill(7));
+  const file = disk.database;
+  const sources = [];
+  disk.beforeStatement = (source) => sources.push(source);
+  await expect(restart().openJournal()).rejects.toThrow("not a database");
+  expect(disk.database).toBe(file);
+  expect(sources.filter((source) => !source.startsWith("PRAGMA"))).toEqual([]);
+});
+
+test("a migration that stops halfway leaves the old format, and runs whole at the next try", async () => {
+  await (await emptyJournal()).save({ id: "a", place: "t1", notes: "kept" });
+  const format = formatOnDisk();
+  const app = restart();
+  const { MIGRATIONS } = jest.requireActual("@/db/migrations");
+  const script = "ALTER TABLE visits ADD COLUMN companion TEXT; UPDATE visits SET companion = notes";
+  MIGRATIONS.push(`${script}; SELECT interrupted()`);
+  const before = everythingStored();
+  await expect(app.openJournal()).rejects.toThrow("interrupted");
+  expect([formatOnDisk(), everythingStored()]).toEqual([format, before]);
+
+  MIGRATIONS.splice(-1, 1, script);
+  await app.openJournal();
+  expect([formatOnDisk(), rowsOf("visits")[0].at(-1)]).toEqual([format + 1, "kept"]);
+});
+
+test.each([
+  "DELETE FROM places WHERE id = 't1'",
+  "UPDATE visits SET placeId = 'nowhere'",
+  "UPDATE visits SET date = '2020-02-30'",
+  "UPDATE visits SET date = 'yesterday'",
+  "UPDATE visits SET sealing = -1",
+  "INSERT INTO goals (id, year, type, target) VALUES ('g', 2020, 'visits', 0)",
+])("the schema refuses: %s", async (statement) => {
+  const app = await emptyJournal();
+  await app.save({ id: "a", place: "t1" });
+  await expect(app.write((sql) => sql.run(statement))).rejects.toThrow("constraint failed");
+});

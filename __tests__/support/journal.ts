@@ -1,0 +1,102 @@
+import { storage } from "expo-file-system";
+import { disk, replaceFile } from "expo-sqlite";
+
+export const entry = (id, overrides = {}) => ({
+  id,
+  name: `Place ${id}`,
+  category: { t: "temple", h: "historic", c: "visitors_center" }[id[0]],
+  status: "operating",
+  lat: 40,
+  lon: -111,
+  city: "Provo",
+  country: "United States",
+  updatedAt: "2025-01-10T00:00:00Z",
+  ...overrides,
+});
+
+const numbered = (letter, count) => Array.from({ length: count }, (_, index) => entry(`${letter}${index + 1}`));
+
+/** The places of the achievement cases. */
+export const casePlaces = () => [...numbered("t", 30), ...numbered("h", 30), ...numbered("c", 3)];
+
+/** The app's own modules as a new process would load them, over whatever is on the disk. */
+export function restart() {
+  jest.resetModules();
+  const names = ["achievements", "catalogue", "commit", "goals", "open", "visits"].map((name) => `@/journal/${name}`);
+  names.push(...["achievements", "connection", "goals", "places", "quotes", "tallies", "visits"].map((name) => `@/db/${name}`));
+  names.push("@/models/catalogueSchema", "@/models/failure", "@/models/standings", "@/models/visit");
+  const app = Object.assign({}, ...names.map((name) => jest.requireActual(name)));
+  return {
+    ...app,
+    save: ({ id, place, date = "2020-01-01", ordinances = {}, notes = "", photo = null }) =>
+      app.saveVisit({ id, placeId: place, date, notes, photo, ordinances: { ...app.NO_ORDINANCES, ...ordinances } }),
+    publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed"),
+    standings: () => app.read(app.selectStandings),
+    visit: (id) => app.read((sql) => app.selectVisit(sql, id)),
+  };
+}
+
+export async function eraseDevice(databaseBytes = undefined) {
+  await replaceFile(databaseBytes);
+  storage.files.clear();
+  storage.folders.clear();
+  Object.assign(storage, { full: false, document: "file:///documents" });
+}
+
+export async function emptyJournal(places = casePlaces()) {
+  await eraseDevice();
+  const app = restart();
+  await app.publish(places);
+  return app;
+}
+
+/** The achievements in the shape of the cases' `expect`. */
+export async function outcomeOf(app) {
+  const standings = await app.standings();
+  return {
+    unlocked: Object.fromEntries(
+      standings.filter(app.isEarned).map(({ id, award }) => [id, { date: award.date, place: award.placeId, visit: award.visitId }])
+    ),
+    progress: Object.fromEntries(standings.map(({ metric, progress }) => [metric, progress])),
+  };
+}
+
+/** Plays one step of the cases' format. Returns what it newly unlocks. */
+export function play(app, step, places) {
+  if (step.save ?? step.edit) return app.save(step.save ?? step.edit);
+  if (step.delete) return app.deleteVisit(step.delete);
+  if (!step.recategorise) throw new Error(`Unknown step: ${JSON.stringify(step)}`);
+  places.find(({ id }) => id === step.recategorise.place).category = step.recategorise.category;
+  return app.publish(places);
+}
+
+export const rowsOf = (table) => disk.database.exec(`SELECT * FROM ${table} ORDER BY 1`)[0]?.values ?? [];
+
+export const everythingStored = () => ({
+  tables: ["places", "catalogue", "visits", "achievements", "goals"].map(rowsOf),
+  files: [...storage.files.entries()].sort(),
+});
+
+/** Fails each statement of `action` in turn, checking that nothing changed, until it runs through. Returns how many it failed. */
+export async function failEveryStatement(action) {
+  const before = everythingStored();
+  for (let failures = 0; ; failures++) {
+    let seen = 0;
+    disk.beforeStatement = () => {
+      if (seen++ === failures) throw new Error("injected failure");
+    };
+    const error = await action().then(
+      () => null,
+      (caught) => caught
+    );
+    disk.beforeStatement = null;
+    if (seen <= failures) {
+      expect(error).toBeNull();
+      return failures;
+    }
+    expect(error?.message).toBe("injected failure");
+    expect(everythingStored()).toEqual(before);
+  }
+}
+
+export const freezeClock = (moment) => jest.useFakeTimers({ now: new Date(moment), doNotFake: ["nextTick", "setImmediate", "setTimeout"] });

@@ -1,0 +1,32 @@
+import type { Goal, TrackedGoal } from "@/models/goal";
+import type { Sql } from "./sql";
+import { selectTally } from "./tallies";
+
+type GoalRow = Omit<Goal, "marked"> & { marked: number };
+
+/** One year's goals with their progress, in the order they were added. */
+export async function selectGoals(sql: Sql, year: number): Promise<TrackedGoal[]> {
+  const rows = await sql.all<GoalRow>("SELECT id, year, type, target, marked FROM goals WHERE year = ? ORDER BY seq", year);
+  if (rows.length === 0) return [];
+  const { templeVisits, ordinances } = await selectTally(sql, year);
+  return rows.map((row) => ({ ...row, marked: row.marked === 1, progress: row.type === "visits" ? templeVisits : ordinances[row.type] }));
+}
+
+export const selectGoalYears = async (sql: Sql) =>
+  (await sql.all<{ year: number }>("SELECT DISTINCT year FROM goals")).map(({ year }) => year);
+
+export const storeGoal = (sql: Sql, { id, year, type, target }: Omit<Goal, "marked">) =>
+  sql.run(
+    "INSERT INTO goals (id, year, type, target) VALUES (?, ?, ?, ?) ON CONFLICT (year, type) DO UPDATE SET target = excluded.target",
+    id,
+    year,
+    type,
+    target
+  );
+
+export async function storeGoalMark(sql: Sql, id: string) {
+  await sql.run("UPDATE goals SET marked = 0 WHERE year = (SELECT year FROM goals WHERE id = ?)", id);
+  await sql.run("UPDATE goals SET marked = 1 WHERE id = ?", id);
+}
+
+export const eraseGoal = (sql: Sql, id: string) => sql.run("DELETE FROM goals WHERE id = ?", id);

@@ -1,0 +1,56 @@
+import type { SQLiteDatabase, SQLiteExecuteAsyncResult, SQLiteStatement } from "expo-sqlite";
+
+type Parameter = string | number | null;
+
+export interface Sql {
+  /** Runs one query. */
+  all<Row>(source: string, ...parameters: Parameter[]): Promise<Row[]>;
+  /** Runs one statement that returns no rows. */
+  run(source: string, ...parameters: Parameter[]): Promise<void>;
+  /** Runs a script that takes no parameters. */
+  exec(source: string): Promise<void>;
+}
+
+/**
+ * Keeps each statement prepared. That saves two trips to SQLite's thread per call, and keeps a failure's cause, which
+ * expo-sqlite's shorthand methods replace with an error about finalizing.
+ */
+export function sqlOver(database: SQLiteDatabase): Sql {
+  const prepared = new Map<string, SQLiteStatement>();
+
+  async function execute<Row, Result>(
+    source: string,
+    parameters: Parameter[],
+    collect: (cursor: SQLiteExecuteAsyncResult<Row>) => Promise<Result>
+  ) {
+    const statement = prepared.get(source) ?? (await database.prepareAsync(source));
+    prepared.set(source, statement);
+    try {
+      return await collect(await statement.executeAsync<Row>(parameters));
+    } catch (error) {
+      prepared.delete(source);
+      // Finalizing a failed statement reports the same failure again.
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    all: <Row>(source: string, ...parameters: Parameter[]) => execute<Row, Row[]>(source, parameters, (cursor) => cursor.getAllAsync()),
+    run: (source, ...parameters) => execute(source, parameters, async () => undefined),
+    exec: (source) => database.execAsync(source),
+  };
+}
+
+export async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  try {
+    await sql.exec("BEGIN IMMEDIATE");
+    const result = await work(sql);
+    await sql.exec("COMMIT");
+    return result;
+  } catch (error) {
+    // After some failures, such as a full disk, SQLite has rolled back already and refuses a second time.
+    await sql.exec("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}

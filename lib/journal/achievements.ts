@@ -1,0 +1,21 @@
+import { eraseAward, selectAwards, selectRuns, selectStandings, storeAnnounced, storeAward } from "@/db/achievements";
+import type { Sql } from "@/db/sql";
+import { judgeMilestones } from "@/models/awards";
+import { Refusal } from "@/models/failure";
+import { commit } from "./commit";
+
+/** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */
+export async function reevaluate(sql: Sql) {
+  const { changed, unlocked } = judgeMilestones(await selectRuns(sql), await selectAwards(sql));
+  for (const award of changed) await storeAward(sql, award);
+  return unlocked;
+}
+
+export const acknowledgeUnlocks = (milestoneIds: string[]) => commit("achievements", (sql) => storeAnnounced(sql, milestoneIds));
+
+export const resetMilestone = (milestoneId: string) =>
+  commit("achievements", async (sql) => {
+    const standing = (await selectStandings(sql)).find(({ id }) => id === milestoneId);
+    if (standing?.award && !standing.kept) throw new Refusal("Your journal supports this achievement, so it cannot be reset.");
+    await eraseAward(sql, milestoneId);
+  });

@@ -1,0 +1,11 @@
+import { storeCatalogue } from "@/db/places";
+import type { Catalogue, CatalogueOrigin } from "@/models/place";
+import { reevaluate } from "./achievements";
+import { commit } from "./commit";
+
+/** Makes this the current catalogue. Places that it lacks are flagged as retired. Returns the newly unlocked milestone ids. */
+export const applyCatalogue = (catalogue: Catalogue, origin: CatalogueOrigin) =>
+  commit("places", async (sql) => {
+    await storeCatalogue(sql, catalogue, origin);
+    return reevaluate(sql);
+  });

@@ -1,0 +1,2 @@
+/** What a committed write touched. */
+export type Change = "visits" | "goals" | "places" | "achievements";

@@ -1,0 +1,32 @@
+import { formatCount } from "./wording";
+
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+export type Units = "km" | "mi";
+
+/** What the phone can say about where it is. */
+export type Whereabouts = { state: "unasked" | "denied" | "no-fix" } | { state: "known"; point: Point };
+
+const EARTH_RADIUS_KM = 6371.0088;
+const KM_PER_MILE = 1.609344;
+const RADIANS = Math.PI / 180;
+
+export function haversineKm(from: Point, to: Point) {
+  const northing = Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2;
+  const easting = Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * Math.sin(((to.lon - from.lon) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(northing + easting)));
+}
+
+export const nearestFirst = <Item extends Point>(items: readonly Item[], from: Point): Item[] =>
+  items
+    .map((item) => ({ item, km: haversineKm(from, item) }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ item }) => item);
+
+export function formatDistance(km: number, units: Units) {
+  const distance = units === "km" ? km : km / KM_PER_MILE;
+  return `${distance < 9.95 ? distance.toFixed(1) : formatCount(distance)} ${units}`;
+}
