@@ -36,6 +36,6 @@ module.exports = defineConfig([
     files: ["lib/models/**", "lib/journal/**"],
     rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*", "@expo/*", "@tanstack/*"] }] },
   },
-  { files: ["*.js", "plugins/**", "scripts/**", "e2e/**"], languageOptions: { globals: globals.node } },
+  { files: ["*.js", "scripts/**", "e2e/**"], languageOptions: { globals: globals.node } },
   { files: ["__tests__/**", "__mocks__/**"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

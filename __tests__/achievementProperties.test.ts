@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { casePlaces, emptyJournal, outcomeOf, play, rowsOf } from "./support/journal";
 import { naiveAchievements } from "./support/naiveAchievements";
 

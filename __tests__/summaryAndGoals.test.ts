@@ -15,6 +15,7 @@ beforeEach(async () => {
 
 test("a year counts its own visits, and each place once", async () => {
   expect(await summary(2020)).toEqual({
+    period: 2020,
     visits: 3,
     places: [
       { category: "temple", visited: 1, total: 3 },

@@ -36,10 +36,8 @@ export async function selectSummary(sql: Sql, period: Period) {
     visited: visitedIn(category),
     total: totals.find((row) => row.category === category)?.total ?? 0,
   }));
-  return { visits, places, ordinances };
+  return { period, visits, places, ordinances };
 }
-
-export type Summary = Awaited<ReturnType<typeof selectSummary>>;
 
 // Hops from year to year along the date index.
 const VISITS_PER_YEAR = `

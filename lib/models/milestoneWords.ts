@@ -1,6 +1,6 @@
 import { formatDay, type Day } from "./calendar";
 import type { Metric, Milestone } from "./milestones";
-import type { Earned, Standing } from "./standings";
+import { isEarned, type Earned, type Standing } from "./standings";
 import { countOf, formatCount, ordinal } from "./wording";
 
 export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; counts: string }> = {
@@ -28,6 +28,8 @@ export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; count
 
 export const titleOf = ({ metric, threshold }: Milestone) =>
   threshold === 1 ? `First ${METRIC_WORDS[metric].noun}` : countOf(threshold, METRIC_WORDS[metric].noun);
+
+export const reachedOf = (standings: Standing[]) => `${standings.filter(isEarned).length} of ${standings.length} reached`;
 
 export const progressOf = ({ progress, threshold }: Standing) => `${formatCount(progress)} of ${formatCount(threshold)}`;
 

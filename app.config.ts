@@ -1,0 +1,122 @@
+// Lets this file import the app's own TypeScript.
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
+import type { BuildSettings } from "./lib/config/build";
+import { isSafeFeedAddress } from "./lib/config/feedAddress";
+import { PALETTES } from "./lib/config/palette";
+import { WIDGET_NAME } from "./lib/config/widgetName";
+import { version } from "./package.json";
+
+const setting = (name: string) => process.env[name]?.trim() || undefined;
+
+const feedUrl = setting("CATALOGUE_FEED_URL");
+const iosGoogleMapsApiKey = setting("GOOGLE_MAPS_IOS_KEY");
+const androidGoogleMapsApiKey = setting("GOOGLE_MAPS_ANDROID_KEY");
+const appId = setting("APP_ID") ?? "org.templevisittracker.app";
+
+if (feedUrl && !(URL.canParse(feedUrl) && isSafeFeedAddress(new URL(feedUrl)))) {
+  throw new Error(`CATALOGUE_FEED_URL must be an https:// address, or http:// on loopback, but is "${feedUrl}".`);
+}
+
+const REMINDER_LOCATION = "Your location is used to remind you to record a visit after you leave a temple or site. It stays on this phone.";
+const WIDGET_TEXTS = { name: WIDGET_NAME, description: "Progress toward your goal, and the last temple you visited." };
+
+/** Libraries add Apple's push entitlement and background fetch whether or not they are used. */
+const withoutUnusedAbilities: ConfigPlugin = (config) => {
+  const withoutPush = withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults["aps-environment"];
+    return mod;
+  });
+  return withInfoPlist(withoutPush, (mod) => {
+    mod.modResults.UIBackgroundModes = ["location"];
+    return mod;
+  });
+};
+
+const config: ExpoConfig = {
+  name: "Temple Visit Tracker",
+  slug: "temple-visit-tracker",
+  scheme: "templevisits",
+  version,
+  icon: "./assets/images/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: appId, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/icon-foreground.png",
+      monochromeImage: "./assets/images/icon-foreground.png",
+      backgroundColor: PALETTES.light.emphasis,
+    },
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.FOREGROUND_SERVICE",
+      "android.permission.FOREGROUND_SERVICE_LOCATION",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/images/favicon.png" },
+  plugins: [
+    "expo-router",
+    "expo-sqlite",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/splash.png",
+        imageWidth: 180,
+        backgroundColor: PALETTES.light.band,
+        dark: { backgroundColor: PALETTES.dark.ground },
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "The camera is used to add a photo to a visit. The photo stays on this phone.",
+        photosPermission: "Your library is used to add a photo to a visit. The photo stays on this phone.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Your location is used to show the nearest places and where you are on the map.",
+        locationAlwaysAndWhenInUsePermission: REMINDER_LOCATION,
+        locationAlwaysPermission: REMINDER_LOCATION,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/images/notification.png", color: PALETTES.light.emphasis }],
+    ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+    [
+      "expo-widgets",
+      { widgets: [{ ...WIDGET_TEXTS, displayName: "Temple goal", ios: { supportedFamilies: ["systemSmall", "systemMedium"] } }] },
+    ],
+    [
+      "react-native-android-widget",
+      {
+        widgets: [
+          {
+            ...WIDGET_TEXTS,
+            label: "Temple goal",
+            minWidth: "180dp",
+            minHeight: "110dp",
+            targetCellWidth: 3,
+            targetCellHeight: 2,
+            resizeMode: "horizontal|vertical",
+            // Android's shortest period. It is what turns the year while the app is closed.
+            updatePeriodMillis: 30 * 60 * 1000,
+          },
+        ],
+      },
+    ],
+  ],
+  extra: { feedUrl, hasMapKey: { ios: !!iosGoogleMapsApiKey, android: !!androidGoogleMapsApiKey } } satisfies BuildSettings,
+};
+
+// Mods run in the reverse of the order they were added, so this one has the last word.
+export default withoutUnusedAbilities(config);

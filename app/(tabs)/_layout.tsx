@@ -1,0 +1,52 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/Icon";
+import { TabScene } from "@/components/TabScene";
+import { FONTS } from "@/config/palette";
+import { usePalette } from "@/hooks/useAppearance";
+import { useLaunchTasks } from "@/hooks/useLaunchTasks";
+import { CrashScreen } from "@/screens/TroubleScreens";
+
+const TABS = [
+  { name: "index", title: "Summary", icon: "home" },
+  { name: "places", title: "Places", icon: "list" },
+  { name: "map", title: "Map", icon: "map" },
+  { name: "visits", title: "Visits", icon: "book" },
+  { name: "settings", title: "Settings", icon: "settings" },
+] as const;
+
+export default function TabBar() {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  // Here and not in the root layout, because these navigate, and need the stack to exist.
+  useLaunchTasks();
+
+  return (
+    <Tabs
+      unstable_screenErrorBoundary={CrashScreen}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor: palette.ground },
+        tabBarActiveTintColor: palette.emphasis,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: { fontFamily: FONTS.strong, fontWeight: "normal", fontSize: 12, lineHeight: 16, maxWidth: 64 },
+        tabBarStyle: { height: 62 + bottom, paddingTop: 3, backgroundColor: palette.card, borderColor: palette.line },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarButtonTestID: `tab-${title.toLowerCase()}`,
+            tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? "emphasis" : "muted"} size={26} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,42 @@
+import "../global.css";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useReducedMotion } from "react-native-reanimated";
+import { MessageHost } from "@/components/MessageHost";
+import { usePalette } from "@/hooks/useAppearance";
+import { useStartup } from "@/hooks/useStartup";
+import { readCache } from "@/query/cache";
+import { CrashScreen, UnopenedScreen } from "@/screens/TroubleScreens";
+
+// A screen opened by a link has the tabs beneath it, so leaving it lands in the app.
+export const unstable_settings = { anchor: "(tabs)" };
+
+function Screens() {
+  const { settled, error, retry } = useStartup();
+  const contentStyle = { backgroundColor: usePalette().ground };
+  const animation = useReducedMotion() ? "none" : "default";
+  if (!settled) return null;
+  if (error) return <UnopenedScreen error={error} onRetry={retry} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle, animation }} unstable_screenErrorBoundary={CrashScreen} />
+      <MessageHost />
+    </>
+  );
+}
+
+export default function AppShell() {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <QueryClientProvider client={readCache}>
+        <StatusBar style="auto" />
+        <View role="main" className="flex-1 overflow-hidden bg-ground">
+          <Screens />
+        </View>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,1 @@
+export { PlaceDetailsScreen as default } from "@/screens/PlaceDetailsScreen";

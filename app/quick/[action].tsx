@@ -1,0 +1,1 @@
+export { QuickActionScreen as default } from "@/screens/QuickActionScreen";

@@ -1,0 +1,1 @@
+export { RecordVisitScreen as default } from "@/screens/visitForm/RecordVisitScreen";

@@ -1,0 +1,112 @@
+import { createServer } from "node:http";
+import { addressOfBuild, TEST_FEED_PORT, WEB_BUILDS } from "../scripts/webBuilds";
+import { catalogue, expect, LOGAN, MANTI, test } from "./support/app";
+import { tourEveryScreen } from "./support/tour";
+
+// One feed server, on the port that the build was given.
+test.describe.configure({ mode: "default" });
+test.use({ baseURL: addressOfBuild("with-feed") });
+
+const OFFLINE = "Offline – showing saved places";
+const feed = { body: null, requests: [] };
+const publish = (version, places) => (feed.body = JSON.stringify({ version, places }));
+const server = createServer(({ url }, response) => {
+  feed.requests.push(url);
+  response.writeHead(feed.body === null ? 503 : 200, { "Access-Control-Allow-Origin": "*" }).end(feed.body);
+});
+
+test.beforeAll(() => new Promise((resolve) => server.listen(TEST_FEED_PORT, "127.0.0.1", resolve)));
+test.afterAll(() => server.close());
+test.beforeEach(() => Object.assign(feed, { body: null, requests: [] }));
+
+test("check 11: with the network off, an update says so and changes nothing", async ({ app, page }) => {
+  publish("first", catalogue.places);
+  await app.open("/settings");
+  await expect(app.text(/Last updated 6 January 2027 at 10:0\d AM \(version first\)/)).toBeVisible();
+  await page.reload();
+  await expect(app.text(/version first/)).toBeVisible();
+
+  publish("second", catalogue.places.slice(0, 3));
+  await page.context().setOffline(true);
+  await app.tap("Check for place updates");
+  await expect(app.text(OFFLINE)).toBeVisible();
+  await expect(app.text(/version first/)).toBeVisible();
+  await app.tab("places");
+  await expect(page.getByTestId("place-count")).toContainText("514 places");
+  expect(feed.requests).toEqual(["/catalogue.json"]);
+});
+
+test("a failed launch check is told after the unlock card, and is tried again at the next launch", async ({ app, page }) => {
+  await app.open();
+  await expect(app.text(OFFLINE)).toBeVisible();
+  await app.record("Manti Utah Temple");
+  await expect(app.card).toBeVisible();
+  await page.reload();
+  await expect.poll(() => feed.requests.length).toBe(2);
+  await expect(app.card).toBeVisible();
+  await expect(app.text(OFFLINE)).toHaveCount(0);
+  await app.dismissCard();
+  await expect(app.text(OFFLINE)).toBeVisible();
+});
+
+test("an update renames, retires and hides places on open screens, keeps the journal, and shows its text as text", async ({
+  app,
+  page,
+  outside,
+}) => {
+  await app.seed(
+    [MANTI, LOGAN].map((place) => ({ place, date: "2027-01-02" })),
+    "/places"
+  );
+  await app.tab("settings");
+  feed.body = "<!doctype html><title>Hotel sign-in</title>";
+  await app.tap("Check for place updates");
+  await expect(app.text(/Places were not updated. A web page came instead/)).toBeVisible();
+
+  const logan = catalogue.places.find(({ id }) => id === LOGAN);
+  const name = '<img src="https://example.org/x"> Temple';
+  const ownPhoto = new URL("/logan.jpg", WEB_BUILDS["with-feed"].feedUrl).href;
+  publish("second", [
+    { ...logan, name: "Logan Renamed Temple", imageUrl: ownPhoto },
+    { ...logan, id: "odd id/100%?#&", name, lat: 20, lon: -100, website: "javascript:alert(1)", imageUrl: "https://example.org/x.jpg" },
+  ]);
+  await app.tap("Check for place updates");
+  await expect(app.text("Places were updated.")).toBeVisible();
+  await app.tab("places");
+  await expect
+    .poll(async () => (await app.rowTexts("place-row")).join())
+    .toMatch(/^<img.*Logan Renamed.*Visited.*Manti.*Retired.*Visited$/s);
+  await expect.poll(() => feed.requests).toContain("/logan.jpg");
+  await app.tab("summary");
+  await expect(app.figure("Temples: 2 / 3")).toBeVisible();
+
+  await app.tab("map");
+  await expect(page.locator(".leaflet-marker-icon")).toHaveCount(3);
+  await app.button(/^<img/).click();
+  await app.button(/^<img.*Open details/).click();
+  await expect(app.heading(name)).toBeVisible();
+  await expect(app.button("Website")).toHaveCount(0);
+  await app.tap("Record Visit");
+  await expect(app.button(`${name}. Change place`)).toBeVisible();
+  expect(outside).toEqual([]);
+});
+
+test("privacy: with default settings, every screen asks only for the app's own files and the feed", async ({ app, page, outside }) => {
+  const requests = [];
+  page.context().on("request", (request) => requests.push({ url: request.url(), method: request.method() }));
+  publish("first", catalogue.places);
+  await tourEveryScreen(app, page, () => undefined);
+  const own = new RegExp(`^(data:|(blob:)?${addressOfBuild("with-feed")}/)`);
+  expect(requests.filter(({ url, method }) => method !== "GET" || !own.test(url))).toEqual([
+    { url: WEB_BUILDS["with-feed"].feedUrl, method: "GET" },
+  ]);
+  expect(outside).toEqual([]);
+});
+
+test("a build with no feed says so, and does not claim to be offline", async ({ app }) => {
+  await app.open(`${addressOfBuild("plain")}/settings`);
+  await expect(app.text(/This build has no update source/)).toBeVisible();
+  await expect(app.text(/need the phone app/)).toBeVisible();
+  await expect(app.text(OFFLINE)).toHaveCount(0);
+  expect(feed.requests).toEqual([]);
+});

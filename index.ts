@@ -1,0 +1,2 @@
+import "./background";
+import "expo-router/entry";

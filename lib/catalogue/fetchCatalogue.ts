@@ -1,0 +1,53 @@
+import { isSafeFeedAddress } from "@/config/feedAddress";
+import { Refusal } from "@/models/failure";
+import { checkCatalogueSize, readCatalogue } from "./readCatalogue";
+
+const FEED_TIMEOUT_MS = 15_000;
+
+export class Unreachable extends Refusal {
+  constructor() {
+    super("Offline – showing saved places");
+  }
+}
+
+function checkAddress(url: string) {
+  if (!isSafeFeedAddress(new URL(url))) throw new Refusal("The update source does not use HTTPS.");
+}
+
+/** Counts as it reads, since a server need not declare the length, and a compressed body is longer than declared. */
+async function readBody({ body, headers }: Response) {
+  checkCatalogueSize(Number(headers.get("content-length")));
+  const reader = body?.getReader();
+  const chunks: { bytes: Uint8Array; at: number }[] = [];
+  let size = 0;
+  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
+    chunks.push({ bytes: chunk.value, at: size });
+    checkCatalogueSize((size += chunk.value.length));
+  }
+  const whole = new Uint8Array(size);
+  for (const { bytes, at } of chunks) whole.set(bytes, at);
+  return whole;
+}
+
+async function download(url: string, signal: AbortSignal) {
+  checkAddress(url);
+  const response = await fetch(url, { signal, credentials: "omit" });
+  if (!response.ok) throw new Unreachable();
+  if (response.redirected) checkAddress(response.url);
+  return readBody(response);
+}
+
+/** Downloads and validates the catalogue. Throws `Unreachable` if the feed is slow, down or refusing, and a `Refusal` if its reply is unusable. */
+export async function fetchCatalogue(url: string) {
+  const request = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // A race rather than the abort alone, so that the limit does not depend on a stalled native read noticing it.
+  const timeout = new Promise<never>((_, reject) => (timer = setTimeout(() => reject(new Unreachable()), FEED_TIMEOUT_MS)));
+  const bytes = await Promise.race([download(url, request.signal), timeout])
+    .catch((error: unknown) => {
+      request.abort();
+      throw error instanceof Refusal ? error : new Unreachable();
+    })
+    .finally(() => clearTimeout(timer));
+  return readCatalogue(bytes);
+}

@@ -1,0 +1,27 @@
+import { parseCatalogue } from "@/models/catalogueSchema";
+import { Refusal } from "@/models/failure";
+
+const LARGEST_CATALOGUE_MB = 10;
+
+export function checkCatalogueSize(bytes: number) {
+  if (bytes > LARGEST_CATALOGUE_MB * 1e6) throw new Refusal(`The catalogue is larger than ${LARGEST_CATALOGUE_MB} MB.`);
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  let text: string;
+  try {
+    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal("The catalogue is cut off or is not UTF-8 text.");
+  }
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    if (text.trimStart().startsWith("<"))
+      throw new Refusal("A web page came instead of the catalogue. This network may want you to sign in.");
+    throw new Refusal(`The catalogue is cut off or is not valid JSON (${(error as Error).message}).`);
+  }
+}
+
+/** Turns a downloaded or saved file into a catalogue, or refuses it with the cause. */
+export const readCatalogue = (bytes: Uint8Array) => parseCatalogue(parseJson(bytes));

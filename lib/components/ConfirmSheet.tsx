@@ -1,0 +1,35 @@
+import { useRef } from "react";
+import { Button } from "./Button";
+import { Sheet, type SheetControl } from "./Sheet";
+import { Words } from "./Words";
+
+interface Props extends SheetControl {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+}
+
+export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, ...sheet }: Props) {
+  const confirmed = useRef(false);
+
+  function answer(yes: boolean) {
+    confirmed.current = yes;
+    sheet.onClose();
+  }
+
+  // Acts only once the sheet is gone: iOS can freeze when a screen is removed under a modal.
+  function finish() {
+    if (confirmed.current) onConfirm();
+    confirmed.current = false;
+  }
+
+  return (
+    <Sheet {...sheet} onGone={finish}>
+      <Words>{message}</Words>
+      <Button label={confirmLabel} look="danger" onPress={() => answer(true)} />
+      <Button label={cancelLabel} onPress={() => answer(false)} />
+    </Sheet>
+  );
+}

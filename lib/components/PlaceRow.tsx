@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { CARD_SHADOW } from "@/config/palette";
+import { useLargeText } from "@/hooks/useAppearance";
+import type { Place } from "@/models/place";
+import { Tappable } from "./Button";
+import { PlacePicture } from "./PlacePicture";
+import { Words } from "./Words";
+
+interface Props {
+  place: Place;
+  /** Lines under the name. Empty ones are left out. */
+  lines: (string | null | false)[];
+  /** Under the lines. */
+  children?: ReactNode;
+  testID: string;
+  onPress: () => void;
+}
+
+/** A list row about a place, or about a visit to one. Large text gets the whole width, under the picture. */
+export function PlaceRow({ place, lines, children, testID, onPress }: Props) {
+  const largeText = useLargeText();
+  return (
+    <View className="px-4 py-1">
+      <Tappable
+        testID={testID}
+        onPress={onPress}
+        className={`gap-3 rounded-card bg-card p-3 ${largeText ? "" : "flex-row items-center"}`}
+        style={CARD_SHADOW}
+      >
+        <PlacePicture place={place} className="h-16 w-16 rounded-field" />
+        <View className={largeText ? "" : "flex-1"}>
+          <Words kind="strong">{place.name}</Words>
+          {[...lines, place.retired && "Retired"].map(
+            (line, index) =>
+              !!line && (
+                <Words key={index} kind="caption" tone="muted">
+                  {line}
+                </Words>
+              )
+          )}
+          {children}
+        </View>
+      </Tappable>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { Text, type TextProps } from "react-native";
+
+const KINDS = {
+  // The browser has no maxFontSizeMultiplier, so the same limit is repeated in CSS.
+  title: "font-strong text-title web:text-[length:min(1.5rem,30px)] web:leading-tight",
+  compact: "font-strong text-heading web:text-[length:min(1.25rem,28px)] web:leading-tight",
+  heading: "font-strong text-heading web:text-[length:min(1.25rem,36px)] web:leading-tight",
+  strong: "font-strong text-body",
+  body: "font-regular text-body",
+  caption: "font-regular text-caption",
+  label: "font-strong text-caption",
+};
+
+const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = { title: 1.25, compact: 1.4, heading: 1.8 };
+
+const TONES = {
+  ink: "text-ink",
+  muted: "text-muted",
+  emphasis: "text-emphasis",
+  danger: "text-danger",
+  "gold-ink": "text-gold-ink",
+  "on-band": "text-on-band",
+  "on-emphasis": "text-on-emphasis",
+};
+
+export type TextTone = keyof typeof TONES;
+
+interface Props extends TextProps {
+  kind?: keyof typeof KINDS;
+  tone?: TextTone;
+}
+
+export function Words({ kind = "body", tone = "ink", className = "", ...rest }: Props) {
+  return <Text maxFontSizeMultiplier={LARGEST_SCALE[kind]} className={`${KINDS[kind]} ${TONES[tone]} ${className}`} {...rest} />;
+}
+
+export const Heading = (props: Props) => <Words role="heading" kind="heading" {...props} />;

@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { View } from "react-native";
+import type { Period } from "@/models/calendar";
+import { Tappable } from "./Button";
+import { ChoiceRow } from "./Choices";
+import { Icon } from "./Icon";
+import { Sheet } from "./Sheet";
+import { Words } from "./Words";
+
+interface Props<Value> {
+  options: Value[];
+  value: Value;
+  onChange: (period: Value) => void;
+  overallName?: string;
+}
+
+export function YearPicker<Value extends Period>({ options, value, onChange, overallName = "Overall" }: Props<Value>) {
+  const [open, setOpen] = useState(false);
+  const nameOf = (period: Period) => (period === "overall" ? overallName : String(period));
+
+  function choose(period: Value) {
+    onChange(period);
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <Tappable
+        aria-label={`Year: ${nameOf(value)}`}
+        onPress={() => setOpen(true)}
+        className="min-h-12 flex-row items-center gap-1 rounded-full bg-card pl-4 pr-3"
+      >
+        <Words kind="strong" tone="emphasis">
+          {nameOf(value)}
+        </Words>
+        <Icon name="chevron-down" size={20} />
+      </Tappable>
+      <Sheet title="Choose a year" open={open} onClose={() => setOpen(false)}>
+        <View role="radiogroup" aria-label="Year">
+          {options.map((period) => (
+            <ChoiceRow key={period} label={nameOf(period)} chosen={period === value} onPress={() => choose(period)} />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

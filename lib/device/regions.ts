@@ -1,0 +1,47 @@
+import * as Location from "expo-location";
+import * as TaskManager from "expo-task-manager";
+import type { Point } from "@/models/geo";
+import { REGION_RADIUS_M } from "@/models/outings";
+import { pointOf } from "./location";
+
+const REGION_TASK = "place-regions";
+const MOVEMENT_TASK = "significant-movement";
+
+export interface RegionHandlers {
+  onCrossing: (placeId: string, entered: boolean) => Promise<void>;
+  onMovement: (here: Point) => Promise<void>;
+}
+
+/** Must run as the app's code loads: an event for a task that is not defined unregisters it. */
+export function defineRegionTasks({ onCrossing, onMovement }: RegionHandlers) {
+  TaskManager.defineTask<{ eventType: Location.GeofencingEventType; region: Location.LocationRegion }>(
+    REGION_TASK,
+    async ({ data, error }) => {
+      if (!error && data.region.identifier) await onCrossing(data.region.identifier, data.eventType === Location.GeofencingEventType.Enter);
+    }
+  );
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(MOVEMENT_TASK, async ({ data, error }) => {
+    const latest = error ? undefined : data.locations.at(-1);
+    if (latest) await onMovement(pointOf(latest));
+  });
+}
+
+export const watchRegions = (centres: (Point & { id: string })[]) =>
+  Location.startGeofencingAsync(
+    REGION_TASK,
+    centres.map(({ id, lat, lon }) => ({ identifier: id, latitude: lat, longitude: lon, radius: REGION_RADIUS_M }))
+  );
+
+/** There is no call for significant changes alone. This starts them, beside the cheapest ordinary updates. */
+export const watchMovement = () =>
+  Location.startLocationUpdatesAsync(MOVEMENT_TASK, {
+    accuracy: Location.Accuracy.Lowest,
+    distanceInterval: 3000,
+    timeInterval: 10 * 60 * 1000,
+  });
+
+// Unregistered through TaskManager, since expo-location's own calls throw once the permission is gone.
+export async function stopWatching() {
+  for (const task of [REGION_TASK, MOVEMENT_TASK])
+    if (await TaskManager.isTaskRegisteredAsync(task)) await TaskManager.unregisterTaskAsync(task);
+}

@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { checkIfDue } from "@/catalogue/updates";
+import { buildSettings } from "@/config/build";
+import { read } from "@/db/connection";
+import { selectVisit } from "@/db/visits";
+import { offerHomeActions, onHomeAction } from "@/device/homeActions";
+import { onForeground } from "@/device/lifecycle";
+import { recoverPickedPhoto } from "@/device/photoPicker";
+import { attempt } from "@/journal/commit";
+import { sweepPhotos } from "@/journal/visits";
+import { attendReminders } from "@/reminders/control";
+import { notify } from "@/stores/messageStore";
+import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
+import { refreshWidget } from "@/widget/refresh";
+import { recordRoute, visitRoute } from "./routes";
+
+async function checkFeed() {
+  const { feedUrl } = buildSettings();
+  const outcome = feedUrl ? await checkIfDue(feedUrl) : null;
+  if (outcome && !outcome.succeeded) notify(outcome.message);
+}
+
+/** Reopens a form that Android closed while the photo picker was in front, with the photo that was picked. */
+async function resumeParkedDraft() {
+  const { draft } = parkedDraftStore.getState();
+  if (!draft) return;
+  const picked = await recoverPickedPhoto().catch(() => null);
+  if (picked) await parkDraft({ ...draft, photo: { picked } });
+  const { pathname, params } = (await read((sql) => selectVisit(sql, draft.id))) ? visitRoute(draft.id) : recordRoute();
+  router.push({ pathname, params: { ...params, resume: "1" } });
+}
+
+/** What follows a launch once screens can be opened. Nothing waits for any of it. */
+export function useLaunchTasks() {
+  useEffect(() => {
+    for (const task of [resumeParkedDraft, checkFeed, offerHomeActions, refreshWidget, sweepPhotos]) void attempt(task);
+  }, []);
+  useEffect(() => onForeground(() => void attempt(refreshWidget)), []);
+  useEffect(() => attendReminders((visit) => router.push(recordRoute(visit))), []);
+  useEffect(() => onHomeAction((action) => router.push({ pathname: "/quick/[action]", params: { action } })), []);
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useEffect, useState } from "react";
+import { askBeforeUnload } from "@/device/page";
+
+/** While `active`, holds any navigation away from the screen until the user answers. */
+export function useLeaveGuard(active: boolean) {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const [asking, setAsking] = useState(false);
+
+  usePreventRemove(active, ({ data }) => {
+    setHeld(data.action);
+    setAsking(true);
+  });
+  useEffect(() => (active ? askBeforeUnload() : undefined), [active]);
+
+  return { asking, stopAsking: () => setAsking(false), leave: () => held && navigation.dispatch(held) };
+}

@@ -1,0 +1,37 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { focusManager, useQuery } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { FONTS } from "@/config/palette";
+import { onForeground } from "@/device/lifecycle";
+import { reloadPage } from "@/device/page";
+import { onCommit } from "@/journal/commit";
+import { openJournal } from "@/journal/open";
+import { refreshAfter } from "@/query/topics";
+import { cameraStore } from "@/stores/cameraStore";
+import { parkedDraftStore } from "@/stores/parkedDraftStore";
+import { usePlaceList } from "@/stores/placeListStore";
+import { useSettings } from "@/stores/settingsStore";
+
+void SplashScreen.preventAutoHideAsync();
+
+const openEverything = () =>
+  Promise.all([openJournal(), useSettings.load(), usePlaceList.load(), cameraStore.load(), parkedDraftStore.load()]);
+
+/** Holds the splash screen until the fonts, journal and settings are ready, or the journal has failed to open. */
+export function useStartup() {
+  const [fontsLoaded, fontError] = useFonts({ [FONTS.body]: Inter_400Regular, [FONTS.strong]: Inter_600SemiBold, ...Ionicons.font });
+  const { isPending, error, refetch } = useQuery({ queryKey: ["startup"], queryFn: openEverything, throwOnError: false });
+  const settled = !isPending && (fontsLoaded || fontError !== null);
+
+  useEffect(() => onCommit(refreshAfter), []);
+  useEffect(() => onForeground(() => focusManager.onFocus()), []);
+  useEffect(() => {
+    if (settled) SplashScreen.hide();
+  }, [settled]);
+
+  return { settled, error, retry: reloadPage ?? (() => void refetch()) };
+}

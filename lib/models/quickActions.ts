@@ -1,0 +1,22 @@
+import { haversineKm, nearestFirst, type Point } from "./geo";
+import { canBeArrivedAt, type Place } from "./place";
+
+/** Each is handled at the link `/quick/<id>`. The symbols are Apple's; Android uses the app's icon. */
+export const QUICK_ACTIONS = [
+  { id: "nearest", title: "Nearest Places", symbol: "location" },
+  { id: "random", title: "Random Place", symbol: "shuffle" },
+  { id: "record", title: "Record Visit", symbol: "square.and.pencil" },
+] as const;
+
+const PRESET_WITHIN_KM = 1;
+
+/** `chance` is from 0 up to 1. */
+export function randomPlace(places: Place[], chance: number) {
+  const current = places.filter(({ retired }) => !retired);
+  return current[Math.floor(chance * current.length)];
+}
+
+export function placeAt(places: Place[], here: Point) {
+  const [nearest] = nearestFirst(places.filter(canBeArrivedAt), here);
+  return nearest && haversineKm(here, nearest) <= PRESET_WITHIN_KM ? nearest : undefined;
+}

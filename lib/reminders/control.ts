@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { onForeground } from "@/device/lifecycle";
+import { currentPoint } from "@/device/location";
+import { onNoticeTap } from "@/device/notifications";
+import { defineRegionTasks, watchMovement } from "@/device/regions";
+import { findMissingPermission } from "@/device/reminderPermissions";
+import { attempt, onCommit } from "@/journal/commit";
+import { MISSING_PERMISSION_WORDS, type ReminderPermission } from "@/models/reminderSettings";
+import { notify } from "@/stores/messageStore";
+import { outingStore } from "@/stores/outingStore";
+import { useSettings } from "@/stores/settingsStore";
+import { handleCrossing, rewatch, stopTracking, withdrawSettled } from "./tracking";
+
+async function turnOff(missingPermission: ReminderPermission | null) {
+  await Promise.all([useSettings.save({ reminderOn: false, missingPermission }), stopTracking()]);
+}
+
+async function startTracking() {
+  await watchMovement();
+  // Without a fix now, the first movement report chooses the regions. Forced, since Android can fail a registration silently.
+  await rewatch(await currentPoint(), true);
+}
+
+/** Turning on asks for the permissions, and stays off if one is refused. */
+export async function switchReminders(on: boolean) {
+  const missing = on ? await findMissingPermission(true) : null;
+  if (!on || missing) return turnOff(missing);
+  try {
+    await useSettings.save({ reminderOn: true, missingPermission: null });
+    await startTracking();
+  } catch (error) {
+    await turnOff(null);
+    throw error;
+  }
+}
+
+async function recheck() {
+  // Also when off: a restored phone can hold the system's tasks without the setting that started them.
+  if (!useSettings.getState().reminderOn) return stopTracking();
+  const missing = await findMissingPermission(false);
+  if (!missing) return startTracking();
+  notify(MISSING_PERMISSION_WORDS[missing]);
+  await turnOff(missing);
+}
+
+const tapSchema = z.object({ place: z.string(), date: z.string() });
+
+/** Runs as the app's code loads, with or without a screen. */
+export function registerReminders() {
+  defineRegionTasks({ onCrossing: handleCrossing, onMovement: (here) => rewatch(here) });
+  onCommit((change) => (change === "visits" ? withdrawSettled() : change === "places" && rewatch(null)));
+}
+
+/** Runs while the app has a screen: rechecks the permissions, and reports each tapped reminder once. Returns its own stop. */
+export function attendReminders(onOpen: (visit: z.infer<typeof tapSchema>) => void) {
+  void attempt(recheck);
+  const stopRechecks = onForeground(() => useSettings.getState().reminderOn && void attempt(recheck));
+  const stopTaps = onNoticeTap((identifier, data) =>
+    attempt(async () => {
+      await outingStore.load();
+      const visit = tapSchema.safeParse(data).data;
+      if (!visit || outingStore.getState().opened === identifier) return;
+      onOpen(visit);
+      await outingStore.save({ opened: identifier });
+    })
+  );
+  return () => {
+    stopRechecks();
+    stopTaps();
+  };
+}

@@ -1,0 +1,83 @@
+import { read } from "@/db/connection";
+import { selectPlace, selectPlaces } from "@/db/places";
+import { hasVisit } from "@/db/visits";
+import { cancelAllNotices, scheduleNotice, withdrawNotice } from "@/device/notifications";
+import { stopWatching, watchRegions } from "@/device/regions";
+import { dayOf } from "@/models/calendar";
+import type { Point } from "@/models/geo";
+import { arrive, depart, placesToWatch, subjectOf, visitsThatSettle, type Outings, type Reminder } from "@/models/outings";
+import { canBeArrivedAt } from "@/models/place";
+import { createQueue } from "@/models/queue";
+import { outingStore } from "@/stores/outingStore";
+import { useSettings } from "@/stores/settingsStore";
+
+/** How long a delivered reminder is remembered, so that recording its visit can take it off the screen. */
+const REMEMBERED_MS = 24 * 60 * 60 * 1000;
+
+const enqueue = createQueue();
+
+/** Overlapping regions report together, and a background start has loaded nothing yet, so each job waits its turn and loads first. */
+const whileOn = (job: () => Promise<void>) =>
+  enqueue(async () => {
+    await Promise.all([useSettings.load(), outingStore.load()]);
+    if (useSettings.getState().reminderOn) await job();
+  });
+
+const delayMs = () => useSettings.getState().reminderDelayMin * 60_000;
+
+const isSettled = (reminder: Reminder) =>
+  read(async (sql) => {
+    for (const { placeId, date } of visitsThatSettle(reminder)) if (await hasVisit(sql, placeId, date)) return true;
+    return false;
+  });
+
+/** Stores the next state, and makes the system's scheduled notifications match it. */
+async function advanceTo({ stops, reminders: proposed }: Outings) {
+  const before = outingStore.getState().reminders;
+  const reminders: Reminder[] = [];
+  for (const reminder of proposed)
+    if (Date.now() - reminder.dueAt < REMEMBERED_MS && !(await isSettled(reminder))) reminders.push(reminder);
+
+  for (const reminder of before) if (!reminders.includes(reminder)) await withdrawNotice(reminder.id);
+  for (const reminder of reminders.filter((one) => !before.includes(one))) {
+    const { placeId, name, arrivedAt } = subjectOf(reminder);
+    await scheduleNotice(reminder.id, `Record your visit to ${name}?`, { place: placeId, date: dayOf(arrivedAt) }, delayMs() / 1000);
+  }
+  await outingStore.save({ stops, reminders });
+}
+
+export const handleCrossing = (placeId: string, entered: boolean) =>
+  whileOn(async () => {
+    const outings = outingStore.getState();
+    if (entered) {
+      const place = await read((sql) => selectPlace(sql, placeId));
+      if (place && canBeArrivedAt(place)) await advanceTo(arrive(outings, place, Date.now(), delayMs()));
+    } else if (outings.stops.some((stop) => stop.placeId === placeId && stop.inside)) {
+      // Every registration reports an exit from each region that the phone is outside; only one after an entry is a departure.
+      await advanceTo(depart(outings, (stop) => stop.placeId === placeId, Date.now(), delayMs()));
+    }
+  });
+
+/** Watches the places nearest to `point`, or to the last known one. Unless forced, an unchanged set is not registered again. */
+export const rewatch = (point: Point | null, force = false) =>
+  whileOn(async () => {
+    const { watch } = outingStore.getState();
+    const here = point ?? watch;
+    if (!here) return;
+    const places = placesToWatch(await read(selectPlaces), here);
+    const regions = JSON.stringify(places.map(({ id, lat, lon }) => `${id} ${lat} ${lon}`).sort());
+    if (force || regions !== watch?.regions) await watchRegions(places);
+    await outingStore.save({ watch: { lat: here.lat, lon: here.lon, regions } });
+    // A place that is no longer watched will never report its exit.
+    await advanceTo(depart(outingStore.getState(), ({ placeId }) => !places.some(({ id }) => id === placeId), Date.now(), delayMs()));
+  });
+
+export const withdrawSettled = () => whileOn(() => advanceTo(outingStore.getState()));
+
+export const stopTracking = () =>
+  enqueue(async () => {
+    await outingStore.load();
+    await cancelAllNotices();
+    await stopWatching();
+    await outingStore.save({ stops: [], reminders: [], watch: null });
+  });

@@ -1,0 +1,55 @@
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback } from "react";
+import { goBack, placeRoute, recordRoute } from "@/hooks/routes";
+import { loadPlaces } from "@/hooks/usePlaces";
+import { askWhereabouts } from "@/hooks/useWhereabouts";
+import { explain } from "@/models/failure";
+import { placeAt, QUICK_ACTIONS, randomPlace } from "@/models/quickActions";
+import { notify } from "@/stores/messageStore";
+import { arrangePlaces, showAllPlaces } from "@/stores/placeListStore";
+import { NotFoundScreen } from "./NotFoundScreen";
+import { WaitingScreen } from "./WaitingScreen";
+
+/** Each finds out what it needs, then returns the step that takes this screen's place. */
+const RESOLVERS: Record<(typeof QUICK_ACTIONS)[number]["id"], () => Promise<() => void>> = {
+  async nearest() {
+    const { state } = await askWhereabouts();
+    return () => {
+      showAllPlaces();
+      // Without a position, Places lists alphabetically and says why.
+      arrangePlaces({ order: state === "denied" ? "alphabetical" : "nearest" });
+      router.dismissTo("/places");
+    };
+  },
+  async random() {
+    const place = randomPlace(await loadPlaces(), Math.random());
+    return () => router.replace(place ? placeRoute(place.id) : "/places");
+  },
+  async record() {
+    const [found, places] = await Promise.all([askWhereabouts(), loadPlaces()]);
+    const place = found.state === "known" ? placeAt(places, found.point) : undefined;
+    return () => router.replace(recordRoute(place && { place: place.id }));
+  },
+};
+
+export function QuickActionScreen() {
+  const params = useLocalSearchParams<{ action: string }>();
+  const action = QUICK_ACTIONS.find(({ id }) => id === params.action);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!action) return;
+      let focused = true;
+      const giveUp = (error: unknown) => () => {
+        notify(`${action.title} could not be opened. ${explain(error)}`);
+        goBack();
+      };
+      void RESOLVERS[action.id]()
+        .catch(giveUp)
+        .then((proceed) => focused && proceed());
+      return () => void (focused = false);
+    }, [action])
+  );
+
+  return action ? <WaitingScreen title={action.title} /> : <NotFoundScreen />;
+}

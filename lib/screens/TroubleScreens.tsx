@@ -1,0 +1,48 @@
+import { router, type ErrorBoundaryProps } from "expo-router";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { explain } from "@/models/failure";
+import { readCache } from "@/query/cache";
+
+// How a browser refuses a file that another tab holds.
+const HELD_BY_ANOTHER_TAB = /Access Handle|NoModificationAllowed/i;
+
+export function UnopenedScreen({ error, onRetry }: { error: Error; onRetry: () => void }) {
+  const cause = HELD_BY_ANOTHER_TAB.test(String(error)) ? "It is open in another tab or window. Close that one first." : explain(error);
+  return (
+    <ScreenFrame title="Temple Visit Tracker">
+      <Page>
+        <EmptyState
+          icon="book-outline"
+          title="Your journal could not be opened"
+          message={`${cause}\n\nNothing has been changed or deleted.`}
+        >
+          <Button label="Try again" onPress={onRetry} />
+        </EmptyState>
+      </Page>
+    </ScreenFrame>
+  );
+}
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  async function tryAgain() {
+    await readCache.resetQueries({ predicate: ({ state }) => state.status === "error" });
+    await retry();
+  }
+
+  return (
+    <ScreenFrame title="Sorry">
+      <Page>
+        <EmptyState
+          icon="alert-circle-outline"
+          title="This screen could not be shown"
+          message={`Your saved visits are safe.\n\n${explain(error)}`}
+        >
+          <Button label="Try again" onPress={() => void tryAgain()} />
+          <Button label="Go to Summary" look="tinted" onPress={() => router.dismissTo("/")} />
+        </EmptyState>
+      </Page>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { VisitPhoto } from "@/components/VisitPhoto";
+import { Words } from "@/components/Words";
+import { placeRoute, visitRoute } from "@/hooks/routes";
+import { useVisit } from "@/hooks/useVisits";
+import type { Award } from "@/models/awards";
+import { describeOrdinances } from "@/models/visit";
+
+function CrossingVisit({ id }: { id: string }) {
+  const visit = useVisit(id);
+  if (!visit) return null;
+  const ordinances = describeOrdinances(visit.ordinances);
+  return (
+    <>
+      {visit.photo !== null && <VisitPhoto photo={{ stored: visit.photo }} />}
+      {ordinances !== "" && <Words tone="muted">{ordinances}</Words>}
+      {visit.notes.trim() !== "" && <Words numberOfLines={4}>{visit.notes.trim()}</Words>}
+      <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.push(visitRoute(id))} />
+    </>
+  );
+}
+
+export const CrossingCard = ({ award }: { award: Award }) => (
+  <Card title="The visit that reached it">
+    {award.visitId === null ? (
+      <Words tone="muted">That visit was deleted or no longer counts. Its date and place are remembered.</Words>
+    ) : (
+      <CrossingVisit id={award.visitId} />
+    )}
+    <Button label="Open this place" icon="location-outline" look="tinted" onPress={() => router.push(placeRoute(award.placeId))} />
+  </Card>
+);

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { Button } from "@/components/Button";
+import { PillToggle } from "@/components/Choices";
+import { Problem, TextField } from "@/components/Fields";
+import { Sheet, type SheetControl } from "@/components/Sheet";
+import { Words } from "@/components/Words";
+import { useSetGoal } from "@/hooks/mutations/useSetGoal";
+import { goalName, type Goal, type GoalType } from "@/models/goal";
+import { readWholeNumber } from "@/models/wording";
+
+interface Props extends SheetControl {
+  year: number;
+  /** The goal being changed; null adds one of the free types. */
+  goal: Goal | null;
+  freeTypes: GoalType[];
+}
+
+function GoalFields({ year, goal, freeTypes, onClose }: Props) {
+  const [options] = useState(freeTypes);
+  const [type, setType] = useState(goal?.type ?? options[0] ?? "visits");
+  const [typed, setTyped] = useState(goal ? String(goal.target) : "");
+  const saving = useSetGoal();
+  const save = () => saving.mutate({ year, type, target: readWholeNumber(typed) }, { onSuccess: onClose });
+  return (
+    <>
+      {!goal && <PillToggle label="Goal type" options={options} nameOf={goalName} value={type} onChange={setType} />}
+      <Words kind="strong">{`Target for ${goalName(type).toLowerCase()}`}</Words>
+      <TextField
+        aria-label="Target"
+        inputMode="numeric"
+        placeholder="1 to 999"
+        selectTextOnFocus
+        value={typed}
+        invalid={saving.isError}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
+      <Problem text={saving.problem} />
+      <Button label="Save goal" disabled={saving.isPending} onPress={save} />
+    </>
+  );
+}
+
+export const GoalSheet = (props: Props) => (
+  <Sheet title={`Goal for ${props.year}`} open={props.open} onClose={props.onClose}>
+    <GoalFields {...props} />
+  </Sheet>
+);

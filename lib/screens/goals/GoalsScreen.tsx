@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Placeholder } from "@/components/Placeholder";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { Words } from "@/components/Words";
+import { YearPicker } from "@/components/YearPicker";
+import { useGoals, useJournalYears } from "@/hooks/useSummary";
+import { useThisYear } from "@/hooks/useToday";
+import { GOAL_TYPES, primaryOf, type Goal } from "@/models/goal";
+import { GoalRow } from "./GoalRow";
+import { GoalSheet } from "./GoalSheet";
+
+export function GoalsScreen() {
+  const thisYear = useThisYear();
+  const linked = String(useLocalSearchParams().year);
+  const [year, setYear] = useState(/^[12]\d{3}$/.test(linked) ? Number(linked) : thisYear);
+  const years = useJournalYears(year, thisYear + 1);
+  const goals = useGoals(year);
+  const [editing, setEditing] = useState<Goal | null>(null);
+  const [open, setOpen] = useState(false);
+  const freeTypes = GOAL_TYPES.filter((type) => !goals?.some((goal) => goal.type === type));
+
+  function edit(goal: Goal | null) {
+    setEditing(goal);
+    setOpen(true);
+  }
+
+  return (
+    <ScreenFrame
+      stacked
+      title="Goals"
+      controls={<YearPicker options={years} value={year} onChange={setYear} />}
+      footer={<Button label="Add a goal" icon="add" disabled={!goals || freeTypes.length === 0} onPress={() => edit(null)} />}
+    >
+      <Page>
+        {!goals && <Placeholder />}
+        {goals?.length === 0 && (
+          <EmptyState
+            icon="flag-outline"
+            title={`No goals for ${year}`}
+            message="Add a goal for temple visits, or for one kind of ordinance."
+          />
+        )}
+        {goals?.map((goal) => (
+          <GoalRow key={goal.id} goal={goal} primary={goal === primaryOf(goals)} onEdit={() => edit(goal)} />
+        ))}
+        {!!goals?.length && (
+          <Words kind="caption" tone="muted">
+            The home-screen widget shows this year’s primary goal.
+          </Words>
+        )}
+      </Page>
+      <GoalSheet open={open} onClose={() => setOpen(false)} year={year} goal={editing} freeTypes={freeTypes} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import { lazy, Suspense } from "react";
+import { Placeholder } from "@/components/Placeholder";
+import { Page } from "@/components/ScreenFrame";
+import type { CanvasProps } from "./canvasProps";
+
+const OutlineMap = lazy(() => import("./OutlineMap"));
+
+export const MapCanvas = (props: CanvasProps) => (
+  <Suspense
+    fallback={
+      <Page>
+        <Placeholder />
+      </Page>
+    }
+  >
+    <OutlineMap {...props} />
+  </Suspense>
+);

@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import { useMemo, useRef, useState } from "react";
+import { Platform, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { Button, IconButton } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { buildSettings } from "@/config/build";
+import { FLOATING_SHADOW } from "@/config/palette";
+import { placeRoute } from "@/hooks/routes";
+import { useListedPlaces } from "@/hooks/usePlaces";
+import { useWhereabouts } from "@/hooks/useWhereabouts";
+import { cameraOn, pinsFor } from "@/models/mapView";
+import { cameraStore, rememberCamera } from "@/stores/cameraStore";
+import { notify } from "@/stores/messageStore";
+import type { CanvasHandle } from "./canvasProps";
+import { Legend } from "./Legend";
+import { MapCanvas } from "./MapCanvas";
+
+const openPlace = (id: string) => router.push(placeRoute(id));
+
+function PlacesMap() {
+  const listed = useListedPlaces();
+  const pins = useMemo(() => (listed ? pinsFor(listed.places, listed.visits) : []), [listed]);
+  const { here, ask } = useWhereabouts();
+  const [initialCamera] = useState(() => cameraStore.getState().camera);
+  const canvas = useRef<CanvasHandle>(null);
+  const animated = !useReducedMotion();
+
+  async function locate() {
+    const found = await ask();
+    if (found.state === "known") canvas.current?.moveTo(cameraOn(found.point, cameraStore.getState().camera), animated);
+    else if (found.state === "no-fix") notify("Your location could not be found. Check that location is turned on.");
+    else notify("Allow location for this app to see where you are on the map.");
+  }
+
+  return (
+    <>
+      <View className="flex-1">
+        <MapCanvas ref={canvas} pins={pins} here={here} initialCamera={initialCamera} onCameraChange={rememberCamera} onOpen={openPlace} />
+        <IconButton
+          label="Show my location"
+          icon="locate"
+          look="raised"
+          className="absolute bottom-8 right-4"
+          style={FLOATING_SHADOW}
+          onPress={() => void locate()}
+        />
+      </View>
+      <Legend />
+    </>
+  );
+}
+
+export function MapScreen() {
+  // Google's map crashes Android when it is mounted without a key.
+  const available = Platform.OS === "web" || buildSettings().hasMapKey?.[Platform.OS];
+  return (
+    <ScreenFrame title="Map">
+      {available ? (
+        <PlacesMap />
+      ) : (
+        <Page>
+          <EmptyState
+            icon="map-outline"
+            title="The map is not available"
+            message="This build of the app has no Google Maps key. Every place is in Places, with a button that opens it in your maps app."
+          >
+            <Button label="Go to Places" onPress={() => router.navigate("/places")} />
+          </EmptyState>
+        </Page>
+      )}
+    </ScreenFrame>
+  );
+}

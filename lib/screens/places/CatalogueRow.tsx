@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { PlaceRow } from "@/components/PlaceRow";
+import { Words } from "@/components/Words";
+import { placeRoute } from "@/hooks/routes";
+import { formatDay } from "@/models/calendar";
+import { formatDistance, haversineKm, type Point } from "@/models/geo";
+import { formatFloorArea, localityOf, STATUS_NAMES, type Place } from "@/models/place";
+import type { PlaceOrder } from "@/models/placeList";
+import { useSettings } from "@/stores/settingsStore";
+
+interface Props {
+  place: Place;
+  visited: boolean;
+  here: Point | null;
+  order: PlaceOrder;
+}
+
+/** The figure that the list is sorted by, where the row would not otherwise show it. */
+function sortedFact({ sizeSqFt, dedicationDate }: Place, order: PlaceOrder) {
+  if (order === "size") return sizeSqFt === null ? "Size not known" : formatFloorArea(sizeSqFt);
+  return order === "dedication" && dedicationDate && `Dedicated ${formatDay(dedicationDate)}`;
+}
+
+export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, order }: Props) {
+  const units = useSettings((settings) => settings.units);
+  const facts = [
+    here && formatDistance(haversineKm(here, place), units),
+    sortedFact(place, order),
+    (place.status === "announced" || place.status === "construction") && STATUS_NAMES[place.status],
+  ];
+  return (
+    <PlaceRow
+      testID="place-row"
+      place={place}
+      lines={[localityOf(place), facts.filter(Boolean).join(" · ")]}
+      onPress={() => router.push(placeRoute(place.id))}
+    >
+      {visited && (
+        <View className="flex-row items-center gap-1">
+          <Icon name="checkmark-circle" size={20} />
+          <Words kind="label" tone="emphasis">
+            Visited
+          </Words>
+        </View>
+      )}
+    </PlaceRow>
+  );
+});

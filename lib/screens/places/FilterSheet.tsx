@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Pill, PillToggle } from "@/components/Choices";
+import { Sheet, type SheetControl } from "@/components/Sheet";
+import { Heading } from "@/components/Words";
+import { CATEGORIES, CATEGORY_NAMES, type Category } from "@/models/place";
+import { VISITED_NAMES, VISITED_STATES } from "@/models/placeList";
+import { countOf } from "@/models/wording";
+import { arrangePlaces, usePlaceList } from "@/stores/placeListStore";
+
+export function FilterSheet({ matches, ...sheet }: SheetControl & { matches: number }) {
+  const { categories, visited } = usePlaceList();
+  const toggle = (category: Category) =>
+    arrangePlaces({ categories: CATEGORIES.filter((one) => categories.includes(one) !== (one === category)) });
+  return (
+    <Sheet title="Filter places" {...sheet}>
+      <Heading kind="strong">Category</Heading>
+      <View className="flex-row flex-wrap gap-2">
+        {CATEGORIES.map((category) => (
+          <Pill
+            key={category}
+            role="checkbox"
+            label={CATEGORY_NAMES[category].many}
+            chosen={categories.includes(category)}
+            onPress={() => toggle(category)}
+          />
+        ))}
+      </View>
+      <Heading kind="strong">Your visits</Heading>
+      <PillToggle
+        label="Your visits"
+        options={VISITED_STATES}
+        nameOf={(state) => VISITED_NAMES[state]}
+        value={visited}
+        onChange={(next) => arrangePlaces({ visited: next })}
+      />
+      <Button label={`Show ${countOf(matches, "place")}`} className="mt-3" onPress={sheet.onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Words } from "@/components/Words";
+import { changeSettings } from "@/hooks/mutations/changeSettings";
+import { CHURCH_SITE } from "@/models/links";
+import { useSettings } from "@/stores/settingsStore";
+
+export function PhotoOffer() {
+  if (useSettings(({ placePhotos }) => placePhotos !== "unasked")) return null;
+  return (
+    <Card>
+      <Words>{`Show photos of the temples? They load from ${CHURCH_SITE}, which sees those requests.`}</Words>
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Show photos" className="grow" onPress={() => changeSettings({ placePhotos: "on" })} />
+        <Button label="No thanks" look="tinted" className="grow" onPress={() => changeSettings({ placePhotos: "off" })} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { Button, IconButton } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/Fields";
+import { LongList } from "@/components/LongList";
+import { Placeholder } from "@/components/Placeholder";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { Words } from "@/components/Words";
+import { useLargeText } from "@/hooks/useAppearance";
+import { useListedPlaces } from "@/hooks/usePlaces";
+import { useSettledSearch } from "@/hooks/useSettledSearch";
+import { useWhereabouts } from "@/hooks/useWhereabouts";
+import { CATEGORY_NAMES } from "@/models/place";
+import { filterPlaces, ORDER_NAMES, sortPlaces, VISITED_NAMES } from "@/models/placeList";
+import { searchIn } from "@/models/search";
+import { countOf } from "@/models/wording";
+import { showAllPlaces, usePlaceList, usePlaceSearch } from "@/stores/placeListStore";
+import { CatalogueRow } from "./CatalogueRow";
+import { FilterSheet } from "./FilterSheet";
+import { PhotoOffer } from "./PhotoOffer";
+import { NEAREST_HINTS, SortSheet } from "./SortSheet";
+
+export function PlacesScreen() {
+  const listed = useListedPlaces();
+  const { categories, visited, order: chosenOrder } = usePlaceList();
+  const typed = usePlaceSearch((state) => state.typed);
+  const search = useSettledSearch(typed);
+  const whereabouts = useWhereabouts();
+  const { here } = whereabouts;
+  const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
+  const BandButton = useLargeText() ? IconButton : Button;
+
+  const sorted = useMemo(
+    () => listed && sortPlaces(filterPlaces(listed.places, { categories, visited }, listed.visits), chosenOrder, here),
+    [listed, categories, visited, chosenOrder, here]
+  );
+  const places = useMemo(() => sorted && searchIn(sorted, search), [sorted, search]);
+
+  const lacksPosition = chosenOrder === "nearest" && !here;
+  const order = lacksPosition ? "alphabetical" : chosenOrder;
+  const arrangement = [
+    ...categories.map((one) => CATEGORY_NAMES[one].many),
+    visited !== "all" && VISITED_NAMES[visited],
+    ORDER_NAMES[order],
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <ScreenFrame
+      title="Places"
+      controls={
+        <View className="flex-row gap-2">
+          <BandButton label="Filter" icon="funnel-outline" look="raised" onPress={() => setSheet("filter")} />
+          <BandButton label="Sort" icon="swap-vertical" look="raised" onPress={() => setSheet("sort")} />
+        </View>
+      }
+      toolbar={<SearchField value={typed} onChange={(next) => usePlaceSearch.setState({ typed: next })} />}
+    >
+      {listed && places ? (
+        <LongList
+          arrangement={`${arrangement} ${search}`}
+          data={places}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <CatalogueRow place={item} visited={listed.visits.has(item.id)} here={here} order={order} />}
+          contentContainerStyle={{ paddingBottom: 12 }}
+          ListHeaderComponent={
+            <View className="gap-2 px-4 pb-1 pt-3">
+              {search === "" && <PhotoOffer />}
+              <Words testID="place-count" kind="caption" tone="muted" aria-live="polite" className="px-1">
+                {`${countOf(places.length, "place")} · ${arrangement}${lacksPosition ? `\n${NEAREST_HINTS[whereabouts.state]}` : ""}`}
+              </Words>
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyState icon="search" title="No places match" message="Try fewer words, or clear the search and filter.">
+              <Button label="Clear search and filter" onPress={showAllPlaces} />
+            </EmptyState>
+          }
+        />
+      ) : (
+        <Page>
+          <Placeholder blocks={6} />
+        </Page>
+      )}
+      <FilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={places?.length ?? 0} />
+      <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} order={order} whereabouts={whereabouts} />
+    </ScreenFrame>
+  );
+}

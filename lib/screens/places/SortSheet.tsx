@@ -1,0 +1,55 @@
+import { View } from "react-native";
+import { ChoiceRow } from "@/components/Choices";
+import { Sheet, type SheetControl } from "@/components/Sheet";
+import { SystemSettingsButton } from "@/components/SystemSettingsButton";
+import type { useWhereabouts } from "@/hooks/useWhereabouts";
+import { ORDER_NAMES, ordersFor, type PlaceOrder } from "@/models/placeList";
+import { arrangePlaces, usePlaceList } from "@/stores/placeListStore";
+
+const ALLOW_LOCATION = "Allow location to sort by distance";
+
+export const NEAREST_HINTS = {
+  known: undefined,
+  unasked: ALLOW_LOCATION,
+  denied: ALLOW_LOCATION,
+  searching: "Finding your location…",
+  "no-fix": "Your location could not be found. Check that location is turned on, then choose Nearest again.",
+};
+
+interface Props extends SheetControl {
+  order: PlaceOrder;
+  whereabouts: ReturnType<typeof useWhereabouts>;
+}
+
+export function SortSheet({ order, whereabouts: { state, here, ask }, ...sheet }: Props) {
+  const orders = ordersFor(usePlaceList());
+
+  async function choose(next: PlaceOrder) {
+    const before = usePlaceList.getState().order;
+    if (next === "nearest") {
+      const finding = ask();
+      // With a position already, sort at once and let the fresh one follow. Without, another choice meanwhile wins.
+      if (!here && ((await finding).state !== "known" || usePlaceList.getState().order !== before)) return;
+    }
+    arrangePlaces({ order: next });
+    sheet.onClose();
+  }
+
+  return (
+    <Sheet title="Sort places" {...sheet}>
+      <View role="radiogroup" aria-label="Sort by">
+        {orders.map((option) => (
+          <ChoiceRow
+            key={option}
+            label={ORDER_NAMES[option]}
+            chosen={option === order}
+            disabled={option === "nearest" && state === "denied"}
+            hint={option === "nearest" && state !== "unasked" ? NEAREST_HINTS[state] : undefined}
+            onPress={() => void choose(option)}
+          />
+        ))}
+      </View>
+      {state === "denied" && <SystemSettingsButton />}
+    </Sheet>
+  );
+}

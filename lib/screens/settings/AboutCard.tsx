@@ -1,0 +1,27 @@
+import { View } from "react-native";
+import { Card } from "@/components/Card";
+import { Heading, Words } from "@/components/Words";
+import { appVersion } from "@/config/build";
+import { CHURCH_SITE } from "@/models/links";
+
+const SECTIONS = {
+  "Your journal is private":
+    "Visits, notes, photos and goals stay on this device. There is no account, and nothing you record is uploaded. Removing the app removes them.",
+  "What leaves the phone": `The daily check for place updates, the areas you view on Google’s map, and requests to ${CHURCH_SITE} if place photos are on. Each of those servers sees your internet address, and none sees your journal.`,
+  Credits:
+    "Place facts from Samuel Baird and GeoNames (CC BY 4.0). Some coordinates © OpenStreetMap contributors (ODbL). Map outlines from Natural Earth. Place photos belong to The Church of Jesus Christ of Latter-day Saints. Scripture text is in the public domain.",
+};
+
+export const AboutCard = () => (
+  <Card title="About">
+    {Object.entries(SECTIONS).map(([heading, text]) => (
+      <View key={heading}>
+        <Heading kind="strong">{heading}</Heading>
+        <Words tone="muted">{text}</Words>
+      </View>
+    ))}
+    <Words kind="caption" tone="muted">
+      {`Temple Visit Tracker ${appVersion()} is not an official app of the Church.`}
+    </Words>
+  </Card>
+);

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { PillToggle, SwitchRow } from "@/components/Choices";
+import { Problem } from "@/components/Fields";
+import { SystemSettingsButton } from "@/components/SystemSettingsButton";
+import { Words } from "@/components/Words";
+import { changeSettings } from "@/hooks/mutations/changeSettings";
+import { useSwitchReminders } from "@/hooks/mutations/useSwitchReminders";
+import { MISSING_PERMISSION_WORDS, REMINDER_DELAYS } from "@/models/reminderSettings";
+import { useSettings } from "@/stores/settingsStore";
+
+export function RemindersCard() {
+  const { reminderOn, reminderDelayMin, missingPermission } = useSettings();
+  const switching = useSwitchReminders();
+  // The system asks only once, and Android's request leaves the app, so the user hears what is coming first.
+  const [explaining, setExplaining] = useState(false);
+
+  function switchTo(on: boolean) {
+    setExplaining(false);
+    switching.mutate(on);
+  }
+
+  return (
+    <Card title="Reminders">
+      <SwitchRow
+        label="Leave reminders"
+        on={reminderOn}
+        disabled={switching.isPending}
+        onChange={(on) => (on ? setExplaining(!explaining) : switchTo(false))}
+      />
+      <Words tone="muted">A notification to record your visit, a little after you leave a temple or site.</Words>
+      {explaining ? (
+        <>
+          <Words>
+            Your phone will ask for location and notifications. Choose precise location, and “Always” or “Allow all the time”, so that it
+            can notice you leaving while the app is closed. Your location stays on this phone.
+          </Words>
+          <Button label="Turn on reminders" onPress={() => switchTo(true)} />
+        </>
+      ) : (
+        <>
+          <Problem text={switching.problem ?? (missingPermission ? MISSING_PERMISSION_WORDS[missingPermission] : undefined)} />
+          {missingPermission && <SystemSettingsButton />}
+        </>
+      )}
+      <Words kind="strong">Remind me after</Words>
+      <PillToggle
+        label="Remind me after"
+        options={REMINDER_DELAYS}
+        nameOf={(minutes) => `${minutes} minutes`}
+        value={reminderDelayMin}
+        onChange={(minutes) => changeSettings({ reminderDelayMin: minutes })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { Card } from "@/components/Card";
+import { PillToggle, SwitchRow } from "@/components/Choices";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { Words } from "@/components/Words";
+import { changeSettings } from "@/hooks/mutations/changeSettings";
+import { CHURCH_SITE } from "@/models/links";
+import { useSettings } from "@/stores/settingsStore";
+import { AboutCard } from "./AboutCard";
+import { RemindersCard } from "./RemindersCard";
+import { UpdatesCard } from "./UpdatesCard";
+
+const UNIT_NAMES = { km: "Kilometers", mi: "Miles" };
+
+export function SettingsScreen() {
+  const units = useSettings((settings) => settings.units);
+  const photosOn = useSettings(({ placePhotos }) => placePhotos === "on");
+  return (
+    <ScreenFrame title="Settings">
+      <Page>
+        <RemindersCard />
+        <Card title="Units">
+          <PillToggle
+            label="Units"
+            options={["km", "mi"]}
+            nameOf={(unit) => UNIT_NAMES[unit]}
+            value={units}
+            onChange={(next) => changeSettings({ units: next })}
+          />
+        </Card>
+        <Card title="Photos">
+          <SwitchRow label="Place photos" on={photosOn} onChange={(on) => changeSettings({ placePhotos: on ? "on" : "off" })} />
+          <Words tone="muted">{`Loads photos from ${CHURCH_SITE} and keeps them for offline use.`}</Words>
+        </Card>
+        <UpdatesCard />
+        <AboutCard />
+      </Page>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Figure } from "@/components/Figure";
+import { Placeholder } from "@/components/Placeholder";
+import { Words } from "@/components/Words";
+import { recordRoute } from "@/hooks/routes";
+import { useSummary } from "@/hooks/useSummary";
+import type { Period } from "@/models/calendar";
+import { CATEGORY_NAMES } from "@/models/place";
+import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visit";
+import { countOf, formatCount } from "@/models/wording";
+
+export function CountCards({ period }: { period: Period }) {
+  const summary = useSummary(period);
+  if (!summary) return <Placeholder blocks={4} />;
+  const { visits, places, ordinances } = summary;
+  const total = ORDINANCE_TYPES.reduce((sum, type) => sum + ordinances[type], 0);
+  const when = summary.period === "overall" ? "overall" : `in ${summary.period}`;
+
+  return (
+    <>
+      <Card title="Places visited" aside={<Words tone="muted">{`${countOf(visits, "visit")} ${when}`}</Words>}>
+        {places.map(({ category, visited, total }) => (
+          <Figure
+            key={category}
+            name={CATEGORY_NAMES[category].many}
+            reading={`${formatCount(visited)} / ${formatCount(total)}`}
+            bar={{ value: visited, of: total }}
+          />
+        ))}
+        {visits === 0 && <Button label="Record a visit" icon="add" onPress={() => router.push(recordRoute())} />}
+      </Card>
+      <Card title="Ordinances" aside={<Words tone="muted">{`${formatCount(total)} ${when}`}</Words>}>
+        {ORDINANCE_TYPES.map((type) => (
+          <Figure key={type} name={ORDINANCE_NAMES[type].many} reading={formatCount(ordinances[type])} />
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { GoalBar } from "@/components/GoalBar";
+import { Words } from "@/components/Words";
+import { useGoals } from "@/hooks/useSummary";
+
+export function GoalsCard({ year }: { year: number }) {
+  const goals = useGoals(year);
+  return (
+    <Card title={`Goals for ${year}`}>
+      {goals?.map((goal) => (
+        <GoalBar key={goal.id} goal={goal} />
+      ))}
+      {goals?.length === 0 && <Words tone="muted">Set a goal for temple visits or for an ordinance, and follow it here.</Words>}
+      <Button
+        label={goals?.length ? "Edit goals" : "Set a goal"}
+        look="tinted"
+        onPress={() => router.push({ pathname: "/goals", params: { year } })}
+      />
+    </Card>
+  );
+}

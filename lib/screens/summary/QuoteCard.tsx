@@ -1,0 +1,38 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+import { Tappable } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { Placeholder } from "@/components/Placeholder";
+import { Words } from "@/components/Words";
+import { useQuotes } from "@/hooks/useSummary";
+import { quoteAt } from "@/models/quote";
+
+const anyPosition = () => Math.floor(Math.random() * 1e6);
+
+export function QuoteCard() {
+  const quotes = useQuotes();
+  const [position, setPosition] = useState(anyPosition);
+  // Drawn on leaving, so the next opening starts with its own quote and nothing shifts under the reader.
+  useFocusEffect(useCallback(() => () => setPosition(anyPosition()), []));
+  if (!quotes) return <Placeholder blocks={1} />;
+  const quote = quoteAt(quotes, position);
+  if (!quote) return null;
+
+  return (
+    <Tappable testID="quote" onPress={() => setPosition(position + 1)} className="gap-2 rounded-card bg-tint p-4">
+      <Words aria-live="polite">{`“${quote.text}”`}</Words>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Words kind="label" tone="emphasis" className="shrink">
+          {quote.source}
+        </Words>
+        <View className="flex-row items-center">
+          <Words kind="caption" tone="muted">
+            Next quote
+          </Words>
+          <Icon name="chevron-forward" tone="muted" size={18} />
+        </View>
+      </View>
+    </Tappable>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { YearPicker } from "@/components/YearPicker";
+import { useJournalYears } from "@/hooks/useSummary";
+import { useThisYear } from "@/hooks/useToday";
+import type { Period } from "@/models/calendar";
+import { AchievementsCard } from "./AchievementsCard";
+import { CountCards } from "./CountCards";
+import { GoalsCard } from "./GoalsCard";
+import { QuoteCard } from "./QuoteCard";
+
+export function SummaryScreen() {
+  const thisYear = useThisYear();
+  const options: Period[] = ["overall", ...useJournalYears()];
+  // Null follows the calendar into a new year.
+  const [chosen, setChosen] = useState<Period | null>(null);
+  const period = chosen !== null && options.includes(chosen) ? chosen : thisYear;
+
+  return (
+    <ScreenFrame
+      title="Summary"
+      controls={<YearPicker options={options} value={period} onChange={(next) => setChosen(next === thisYear ? null : next)} />}
+    >
+      <Page>
+        <QuoteCard />
+        <AchievementsCard />
+        <CountCards period={period} />
+        <GoalsCard year={period === "overall" ? thisYear : period} />
+      </Page>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Problem } from "@/components/Fields";
+import { useToday } from "@/hooks/useToday";
+import { useLastEntered } from "@/hooks/useVisits";
+import { dayOf, formatDay, type Day } from "@/models/calendar";
+import { DayInput } from "./DayInput";
+
+interface Props {
+  value: Day;
+  problem: string | undefined;
+  isNew: boolean;
+  onChange: (day: Day) => void;
+}
+
+export function DateCard({ value, problem, isNew, onChange }: Props) {
+  const today = useToday();
+  const last = useLastEntered();
+  // Someone copying in an old diary carries on from the previous entry, not from today each time.
+  const carryOn = isNew && value === today && last && last.date < today && dayOf(new Date(last.createdAt)) === today;
+  return (
+    <Card title="Date">
+      <DayInput value={value} onChange={onChange} />
+      <Problem text={problem} />
+      {carryOn && <Button label={`Continue from ${formatDay(last.date)}`} look="tinted" onPress={() => onChange(last.date)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useState } from "react";
+import { Keyboard, Platform, View } from "react-native";
+import { Tappable } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { Words } from "@/components/Words";
+import { formatDayWithWeekday, type Day } from "@/models/calendar";
+
+export interface DayInputProps {
+  value: Day;
+  onChange: (day: Day) => void;
+}
+
+export function DayInput({ value, onChange }: DayInputProps) {
+  const [wheelsShown, setWheelsShown] = useState(false);
+
+  const picker = {
+    mode: "date",
+    // Wheels put the year one flick away. There is no maximum date: the form explains a future one.
+    display: "spinner",
+    // In UTC both ways, so that the phone's own zone cannot shift the day.
+    timeZoneName: "UTC",
+    value: new Date(`${value}T12:00:00Z`),
+    onValueChange: (_event: unknown, picked: Date) => onChange(picked.toISOString().slice(0, 10)),
+  } as const;
+
+  function open() {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would jump back to `value` at every render.
+    if (Platform.OS === "android") DateTimePickerAndroid.open(picker);
+    else setWheelsShown(!wheelsShown);
+  }
+
+  return (
+    <View>
+      <Tappable
+        aria-label={`Date: ${formatDayWithWeekday(value)}`}
+        onPress={open}
+        className="min-h-12 flex-row items-center gap-2 rounded-field border border-edge px-3 py-2"
+      >
+        <Words className="flex-1">{formatDayWithWeekday(value)}</Words>
+        <Icon name={wheelsShown ? "chevron-up" : "calendar-outline"} />
+      </Tappable>
+      {wheelsShown && <DateTimePicker {...picker} testID="date-wheels" style={{ alignSelf: "center" }} />}
+    </View>
+  );
+}

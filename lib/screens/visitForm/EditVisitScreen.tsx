@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import { useVisitToEdit } from "@/hooks/useVisits";
+import { draftOf } from "@/models/visitDraft";
+import { NotFoundScreen } from "../NotFoundScreen";
+import { WaitingScreen } from "../WaitingScreen";
+import { VisitForm } from "./VisitForm";
+
+export function EditVisitScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const visit = useVisitToEdit(id);
+  if (visit === undefined) return <WaitingScreen title="Edit Visit" />;
+  if (visit === null) return <NotFoundScreen what="Visit" />;
+  return <VisitForm key={id} title="Edit Visit" initial={draftOf(visit)} stored={visit} />;
+}

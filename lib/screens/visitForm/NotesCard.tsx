@@ -1,0 +1,35 @@
+import { Card } from "@/components/Card";
+import { Problem, TextField } from "@/components/Fields";
+import { Words } from "@/components/Words";
+import { lengthOfNotes, LONGEST_NOTES } from "@/models/visit";
+import { formatCount } from "@/models/wording";
+
+interface Props {
+  value: string;
+  problem: string | undefined;
+  onChange: (notes: string) => void;
+}
+
+export function NotesCard({ value, problem, onChange }: Props) {
+  const count = (
+    <Words kind="caption" tone={problem ? "danger" : "muted"}>
+      {`${formatCount(lengthOfNotes(value))} / ${formatCount(LONGEST_NOTES)}`}
+    </Words>
+  );
+  return (
+    <Card title="Notes" aside={count}>
+      {/* No maxLength, which would cut pasted text without a word. */}
+      <TextField
+        aria-label="Notes"
+        multiline
+        textAlignVertical="top"
+        placeholder="Who was with you, and what you want to remember"
+        value={value}
+        invalid={problem !== undefined}
+        onChangeText={onChange}
+        className="max-h-60 min-h-36"
+      />
+      <Problem text={problem} />
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { View } from "react-native";
+import { IconButton } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Problem, TextField } from "@/components/Fields";
+import { Words } from "@/components/Words";
+import { useLargeText } from "@/hooks/useAppearance";
+import type { Place } from "@/models/place";
+import {
+  describeOrdinances,
+  keepsOrdinances,
+  MOST_PER_ORDINANCE,
+  ORDINANCE_NAMES,
+  ORDINANCE_TYPES,
+  type OrdinanceType,
+  type Visit,
+} from "@/models/visit";
+import { readCount, typedOrdinances, type VisitDraft } from "@/models/visitDraft";
+
+interface StepperProps {
+  name: string;
+  typed: string;
+  problem: string | undefined;
+  onChange: (typed: string) => void;
+}
+
+function Stepper({ name, typed, problem, onChange }: StepperProps) {
+  const count = readCount(typed) || 0;
+  const step = (by: number) => onChange(String(Math.min(MOST_PER_ORDINANCE, count + by)));
+  const largeText = useLargeText();
+  return (
+    <View className="gap-1">
+      <View className={largeText ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
+        <Words className="min-w-[116px]">{name}</Words>
+        <View className="flex-row items-center gap-2">
+          <IconButton label={`Fewer ${name.toLowerCase()}`} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
+          <TextField
+            aria-label={name}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={typed}
+            invalid={problem !== undefined}
+            onChangeText={onChange}
+            onBlur={() => !problem && onChange(String(count))}
+            className={`text-center ${largeText ? "w-28" : "w-[72px]"}`}
+          />
+          <IconButton label={`More ${name.toLowerCase()}`} icon="add" disabled={count >= MOST_PER_ORDINANCE} onPress={() => step(1)} />
+        </View>
+      </View>
+      <Problem text={problem} />
+    </View>
+  );
+}
+
+interface Props {
+  draft: VisitDraft;
+  place: Place;
+  stored: Visit | null;
+  problems: Record<OrdinanceType, string | undefined>;
+  onChange: (counts: VisitDraft["counts"]) => void;
+}
+
+export function OrdinancesCard({ draft, place, stored, problems, onChange }: Props) {
+  if (place.category === "temple") {
+    return (
+      <Card title="Ordinances">
+        {ORDINANCE_TYPES.map((type) => (
+          <Stepper
+            key={type}
+            name={ORDINANCE_NAMES[type].many}
+            typed={draft.counts[type]}
+            problem={problems[type]}
+            onChange={(typed) => onChange({ ...draft.counts, [type]: typed })}
+          />
+        ))}
+      </Card>
+    );
+  }
+
+  const staying = stored && keepsOrdinances(place, stored) ? describeOrdinances(stored.ordinances) : null;
+  const leaving = describeOrdinances(typedOrdinances(draft)) || (stored && describeOrdinances(stored.ordinances));
+  if (!staying && !leaving) return null;
+  return (
+    <Card title="Ordinances">
+      {staying ? (
+        <Words>{`This place is no longer listed as a temple. The visit keeps its ${staying}.`}</Words>
+      ) : (
+        <Problem text={`This place is not a temple, so the visit’s ordinances (${leaving}) will be cleared when you save.`} />
+      )}
+    </Card>
+  );
+}

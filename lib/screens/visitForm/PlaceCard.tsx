@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Button, Tappable } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { PlacePicture } from "@/components/PlacePicture";
+import { Words } from "@/components/Words";
+import { useLargeText } from "@/hooks/useAppearance";
+import type { Place } from "@/models/place";
+import { PlacePicker } from "./PlacePicker";
+
+export function PlaceCard({ place, onChange }: { place: Place | undefined; onChange: (placeId: string) => void }) {
+  const [picking, setPicking] = useState(!place);
+  const largeText = useLargeText();
+  return (
+    <Card title="Place">
+      {place ? (
+        <Tappable aria-label={`${place.name}. Change place`} onPress={() => setPicking(true)} className="flex-row items-center gap-3">
+          {!largeText && <PlacePicture place={place} className="h-16 w-16 rounded-field" />}
+          <View className="flex-1">
+            <Words kind="strong">{place.name}</Words>
+            <Words kind="label" tone="emphasis" className="underline">
+              Change place
+            </Words>
+          </View>
+        </Tappable>
+      ) : (
+        <Button label="Choose a place" icon="search" look="tinted" onPress={() => setPicking(true)} />
+      )}
+      <PlacePicker open={picking} onClose={() => setPicking(false)} onPick={onChange} />
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { useMemo, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/Fields";
+import { LongList } from "@/components/LongList";
+import { PlaceRow } from "@/components/PlaceRow";
+import { Sheet, type SheetControl } from "@/components/Sheet";
+import { Heading } from "@/components/Words";
+import { useListedPlaces } from "@/hooks/usePlaces";
+import { useSettledSearch } from "@/hooks/useSettledSearch";
+import { localityOf } from "@/models/place";
+import { placesToPick } from "@/models/placeList";
+
+type Pick = (placeId: string) => void;
+
+function PlaceChoices({ onPick }: { onPick: Pick }) {
+  const listed = useListedPlaces();
+  const [typed, setTyped] = useState("");
+  const search = useSettledSearch(typed);
+  const rows = useMemo(() => {
+    if (!listed) return null;
+    const { recent, others } = placesToPick(listed.places, search, listed.visits);
+    return recent.length === 0 ? others : ["Recently visited", ...recent, ...(others.length > 0 ? ["Other places"] : []), ...others];
+  }, [listed, search]);
+
+  return (
+    <>
+      <View className="px-4 pb-3">
+        <SearchField value={typed} onChange={setTyped} />
+      </View>
+      <View className="flex-1 bg-ground">
+        {rows && (
+          <LongList
+            arrangement={search}
+            data={rows}
+            keyExtractor={(row) => (typeof row === "string" ? `heading ${row}` : row.id)}
+            getItemType={(row) => typeof row}
+            contentContainerStyle={{ paddingVertical: 8 }}
+            renderItem={({ item }) =>
+              typeof item === "string" ? (
+                <Heading kind="label" tone="muted" className="px-5 pb-1 pt-2">
+                  {item}
+                </Heading>
+              ) : (
+                <PlaceRow testID="place-choice" place={item} lines={[localityOf(item)]} onPress={() => onPick(item.id)} />
+              )
+            }
+            ListEmptyComponent={<EmptyState icon="search" title="No places match" message="Try fewer words, or the city or country." />}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function PlacePicker({ onPick, ...sheet }: SheetControl & { onPick: Pick }) {
+  function pick(placeId: string) {
+    Keyboard.dismiss();
+    onPick(placeId);
+    sheet.onClose();
+  }
+
+  return (
+    <Sheet tall title="Choose a place" {...sheet}>
+      <PlaceChoices onPick={pick} />
+    </Sheet>
+  );
+}

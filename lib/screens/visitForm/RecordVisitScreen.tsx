@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { newId } from "@/device/ids";
+import { today } from "@/models/calendar";
+import { visitDaySchema } from "@/models/visit";
+import { blankDraft } from "@/models/visitDraft";
+import { VisitForm } from "./VisitForm";
+
+export function RecordVisitScreen() {
+  const { place, date } = useLocalSearchParams<{ place?: string; date?: string }>();
+  const [initial] = useState(() => blankDraft(newId(), place ?? null, visitDaySchema.safeParse(date).data ?? today()));
+  return <VisitForm title="Record Visit" initial={initial} stored={null} />;
+}

@@ -1,0 +1,73 @@
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { useDeleteVisit } from "@/hooks/mutations/useDeleteVisit";
+import { usePickPhoto } from "@/hooks/mutations/usePickPhoto";
+import { useSaveVisit } from "@/hooks/mutations/useSaveVisit";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { usePlacesById } from "@/hooks/usePlaces";
+import { useToday } from "@/hooks/useToday";
+import { formatDay } from "@/models/calendar";
+import type { Visit } from "@/models/visit";
+import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visitDraft";
+import { notify } from "@/stores/messageStore";
+import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
+
+export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
+  const navigation = useNavigation();
+  const { resume } = useLocalSearchParams<{ resume?: string }>();
+  const [draft, setDraft] = useState(() => {
+    const parked = resume ? parkedDraftStore.getState().draft : null;
+    return parked && (!stored || parked.id === stored.id) ? parked : initial;
+  });
+  const places = usePlacesById();
+  const place = draft.placeId === null ? undefined : places?.get(draft.placeId);
+  const { problems, obstacle, input } = reviewDraft(draft, place, stored, useToday());
+  const picking = usePickPhoto();
+  const saving = useSaveVisit();
+  const deleting = useDeleteVisit();
+  const finished = saving.isSuccess || deleting.isSuccess;
+  const guard = useLeaveGuard(!finished && draftsDiffer(draft, initial));
+  // A second tap can land before the render that disables the button.
+  const inFlight = useRef(false);
+
+  useEffect(() => {
+    if (resume) void parkDraft(null);
+  }, [resume]);
+
+  // After the render that lifts the guard.
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  function save() {
+    if (!input || inFlight.current) return;
+    inFlight.current = true;
+    deleting.reset();
+    saving.mutate(input, {
+      onError: () => (inFlight.current = false),
+      // An old visit lands far down the list, where nothing else would show that it was saved.
+      onSuccess: (unlocked) => unlocked.length === 0 && notify(`Saved: ${place?.name}, ${formatDay(input.date)}`),
+    });
+  }
+
+  function remove() {
+    saving.reset();
+    deleting.mutate(draft.id);
+  }
+
+  return {
+    draft,
+    place,
+    loaded: places !== undefined,
+    change: (patch: Partial<VisitDraft>) => setDraft((current) => ({ ...current, ...patch })),
+    problems,
+    obstacle,
+    failure: saving.problem ?? deleting.problem,
+    picking,
+    // A save waits for a photo that is still being prepared.
+    busy: picking.isPending || saving.isPending || deleting.isPending || finished,
+    save,
+    remove,
+    guard,
+  };
+}

@@ -1,0 +1,90 @@
+import { router } from "expo-router";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { Button, Tappable } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Icon } from "@/components/Icon";
+import { LongList } from "@/components/LongList";
+import { Placeholder } from "@/components/Placeholder";
+import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { Heading, Words } from "@/components/Words";
+import { YearPicker } from "@/components/YearPicker";
+import { FLOATING_SHADOW } from "@/config/palette";
+import { recordRoute } from "@/hooks/routes";
+import { usePlacesById } from "@/hooks/usePlaces";
+import { useStandings } from "@/hooks/useStandings";
+import { useVisitPages, useVisitsPerYear } from "@/hooks/useVisits";
+import { yearOf, type Period } from "@/models/calendar";
+import type { Visit } from "@/models/visit";
+import { countOf } from "@/models/wording";
+import { VisitRow } from "./VisitRow";
+
+/** Puts each year before its first visit. */
+function withYears(visits: Visit[]) {
+  let current: number | undefined;
+  return visits.flatMap((visit) => (yearOf(visit.date) === current ? [visit] : [(current = yearOf(visit.date)), visit]));
+}
+
+const YearHeading = ({ year, visits }: { year: number; visits: number }) => (
+  <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-5 pb-1 pt-4">
+    <Heading>{year}</Heading>
+    <Words tone="muted">{countOf(visits, "visit")}</Words>
+  </View>
+);
+
+const record = () => router.push(recordRoute());
+
+export function VisitsScreen() {
+  const years = useVisitsPerYear();
+  const places = usePlacesById();
+  const standings = useStandings();
+  const [chosen, setChosen] = useState<Period>("overall");
+  const options: Period[] = ["overall", ...(years?.map(({ year }) => year) ?? [])];
+  const period = options.includes(chosen) ? chosen : "overall";
+  const { pages, loadMore } = useVisitPages(period);
+  const rows = useMemo(() => pages && withYears(pages.flat()), [pages]);
+  const loaded = rows && years && places && standings;
+
+  return (
+    <ScreenFrame
+      title="Visits"
+      controls={options.length > 2 && <YearPicker options={options} value={period} onChange={setChosen} overallName="All years" />}
+    >
+      {loaded ? (
+        <LongList
+          arrangement={period}
+          data={rows}
+          keyExtractor={(row) => (typeof row === "number" ? String(row) : row.id)}
+          getItemType={(row) => typeof row}
+          renderItem={({ item }) =>
+            typeof item === "number" ? (
+              <YearHeading year={item} visits={years.find(({ year }) => year === item)?.visits ?? 0} />
+            ) : (
+              <VisitRow visit={item} place={places.get(item.placeId)} standings={standings} />
+            )
+          }
+          onEndReachedThreshold={2}
+          onEndReached={() => void loadMore()}
+          ListEmptyComponent={
+            <EmptyState icon="book-outline" title="No visits yet" message="Record today’s visit, or one from years ago.">
+              <Button label="Record Visit" onPress={record} />
+            </EmptyState>
+          }
+          ListFooterComponent={<View className="h-24" />}
+        />
+      ) : (
+        <Page>
+          <Placeholder blocks={5} />
+        </Page>
+      )}
+      <Tappable
+        aria-label="Add a visit"
+        onPress={record}
+        className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-emphasis"
+        style={FLOATING_SHADOW}
+      >
+        <Icon name="add" tone="on-emphasis" size={36} />
+      </Tappable>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,9 @@
+import { z } from "zod";
+import { OPENING_CAMERA, type Camera } from "@/models/mapView";
+import { savedStore } from "./savedStore";
+
+const cameraSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number(), zoom: z.number().min(0).max(23) });
+
+export const cameraStore = savedStore("map", z.object({ camera: cameraSchema.catch(OPENING_CAMERA) }));
+
+export const rememberCamera = (camera: Camera) => void cameraStore.save({ camera }).catch(console.warn);

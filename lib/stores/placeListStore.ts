@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { create } from "zustand";
+import { CATEGORIES } from "@/models/place";
+import { ordersFor, PLACE_ORDERS, VISITED_STATES, type PlaceFilter, type PlaceOrder } from "@/models/placeList";
+import { savedStore } from "./savedStore";
+
+export const usePlaceList = savedStore(
+  "placeList",
+  z.object({
+    categories: z.array(z.enum(CATEGORIES)).catch([]),
+    visited: z.enum(VISITED_STATES).catch("all"),
+    order: z.enum(PLACE_ORDERS).catch("alphabetical"),
+  })
+);
+
+export const usePlaceSearch = create(() => ({ typed: "" }));
+
+/** An order that the resulting filter does not offer falls back to Alphabetical. */
+export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder }>) {
+  const next = { ...usePlaceList.getState(), ...change };
+  usePlaceList.save({ ...next, order: ordersFor(next).includes(next.order) ? next.order : "alphabetical" }).catch(console.warn);
+}
+
+export function showAllPlaces() {
+  usePlaceSearch.setState({ typed: "" });
+  arrangePlaces({ categories: [], visited: "all" });
+}

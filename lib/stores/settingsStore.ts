@@ -1,0 +1,18 @@
+import { z } from "zod";
+import { REMINDER_DELAYS, REMINDER_PERMISSIONS } from "@/models/reminderSettings";
+import { savedStore } from "./savedStore";
+
+const localUnits = () => (/-(US|GB)\b/.test(Intl.DateTimeFormat().resolvedOptions().locale) ? "mi" : "km");
+
+const settingsSchema = z.object({
+  units: z.enum(["km", "mi"]).catch(localUnits),
+  placePhotos: z.enum(["unasked", "on", "off"]).catch("unasked"),
+  reminderOn: z.boolean().catch(false),
+  reminderDelayMin: z.literal(REMINDER_DELAYS).catch(30),
+  /** Why reminders were last turned off for the user. */
+  missingPermission: z.enum(REMINDER_PERMISSIONS).nullable().catch(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const useSettings = savedStore("settings", settingsSchema);

@@ -1,0 +1,31 @@
+import { read } from "@/db/connection";
+import { selectGoals } from "@/db/goals";
+import { selectLastTemple } from "@/db/tallies";
+import { onCommit } from "@/journal/commit";
+import { today, yearOf } from "@/models/calendar";
+import { primaryOf } from "@/models/goal";
+import { createQueue } from "@/models/queue";
+import { widgetSummaryOf } from "@/models/widgetFace";
+import { homeWidget } from "./homeWidget";
+
+const enqueue = createQueue();
+
+export const refreshWidget = () =>
+  enqueue(async () => {
+    if (!homeWidget) return;
+    const year = yearOf(today());
+    const summary = await read(async (sql) => {
+      const years = [await selectGoals(sql, year), await selectGoals(sql, year + 1)];
+      return widgetSummaryOf(
+        years.flatMap((goals) => primaryOf(goals) ?? []),
+        await selectLastTemple(sql)
+      );
+    });
+    await homeWidget.show(summary, year);
+  });
+
+/** Runs as the app's code loads, with or without a screen. */
+export function registerWidget() {
+  homeWidget?.register?.();
+  onCommit((change) => change !== "achievements" && refreshWidget());
+}

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite's web build loads SQLite as WebAssembly.
+config.resolver.assetExts.push("wasm");
+// The web build has the app config compiled into it, and Metro's cache would not notice a new feed address.
+config.cacheVersion = process.env.CATALOGUE_FEED_URL ?? "";
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

@@ -1,0 +1,24 @@
+import { readFileSync, statSync } from "node:fs";
+import { resolve } from "node:path";
+import { checkCatalogueSize, readCatalogue } from "@/catalogue/readCatalogue";
+import { CATEGORIES, CATEGORY_NAMES } from "@/models/place";
+
+const [file] = process.argv.slice(2);
+if (!file) {
+  console.error("Usage: pnpm catalogue:check FILE");
+  process.exit(2);
+}
+
+try {
+  // pnpm runs scripts from the project's root, and INIT_CWD is where it was called.
+  const path = resolve(process.env.INIT_CWD ?? ".", file);
+  checkCatalogueSize(statSync(path).size);
+  const { version, places } = readCatalogue(readFileSync(path));
+  console.log(`Version: ${version}`);
+  for (const category of CATEGORIES)
+    console.log(`${CATEGORY_NAMES[category].many}: ${places.filter((place) => place.category === category).length}`);
+  console.log(`Total: ${places.length}`);
+} catch (error) {
+  console.error(`${file}: ${(error as Error).message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,50 @@
+// Made-up journals for benchmarks, browser flows and screenshots. Nothing here ships in the app.
+import type { Database } from "sql.js";
+import { ORDINANCE_TYPES, type Ordinances } from "../lib/models/visit";
+
+export interface SampleVisit {
+  id?: string;
+  place: string;
+  date: string;
+  ordinances?: Partial<Ordinances>;
+  notes?: string;
+  photo?: string;
+}
+
+/** Inserts rows directly, so achievements follow only at the app's next launch or write. */
+export function insertVisits(database: Database, visits: SampleVisit[]) {
+  const insert = database.prepare(`
+    INSERT INTO visits (id, placeId, category, date, notes, photo, createdAt, ${ORDINANCE_TYPES.join(", ")})
+    VALUES (?1, ?2, (SELECT category FROM places WHERE id = ?2), ?, ?, ?, '2020-01-01T00:00:00.000Z', ?, ?, ?, ?, ?)`);
+  database.run("BEGIN");
+  for (const { id = crypto.randomUUID(), place, date, ordinances = {}, notes = "", photo = null } of visits) {
+    insert.run([id, place, date, notes, photo, ...ORDINANCE_TYPES.map((type) => ordinances[type] ?? 0)]);
+  }
+  database.run("COMMIT");
+  insert.free();
+}
+
+/** Returns a function that gives repeatable whole numbers below its argument. */
+export function seededRandom(seed: number) {
+  let state = seed;
+  return (below: number) => Math.floor(((state = (state * 48271) % 2147483647) / 2147483647) * below);
+}
+
+const DAY_MS = 86_400_000;
+
+/** A day in the twenty years before 2026. */
+export const randomDay = (random: ReturnType<typeof seededRandom>) =>
+  new Date(Date.UTC(2006, 0, 1) + random(7305) * DAY_MS).toISOString().slice(0, 10);
+
+const NOTES = ["", "", "Went with the family.", "Early session, then breakfast together. Took names from Grandmother’s line."];
+
+/** Visits in no order of date, spread over the given places. A temple visit gets 1 to `mostOrdinances` ordinances. */
+export function lifetimeOf(count: number, places: { id: string; category: string }[], mostOrdinances: number, seed = 1830): SampleVisit[] {
+  const random = seededRandom(seed);
+  const any = <Item>(items: readonly Item[]) => items[random(items.length)] as Item;
+  return Array.from({ length: count }, () => {
+    const { id, category } = any(places);
+    const ordinances = category === "temple" && mostOrdinances > 0 ? { [any(ORDINANCE_TYPES)]: 1 + random(mostOrdinances) } : {};
+    return { place: id, date: randomDay(random), ordinances, notes: any(NOTES) };
+  });
+}
