@@ -2,10 +2,11 @@ import "../global.css";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { MessageHost } from "@/components/MessageHost";
+import { sceneLayout } from "@/components/Scene";
 import { usePalette } from "@/hooks/useAppearance";
 import { useStartup } from "@/hooks/useStartup";
 import { readCache } from "@/query/cache";
@@ -13,6 +14,9 @@ import { CrashScreen, UnopenedScreen } from "@/screens/TroubleScreens";
 
 // A screen opened by a link has the tabs beneath it, so leaving it lands in the app.
 export const unstable_settings = { anchor: "(tabs)" };
+
+// Otherwise a browser collapses the screen beneath, and its list loses its place.
+const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Screens() {
   const { settled, error, retry } = useStartup();
@@ -22,7 +26,7 @@ function Screens() {
   if (error) return <UnopenedScreen error={error} onRetry={retry} />;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle, animation }} unstable_screenErrorBoundary={CrashScreen} />
+      <Stack screenOptions={{ headerShown: false, contentStyle, animation, presentation }} screenLayout={sceneLayout} unstable_screenErrorBoundary={CrashScreen} />
       <MessageHost />
     </>
   );

@@ -1,8 +1,19 @@
-/** Has the browser ask before it closes or reloads the page. Returns the function that stops this. */
-export function askBeforeUnload() {
-  const hold = (event: BeforeUnloadEvent) => event.preventDefault();
-  window.addEventListener("beforeunload", hold);
-  return () => window.removeEventListener("beforeunload", hold);
+let guard: { href: string; onBack: () => void } | null = null;
+
+// Added as the app loads, so that it runs before the router's listener, which lets the browser's Back past any guard.
+window.addEventListener("popstate", (event) => {
+  if (!guard) return;
+  event.stopImmediatePropagation();
+  if (window.location.href === guard.href) guard.onBack();
+  else window.history.forward();
+});
+
+window.addEventListener("beforeunload", (event) => guard && event.preventDefault());
+
+/** Has the browser ask before it closes or reloads the page, and turns its Back button into `onBack`. Returns the function that stops both. */
+export function guardPage(onBack: () => void) {
+  guard = { href: window.location.href, onBack };
+  return () => void (guard = null);
 }
 
 /** expo-sqlite's worker cannot recover from a failed start, so trying again takes a new page. */

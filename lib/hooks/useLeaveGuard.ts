@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { askBeforeUnload } from "@/device/page";
+import { guardPage } from "@/device/page";
 
 /** While `active`, holds any navigation away from the screen until the user answers. */
 export function useLeaveGuard(active: boolean) {
@@ -13,7 +13,7 @@ export function useLeaveGuard(active: boolean) {
     setHeld(data.action);
     setAsking(true);
   });
-  useEffect(() => (active ? askBeforeUnload() : undefined), [active]);
+  useEffect(() => (active ? guardPage(() => navigation.goBack()) : undefined), [active, navigation]);
 
   return { asking, stopAsking: () => setAsking(false), leave: () => held && navigation.dispatch(held) };
 }

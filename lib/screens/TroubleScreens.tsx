@@ -25,6 +25,11 @@ export function UnopenedScreen({ error, onRetry }: { error: Error; onRetry: () =
   );
 }
 
+function goToSummary() {
+if (router.canDismiss()) router.dismissAll();
+router.navigate("/");
+}
+
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   async function tryAgain() {
     await readCache.resetQueries({ predicate: ({ state }) => state.status === "error" });
@@ -40,7 +45,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           message={`Your saved visits are safe.\n\n${explain(error)}`}
         >
           <Button label="Try again" onPress={() => void tryAgain()} />
-          <Button label="Go to Summary" look="tinted" onPress={() => router.dismissTo("/")} />
+          <Button label="Go to Summary" look="tinted" onPress={goToSummary} />
         </EmptyState>
       </Page>
     </ScreenFrame>

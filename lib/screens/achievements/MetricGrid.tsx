@@ -8,7 +8,7 @@ import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
 import { formatDay } from "@/models/calendar";
 import type { Metric } from "@/models/milestones";
-import { METRIC_WORDS, progressOf, titleOf, whenAndWhere } from "@/models/milestoneWords";
+import { METRIC_WORDS, progressOf, titleOf } from "@/models/milestoneWords";
 import { isEarned, type Standing } from "@/models/standings";
 
 const NARROWEST_TILE = 140;
@@ -17,12 +17,12 @@ const PAGE_MARGINS = 32;
 
 function Tile({ standing }: { standing: Standing }) {
   const earned = isEarned(standing);
-  const state = earned ? `Reached ${whenAndWhere(standing)}` : `${standing.next ? "Next" : "Not yet reached"}, ${progressOf(standing)}`;
+  
   const frame = earned ? "border-gold bg-gold-tint" : standing.next ? "border-emphasis bg-card" : "border-line bg-card";
   return (
     <Tappable
       testID={`tile-${standing.id}`}
-      aria-label={`${titleOf(standing)}. ${state}`}
+      
       onPress={() => router.push(achievementRoute(standing.id))}
       className={`grow items-center gap-1 rounded-card border-2 px-2.5 py-3 ${frame}`}
     >

@@ -34,7 +34,7 @@ export default function OutlineMap({ ref, pins, here, initialCamera, onCameraCha
   useImperativeHandle(ref, () => ({ moveTo: ({ lat, lon, zoom }, animate) => map.current?.setView([lat, lon], zoom, { animate }) }));
 
   const create = useEffectEvent((element: HTMLElement) => {
-    const options = { minZoom: 1, maxZoom: 18, attributionControl: false, preferCanvas: true, worldCopyJump: true, trackResize: false };
+    const options = { minZoom: 1, maxZoom: 18, attributionControl: false, preferCanvas: true, worldCopyJump: true };
     const created = Leaflet.map(element, options).setView([initialCamera.lat, initialCamera.lon], initialCamera.zoom);
     return created.on("moveend", () =>
       onCameraChange({ lat: created.getCenter().lat, lon: created.getCenter().lng, zoom: created.getZoom() })
@@ -43,14 +43,12 @@ export default function OutlineMap({ ref, pins, here, initialCamera, onCameraCha
 
   useEffect(() => {
     if (!frame.current) return;
-    const element = frame.current;
+    
     const shown = markers.current;
-    const created = (map.current = create(element));
-    // A screen pushed over the map collapses it to nothing, which must not count as a new size.
-    const observer = new ResizeObserver(() => element.clientWidth > 0 && created.invalidateSize());
-    observer.observe(element);
+    const created = (map.current = create(frame.current));
+    
     return () => {
-      observer.disconnect();
+      
       shown.clear();
       created.remove();
     };

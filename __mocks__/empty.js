@@ -1,0 +1,2 @@
+// Stands in for style sheets, which have no effect under Jest.
+module.exports = {};

@@ -1,0 +1,54 @@
+import { launch, travelTo, withFreshPhone } from "../support/phone";
+import { system } from "../support/phoneSystem";
+import { HOME, MANTI } from "../support/places";
+
+withFreshPhone();
+
+const choose = (app, title) =>
+  app.act(() => system.process.actionListeners.forEach((listener) => listener(system.homeActions.find((action) => action.title === title))));
+
+test("a cold start by Record Visit presets the place within 1 km, once, and leaving lands in the app", async () => {
+  await travelTo({ lat: MANTI.lat + 0.008, lon: MANTI.lon });
+  system.launchAction = { id: "record", title: "Record Visit" };
+  const app = await launch();
+  expect([app.router.getPathname(), app.shows("Manti Utah Temple"), app.shows("Choose a place")]).toEqual(["/record", true, false]);
+  await app.press("Back");
+  expect(app.router.getPathname()).toBe("/");
+
+  app.router.unmount();
+  await app.mount();
+  expect(app.router.getPathname()).toBe("/");
+});
+
+test("each action works from a warm start", async () => {
+  await travelTo(HOME);
+  const app = await launch("/settings");
+  expect(system.homeActions.map(({ title }) => title)).toEqual(["Nearest Places", "Random Place", "Record Visit"]);
+
+  await choose(app, "Random Place");
+  expect(app.shows("Your visits")).toBe(true);
+  await choose(app, "Nearest Places");
+  expect(app.router.getPathname()).toBe("/places");
+  expect(app.screen.getAllByTestId("place-row")[0]).toHaveTextContent(/^Manti Utah Temple/);
+  await choose(app, "Record Visit");
+  expect(app.screen.getAllByTestId("place-choice")[0]).toHaveTextContent(/^Aba Nigeria Temple/);
+});
+
+test("without location, Nearest Places is alphabetical and Nearest is disabled", async () => {
+  system.answers.location = "denied";
+  system.launchAction = { id: "nearest", title: "Nearest Places" };
+  const app = await launch();
+  expect(app.shows("514 places · Alphabetical")).toBe(true);
+  await app.press(/Sort/);
+  expect(app.screen.getByRole("radio", { name: /Nearest/ })).toBeDisabled();
+  expect(app.shows("Allow location to sort by distance")).toBe(true);
+});
+
+test("an action never discards a changed form without asking", async () => {
+  await travelTo(HOME);
+  const app = await launch(`/record?place=${MANTI.id}`);
+  await app.type("Notes", "Half a thought");
+  await choose(app, "Nearest Places");
+  await app.press("Keep editing");
+  expect(app.screen.getByLabelText("Notes").props.value).toBe("Half a thought");
+});

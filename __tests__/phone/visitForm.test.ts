@@ -1,0 +1,79 @@
+import { storage } from "expo-file-system";
+import { Platform } from "react-native";
+import { launch, withFreshPhone } from "../support/phone";
+import { system } from "../support/phoneSystem";
+import { MANTI } from "../support/places";
+
+withFreshPhone();
+
+const openForm = () => launch(`/record?place=${MANTI.id}`);
+const storedPhotos = () => [...storage.files].filter(([uri]) => uri.includes("/photos/")).map(([, size]) => size);
+
+function pictureOf(size) {
+  storage.files.set("file:///cache/original.jpg", size);
+  return { canceled: false, assets: [{ uri: "file:///cache/original.jpg" }] };
+}
+
+async function pickDate(app, day) {
+  const wheels = () => app.screen.queryByTestId("date-wheels");
+  if (!wheels()) await app.press(/^Date: /);
+  const picker = Platform.OS === "ios" ? wheels().props : system.process.dateDialog;
+  expect([picker.timeZoneName, picker.maximumDate]).toEqual(["UTC", undefined]);
+  await app.act(() => picker.onValueChange({}, new Date(`${day}T00:00:00Z`)));
+}
+
+test("check 3: tomorrow disables Save; an old date saves, and its unlock is spoken as a memory", async () => {
+  const app = await openForm();
+  await pickDate(app, "2027-01-07");
+  expect(app.screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  await pickDate(app, "2006-03-11");
+  await app.press("More endowments");
+  await app.press("Save");
+  const memory = "Your first temple visit was on 11 March 2006 at Manti Utah Temple.";
+  await app.act(() => undefined);
+  expect([app.router.getPathname(), app.shows(memory)]).toEqual(["/", true]);
+  expect(jest.requireActual("react-native").AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining(memory));
+  expect(await app.read(app.selectLastEntered)).toMatchObject({ date: "2006-03-11", ordinances: { endowment: 1 } });
+});
+
+test("a refused camera is explained, and a library photo is then scaled and saved with the visit", async () => {
+  system.answers.camera = "denied";
+  const app = await openForm();
+  await app.press(/Take photo/);
+  expect([app.shows(/not allowed to use your camera/), app.shows("Open phone settings")]).toEqual([true, true]);
+  expect(app.screen.getByRole("button", { name: "Save" })).toBeEnabled();
+  system.pickerResult = pictureOf("3000x4000");
+  await app.press(/Choose photo/);
+  await app.press("Save");
+  expect(storedPhotos()).toEqual(["1536x2048"]);
+});
+
+test("a failed save keeps the form and says why, and can be tried again", async () => {
+  const app = await openForm();
+  await app.type("Notes", "Not to be lost");
+  system.pickerResult = pictureOf("800x600");
+  await app.press(/Choose photo/);
+  storage.full = true;
+  await app.press("Save");
+  expect(app.shows(/The visit was not saved. This device’s storage is full/)).toBe(true);
+  expect(await app.read(app.selectLastEntered)).toBeNull();
+  storage.full = false;
+  await app.press("Save");
+  expect(await app.read(app.selectLastEntered)).toMatchObject({ notes: "Not to be lost" });
+});
+
+test("if the app is destroyed behind the camera, Android gets its form and photo back", async () => {
+  let app = await openForm();
+  await app.type("Notes", "Written before the camera");
+  system.pickerResult = new Promise(() => undefined);
+  await app.press(/Take photo/);
+  system.pendingPick = pictureOf("800x600");
+
+  app = await launch();
+  expect(app.router.getPathname()).toBe(Platform.OS === "android" ? "/record" : "/");
+  if (Platform.OS === "ios") return;
+  await app.press("Save");
+  expect(await app.read(app.selectLastEntered)).toMatchObject({ placeId: MANTI.id, notes: "Written before the camera" });
+  expect(storedPhotos()).toEqual(["800x600"]);
+  expect((await launch()).router.getPathname()).toBe("/");
+});

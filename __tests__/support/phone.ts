@@ -1,0 +1,98 @@
+import { eraseDevice, restart } from "./journal";
+import { freshProcess, listen, moveTo, reportRegions, resetSystem, system } from "./phoneSystem";
+
+const nextTurn = jest.requireActual("node:timers/promises").setImmediate;
+
+/** The running app's Testing Library, or null while it has no screen. */
+let ui = null;
+
+/** Lets the app finish what it is doing, while a little time passes. */
+export async function settle(milliseconds = 600) {
+  for (let step = 0; step < 6; step++) {
+    const pass = async () => {
+      await Promise.all(system.process.deliveries.splice(0));
+      await jest.advanceTimersByTimeAsync(milliseconds / 6);
+      await nextTurn();
+    };
+    await (ui ? ui.act(pass) : pass());
+  }
+}
+
+export function killApp() {
+  ui?.cleanup();
+  ui = null;
+  jest.clearAllTimers();
+  system.process = freshProcess();
+}
+
+/** Starts the app's code with no screen, as the system does for a region event or a widget. Returns the journal's functions. */
+export async function startHeadless() {
+  killApp();
+  const journal = restart();
+  const { AppRegistry, AppState, Linking, NativeModules } = jest.requireActual("react-native");
+  AppState.addEventListener = (_, listener) => listen(system.process.appStateListeners, listener);
+  Linking.openURL = async (url) => void system.openedLinks.push(url);
+  Linking.openSettings = async () => void system.openedLinks.push("settings");
+  jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation((_, provider) => (system.process.widgetTask = provider()));
+  NativeModules.AndroidWidget = {
+    getWidgetInfo: async (widgetName) => (system.widgetBroken ? Promise.reject(new Error("No launcher")) : [{ widgetName, widgetId: 1 }]),
+    drawWidgetById: (trees, name) => (system.widget = { name, ...trees }),
+  };
+  jest.requireActual("../../background");
+  reportRegions(true);
+  await settle();
+  return journal;
+}
+
+/** Starts the app with its screens, through the real routes. */
+export async function launch(initialUrl = "/") {
+  const journal = await startHeadless();
+  const library = jest.requireActual("expo-router/testing-library");
+  ui = library;
+  const app = {
+    ...journal,
+    get screen() {
+      return library.screen;
+    },
+    async mount(url = "/") {
+      app.router = library.renderRouter("./app", { initialUrl: url });
+      await settle();
+    },
+    async act(action) {
+      await library.act(async () => void (await action()));
+      await settle();
+    },
+    async fire(element, event, ...data) {
+      library.fireEvent(element, event, ...data);
+      await settle();
+    },
+    press: (name, role = "button") => app.fire(library.screen.getByRole(role, { name }), "press"),
+    type: (label, text) => app.fire(library.screen.getByLabelText(label), "changeText", text),
+    tab: (name) => app.fire(library.screen.getByTestId(`tab-${name}`), "press"),
+    shows: (text) => library.screen.queryAllByText(text).length > 0,
+    foreground: () => app.act(() => [...system.process.appStateListeners].forEach((listener) => listener("active"))),
+  };
+  await app.mount(initialUrl);
+  return app;
+}
+
+export async function travelTo(point) {
+  moveTo(point);
+  await settle();
+}
+
+export const waitMinutes = (minutes) => jest.setSystemTime(Date.now() + minutes * 60_000);
+
+/** Gives each test a phone with nothing on it, on the morning of 6 January 2027. */
+export function withFreshPhone() {
+  beforeEach(async () => {
+    await eraseDevice();
+    globalThis.asyncItems?.clear();
+    resetSystem();
+    jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
+  });
+  afterEach(() => {
+    killApp();
+    jest.useRealTimers();
+  });
+}

@@ -1,0 +1,9 @@
+import catalogue from "../../assets/data/catalogue.json";
+
+export const bundledPlaces = catalogue.places;
+export const placeNamed = (name) => bundledPlaces.find((place) => place.name === name);
+
+export const MANTI = placeNamed("Manti Utah Temple");
+export const LOGAN = placeNamed("Logan Utah Temple");
+/** About 2.6 km south of the Manti temple, and near no other place. */
+export const HOME = { lat: 39.25, lon: -111.64 };
