@@ -4,7 +4,8 @@ const { permission, reportRegions, system } = require("../__tests__/support/phon
 const { LocationAccuracy, LocationGeofencingEventType } = jest.requireActual("expo-location/src/Location.types");
 
 function foreground(ask) {
-  const detail = Platform.OS === "ios" ? { accuracy: system.precise ? "full" : "reduced" } : { accuracy: system.precise ? "fine" : "coarse" };
+  const detail =
+    Platform.OS === "ios" ? { accuracy: system.precise ? "full" : "reduced" } : { accuracy: system.precise ? "fine" : "coarse" };
   return { ...permission("location", ask), [Platform.OS]: detail };
 }
 
@@ -28,7 +29,8 @@ module.exports = {
   },
   async startGeofencingAsync(name, regions) {
     need("background");
-    if (regions.length === 0) throw new Error("Regions array cannot be empty. Use `stopGeofencingAsync` if you want to stop geofencing all regions");
+    if (regions.length === 0)
+      throw new Error("Regions array cannot be empty. Use `stopGeofencingAsync` if you want to stop geofencing all regions");
     system.registeredTasks.set(name, { regions });
     system.registrations++;
     reportRegions(true);

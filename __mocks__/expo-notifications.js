@@ -5,7 +5,8 @@ const { AndroidImportance } = jest.requireActual("expo-notifications/src/Notific
 const { SchedulableTriggerInputTypes } = jest.requireActual("expo-notifications/src/Notifications.types");
 
 function removeIf(test) {
-  for (const [identifier, notification] of system.scheduled) if (test(notification, notification.dueAt <= Date.now())) system.scheduled.delete(identifier);
+  for (const [identifier, notification] of system.scheduled)
+    if (test(notification, notification.dueAt <= Date.now())) system.scheduled.delete(identifier);
 }
 
 module.exports = {

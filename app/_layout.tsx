@@ -26,7 +26,11 @@ function Screens() {
   if (error) return <UnopenedScreen error={error} onRetry={retry} />;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle, animation, presentation }} screenLayout={sceneLayout} unstable_screenErrorBoundary={CrashScreen} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle, animation, presentation }}
+        screenLayout={sceneLayout}
+        unstable_screenErrorBoundary={CrashScreen}
+      />
       <MessageHost />
     </>
   );

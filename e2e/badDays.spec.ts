@@ -12,8 +12,8 @@ const sabotageWrite = (page, nth, how) =>
       let writes = 0;
       prototype.write = function (...parts) {
         // Only a write that grows a file needs space.
-const fits = how === "full" && parts[1].at + parts[0].byteLength <= this.getSize();
-if (how === "recover" || fits || ++writes < nth) return write.apply(this, parts);
+        const fits = how === "full" && parts[1].at + parts[0].byteLength <= this.getSize();
+        if (how === "recover" || fits || ++writes < nth) return write.apply(this, parts);
         if (how === "full") throw new DOMException("No space available for this operation", "QuotaExceededError");
         // Stops here for good, with the file half written, until the page is killed.
         console.log("frozen");
@@ -67,11 +67,11 @@ test("full storage keeps the form and says why, and the save works once there is
   await app.seed(yearlyVisits(1), `/record?place=${MANTI}`);
   await app.fill({ Notes: "Not to be lost" });
   for (const nth of [1, 2, 6, 12]) {
-await sabotageWrite(page, nth, "full");
-await app.tap("Save");
-await expect(app.text(/The visit was not saved.*full/)).toBeVisible();
-await expect(app.field("Notes")).toHaveValue("Not to be lost");
-}
+    await sabotageWrite(page, nth, "full");
+    await app.tap("Save");
+    await expect(app.text(/The visit was not saved.*full/)).toBeVisible();
+    await expect(app.field("Notes")).toHaveValue("Not to be lost");
+  }
   await sabotageWrite(page, 1, "recover");
   await app.save();
   await app.open("/visits");

@@ -4,7 +4,7 @@ import { tourEveryScreen } from "./support/tour";
 /** Runs in the page: text that is cut off or runs past the screen's edge, and controls smaller than a thumb. */
 function layoutFaults() {
   const shown = (selector) => [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility({ visibilityProperty: true }));
-  const cut = shown('div[dir="auto"], h1')
+  const cut = shown('div[dir="auto"], h1, h2')
     .filter((node) => !node.closest('[aria-label="Legend"]') && !/^A long drive/.test(node.textContent))
     .filter((node) => node.scrollWidth > node.clientWidth + 1 || node.getBoundingClientRect().right > innerWidth + 1);
   const small = shown('button, input, [role="radio"], [role="checkbox"], [role="switch"], [role="tab"]').filter(

@@ -5,7 +5,9 @@ import { HOME, MANTI } from "../support/places";
 withFreshPhone();
 
 const choose = (app, title) =>
-  app.act(() => system.process.actionListeners.forEach((listener) => listener(system.homeActions.find((action) => action.title === title))));
+  app.act(() =>
+    system.process.actionListeners.forEach((listener) => listener(system.homeActions.find((action) => action.title === title)))
+  );
 
 test("a cold start by Record Visit presets the place within 1 km, once, and leaving lands in the app", async () => {
   await travelTo({ lat: MANTI.lat + 0.008, lon: MANTI.lon });

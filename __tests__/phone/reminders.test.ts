@@ -116,7 +116,7 @@ test("the 20 nearest real places are watched at 300 m, and again after moving fa
   const registrations = system.registrations;
   await travelTo(HOME);
   expect(system.registrations).toBe(registrations);
-  await travelTo({ lat: 41.7, lon: -111.85 });
+  await travelTo({ lat: LOGAN.lat, lon: LOGAN.lon + 0.03 });
   expect(ids()[0]).toBe(LOGAN.id);
   expect(ids()).not.toContain(MANTI.id);
 
@@ -152,7 +152,8 @@ test("returning to the app registers again, and turns reminders off if a permiss
   expect([isOn(app), system.registrations, waiting()]).toEqual([true, registrations + 1, []]);
 
   await visit(MANTI);
-  if (Platform.OS === "android") system.channels.get("leave-reminders").importance = jest.requireMock("expo-notifications").AndroidImportance.NONE;
+  if (Platform.OS === "android")
+    system.channels.get("leave-reminders").importance = jest.requireMock("expo-notifications").AndroidImportance.NONE;
   else system.permissions.notifications = "denied";
   await app.foreground();
   expect([isOn(app), app.shows(/notifications are not allowed/), waiting(), system.registeredTasks.size]).toEqual([false, true, [], 0]);

@@ -32,7 +32,9 @@ test("check 3: tomorrow disables Save; an old date saves, and its unlock is spok
   const memory = "Your first temple visit was on 11 March 2006 at Manti Utah Temple.";
   await app.act(() => undefined);
   expect([app.router.getPathname(), app.shows(memory)]).toEqual(["/", true]);
-  expect(jest.requireActual("react-native").AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining(memory));
+  expect(jest.requireActual("react-native").AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining(memory)
+  );
   expect(await app.read(app.selectLastEntered)).toMatchObject({ date: "2006-03-11", ordinances: { endowment: 1 } });
 });
 

@@ -12,7 +12,9 @@ const flatten = (node) => (node?.props ? [node, ...[node.children ?? node.props.
 function drawOnIos(props) {
   const jsx = (type, nodeProps) => ({ type, props: nodeProps });
   const views = ["VStack", "Text", "ProgressView", "Spacer"].map((name) => [name, name]);
-  const modifiers = "containerBackground font foregroundStyle frame lineLimit minimumScaleFactor tint".split(" ").map((name) => [name, () => name]);
+  const modifiers = "containerBackground font foregroundStyle frame lineLimit minimumScaleFactor tint"
+    .split(" ")
+    .map((name) => [name, () => name]);
   const scope = { _jsx: jsx, _jsxs: jsx, _jsxDEV: jsx, _jsxFileName: "", ...Object.fromEntries([...views, ...modifiers]) };
   const nodes = flatten(runInNewContext(`(${system.widget.layout})`, scope)(props, { colorScheme: "light" }));
   const bar = nodes.find(({ type }) => type === "ProgressView");

@@ -21,7 +21,10 @@ export async function settle(milliseconds = 600) {
 export function killApp() {
   ui?.cleanup();
   ui = null;
+  // Clearing the timers also rewinds the clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   system.process = freshProcess();
 }
 
@@ -51,11 +54,10 @@ export async function launch(initialUrl = "/") {
   ui = library;
   const app = {
     ...journal,
-    get screen() {
-      return library.screen;
-    },
+
     async mount(url = "/") {
       app.router = library.renderRouter("./app", { initialUrl: url });
+      app.screen = library.screen;
       await settle();
     },
     async act(action) {
@@ -91,8 +93,6 @@ export function withFreshPhone() {
     resetSystem();
     jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
   });
-  afterEach(() => {
-    killApp();
-    jest.useRealTimers();
-  });
+  // The timers stay fake: Node's real clearImmediate, given a fake handle by a closing screen, stalls every later immediate.
+  afterEach(killApp);
 }

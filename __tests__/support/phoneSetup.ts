@@ -2,7 +2,10 @@
 process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated/mock", () => ({ ...jest.requireActual("react-native-reanimated/src/mock"), useReducedMotion: () => false }));
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/src/mock"),
+  useReducedMotion: () => false,
+}));
 jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default);
 jest.mock("expo-image", () => ({ Image: "Image" }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
@@ -17,7 +20,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 jest.mock("expo-constants", () => {
   const actual = jest.requireActual("expo-constants");
-  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { version: "1.0.0", extra: globalThis.phoneSystem.build } } };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: { version: "1.0.0", extra: globalThis.phoneSystem.build } },
+  };
 });
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -23,7 +23,13 @@ const freshSystem = () => ({
   process: freshProcess(),
 });
 
-export const freshProcess = () => ({ tasks: new Map(), deliveries: [], tapListeners: new Set(), actionListeners: new Set(), appStateListeners: new Set() });
+export const freshProcess = () => ({
+  tasks: new Map(),
+  deliveries: [],
+  tapListeners: new Set(),
+  actionListeners: new Set(),
+  appStateListeners: new Set(),
+});
 
 export const system = (globalThis.phoneSystem ??= freshSystem());
 
@@ -47,7 +53,8 @@ export function deliver(name, data) {
   else system.registeredTasks.delete(name);
 }
 
-const metresBetween = (a, b) => 111_195 * Math.hypot(a.latitude - b.latitude, (a.longitude - b.longitude) * Math.cos((a.latitude * Math.PI) / 180));
+const metresBetween = (a, b) =>
+  111_195 * Math.hypot(a.latitude - b.latitude, (a.longitude - b.longitude) * Math.cos((a.latitude * Math.PI) / 180));
 
 /** Reports the regions crossed since the last call, or with `all`, the state of every region, as a registration does. */
 export function reportRegions(all = false) {

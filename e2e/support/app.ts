@@ -123,16 +123,19 @@ export const test = base.extend({
   app: async ({ page, now, textScale }, run) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
-    await page.context().addInitScript((offset) => {
-      // Moves the date only. Timers and animations keep real time.
-      
-      const shifted = () => RealDate.now() + offset + (globalThis.clockJump ?? 0);
-      const RealDate = Date;
-      globalThis.Date = new Proxy(RealDate, {
-        construct: (target, parts, kind) => Reflect.construct(target, parts.length ? parts : [shifted()], kind),
-        get: (target, name) => (name === "now" ? shifted : target[name]),
-      });
-    }, Date.parse(now) - Date.now());
+    await page.context().addInitScript(
+      (offset) => {
+        // Moves the date only. Timers and animations keep real time.
+
+        const shifted = () => RealDate.now() + offset + (globalThis.clockJump ?? 0);
+        const RealDate = Date;
+        globalThis.Date = new Proxy(RealDate, {
+          construct: (target, parts, kind) => Reflect.construct(target, parts.length ? parts : [shifted()], kind),
+          get: (target, name) => (name === "now" ? shifted : target[name]),
+        });
+      },
+      Date.parse(now) - Date.now()
+    );
     const browser = await page.context().newCDPSession(page);
     await browser.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
     await run(appOn(page));

@@ -32,8 +32,8 @@ async function readBody({ body, headers }: Response) {
 async function download(url: string, signal: AbortSignal) {
   checkAddress(url);
   // A cached copy would pass for a successful check. Expo's fetch ignores `cache`; in a browser the header would need a preflight.
-const headers = process.env.EXPO_OS === "web" ? undefined : { "Cache-Control": "no-cache" };
-const response = await fetch(url, { signal, headers, cache: "no-store", credentials: "omit" });
+  const headers = process.env.EXPO_OS === "web" ? undefined : { "Cache-Control": "no-cache" };
+  const response = await fetch(url, { signal, headers, cache: "no-store", credentials: "omit" });
   if (!response.ok) throw new Unreachable();
   if (response.redirected) checkAddress(response.url);
   return readBody(response);

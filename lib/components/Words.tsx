@@ -34,4 +34,4 @@ export function Words({ kind = "body", tone = "ink", className = "", ...rest }: 
   return <Text maxFontSizeMultiplier={LARGEST_SCALE[kind]} className={`${KINDS[kind]} ${TONES[tone]} ${className}`} {...rest} />;
 }
 
-export const Heading = (props: Props) => <Words role="heading" kind="heading" {...props} />;
+export const Heading = (props: Props) => <Words role="heading" aria-level={props.kind === "title" ? 1 : 2} kind="heading" {...props} />;

@@ -10,7 +10,8 @@ async function connect() {
   const database = await openDatabaseAsync("journal.db");
   try {
     const sql = sqlOver(database);
-    await sql.exec("PRAGMA busy_timeout = 5000; PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL");
+    // The default 2 MB cache is smaller than the pages that one re-evaluation touches in a long journal.
+    await sql.exec("PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000; PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL");
     await migrate(sql);
     return sql;
   } catch (error) {

@@ -26,11 +26,18 @@ export function defineRegionTasks({ onCrossing, onMovement }: RegionHandlers) {
   });
 }
 
+// Through TaskManager, since expo-location's own calls throw once the permission is gone.
+async function stopTask(task: string) {
+  if (await TaskManager.isTaskRegisteredAsync(task)) await TaskManager.unregisterTaskAsync(task);
+}
+
 export const watchRegions = (centres: (Point & { id: string })[]) =>
-  Location.startGeofencingAsync(
-    REGION_TASK,
-    centres.map(({ id, lat, lon }) => ({ identifier: id, latitude: lat, longitude: lon, radius: REGION_RADIUS_M }))
-  );
+  centres.length === 0
+    ? stopTask(REGION_TASK)
+    : Location.startGeofencingAsync(
+        REGION_TASK,
+        centres.map(({ id, lat, lon }) => ({ identifier: id, latitude: lat, longitude: lon, radius: REGION_RADIUS_M }))
+      );
 
 /** There is no call for significant changes alone. This starts them, beside the cheapest ordinary updates. */
 export const watchMovement = () =>
@@ -40,8 +47,7 @@ export const watchMovement = () =>
     timeInterval: 10 * 60 * 1000,
   });
 
-// Unregistered through TaskManager, since expo-location's own calls throw once the permission is gone.
 export async function stopWatching() {
-  for (const task of [REGION_TASK, MOVEMENT_TASK])
-    if (await TaskManager.isTaskRegisteredAsync(task)) await TaskManager.unregisterTaskAsync(task);
+  await stopTask(REGION_TASK);
+  await stopTask(MOVEMENT_TASK);
 }

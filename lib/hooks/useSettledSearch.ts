@@ -1,6 +1,5 @@
 import { useDebounce } from "use-debounce";
-
-const SEARCH_PAUSE_MS = 150;
+import { SEARCH_PAUSE_MS } from "@/models/search";
 
 /** What was typed, once typing pauses. Clearing takes effect at once. */
 export function useSettledSearch(typed: string) {

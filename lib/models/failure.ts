@@ -19,6 +19,7 @@ export function explain(error: unknown): string {
   if (OUT_OF_SPACE.test(String(error))) return "This device’s storage is full. Free some space and try again.";
   const detail = (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, "");
   // A browser reports a full disk to SQLite as a plain file error.
-  if (/disk I\/O error|unable to open database file/i.test(detail)) return "This device’s storage could not be used. It may be full: free some space and try again.";
+  if (/disk I\/O error|unable to open database file/i.test(detail))
+    return "This device’s storage could not be used. It may be full: free some space and try again.";
   return `The device reported: ${detail}`;
 }

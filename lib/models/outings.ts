@@ -30,7 +30,7 @@ export const outingsSchema = z.object({
   reminders: z.array(reminderSchema).catch([]),
 });
 
-export type Stop = z.infer<typeof stopSchema>;
+type Stop = z.infer<typeof stopSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Outings = z.infer<typeof outingsSchema>;
 

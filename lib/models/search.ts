@@ -1,3 +1,6 @@
+/** How long typing must pause before a search runs. */
+export const SEARCH_PAUSE_MS = 150;
+
 const UNACCENTED: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ð: "d", þ: "th", ı: "i" };
 const APOSTROPHES = /['`´‘’ʻʼ]/g;
 const SEPARATORS = /[\s!-/:-@[-`{-~¡-¿\u2000-\u206f]+/g;

@@ -7,7 +7,7 @@ export const readCache = new QueryClient({
       networkMode: "always",
       staleTime: Infinity,
       retry: false,
-refetchOnWindowFocus: false,
+      refetchOnWindowFocus: false,
       // A first read that fails shows the screen's error page. A failed refresh keeps what is there, and any typed text.
       throwOnError: (_error, query) => query.state.data === undefined,
     },

@@ -1,4 +1,4 @@
-import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "expo-router";
 import { useCallback } from "react";
 import { goBack, placeRoute, recordRoute } from "@/hooks/routes";
 import { loadPlaces } from "@/hooks/usePlaces";
@@ -11,13 +11,15 @@ import { NotFoundScreen } from "./NotFoundScreen";
 import { WaitingScreen } from "./WaitingScreen";
 
 /** Each finds out what it needs, then returns the step that takes this screen's place. */
-const RESOLVERS: Record<(typeof QUICK_ACTIONS)[number]["id"], () => Promise<() => void>> = {
+const RESOLVERS: Record<(typeof QUICK_ACTIONS)[number]["id"], () => Promise<(overScreens: boolean) => void>> = {
   async nearest() {
     const { state } = await askWhereabouts();
-    return () => {
+    return (overScreens) => {
       showAllPlaces();
       // Without a position, Places lists alphabetically and says why.
       arrangePlaces({ order: state === "denied" ? "alphabetical" : "nearest" });
+      // Uncover those screens first: a changed form among them has a question to show.
+      if (overScreens) router.back();
       router.dismissTo("/places");
     };
   },
@@ -33,6 +35,7 @@ const RESOLVERS: Record<(typeof QUICK_ACTIONS)[number]["id"], () => Promise<() =
 };
 
 export function QuickActionScreen() {
+  const navigation = useNavigation();
   const params = useLocalSearchParams<{ action: string }>();
   const action = QUICK_ACTIONS.find(({ id }) => id === params.action);
 
@@ -46,9 +49,9 @@ export function QuickActionScreen() {
       };
       void RESOLVERS[action.id]()
         .catch(giveUp)
-        .then((proceed) => focused && proceed());
+        .then((proceed) => focused && proceed((navigation.getState()?.index ?? 0) > 1));
       return () => void (focused = false);
-    }, [action])
+    }, [action, navigation])
   );
 
   return action ? <WaitingScreen title={action.title} /> : <NotFoundScreen />;

@@ -26,8 +26,8 @@ export function UnopenedScreen({ error, onRetry }: { error: Error; onRetry: () =
 }
 
 function goToSummary() {
-if (router.canDismiss()) router.dismissAll();
-router.navigate("/");
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate("/");
 }
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {

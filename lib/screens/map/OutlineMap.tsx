@@ -43,12 +43,11 @@ export default function OutlineMap({ ref, pins, here, initialCamera, onCameraCha
 
   useEffect(() => {
     if (!frame.current) return;
-    
+
     const shown = markers.current;
     const created = (map.current = create(frame.current));
-    
+
     return () => {
-      
       shown.clear();
       created.remove();
     };
