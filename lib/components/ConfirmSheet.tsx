@@ -3,13 +3,14 @@ import { Button } from "./Button";
 import { Sheet, type SheetControl } from "./Sheet";
 import { Words } from "./Words";
 
-interface Props extends SheetControl {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel: string;
-  onConfirm: () => void;
 }
+
+type Props = Question & SheetControl & { onConfirm: () => void };
 
 export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, ...sheet }: Props) {
   const confirmed = useRef(false);

@@ -1,7 +1,5 @@
-import { useState } from "react";
-import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { ConfirmButton } from "@/components/ConfirmButton";
 import { Problem } from "@/components/Fields";
 import { Words } from "@/components/Words";
 import { useResetMilestone } from "@/hooks/mutations/useResetMilestone";
@@ -10,19 +8,19 @@ import type { Standing } from "@/models/standings";
 
 export function KeptCard({ standing }: { standing: Standing }) {
   const reset = useResetMilestone();
-  const [asking, setAsking] = useState(false);
   return (
     <Card title="Kept for you">
       <Words>{`Your journal now shows ${progressOf(standing)}, and this achievement was kept. If it came from a slip or a trial visit, you can reset it.`}</Words>
       <Problem text={reset.problem} />
-      <Button label="Reset achievement" look="tinted" onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
-        title="Reset this achievement?"
-        message="It will be locked until your journal reaches it again. Your visits stay as they are."
-        confirmLabel="Reset"
-        cancelLabel="Keep it"
+      <ConfirmButton
+        label="Reset achievement"
+        look="tinted"
+        question={{
+          title: "Reset this achievement?",
+          message: "It will be locked until your journal reaches it again. Your visits stay as they are.",
+          confirmLabel: "Reset",
+          cancelLabel: "Keep it",
+        }}
         onConfirm={() => reset.mutate(standing.id)}
       />
     </Card>

@@ -1,9 +1,8 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ChoiceRow } from "@/components/Choices";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { ConfirmButton } from "@/components/ConfirmButton";
 import { Problem } from "@/components/Fields";
 import { GoalBar } from "@/components/GoalBar";
 import { useMarkGoalPrimary } from "@/hooks/mutations/useMarkGoalPrimary";
@@ -13,7 +12,6 @@ import { goalName, type TrackedGoal } from "@/models/goal";
 export function GoalRow({ goal, primary, onEdit }: { goal: TrackedGoal; primary: boolean; onEdit: () => void }) {
   const marking = useMarkGoalPrimary();
   const removing = useRemoveGoal();
-  const [asking, setAsking] = useState(false);
   const name = goalName(goal.type);
   return (
     <Card testID={`goal-${goal.type}`}>
@@ -21,18 +19,21 @@ export function GoalRow({ goal, primary, onEdit }: { goal: TrackedGoal; primary:
       <ChoiceRow label="Primary goal" chosen={primary} onPress={() => marking.mutate(goal.id)} />
       <View className="flex-row flex-wrap gap-2">
         <Button label="Change target" aria-label={`Change target for ${name}`} look="tinted" className="grow" onPress={onEdit} />
-        <Button label="Remove" aria-label={`Remove ${name}`} look="bare" className="grow" onPress={() => setAsking(true)} />
+        <ConfirmButton
+          label="Remove"
+          aria-label={`Remove ${name}`}
+          look="bare"
+          className="grow"
+          question={{
+            title: "Remove this goal?",
+            message: `${name} for ${goal.year} will have no target. Your visits stay as they are.`,
+            confirmLabel: "Remove goal",
+            cancelLabel: "Keep goal",
+          }}
+          onConfirm={() => removing.mutate(goal.id)}
+        />
       </View>
       <Problem text={marking.problem ?? removing.problem} />
-      <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
-        title="Remove this goal?"
-        message={`${name} for ${goal.year} will have no target. Your visits stay as they are.`}
-        confirmLabel="Remove goal"
-        cancelLabel="Keep goal"
-        onConfirm={() => removing.mutate(goal.id)}
-      />
     </Card>
   );
 }

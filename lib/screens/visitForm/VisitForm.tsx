@@ -1,6 +1,6 @@
-import { useState } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { ConfirmButton } from "@/components/ConfirmButton";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { Problem } from "@/components/Fields";
 import { MilestoneLine } from "@/components/MilestoneRow";
@@ -30,23 +30,12 @@ function VisitMilestones({ visitId }: { visitId: string }) {
   );
 }
 
-function DeleteButton({ disabled, onDelete }: { disabled: boolean; onDelete: () => void }) {
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button label="Delete visit" icon="trash-outline" look="danger" disabled={disabled} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
-        title="Delete this visit?"
-        message="Its ordinances, notes and photo will be removed for good. Your achievements stay unlocked."
-        confirmLabel="Delete"
-        cancelLabel="Keep visit"
-        onConfirm={onDelete}
-      />
-    </>
-  );
-}
+const DELETE_QUESTION = {
+  title: "Delete this visit?",
+  message: "Its ordinances, notes and photo will be removed for good. Your achievements stay unlocked.",
+  confirmLabel: "Delete",
+  cancelLabel: "Keep visit",
+};
 
 interface Props {
   title: string;
@@ -82,7 +71,16 @@ export function VisitForm({ title, initial, stored }: Props) {
         )}
         <NotesCard value={draft.notes} problem={problems.notes} onChange={(notes) => change({ notes })} />
         <PhotoCard draft={draft} picking={picking} onChange={(photo) => change({ photo })} />
-        {stored && <DeleteButton disabled={busy} onDelete={remove} />}
+        {stored && (
+          <ConfirmButton
+            label="Delete visit"
+            icon="trash-outline"
+            look="danger"
+            disabled={busy}
+            question={DELETE_QUESTION}
+            onConfirm={remove}
+          />
+        )}
       </Page>
       <ConfirmSheet
         open={guard.asking}
