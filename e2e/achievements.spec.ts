@@ -1,3 +1,5 @@
+import { editDatabase } from "../scripts/browserStorage";
+import { insertVisits } from "../scripts/sampleJournal";
 import { expect, LOGAN, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 
 async function openAchievements(app) {
@@ -109,13 +111,30 @@ test("the card steps aside for a sheet and comes back", async ({ app }) => {
 test.describe("on a small phone at 200% text", () => {
   test.use({ viewport: { width: 320, height: 568 }, textScale: 2 });
 
-  test("one card holds several unlocks, within the screen, with each one reachable", async ({ app, page }) => {
+  test("one save's several unlocks share one card", async ({ app }) => {
     const nine = placesIn("temple").slice(0, 9);
     await app.seed(nine.map(({ id }, index) => ({ place: id, date: `2010-01-0${index + 1}` })));
     await app.record("Manti Utah Temple", { Baptisms: 500 });
     await expect(app.card.getByRole("heading")).toHaveText("4 achievements");
+  });
+
+  test("the card holds six unlocks within the screen, with each one reachable", async ({ app, page }) => {
+    const visits = placesIn("temple")
+      .slice(0, 10)
+      .map(({ id }) => ({ place: id, date: "2010-01-01", ordinances: { baptism: 50 } }));
+    await app.open();
+    await editDatabase(page, (database) => insertVisits(database, visits));
+    await app.open();
+    await expect(app.card.getByRole("heading")).toHaveText("6 achievements");
     await expect(app.card).toBeInViewport({ ratio: 1 });
-    for (const title of ["10 temple visits", "10 different temples", "100 ordinances", "500 ordinances"]) {
+    for (const title of [
+      "First temple visit",
+      "10 temple visits",
+      "5 different temples",
+      "10 different temples",
+      "100 ordinances",
+      "500 ordinances",
+    ]) {
       await app.text(title, app.card).scrollIntoViewIfNeeded();
       await expect(app.text(title, app.card)).toBeInViewport();
     }

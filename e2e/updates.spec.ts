@@ -58,6 +58,8 @@ test("an update renames, retires and hides places on open screens, keeps the jou
     [MANTI, LOGAN].map((place) => ({ place, date: "2027-01-02" })),
     "/places"
   );
+  // The launch check must be over, or it would fetch the reply meant for the button.
+  await app.button(OFFLINE).click();
   await app.tab("settings");
   feed.body = "<!doctype html><title>Hotel sign-in</title>";
   await app.tap("Check for place updates");
