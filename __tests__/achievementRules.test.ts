@@ -69,7 +69,8 @@ test("no statement of a save or delete scans the visits", async () => {
   const plans = [...sources].flatMap((source) => disk.database.exec(`EXPLAIN QUERY PLAN ${source}`)[0]?.values.map((row) => row[3]) ?? []);
   // That index holds only the visits with ordinances, in order, and the query stops at its limit.
   expect(plans.filter((plan) => /^SCAN (v|visits)\b/.test(plan))).toEqual(["SCAN visits USING INDEX visitsWithOrdinances"]);
-  expect(plans.filter((plan) => plan.includes("TEMP B-TREE"))).toHaveLength(1);
+  // The two counts of different places each sort one row per place.
+  expect(plans.filter((plan) => plan.includes("TEMP B-TREE"))).toHaveLength(2);
 });
 
 test("the nearest next milestone is the one with the largest share done, and the latest goes by date", async () => {

@@ -132,7 +132,7 @@ test("a dropped place is flagged, still takes a save, and comes back renamed wit
 
 test("a failure at any statement of the write leaves the old catalogue, version and achievements", async () => {
   expect(await failEveryStatement(() => app.publish([entry("t1", { category: "historic" }), entry("t9")], "next"))).toBeGreaterThanOrEqual(
-    10
+    7
   );
   expect((await outcomeOf(app)).unlocked["visits-1"].visit).toBeNull();
 });

@@ -1,52 +1,58 @@
-import type { Award, Candidate, HeldAward, Runs } from "@/models/awards";
+import type { HeldAward, Link, Runs } from "@/models/awards";
 import { highestThreshold, MEASURES, METRICS, type Metric } from "@/models/milestones";
 import { standingsOf, type NamedAward } from "@/models/standings";
 import type { Sql } from "./sql";
 
-const EARLIEST_VISITS = `
-  SELECT id AS visitId, date, placeId, 1 AS amount FROM visits WHERE category = ? ORDER BY date, seq LIMIT ?`;
-
-const FIRST_VISIT_TO_EACH_PLACE = `
-  SELECT v.id AS visitId, v.date, v.placeId, 1 AS amount
-  FROM places p CROSS JOIN visits v ON v.seq = (SELECT seq FROM visits WHERE placeId = p.id ORDER BY date, seq LIMIT 1)
-  WHERE p.category = ? ORDER BY v.date, v.seq LIMIT ?`;
-
-const EARLIEST_WITH_ORDINANCES = `
-  SELECT id AS visitId, date, placeId, ordinances AS amount FROM visits WHERE ordinances > 0 ORDER BY date, seq LIMIT ?`;
+/** A metric's candidates in journal order. */
+function candidatesFor(metric: Metric) {
+  const measure = MEASURES[metric];
+  if (measure.of === "ordinances") return "SELECT seq, ordinances AS amount FROM visits WHERE ordinances > 0 ORDER BY date, seq";
+  if (measure.of === "visits") return `SELECT seq, 1 AS amount FROM visits WHERE category = '${measure.category}' ORDER BY date, seq`;
+  // A subquery gives one value, so a first visit's date and seq travel as one text that sorts. That spares reading its row.
+  return `
+    WITH firsts AS MATERIALIZED (
+      SELECT (SELECT format('%s%12d', date, seq) FROM visits WHERE placeId = places.id ORDER BY date, seq LIMIT 1) AS position
+      FROM places WHERE category = '${measure.category}'
+    )
+    SELECT CAST(substr(position, -12) AS INTEGER) AS seq, 1 AS amount FROM firsts WHERE position IS NOT NULL ORDER BY position`;
+}
 
 /** Each candidate adds at least 1, so a threshold of n is decided within the first n, however long the journal. */
-function selectRun(sql: Sql, metric: Metric) {
-  const measure = MEASURES[metric];
-  const limit = highestThreshold(metric);
-  if (measure.of === "ordinances") return sql.all<Candidate>(EARLIEST_WITH_ORDINANCES, limit);
-  return sql.all<Candidate>(measure.of === "visits" ? EARLIEST_VISITS : FIRST_VISIT_TO_EACH_PLACE, measure.category, limit);
+const runOf = (metric: Metric) =>
+  `SELECT json_group_array(json_array(seq, amount)) FROM (${candidatesFor(metric)} LIMIT ${highestThreshold(metric)})`;
+
+const AWARDS = `
+  SELECT json_group_array(json_object(
+    'milestoneId', a.milestoneId, 'visitId', a.visitId, 'date', a.date, 'placeId', a.placeId, 'placeName', p.name,
+    'announced', json(iif(a.announced, 'true', 'false')),
+    'visit', iif(v.id IS NULL, NULL, json_object('seq', v.seq, 'date', v.date, 'placeId', v.placeId, 'category', v.category, 'ordinances', v.ordinances))
+  )) FROM achievements a JOIN places p ON p.id = a.placeId LEFT JOIN visits v ON v.id = a.visitId`;
+
+// One row of JSON, since every statement costs three trips to SQLite's thread and every cell a conversion.
+const EVIDENCE = `SELECT (${AWARDS}) AS awards, ${METRICS.map((metric) => `(${runOf(metric)}) AS ${metric}`).join(", ")}`;
+
+/** All that deciding the milestones takes: each metric's run, and the stored awards. */
+export async function selectEvidence(sql: Sql) {
+  const [row] = (await sql.all(EVIDENCE)) as [Record<Metric | "awards", string>];
+  return {
+    runs: Object.fromEntries(METRICS.map((metric) => [metric, JSON.parse(row[metric])])) as Runs,
+    awards: JSON.parse(row.awards) as (HeldAward & NamedAward)[],
+  };
 }
 
-export async function selectRuns(sql: Sql) {
-  const runs: Partial<Runs> = {};
-  for (const metric of METRICS) runs[metric] = await selectRun(sql, metric);
-  return runs as Runs;
+export async function selectStandings(sql: Sql) {
+  const { runs, awards } = await selectEvidence(sql);
+  return standingsOf(runs, awards);
 }
 
-type AwardRow = Omit<NamedAward, "announced"> & { announced: number; visit: string | null };
+const LINK_AWARD = `
+  INSERT INTO achievements SELECT ?, id, date, placeId, 0 FROM visits WHERE seq = ?
+  ON CONFLICT (milestoneId) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
 
-const SELECT_AWARDS = `
-  SELECT a.*, p.name AS placeName,
-    (SELECT json_object('date', date, 'placeId', placeId, 'category', category, 'ordinances', ordinances)
-     FROM visits WHERE id = a.visitId) AS visit
-  FROM achievements a JOIN places p ON p.id = a.placeId`;
-
-export const selectAwards = async (sql: Sql): Promise<(HeldAward & NamedAward)[]> =>
-  (await sql.all<AwardRow>(SELECT_AWARDS)).map((row) => ({
-    ...row,
-    announced: row.announced === 1,
-    visit: row.visit === null ? null : JSON.parse(row.visit),
-  }));
-
-export const selectStandings = async (sql: Sql) => standingsOf(await selectRuns(sql), await selectAwards(sql));
-
-export const storeAward = (sql: Sql, { milestoneId, visitId, date, placeId, announced }: Award) =>
-  sql.run("REPLACE INTO achievements VALUES (?, ?, ?, ?, ?)", milestoneId, visitId, date, placeId, Number(announced));
+export const storeLink = (sql: Sql, { milestoneId, seq }: Link) =>
+  seq === null
+    ? sql.run("UPDATE achievements SET visitId = NULL WHERE milestoneId = ?", milestoneId)
+    : sql.run(LINK_AWARD, milestoneId, seq);
 
 export const storeAnnounced = (sql: Sql, milestoneIds: string[]) =>
   sql.run("UPDATE achievements SET announced = 1 WHERE milestoneId IN (SELECT value FROM json_each(?))", JSON.stringify(milestoneIds));

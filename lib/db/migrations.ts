@@ -36,6 +36,7 @@ export const MIGRATIONS = [
 
   -- seq is the order of entry. Every index ends with it, so (date) already means (date, seq): the journal's order.
   -- category repeats the place's, so that the earliest temple visits are one index range whatever else is stored.
+  -- The columns after seq let tallies and re-evaluation read an index alone, without a visit to each row.
   CREATE TABLE visits (
     seq INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -53,9 +54,9 @@ export const MIGRATIONS = [
     notes TEXT NOT NULL CHECK (length(notes) <= 2000)
   ) STRICT;
   CREATE INDEX visitsByDate ON visits (date);
-  CREATE INDEX visitsByCategory ON visits (category, date);
+  CREATE INDEX visitsByCategory ON visits (category, date, seq, placeId, baptism, confirmation, initiatory, endowment, sealing);
   CREATE INDEX visitsByPlace ON visits (placeId, date);
-  CREATE INDEX visitsWithOrdinances ON visits (date) WHERE ordinances > 0;
+  CREATE INDEX visitsWithOrdinances ON visits (date, seq, ordinances) WHERE ordinances > 0;
   CREATE UNIQUE INDEX visitsByPhoto ON visits (photo) WHERE photo IS NOT NULL;
 
   CREATE TRIGGER visitsFollowCategory AFTER UPDATE OF category ON places WHEN new.category <> old.category

@@ -1,4 +1,4 @@
-import { eraseAward, selectAwards, selectRuns, selectStandings, storeAnnounced, storeAward } from "@/db/achievements";
+import { eraseAward, selectEvidence, selectStandings, storeAnnounced, storeLink } from "@/db/achievements";
 import type { Sql } from "@/db/sql";
 import { judgeMilestones } from "@/models/awards";
 import { Refusal } from "@/models/failure";
@@ -6,8 +6,9 @@ import { commit } from "./commit";
 
 /** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */
 export async function reevaluate(sql: Sql) {
-  const { changed, unlocked } = judgeMilestones(await selectRuns(sql), await selectAwards(sql));
-  for (const award of changed) await storeAward(sql, award);
+  const { runs, awards } = await selectEvidence(sql);
+  const { changed, unlocked } = judgeMilestones(runs, awards);
+  for (const link of changed) await storeLink(sql, link);
   return unlocked;
 }
 

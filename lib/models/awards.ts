@@ -1,14 +1,9 @@
 import type { Day } from "./calendar";
-import { MEASURES, MILESTONES, type Metric, type Milestone } from "./milestones";
+import { MEASURES, MILESTONES, type Metric } from "./milestones";
 import type { Category } from "./place";
 
-/** A visit that adds `amount` (at least 1) to a metric. */
-export interface Candidate {
-  visitId: string;
-  date: Day;
-  placeId: string;
-  amount: number;
-}
+/** A visit, by its order of entry, and what it adds to a metric (at least 1). */
+export type Candidate = [seq: number, amount: number];
 
 /** Each metric's candidates in journal order, as far as its highest threshold needs them. */
 export type Runs = Record<Metric, Candidate[]>;
@@ -25,12 +20,18 @@ export interface Award {
 
 /** A stored award beside the present state of the visit that it links to. */
 export interface HeldAward extends Award {
-  visit: { date: Day; placeId: string; category: Category; ordinances: number } | null;
+  visit: { seq: number; date: Day; placeId: string; category: Category; ordinances: number } | null;
+}
+
+/** Tells a milestone to take that visit's date and place or, with null, to drop its link and keep those it has. */
+export interface Link {
+  milestoneId: string;
+  seq: number | null;
 }
 
 function crossingOf(run: Candidate[], threshold: number) {
   let total = 0;
-  return run.find(({ amount }) => (total += amount) >= threshold);
+  return run.find((candidate) => (total += candidate[1]) >= threshold)?.[0];
 }
 
 function stillCounts(visit: NonNullable<HeldAward["visit"]>, metric: Metric) {
@@ -38,25 +39,20 @@ function stillCounts(visit: NonNullable<HeldAward["visit"]>, metric: Metric) {
   return measure.of === "ordinances" ? visit.ordinances > 0 : visit.category === measure.category;
 }
 
-function awardFor({ id, metric, threshold }: Milestone, run: Candidate[], held: HeldAward | undefined): Award | undefined {
-  const base = { milestoneId: id, announced: held?.announced ?? false };
-  const crossing = crossingOf(run, threshold);
-  if (crossing) return { ...base, visitId: crossing.visitId, date: crossing.date, placeId: crossing.placeId };
-  if (!held) return undefined;
-  const linked = held.visit && stillCounts(held.visit, metric) ? held.visit : null;
-  return { ...base, visitId: linked && held.visitId, date: (linked ?? held).date, placeId: (linked ?? held).placeId };
-}
+const isLinkedTo = ({ visit, date, placeId }: HeldAward, seq: number | null) =>
+  visit ? visit.seq === seq && visit.date === date && visit.placeId === placeId : seq === null;
 
-/** Decides every milestone. Returns the awards to store, and which of them are new, both in the table's order. */
+/** Decides every milestone. Returns the links to store, and the ids of those newly unlocked, both in the table's order. */
 export function judgeMilestones(runs: Runs, stored: HeldAward[]) {
-  const changed: Award[] = [];
+  const changed: Link[] = [];
   const unlocked: string[] = [];
-  for (const milestone of MILESTONES) {
-    const held = stored.find(({ milestoneId }) => milestoneId === milestone.id);
-    const award = awardFor(milestone, runs[milestone.metric], held);
-    if (!award) continue;
-    if (!held) unlocked.push(milestone.id);
-    if (!held || held.visitId !== award.visitId || held.date !== award.date || held.placeId !== award.placeId) changed.push(award);
+  for (const { id, metric, threshold } of MILESTONES) {
+    const held = stored.find(({ milestoneId }) => milestoneId === id);
+    const keptVisit = held?.visit && stillCounts(held.visit, metric) ? held.visit.seq : null;
+    const seq = crossingOf(runs[metric], threshold) ?? keptVisit;
+    if (held ? isLinkedTo(held, seq) : seq === null) continue;
+    changed.push({ milestoneId: id, seq });
+    if (!held) unlocked.push(id);
   }
   return { changed, unlocked };
 }

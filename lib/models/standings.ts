@@ -20,7 +20,7 @@ export function standingsOf(runs: Runs, awards: NamedAward[]): Standing[] {
   const awardOf = ({ id }: Milestone) => awards.find(({ milestoneId }) => milestoneId === id) ?? null;
   return MILESTONES.map((milestone) => {
     const { metric, threshold } = milestone;
-    const total = runs[metric].reduce((sum, { amount }) => sum + amount, 0);
+    const total = runs[metric].reduce((sum, [, amount]) => sum + amount, 0);
     const award = awardOf(milestone);
     return {
       ...milestone,
