@@ -57,6 +57,7 @@ const config: ExpoConfig = {
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
+  experiments: { reactCompiler: true },
   web: { output: "single", favicon: "./assets/images/favicon.png" },
   plugins: [
     "expo-router",

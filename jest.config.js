@@ -9,6 +9,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/__tests__/phone/*.test.ts"],
   setupFilesAfterEnv: ["<rootDir>/__tests__/support/phoneSetup.ts"],
+  // As Metro compiles it for a phone, with the React Compiler.
+  transform: {
+    "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
+  },
   transformIgnorePatterns: ["/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|nativewind))"],
 });
 

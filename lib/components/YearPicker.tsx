@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import type { Period } from "@/models/calendar";
 import { Tappable } from "./Button";
@@ -7,16 +7,36 @@ import { Icon } from "./Icon";
 import { Sheet } from "./Sheet";
 import { Words } from "./Words";
 
+interface OptionProps<Value> {
+  period: Value;
+  label: string;
+  chosen: boolean;
+  onChoose: (period: Value) => void;
+}
+
+function PeriodOption<Value>({ period, onChoose, ...row }: OptionProps<Value>) {
+  return <ChoiceRow {...row} onPress={() => onChoose(period)} />;
+}
+
+// A lifetime has dozens of years, of which a choice changes two.
+const Option = memo(PeriodOption) as typeof PeriodOption;
+
 interface Props<Value> {
   options: Value[];
   value: Value;
   onChange: (period: Value) => void;
+  onOpen?: () => void;
   overallName?: string;
 }
 
-export function YearPicker<Value extends Period>({ options, value, onChange, overallName = "Overall" }: Props<Value>) {
+export function YearPicker<Value extends Period>({ options, value, onChange, onOpen, overallName = "Overall" }: Props<Value>) {
   const [open, setOpen] = useState(false);
   const nameOf = (period: Period) => (period === "overall" ? overallName : String(period));
+
+  function show() {
+    setOpen(true);
+    onOpen?.();
+  }
 
   function choose(period: Value) {
     onChange(period);
@@ -27,7 +47,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, ove
     <>
       <Tappable
         aria-label={`Year: ${nameOf(value)}`}
-        onPress={() => setOpen(true)}
+        onPress={show}
         className="min-h-12 flex-row items-center gap-1 rounded-full bg-card pl-4 pr-3"
       >
         <Words kind="strong" tone="emphasis">
@@ -38,7 +58,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, ove
       <Sheet title="Choose a year" open={open} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label="Year">
           {options.map((period) => (
-            <ChoiceRow key={period} label={nameOf(period)} chosen={period === value} onPress={() => choose(period)} />
+            <Option key={period} period={period} label={nameOf(period)} chosen={period === value} onChoose={choose} />
           ))}
         </View>
       </Sheet>

@@ -14,14 +14,13 @@ const BUSY_SCREEN = /^\/(record$|visit\/|quick\/)/;
 /** The unlocks to announce on the current screen. They count as announced once dismissed, or left behind on that screen. */
 export function useAnnouncement() {
   const pathname = usePathname();
-  const covered = useMessages(({ openSheets }) => openSheets > 0);
   const stored = useUnannounced();
   const { mutate: acknowledge, variables: acknowledged, reset, problem } = useAcknowledgeUnlocks();
   const [shown, setShown] = useState<Earned[] | null>(null);
 
   // Acknowledged ones are hidden at once, even if storing that fails.
   const waiting = useMemo(() => stored?.filter(({ id }) => !acknowledged?.includes(id)) ?? [], [stored, acknowledged]);
-  const due = waiting.length > 0 && !covered && !BUSY_SCREEN.test(pathname);
+  const due = useMessages(({ openSheets }) => waiting.length > 0 && openSheets === 0) && !BUSY_SCREEN.test(pathname);
 
   // Once that is stored, forget them: a milestone that is reset and earned anew is announced again.
   useEffect(() => {

@@ -3,14 +3,25 @@ import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
 import { selectSummary } from "@/db/tallies";
 import type { Period } from "@/models/calendar";
+import { readCache } from "@/query/cache";
 import { readOf } from "@/query/topics";
 import { useThisYear } from "./useToday";
 import { useVisitsPerYear } from "./useVisits";
 
-export const useSummary = (period: Period) =>
-  useQuery({ ...readOf("summary", selectSummary, period), placeholderData: keepPreviousData }).data;
+const summaryRead = (period: Period) => readOf("summary", selectSummary, period);
+const goalsRead = (year: number) => readOf("goals", selectGoals, year);
 
-export const useGoals = (year: number) => useQuery(readOf("goals", selectGoals, year)).data;
+export const useSummary = (period: Period) => useQuery({ ...summaryRead(period), placeholderData: keepPreviousData }).data;
+
+export const useGoals = (year: number) => useQuery(goalsRead(year)).data;
+
+/** Reads the periods while the user chooses among them. One at a time, so that no other read or write waits for them all. */
+export async function readPeriodsAhead(periods: Period[]) {
+  for (const period of periods) {
+    await readCache.prefetchQuery(summaryRead(period));
+    if (period !== "overall") await readCache.prefetchQuery(goalsRead(period));
+  }
+}
 
 export const useQuotes = () => useQuery(readOf("quotes", selectQuotes)).data;
 

@@ -3,8 +3,9 @@ import type { Place } from "./place";
 export const CHURCH_SITE = "churchofjesuschrist.org";
 
 function webAddress(text: string | null | undefined) {
+  if (!text) return null;
   try {
-    const address = new URL(text ?? "");
+    const address = new URL(text);
     return ["http:", "https:"].includes(address.protocol) ? address : null;
   } catch {
     return null;
@@ -30,7 +31,7 @@ export function mapsLink({ lat, lon, name }: Place, platform: string) {
 
 /** The place's photo, if it is on the feed's server, or on the Church's site and the user agreed to that. */
 export function permittedPhoto({ imageUrl }: Place, feedUrl: string | undefined, churchAllowed: boolean) {
-  const address = webAddress(imageUrl);
+  const address = feedUrl || churchAllowed ? webAddress(imageUrl) : null;
   if (!address) return null;
   const onChurchSite = address.protocol === "https:" && `.${address.hostname}`.endsWith(`.${CHURCH_SITE}`);
   return address.origin === webAddress(feedUrl)?.origin || (churchAllowed && onChurchSite) ? address.href : null;

@@ -5,14 +5,19 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { PIN_BOX, pinMarkup } from "@/config/drawings";
 import { usePalette } from "@/hooks/useAppearance";
 import type { Pin } from "@/models/mapView";
+import { CATEGORIES, type Category } from "@/models/place";
 import type { CanvasProps } from "./canvasProps";
 import { countryOutlines } from "./outlines";
 
-function iconFor({ category, visited }: Pin) {
+function drawIcon(category: Category, visited: boolean) {
   const { width, height } = PIN_BOX;
   const iconUrl = `data:image/svg+xml,${encodeURIComponent(pinMarkup(category, visited))}`;
   return Leaflet.icon({ iconUrl, iconSize: [width, height], iconAnchor: [width / 2, height], popupAnchor: [0, -height] });
 }
+
+const ICONS = new Map(CATEGORIES.map((category) => [category, { solid: drawIcon(category, false), hollow: drawIcon(category, true) }]));
+
+const iconFor = ({ category, visited }: Pin) => ICONS.get(category)?.[visited ? "hollow" : "solid"];
 
 // Built from elements, since Leaflet would read a string as HTML.
 function calloutFor({ name, caption }: Pin, onOpen: () => void) {
@@ -43,10 +48,8 @@ export default function OutlineMap({ ref, pins, here, initialCamera, onCameraCha
 
   useEffect(() => {
     if (!frame.current) return;
-
     const shown = markers.current;
     const created = (map.current = create(frame.current));
-
     return () => {
       shown.clear();
       created.remove();

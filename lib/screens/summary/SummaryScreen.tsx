@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Page, ScreenFrame } from "@/components/ScreenFrame";
 import { YearPicker } from "@/components/YearPicker";
-import { useJournalYears } from "@/hooks/useSummary";
+import { readPeriodsAhead, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
 import type { Period } from "@/models/calendar";
 import { AchievementsCard } from "./AchievementsCard";
@@ -19,7 +19,14 @@ export function SummaryScreen() {
   return (
     <ScreenFrame
       title="Summary"
-      controls={<YearPicker options={options} value={period} onChange={(next) => setChosen(next === thisYear ? null : next)} />}
+      controls={
+        <YearPicker
+          options={options}
+          value={period}
+          onOpen={() => void readPeriodsAhead(options)}
+          onChange={(next) => setChosen(next === thisYear ? null : next)}
+        />
+      }
     >
       <Page>
         <QuoteCard />
