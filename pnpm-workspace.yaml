@@ -3,5 +3,6 @@ ignoredBuiltDependencies:
   - esbuild
   - unrs-resolver
 nodeLinker: hoisted
+# In a browser, a full disk throws through SQLite, which then cannot roll back. The patch reports it as SQLITE_FULL.
 patchedDependencies:
   expo-sqlite: patches/expo-sqlite.patch

@@ -98,7 +98,7 @@ test("an unlock is shown again after a restart until it is dismissed or left", a
 
 test("the card steps aside for a sheet and comes back", async ({ app }) => {
   await app.open();
-  await app.tap("Record a visit");
+  await app.tap("Record Visit");
   await app.pickPlace("manti", "Manti Utah Temple");
   await app.save();
   await expect(app.card).toBeVisible();

@@ -126,9 +126,8 @@ export const test = base.extend({
     await page.context().addInitScript(
       (offset) => {
         // Moves the date only. Timers and animations keep real time.
-
-        const shifted = () => RealDate.now() + offset + (globalThis.clockJump ?? 0);
         const RealDate = Date;
+        const shifted = () => RealDate.now() + offset + (globalThis.clockJump ?? 0);
         globalThis.Date = new Proxy(RealDate, {
           construct: (target, parts, kind) => Reflect.construct(target, parts.length ? parts : [shifted()], kind),
           get: (target, name) => (name === "now" ? shifted : target[name]),

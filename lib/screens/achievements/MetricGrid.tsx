@@ -17,12 +17,10 @@ const PAGE_MARGINS = 32;
 
 function Tile({ standing }: { standing: Standing }) {
   const earned = isEarned(standing);
-
   const frame = earned ? "border-gold bg-gold-tint" : standing.next ? "border-emphasis bg-card" : "border-line bg-card";
   return (
     <Tappable
       testID={`tile-${standing.id}`}
-
       onPress={() => router.push(achievementRoute(standing.id))}
       className={`grow items-center gap-1 rounded-card border-2 px-2.5 py-3 ${frame}`}
     >

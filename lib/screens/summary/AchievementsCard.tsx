@@ -3,9 +3,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { MilestoneRow } from "@/components/MilestoneRow";
 import { Placeholder } from "@/components/Placeholder";
-
 import { useStandings } from "@/hooks/useStandings";
-
 import { nearestNext, timelineOf } from "@/models/standings";
 
 export function AchievementsCard() {

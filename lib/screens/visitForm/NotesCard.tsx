@@ -1,6 +1,7 @@
 import { Card } from "@/components/Card";
 import { Problem, TextField } from "@/components/Fields";
 import { Words } from "@/components/Words";
+import { useLargeText } from "@/hooks/useAppearance";
 import { lengthOfNotes, LONGEST_NOTES } from "@/models/visit";
 import { formatCount } from "@/models/wording";
 
@@ -27,7 +28,7 @@ export function NotesCard({ value, problem, onChange }: Props) {
         value={value}
         invalid={problem !== undefined}
         onChangeText={onChange}
-        className="max-h-60 min-h-36"
+        className={useLargeText() ? "h-60" : "max-h-60 min-h-36"}
       />
       <Problem text={problem} />
     </Card>
