@@ -70,6 +70,12 @@ test.each(["headers", "body"])("the 15 s limit covers stalled %s", async (part) 
   expect(await outcome).toEqual(OFFLINE);
 });
 
+test("capitals in a category or status, and a time as a database writes it, read as the clean forms do", async () => {
+  serve(feedOf([entry("t1", { category: "Temple", status: "OPERATING", updatedAt: "2025-01-10 08:00:00-0700" })]));
+  await check();
+  expect(await place("t1")).toMatchObject({ category: "temple", status: "operating", updatedAt: "2025-01-10T08:00:00-07:00" });
+});
+
 test.each([
   ["A web page came instead", "\n<!DOCTYPE html><title>Hotel Wi-Fi</title>"],
   ["cut off or is not valid JSON", feedOf([entry("t1")]).slice(0, -9)],

@@ -6,7 +6,7 @@ import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { MessageHost } from "@/components/MessageHost";
-import { sceneLayout } from "@/components/Scene";
+import { stackLayout } from "@/components/Scene";
 import { usePalette } from "@/hooks/useAppearance";
 import { useStartup } from "@/hooks/useStartup";
 import { readCache } from "@/query/cache";
@@ -28,7 +28,7 @@ function Screens() {
     <>
       <Stack
         screenOptions={{ headerShown: false, contentStyle, animation, presentation }}
-        screenLayout={sceneLayout}
+        screenLayout={stackLayout}
         unstable_screenErrorBoundary={CrashScreen}
       />
       <MessageHost />

@@ -119,6 +119,22 @@ test.describe("with location allowed", () => {
   });
 });
 
+test("a position that comes late does not override the next choice of order", async ({ app, page }) => {
+  await page.context().grantPermissions(["geolocation"]);
+  await page.addInitScript(() => {
+    const asked = [];
+    navigator.geolocation.getCurrentPosition = (answer) => asked.push(answer);
+    window.givePosition = () => asked.forEach((answer) => answer({ coords: { latitude: 39.3, longitude: -111.6 }, timestamp: Date.now() }));
+  });
+  await app.open("/places");
+  await app.tap("Sort");
+  await app.radio("Nearest").click();
+  await app.finishSheet(app.radio("Alphabetical"));
+  await page.evaluate("givePosition()");
+  await expect(app.rows("place-row").first()).toContainText(/\d mi/);
+  await expect(page.getByTestId("place-count")).toContainText("Alphabetical");
+});
+
 test("with no fix, Nearest says so and the order stays", async ({ app, page }) => {
   await page.context().grantPermissions(["geolocation"]);
   await page.context().setGeolocation(null);

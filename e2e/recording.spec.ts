@@ -71,6 +71,31 @@ test("a double tap saves once and goes back once", async ({ app }) => {
   await expect(app.heading("Place Details")).toBeVisible();
 });
 
+test("the second half of a slow double tap does not reach the next screen", async ({ app }) => {
+  async function doubleTap(name, nextScreen) {
+    await app.button(name).click({ trial: true });
+    const { x, y, width, height } = await app.button(name).boundingBox();
+    // The second tap comes as soon as the next screen is there, whatever the machine's speed.
+    await app.button(name).evaluate(
+      async (button, [heading, ...point]) => {
+        button.click();
+        const isShown = (title) => title.textContent === heading && title.checkVisibility({ visibilityProperty: true });
+        while (![...document.querySelectorAll("h1")].some(isShown)) await new Promise(requestAnimationFrame);
+        document.elementFromPoint(...point).click();
+      },
+      [nextScreen, x + width / 2, y + height / 2]
+    );
+  }
+  await app.open(`/place/${MANTI}`);
+  await doubleTap("Record Visit", "Record Visit");
+  await app.fill({ Notes: "Still on the form" });
+  await doubleTap("Save", "Place Details");
+  await expect(app.card).toBeVisible();
+  await app.tap("Back");
+  await app.tab("visits");
+  await expect(app.rows("visit-row")).toHaveText([/Still on the form/]);
+});
+
 test("leaving a changed form asks first, by either back button, and an unchanged one does not", async ({ app, page }) => {
   await app.open(`/place/${MANTI}`);
   await app.tap("Record Visit");

@@ -19,6 +19,7 @@ test("check 7: three visits toward a goal of 12 read 3/12 (25%)", async ({ app }
     await expect(app.sheet).toContainText("A target is a whole number from 1 to 999.");
   }
   await app.fill({ Target: " 12" });
+  await expect(app.sheet).not.toContainText("A target is");
   await app.finishSheet(app.button("Save goal"));
   await app.tap("Back");
   await app.record("Manti Utah Temple");

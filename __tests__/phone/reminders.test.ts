@@ -84,6 +84,18 @@ test("a walk around Temple Square sends one reminder, for the temple", async () 
   expect(waiting()).toEqual(["Record your visit to Salt Lake Temple?"]);
 });
 
+test("among Nauvoo's many sites the temple is watched, and lodging beside a site overnight does not lose its reminder", async () => {
+  const temple = placeNamed("Nauvoo Illinois Temple");
+  await turnOn({ lat: temple.lat - 0.022, lon: temple.lon - 0.008 });
+  await startHeadless();
+  expect(watchedRegions().map(({ identifier }) => identifier)).toContain(temple.id);
+  await visit(temple, 120, placeNamed("Brigham and Mary Ann Young Home"));
+  expect(waiting()).toEqual([]);
+  waitMinutes(19 * 60);
+  await startHeadless();
+  expect(waiting()).toEqual(["Record your visit to Nauvoo Illinois Temple?"]);
+});
+
 test("coming back, recording the visit, or turning reminders off cancels a pending reminder", async () => {
   const app = await turnOn();
   await visit(MANTI);

@@ -68,6 +68,7 @@ export async function launch(initialUrl = "/") {
       library.fireEvent(element, event, ...data);
       await settle();
     },
+    doubleTap: (element) => app.act(() => [1, 2].forEach(() => library.fireEvent.press(element))),
     press: (name, role = "button") => app.fire(library.screen.getByRole(role, { name }), "press"),
     type: (label, text) => app.fire(library.screen.getByLabelText(label), "changeText", text),
     tab: (name) => app.fire(library.screen.getByTestId(`tab-${name}`), "press"),

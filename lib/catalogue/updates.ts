@@ -6,7 +6,7 @@ import { fetchCatalogue, Unreachable } from "./fetchCatalogue";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export interface UpdateOutcome {
+interface UpdateOutcome {
   succeeded: boolean;
   message: string;
 }

@@ -52,7 +52,7 @@ export function MilestoneLine({ standing, eyebrow, caption, children }: Props & 
 
 /** Leads to the milestone's detail. */
 export const MilestoneRow = (props: Props) => (
-  <Tappable onPress={() => router.push(achievementRoute(props.standing.id))}>
+  <Tappable onPress={() => router.navigate(achievementRoute(props.standing.id))}>
     <MilestoneLine {...props}>
       <Icon name="chevron-forward" tone="edge" />
     </MilestoneLine>

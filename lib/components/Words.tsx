@@ -23,7 +23,7 @@ const TONES = {
   "on-emphasis": "text-on-emphasis",
 };
 
-export type TextTone = keyof typeof TONES;
+type TextTone = keyof typeof TONES;
 
 interface Props extends TextProps {
   kind?: keyof typeof KINDS;

@@ -10,7 +10,7 @@ export const selectPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT
 export const selectPlace = async (sql: Sql, id: string) =>
   (await sql.all<PlaceRow>("SELECT * FROM places WHERE id = ?", id)).map(toPlace)[0] ?? null;
 
-export interface CatalogueStamp {
+interface CatalogueStamp {
   version: string;
   origin: CatalogueOrigin;
   appliedAt: string;

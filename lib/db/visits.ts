@@ -2,7 +2,7 @@ import { spanOf, type Day, type Period } from "@/models/calendar";
 import { byOrdinance, ORDINANCE_TYPES, type Ordinances, type Visit } from "@/models/visit";
 import type { Sql } from "./sql";
 
-export type StoredVisit = Visit & { seq: number; createdAt: string };
+type StoredVisit = Visit & { seq: number; createdAt: string };
 type VisitRow = Omit<StoredVisit, "ordinances"> & Ordinances;
 
 const SELECT_VISITS = `SELECT seq, id, placeId, date, notes, photo, createdAt, ${ORDINANCE_TYPES.join(", ")} FROM visits`;

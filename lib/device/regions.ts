@@ -7,7 +7,7 @@ import { pointOf } from "./location";
 const REGION_TASK = "place-regions";
 const MOVEMENT_TASK = "significant-movement";
 
-export interface RegionHandlers {
+interface RegionHandlers {
   onCrossing: (placeId: string, entered: boolean) => Promise<void>;
   onMovement: (here: Point) => Promise<void>;
 }

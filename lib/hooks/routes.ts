@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { Day } from "@/models/calendar";
 
+// Buttons open these with `navigate`, since a double tap would `push` two copies of the screen.
 // Ids come from the feed, so they travel as parameters, which the router encodes.
 export const placeRoute = (id: string) => ({ pathname: "/place/[id]", params: { id } });
 export const visitRoute = (id: string) => ({ pathname: "/visit/[id]", params: { id } });

@@ -16,17 +16,18 @@ const discardPhoto = (name: string | null | undefined) => (name ? attempt(() => 
 export async function saveVisit({ id, placeId, photo: choice, ...content }: VisitInput) {
   const { date, notes, ordinances } = parseOrRefuse(visitContentSchema, content);
   const copy = choice && "picked" in choice ? { from: choice.picked, name: `${newId()}.jpg` } : null;
-  const photo = choice && "stored" in choice ? choice.stored : (copy?.name ?? null);
   try {
-    const { unlocked, stored } = await commit("visits", async (sql) => {
+    const { unlocked, stored, photo } = await commit("visits", async (sql) => {
       const stored = await selectVisit(sql, id);
       const place = await selectPlace(sql, placeId);
       if (!place) throw new Refusal("That place is not in the catalogue. Choose another.");
       if (isRefusedAsFuture(date, today(), stored)) throw new Refusal(FUTURE_DAY_RULE);
+      // The form may be older than the visit, so keeping a photo means keeping the one that is stored now.
+      const photo = choice && (copy?.name ?? stored?.photo ?? null);
       // Copied while the queue is held, so that a sweep cannot find the file before its visit exists.
       if (copy) await copyPhotoIn(copy.from, copy.name);
       await storeVisit(sql, { id, placeId, date, notes, photo, ordinances: keepsOrdinances(place, stored) ? ordinances : NO_ORDINANCES });
-      return { unlocked: await reevaluate(sql), stored };
+      return { unlocked: await reevaluate(sql), stored, photo };
     });
     if (stored?.photo !== photo) await discardPhoto(stored?.photo);
     return unlocked;

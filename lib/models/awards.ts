@@ -3,7 +3,7 @@ import { MEASURES, MILESTONES, type Metric } from "./milestones";
 import type { Category } from "./place";
 
 /** A visit, by its order of entry, and what it adds to a metric (at least 1). */
-export type Candidate = [seq: number, amount: number];
+type Candidate = [seq: number, amount: number];
 
 /** Each metric's candidates in journal order, as far as its highest threshold needs them. */
 export type Runs = Record<Metric, Candidate[]>;

@@ -17,7 +17,8 @@ function within(least: number, most: number) {
   return z.number(rule).min(least, rule).max(most, rule);
 }
 
-const oneOf = <const Values extends readonly string[]>(values: Values) => text.pipe(z.enum(values, `must be one of ${values.join(", ")}`));
+const oneOf = <const Values extends readonly string[]>(values: Values) =>
+  text.toLowerCase().pipe(z.enum(values, `must be one of ${values.join(", ")}`));
 
 const entrySchema = z.object(
   {
@@ -38,7 +39,10 @@ const entrySchema = z.object(
     dedicationDate: optional(z.iso.date("must be a real date, written like 2005-08-07")),
     sizeSqFt: optional(z.number("must be a number above 0").positive("must be a number above 0")),
     progressNote: optional(text),
-    updatedAt: text.pipe(z.iso.datetime({ offset: true, local: true, error: "must be a real time, written like 2025-01-10T00:00:00Z" })),
+    // Databases write a space for the T, and an offset without its colon.
+    updatedAt: text
+      .overwrite((time) => time.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+      .pipe(z.iso.datetime({ offset: true, local: true, error: "must be a real time, written like 2025-01-10T00:00:00Z" })),
   },
   "must be an object"
 );

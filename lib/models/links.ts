@@ -2,23 +2,30 @@ import type { Place } from "./place";
 
 export const CHURCH_SITE = "churchofjesuschrist.org";
 
-function webAddress(text: string | null | undefined) {
+function webAddress(text: string | null | undefined, base?: string) {
   if (!text) return null;
   try {
-    const address = new URL(text);
+    const address = new URL(text, base);
     return ["http:", "https:"].includes(address.protocol) ? address : null;
   } catch {
     return null;
   }
 }
 
-export const websiteLink = ({ website }: Place) => webAddress(website)?.href ?? null;
+/** An address written without its scheme, like "www.example.org", means https. */
+export const websiteLink = ({ website }: Place) => webAddress(website?.replace(/^(?=[\w-]+(\.[\w-]+)+(\/|$))/, "https://"))?.href ?? null;
 
-/** Only the number reaches the dialer: no extension, second number, service code or national "(0)". */
+/** Only the number reaches the dialer: no extension, remark, second number, service code or national "(0)". */
 export function phoneLink({ phone }: Place) {
-  const number = phone?.replace(/^(\+\d+\s*)\(0\)/, "$1").match(/\+?\(?\d[\d\s().–-]*/)?.[0];
-  const dialled = number?.replace(/[^\d+]/g, "") ?? "";
-  return dialled.length >= 5 ? `tel:${dialled}` : null;
+  const plain = (phone ?? "").replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/\([^)]*[a-z][^)]*\)/gi, ";");
+  const parts =
+    /\+?\(?\d[\d\s()./\u2010-\u2015\u2212-]*/
+      .exec(plain)?.[0]
+      .replace(/[^\d+/]/g, "")
+      .split("/") ?? [];
+  // A slash follows either an area code or a whole number.
+  const dialled = parts.reduce((number, part) => (/^(\+\d{9}|\d{7})/.test(number) ? number : number + part), "");
+  return /^\+?\d{5,15}$/.test(dialled) ? `tel:${dialled}` : null;
 }
 
 export function mapsLink({ lat, lon, name }: Place, platform: string) {
@@ -31,7 +38,7 @@ export function mapsLink({ lat, lon, name }: Place, platform: string) {
 
 /** The place's photo, if it is on the feed's server, or on the Church's site and the user agreed to that. */
 export function permittedPhoto({ imageUrl }: Place, feedUrl: string | undefined, churchAllowed: boolean) {
-  const address = feedUrl || churchAllowed ? webAddress(imageUrl) : null;
+  const address = feedUrl || churchAllowed ? webAddress(imageUrl, feedUrl || undefined) : null;
   if (!address) return null;
   const onChurchSite = address.protocol === "https:" && `.${address.hostname}`.endsWith(`.${CHURCH_SITE}`);
   return address.origin === webAddress(feedUrl)?.origin || (churchAllowed && onChurchSite) ? address.href : null;

@@ -4,7 +4,7 @@ export const METRICS = ["visits", "temples_distinct", "ordinances", "historic_di
 export type Metric = (typeof METRICS)[number];
 
 /** What a metric adds up: visits to a category, its places (each at its first visit), or ordinances anywhere. */
-export type Measure = { of: "visits" | "places"; category: Category } | { of: "ordinances" };
+type Measure = { of: "visits" | "places"; category: Category } | { of: "ordinances" };
 
 export const MEASURES: Record<Metric, Measure> = {
   visits: { of: "visits", category: "temple" },

@@ -8,6 +8,8 @@ export const REGION_RADIUS_M = 300;
 const MOST_REGIONS = 20;
 /** Places this close are one outing, like the sites of Nauvoo or Temple Square. */
 const SAME_OUTING_KM = 2;
+/** Well beyond the distance that a phone moves between two choices of what to watch. */
+const CLOSE_TEMPLE_KM = 10;
 /** An arrival older than this had its exit missed, so a new entry is a new visit. */
 const LONGEST_STAY_MS = 18 * 60 * 60 * 1000;
 
@@ -34,7 +36,12 @@ type Stop = z.infer<typeof stopSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Outings = z.infer<typeof outingsSchema>;
 
-export const placesToWatch = (places: Place[], here: Point) => nearestFirst(places.filter(canBeArrivedAt), here).slice(0, MOST_REGIONS);
+/** The nearest places. A temple close by is always among them, since Nauvoo alone has more sites than can be watched. */
+export function placesToWatch(places: Place[], here: Point) {
+  const nearest = nearestFirst(places.filter(canBeArrivedAt), here);
+  const temples = nearest.filter((place) => place.category === "temple" && haversineKm(here, place) <= CLOSE_TEMPLE_KM);
+  return [...new Set([...temples, ...nearest])].slice(0, MOST_REGIONS);
+}
 
 /** The stop that a reminder names: the first temple, else the first place. */
 export const subjectOf = ({ stops }: Pick<Reminder, "stops">) => stops.find(({ temple }) => temple) ?? stops[0];
@@ -60,10 +67,13 @@ export function depart({ stops: before, reminders }: Outings, left: (stop: Stop)
 /** Enters a place. Coming back before a reminder is due withdraws it and carries its outing on. */
 export function arrive(outings: Outings, place: Place, now: number, delayMs: number): Outings {
   const isNear = (stop: Stop) => haversineKm(stop, place) <= SAME_OUTING_KM;
-  const current = { ...outings, stops: outings.stops.filter(({ arrivedAt }) => now - arrivedAt < LONGEST_STAY_MS) };
+  const isRecent = ({ arrivedAt }: Stop) => now - arrivedAt < LONGEST_STAY_MS;
+  // Lodging beside a site keeps an outing open overnight. The places that were left still get their reminder.
+  const overdue = depart({ ...outings, stops: outings.stops.filter((stop) => !isRecent(stop) && !stop.inside) }, () => true, now, delayMs);
+  const current = { ...overdue, stops: outings.stops.filter(isRecent) };
   // Being here shows that any distant place was left, whether or not its exit was reported.
   const { stops: ongoing, reminders } = depart(current, (stop) => !isNear(stop), now, delayMs);
-  const resumed = reminders.filter(({ dueAt, stops }) => dueAt > now && stops.some(isNear));
+  const resumed = reminders.filter(({ dueAt, stops }) => dueAt > now && stops.some((stop) => isNear(stop) && isRecent(stop)));
   const stops = [...resumed.flatMap((reminder) => reminder.stops), ...ongoing];
 
   const { id: placeId, name, category, lat, lon } = place;

@@ -6,7 +6,7 @@ export const CATEGORIES = ["temple", "historic", "visitors_center"] as const;
 export type Category = (typeof CATEGORIES)[number];
 
 export const STATUSES = ["announced", "construction", "operating", "historic"] as const;
-export type Status = (typeof STATUSES)[number];
+type Status = (typeof STATUSES)[number];
 
 export const CATEGORY_NAMES: Record<Category, { one: string; many: string }> = {
   temple: { one: "Temple", many: "Temples" },

@@ -2,8 +2,9 @@ import type { Day } from "./calendar";
 import { nearestFirst, type Point } from "./geo";
 import type { Category, Place } from "./place";
 import { searchIn, searchKeyOf, sortKeyOf } from "./search";
+import { STATE_CODES } from "./stateCodes";
 
-export type KeyedPlace = Place & { nameKey: string; countryKey: string; searchKey: string };
+type KeyedPlace = Place & { nameKey: string; countryKey: string; searchKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
 
 export const VISITED_STATES = ["all", "visited", "unvisited"] as const;
@@ -34,6 +35,8 @@ const by =
     return a === null || (b !== null && a > b) ? 1 : -1;
   };
 
+const stateKeyOf = ({ region }: Place) => ` ${STATE_CODES.get(region ?? "")?.toLowerCase() ?? ""}`;
+
 /** Adds the keys that searching and sorting use, and puts the places in alphabetical order. */
 export const keyPlaces = (places: Place[]): KeyedPlace[] =>
   places
@@ -41,7 +44,7 @@ export const keyPlaces = (places: Place[]): KeyedPlace[] =>
       ...place,
       nameKey: sortKeyOf(place.name),
       countryKey: sortKeyOf(place.country),
-      searchKey: searchKeyOf(`${place.name} ${place.city} ${place.region ?? ""} ${place.country}`),
+      searchKey: searchKeyOf(`${place.name} ${place.city} ${place.region ?? ""} ${place.country}`) + stateKeyOf(place),
     }))
     .sort(by(({ nameKey }) => nameKey));
 

@@ -32,10 +32,12 @@ export function searchKeyOf(text: string) {
   return key + synonyms.flat().join(" ");
 }
 
+const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
+const INITIALS = /(?:^|[\s,])[a-z](?:\.[a-z](?![a-zÀ-ɏ]))+/gi;
+
 /** Keeps the items in which every typed word starts some word, in any order. */
 export function searchIn<Item extends { searchKey: string }>(items: Item[], typed: string) {
-  const starts = sortKeyOf(typed)
-    .split(" ")
-    .map((word) => ` ${word}`);
+  const words = sortKeyOf(typed.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replaceAll(".", ""))).split(" ");
+  const starts = words.filter((word) => word !== "the" || words.length === 1).map((word) => ` ${word}`);
   return items.filter(({ searchKey }) => starts.every((start) => searchKey.includes(start)));
 }

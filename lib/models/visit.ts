@@ -17,7 +17,7 @@ export const ORDINANCE_NAMES: Record<OrdinanceType, { one: string; many: string 
 
 export const MOST_PER_ORDINANCE = 999;
 export const LONGEST_NOTES = 2000;
-export const EARLIEST_VISIT_DAY = "1830-01-01";
+const EARLIEST_VISIT_DAY = "1830-01-01";
 
 export const byOrdinance = <Value>(valueOf: (type: OrdinanceType) => Value) =>
   Object.fromEntries(ORDINANCE_TYPES.map((type) => [type, valueOf(type)])) as Record<OrdinanceType, Value>;

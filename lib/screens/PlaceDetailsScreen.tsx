@@ -82,7 +82,7 @@ export function PlaceDetailsScreen() {
     <ScreenFrame
       stacked
       title="Place Details"
-      footer={<Button label="Record Visit" icon="add" onPress={() => router.push(recordRoute({ place: id }))} />}
+      footer={<Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute({ place: id }))} />}
     >
       <Page>
         <Card>

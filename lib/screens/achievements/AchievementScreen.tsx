@@ -43,7 +43,7 @@ export function AchievementScreen() {
         {award && <CrossingCard award={award} />}
         <Card title="What counts">
           <Words>{METRIC_WORDS[standing.metric].counts}</Words>
-          {!award && <Button label="Record Visit" icon="add" onPress={() => router.push(recordRoute())} />}
+          {!award && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
         </Card>
       </Page>
     </ScreenFrame>

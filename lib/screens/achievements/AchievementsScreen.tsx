@@ -37,7 +37,7 @@ export function AchievementsScreen() {
               <Words tone="muted">
                 Your first temple visit is the first milestone. Visits from years ago count too, each on its own date.
               </Words>
-              <Button label="Record Visit" icon="add" onPress={() => router.push(recordRoute())} />
+              <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />
             </>
           )}
         </Card>

@@ -17,7 +17,7 @@ function CrossingVisit({ id }: { id: string }) {
       {visit.photo !== null && <VisitPhoto photo={{ stored: visit.photo }} />}
       {ordinances !== "" && <Words tone="muted">{ordinances}</Words>}
       {visit.notes.trim() !== "" && <Words numberOfLines={4}>{visit.notes.trim()}</Words>}
-      <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.push(visitRoute(id))} />
+      <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.navigate(visitRoute(id))} />
     </>
   );
 }
@@ -29,6 +29,6 @@ export const CrossingCard = ({ award }: { award: Award }) => (
     ) : (
       <CrossingVisit id={award.visitId} />
     )}
-    <Button label="Open this place" icon="location-outline" look="tinted" onPress={() => router.push(placeRoute(award.placeId))} />
+    <Button label="Open this place" icon="location-outline" look="tinted" onPress={() => router.navigate(placeRoute(award.placeId))} />
   </Card>
 );

@@ -21,7 +21,7 @@ function Tile({ standing }: { standing: Standing }) {
   return (
     <Tappable
       testID={`tile-${standing.id}`}
-      onPress={() => router.push(achievementRoute(standing.id))}
+      onPress={() => router.navigate(achievementRoute(standing.id))}
       className={`grow items-center gap-1 rounded-card border-2 px-2.5 py-3 ${frame}`}
     >
       <Emblem milestone={standing} earned={earned} size={84} />

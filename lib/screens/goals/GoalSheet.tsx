@@ -21,6 +21,12 @@ function GoalFields({ year, goal, freeTypes, onClose }: Props) {
   const [typed, setTyped] = useState(goal ? String(goal.target) : "");
   const saving = useSetGoal();
   const save = () => saving.mutate({ year, type, target: readWholeNumber(typed) }, { onSuccess: onClose });
+
+  function retype(text: string) {
+    setTyped(text);
+    if (saving.isError) saving.reset();
+  }
+
   return (
     <>
       {!goal && <PillToggle label="Goal type" options={options} nameOf={goalName} value={type} onChange={setType} />}
@@ -32,7 +38,7 @@ function GoalFields({ year, goal, freeTypes, onClose }: Props) {
         selectTextOnFocus
         value={typed}
         invalid={saving.isError}
-        onChangeText={setTyped}
+        onChangeText={retype}
         onSubmitEditing={save}
       />
       <Problem text={saving.problem} />

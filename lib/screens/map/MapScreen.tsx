@@ -17,7 +17,7 @@ import type { CanvasHandle } from "./canvasProps";
 import { Legend } from "./Legend";
 import { MapCanvas } from "./MapCanvas";
 
-const openPlace = (id: string) => router.push(placeRoute(id));
+const openPlace = (id: string) => router.navigate(placeRoute(id));
 
 function PlacesMap() {
   const listed = useListedPlaces();

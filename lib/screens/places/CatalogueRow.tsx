@@ -36,7 +36,7 @@ export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, o
       testID="place-row"
       place={place}
       lines={[localityOf(place), facts.filter(Boolean).join(" · ")]}
-      onPress={() => router.push(placeRoute(place.id))}
+      onPress={() => router.navigate(placeRoute(place.id))}
     >
       {visited && (
         <View className="flex-row items-center gap-1">

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { ChoiceRow } from "@/components/Choices";
 import { Sheet, type SheetControl } from "@/components/Sheet";
@@ -23,13 +24,17 @@ interface Props extends SheetControl {
 
 export function SortSheet({ order, whereabouts: { state, here, ask }, ...sheet }: Props) {
   const orders = ordersFor(usePlaceList());
+  const wanted = useRef<PlaceOrder>(null);
+  useEffect(() => {
+    wanted.current = null;
+  }, [sheet.open]);
 
   async function choose(next: PlaceOrder) {
-    const before = usePlaceList.getState().order;
+    wanted.current = next;
     if (next === "nearest") {
       const finding = ask();
-      // With a position already, sort at once and let the fresh one follow. Without, another choice meanwhile wins.
-      if (!here && ((await finding).state !== "known" || usePlaceList.getState().order !== before)) return;
+      // With a position already, sort at once and let the fresh one follow. Without, another choice or closing the sheet meanwhile wins.
+      if (!here && ((await finding).state !== "known" || wanted.current !== next)) return;
     }
     arrangePlaces({ order: next });
     sheet.onClose();

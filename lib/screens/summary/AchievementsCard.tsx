@@ -20,7 +20,7 @@ export function AchievementsCard() {
           aria-label="See all achievements"
           look="tinted"
           className="-my-1"
-          onPress={() => router.push("/achievements")}
+          onPress={() => router.navigate("/achievements")}
         />
       }
     >

@@ -29,7 +29,7 @@ export function CountCards({ period }: { period: Period }) {
             bar={{ value: visited, of: total }}
           />
         ))}
-        {visits === 0 && <Button label="Record Visit" icon="add" onPress={() => router.push(recordRoute())} />}
+        {visits === 0 && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
       </Card>
       <Card title="Ordinances" aside={<Words tone="muted">{`${formatCount(total)} ${when}`}</Words>}>
         {ORDINANCE_TYPES.map((type) => (

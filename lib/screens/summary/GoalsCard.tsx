@@ -16,7 +16,7 @@ export function GoalsCard({ year }: { year: number }) {
       <Button
         label={goals?.length ? "Edit goals" : "Set a goal"}
         look="tinted"
-        onPress={() => router.push({ pathname: "/goals", params: { year } })}
+        onPress={() => router.navigate({ pathname: "/goals", params: { year } })}
       />
     </Card>
   );

@@ -26,7 +26,7 @@ export const VisitRow = memo(function VisitRow({ visit, place, standings }: Prop
       testID="visit-row"
       place={place}
       lines={[when, describeOrdinances(visit.ordinances)]}
-      onPress={() => router.push(visitRoute(visit.id))}
+      onPress={() => router.navigate(visitRoute(visit.id))}
     >
       {notes !== "" && (
         <Words kind="caption" numberOfLines={1}>

@@ -32,7 +32,7 @@ const YearHeading = ({ year, visits }: { year: number; visits: number }) => (
   </View>
 );
 
-const record = () => router.push(recordRoute());
+const record = () => router.navigate(recordRoute());
 
 export function VisitsScreen() {
   const years = useVisitsPerYear();
