@@ -40,6 +40,8 @@ const config: ExpoConfig = {
   scheme: "templevisits",
   version,
   icon: "./assets/images/icon.png",
+  // On its side, a phone has no room for a form above the keyboard. iPads still turn.
+  orientation: "portrait",
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: appId, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {

@@ -21,6 +21,7 @@ module.exports = {
   requestForegroundPermissionsAsync: async () => foreground(true),
   getBackgroundPermissionsAsync: async () => permission("background"),
   requestBackgroundPermissionsAsync: async () => permission("background", permission("location").granted),
+  hasServicesEnabledAsync: async () => system.locationOn,
   getLastKnownPositionAsync: async () => null,
   async getCurrentPositionAsync() {
     need("location");

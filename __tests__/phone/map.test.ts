@@ -9,6 +9,8 @@ const mapOf = (app) => app.screen.getByTestId("map");
 const pinsOf = (app) => mapOf(app).findAllByType("Marker");
 const pinOf = (app, { id }) => pinsOf(app).find(({ props }) => props.identifier === id);
 
+const pictureOf = ({ props }) => props[{ ios: "icon", android: "image" }[Platform.OS]].testUri;
+
 async function openMap() {
   system.build = { hasMapKey: { [Platform.OS]: true } };
   const app = await launch("/map");
@@ -28,9 +30,9 @@ test("every place is a pin on Google's map, hollow once visited, with a callout 
   const app = await openMap();
   expect(mapOf(app).props.provider).toBe("google");
   expect(pinsOf(app)).toHaveLength(514);
-  expect(new Set(pinsOf(app).map(({ props }) => props.icon.testUri)).size).toBe(3);
+  expect(new Set(pinsOf(app).map(pictureOf)).size).toBe(3);
   await app.act(() => app.save({ id: "a", place: MANTI.id }));
-  expect(pinOf(app, MANTI).props.icon.testUri).toMatch(/temple-visited\.png$/);
+  expect(pictureOf(pinOf(app, MANTI))).toMatch(/temple-visited\.png$/);
 
   await app.act(pinOf(app, MANTI).findByType("Callout").props.onPress);
   expect(app.router.getPathname()).toBe(`/place/${MANTI.id}`);
@@ -52,6 +54,18 @@ test("check 9: the camera is kept across tabs and restarts, and an event before 
   app = await launch("/map");
   await app.act(() => mapOf(app).props.instance.setCamera({ ...camera, zoom: 2 }));
   app = await launch("/map");
+  expect(mapOf(app).props.initialCamera).toEqual(camera);
+});
+
+test("another set of places gets a new map at the same camera, and a visit does not", async () => {
+  const camera = { center: { latitude: 48.8, longitude: 2.1 }, zoom: 7.5, pitch: 0, heading: 0 };
+  const app = await openMap();
+  const { instance } = mapOf(app).props;
+  await app.act(() => instance.setCamera(camera));
+  await app.act(() => app.save({ id: "a", place: MANTI.id }));
+  expect(mapOf(app).props.instance === instance).toBe(true);
+  await app.act(() => app.publish([MANTI]));
+  expect([mapOf(app).props.instance === instance, pinsOf(app).length]).toEqual([false, 1]);
   expect(mapOf(app).props.initialCamera).toEqual(camera);
 });
 

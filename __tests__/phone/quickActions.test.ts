@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { launch, travelTo, withFreshPhone } from "../support/phone";
 import { system } from "../support/phoneSystem";
 import { HOME, MANTI } from "../support/places";
@@ -17,7 +18,7 @@ test("a cold start by Record Visit presets the place within 1 km, once, and leav
   await app.press("Back");
   expect(app.router.getPathname()).toBe("/");
 
-  app.router.unmount();
+  await app.act(() => app.router.unmount());
   await app.mount();
   expect(app.router.getPathname()).toBe("/");
 });
@@ -35,6 +36,24 @@ test("each action works from a warm start", async () => {
   await choose(app, "Record Visit");
   expect(app.screen.getAllByTestId("place-choice")[0]).toHaveTextContent(/^Aba Nigeria Temple/);
 });
+
+test("an action closes an open sheet before it opens its screen", async () => {
+  const app = await launch("/places");
+  await app.press(/Filter/);
+  await choose(app, "Random Place");
+  await app.press("Back");
+  expect([app.router.getPathname(), app.shows("Filter places")]).toEqual(["/places", false]);
+});
+
+if (Platform.OS === "android") {
+  test("an action that starts a new activity in the old process is not lost", async () => {
+    const app = await launch();
+    await app.act(() => app.router.unmount());
+    system.launchAction = { id: "random", title: "Random Place" };
+    await app.mount();
+    expect(app.shows("Your visits")).toBe(true);
+  });
+}
 
 test("without location, Nearest Places is alphabetical and Nearest is disabled", async () => {
   system.answers.location = "denied";

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { killApp, launch, settle, startHeadless, travelTo, waitMinutes, withFreshPhone } from "../support/phone";
-import { shownNotifications, system, tapNotification, watchedRegions } from "../support/phoneSystem";
+import { deliver, shownNotifications, system, tapNotification, watchedRegions } from "../support/phoneSystem";
 import { bundledPlaces, HOME, LOGAN, MANTI, placeNamed } from "../support/places";
 
 withFreshPhone();
@@ -144,7 +144,17 @@ test("the 20 nearest real places are watched at 300 m, and again after moving fa
   expect(ids()).toEqual([]);
 });
 
+test("regions that the system dropped are registered again at the next movement", async () => {
+  await turnOn();
+  await startHeadless();
+  const registrations = system.registrations;
+  deliver("place-regions", null, { message: "Geofence not available." });
+  await travelTo({ lat: HOME.lat + 0.03, lon: HOME.lon });
+  expect(system.registrations).toBe(registrations + 1);
+});
+
 test.each([
+  ["location is turned off", () => (system.locationOn = false)],
   ["location is not allowed\\.", () => (system.answers.location = "denied")],
   ["only approximate location", () => (system.precise = false)],
   ["not allowed all the time", () => (system.answers.background = "denied")],

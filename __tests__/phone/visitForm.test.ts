@@ -49,6 +49,18 @@ test("a double tap on a visit opens one form, whose edit keeps the ordinances of
   expect(await app.visit("a")).toMatchObject({ notes: "Added later", ordinances: { sealing: 3 } });
 });
 
+test("when the keyboard shrinks the form, iOS scrolls to a covered field and leaves a visible one", async () => {
+  const app = await openForm();
+  const { ScrollView, TextInput } = jest.requireActual("react-native");
+  const shrinkWithFieldAt = (top) => {
+    TextInput.State = { currentlyFocusedInput: () => ({ measureLayout: (_content, answer) => answer(0, top, 300, 144) }) };
+    return app.act(() => app.screen.getByTestId("page").props.onLayout?.({ nativeEvent: { layout: { height: 300 } } }));
+  };
+  await shrinkWithFieldAt(100);
+  await shrinkWithFieldAt(700);
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual(Platform.OS === "ios" ? [[{ y: 560 }]] : []);
+});
+
 test("a refused camera is explained, and a library photo is then scaled and saved with the visit", async () => {
   system.answers.camera = "denied";
   const app = await openForm();

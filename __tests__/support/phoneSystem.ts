@@ -6,6 +6,7 @@ const freshSystem = () => ({
   answers: { location: "granted", background: "granted", notifications: "granted", camera: "granted" },
   permissions: {},
   precise: true,
+  locationOn: true,
   registeredTasks: new Map(),
   registrations: 0,
   insideRegions: new Set(),
@@ -47,9 +48,9 @@ export function listen(listeners, listener) {
 }
 
 /** As TaskManager does, an event for a task that the process has not defined unregisters the task. */
-export function deliver(name, data) {
+export function deliver(name, data, error = null) {
   const task = system.process.tasks.get(name);
-  if (task) system.process.deliveries.push(task({ data, error: null, executionInfo: { taskName: name } }));
+  if (task) system.process.deliveries.push(task({ data, error, executionInfo: { taskName: name } }));
   else system.registeredTasks.delete(name);
 }
 

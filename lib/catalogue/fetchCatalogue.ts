@@ -35,7 +35,8 @@ async function download(url: string, signal: AbortSignal) {
   const headers = process.env.EXPO_OS === "web" ? undefined : { "Cache-Control": "no-cache" };
   const response = await fetch(url, { signal, headers, cache: "no-store", credentials: "omit" });
   if (!response.ok) throw new Unreachable();
-  if (response.redirected) checkAddress(response.url);
+  // After any redirect, which Android does not report.
+  checkAddress(response.url);
   return readBody(response);
 }
 

@@ -8,6 +8,7 @@ import { FLOATING_SHADOW } from "@/config/palette";
 import { achievementRoute } from "@/hooks/routes";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { dropNotice, useMessages } from "@/stores/messageStore";
+import { useOpenSheets } from "@/stores/sheetStore";
 import { Tappable } from "./Button";
 import { useSpoken } from "./Fields";
 import { UnlockCard, type UnlockCardProps } from "./UnlockCard";
@@ -39,12 +40,13 @@ const TOASTS: ToastConfig = {
   unlock: ({ isVisible, props }: ToastConfigParams<UnlockCardProps>) => whileVisible(isVisible, <UnlockCard {...props} />),
 };
 
-/** Shows one message at a time. Notices wait for the unlock card, and both wait for sheets. */
+/** Shows one message at a time. Notices wait for the unlock card, and both wait for sheets, which would cover them. */
 export function MessageHost() {
   const { bottom } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : RISE_MS;
   const { unlocks, due, dismiss } = useAnnouncement();
-  const notice = useMessages((state) => (due || state.openSheets > 0 ? null : state.notice));
+  const latest = useMessages((state) => state.notice);
+  const notice = useOpenSheets((sheets) => (due || sheets.length > 0 ? null : latest));
 
   const onDismiss = useEffectEvent(dismiss);
   useEffect(() => {

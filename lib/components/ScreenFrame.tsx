@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/routes";
+import { useFieldInView } from "@/hooks/useFieldInView";
 import { IconButton } from "./Button";
 import { Heading } from "./Words";
 
@@ -49,9 +50,12 @@ export function ScreenFrame({ title, stacked, controls, toolbar, footer, childre
 
 /** A screen's scrolling column of cards. */
 export function Page({ children }: { children: ReactNode }) {
+  const { scroller, content, handlers } = useFieldInView();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      <View className="w-full max-w-page gap-4 self-center p-4">{children}</View>
+    <ScrollView ref={scroller} testID="page" keyboardShouldPersistTaps="handled" {...handlers}>
+      <View ref={content} collapsable={false} className="w-full max-w-page gap-4 self-center p-4">
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { holdMessages } from "@/stores/messageStore";
+import { SLIDE_MS, trackSheet } from "@/stores/sheetStore";
 import { IconButton } from "./Button";
 import { Heading } from "./Words";
 
@@ -21,13 +21,12 @@ interface Props extends SheetControl {
   children: ReactNode;
 }
 
-const SLIDE_MS = 220;
-
 export function Sheet({ title, open, onClose, onGone, tall, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   // react-native-modal reads 0 as "use the default".
   const timing = useReducedMotion() ? 1 : SLIDE_MS;
-  useEffect(() => (open ? holdMessages() : undefined), [open]);
+  const close = useEffectEvent(onClose);
+  useEffect(() => (open ? trackSheet(() => close()) : undefined), [open]);
 
   return (
     <Modal

@@ -7,13 +7,19 @@ export const offerHomeActions = () =>
     QUICK_ACTIONS.map(({ id, title, symbol }) => ({ id, title, icon: Platform.OS === "ios" ? `symbol:${symbol}` : null }))
   );
 
-// The library keeps `initial` for the life of the process.
-let launchReported = false;
+let unreported = QuickActions.initial?.id;
+
+/** The library's `initial` is fixed for the life of the process, which on Android can span several launches. */
+function takeLaunchAction() {
+  const id = QuickActions.takeInitialId ? QuickActions.takeInitialId() : unreported;
+  unreported = undefined;
+  return id;
+}
 
 /** Reports each chosen action's id, starting with the one that launched the app. */
 export function onHomeAction(listener: (id: string) => void) {
-  if (!launchReported && QuickActions.initial) listener(QuickActions.initial.id);
-  launchReported = true;
+  const launchAction = takeLaunchAction();
+  if (launchAction) listener(launchAction);
   const subscription = QuickActions.addListener(({ id }) => listener(id));
   return () => subscription.remove();
 }

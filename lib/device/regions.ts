@@ -9,15 +9,18 @@ const MOVEMENT_TASK = "significant-movement";
 
 interface RegionHandlers {
   onCrossing: (placeId: string, entered: boolean) => Promise<void>;
+  /** The system dropped the regions, as Android does when location is switched off. */
+  onLost: () => Promise<void>;
   onMovement: (here: Point) => Promise<void>;
 }
 
 /** Must run as the app's code loads: an event for a task that is not defined unregisters it. */
-export function defineRegionTasks({ onCrossing, onMovement }: RegionHandlers) {
+export function defineRegionTasks({ onCrossing, onLost, onMovement }: RegionHandlers) {
   TaskManager.defineTask<{ eventType: Location.GeofencingEventType; region: Location.LocationRegion }>(
     REGION_TASK,
     async ({ data, error }) => {
-      if (!error && data.region.identifier) await onCrossing(data.region.identifier, data.eventType === Location.GeofencingEventType.Enter);
+      if (error) await onLost();
+      else if (data.region.identifier) await onCrossing(data.region.identifier, data.eventType === Location.GeofencingEventType.Enter);
     }
   );
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(MOVEMENT_TASK, async ({ data, error }) => {

@@ -1,7 +1,8 @@
 import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import type { Earned } from "@/models/standings";
-import { notify, useMessages } from "@/stores/messageStore";
+import { notify } from "@/stores/messageStore";
+import { useOpenSheets } from "@/stores/sheetStore";
 import { useAcknowledgeUnlocks } from "./mutations/useAcknowledgeUnlocks";
 import { useUnannounced } from "./useStandings";
 
@@ -20,7 +21,7 @@ export function useAnnouncement() {
 
   // Acknowledged ones are hidden at once, even if storing that fails.
   const waiting = useMemo(() => stored?.filter(({ id }) => !acknowledged?.includes(id)) ?? [], [stored, acknowledged]);
-  const due = useMessages(({ openSheets }) => waiting.length > 0 && openSheets === 0) && !BUSY_SCREEN.test(pathname);
+  const due = useOpenSheets((sheets) => waiting.length > 0 && sheets.length === 0) && !BUSY_SCREEN.test(pathname);
 
   // Once that is stored, forget them: a milestone that is reset and earned anew is announced again.
   useEffect(() => {

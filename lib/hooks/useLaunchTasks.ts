@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { useEffect } from "react";
 import { checkIfDue } from "@/catalogue/updates";
 import { buildSettings } from "@/config/build";
@@ -12,6 +12,7 @@ import { sweepPhotos } from "@/journal/visits";
 import { attendReminders } from "@/reminders/control";
 import { notify } from "@/stores/messageStore";
 import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
+import { closeSheets } from "@/stores/sheetStore";
 import { refreshWidget } from "@/widget/refresh";
 import { recordRoute, visitRoute } from "./routes";
 
@@ -31,12 +32,14 @@ async function resumeParkedDraft() {
   router.push({ pathname, params: { ...params, resume: "1" } });
 }
 
+const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
+
 /** What follows a launch once screens can be opened. Nothing waits for any of it. */
 export function useLaunchTasks() {
   useEffect(() => {
     for (const task of [resumeParkedDraft, checkFeed, offerHomeActions, refreshWidget, sweepPhotos]) void attempt(task);
   }, []);
   useEffect(() => onForeground(() => void attempt(refreshWidget)), []);
-  useEffect(() => attendReminders((visit) => router.push(recordRoute(visit))), []);
-  useEffect(() => onHomeAction((action) => router.push({ pathname: "/quick/[action]", params: { action } })), []);
+  useEffect(() => attendReminders((visit) => openFromOutside(recordRoute(visit))), []);
+  useEffect(() => onHomeAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })), []);
 }

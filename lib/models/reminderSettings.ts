@@ -1,10 +1,11 @@
 export const REMINDER_DELAYS = [15, 30, 60, 120] as const;
 
 /** The permissions that reminders need, in the order they are asked for. */
-export const REMINDER_PERMISSIONS = ["location", "precise-location", "background-location", "notifications"] as const;
+export const REMINDER_PERMISSIONS = ["location-services", "location", "precise-location", "background-location", "notifications"] as const;
 export type ReminderPermission = (typeof REMINDER_PERMISSIONS)[number];
 
 export const MISSING_PERMISSION_WORDS: Record<ReminderPermission, string> = {
+  "location-services": "Reminders are off because this phone’s location is turned off. Turn it on, then try again.",
   location: "Reminders are off because location is not allowed. They need it to tell when you leave a place.",
   "precise-location":
     "Reminders are off because only approximate location is allowed. They need precise location to tell when you leave a place.",

@@ -9,7 +9,7 @@ import { MISSING_PERMISSION_WORDS, type ReminderPermission } from "@/models/remi
 import { notify } from "@/stores/messageStore";
 import { outingStore } from "@/stores/outingStore";
 import { useSettings } from "@/stores/settingsStore";
-import { handleCrossing, rewatch, stopTracking, withdrawSettled } from "./tracking";
+import { forgetRegions, handleCrossing, rewatch, stopTracking, withdrawSettled } from "./tracking";
 
 async function turnOff(missingPermission: ReminderPermission | null) {
   await Promise.all([useSettings.save({ reminderOn: false, missingPermission }), stopTracking()]);
@@ -47,7 +47,7 @@ const tapSchema = z.object({ place: z.string(), date: z.string() });
 
 /** Runs as the app's code loads, with or without a screen. */
 export function registerReminders() {
-  defineRegionTasks({ onCrossing: handleCrossing, onMovement: (here) => rewatch(here) });
+  defineRegionTasks({ onCrossing: handleCrossing, onLost: forgetRegions, onMovement: (here) => rewatch(here) });
   onCommit((change) => (change === "visits" ? withdrawSettled() : change === "places" && rewatch(null)));
 }
 

@@ -72,6 +72,13 @@ export const rewatch = (point: Point | null, force = false) =>
     await advanceTo(depart(outingStore.getState(), ({ placeId }) => !places.some(({ id }) => id === placeId), Date.now(), delayMs()));
   });
 
+/** Makes the next movement register the regions again. */
+export const forgetRegions = () =>
+  whileOn(async () => {
+    const { watch } = outingStore.getState();
+    await outingStore.save({ watch: watch && { ...watch, regions: "" } });
+  });
+
 export const withdrawSettled = () => whileOn(() => advanceTo(outingStore.getState()));
 
 export const stopTracking = () =>

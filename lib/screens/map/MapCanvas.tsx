@@ -1,5 +1,5 @@
 import { memo, useImperativeHandle, useRef } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { Platform, StyleSheet, Text, View } from "react-native";
 import MapView, { Callout, Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { FONTS, PALETTES } from "@/config/palette";
 import type { Camera, Pin } from "@/models/mapView";
@@ -14,6 +14,9 @@ const PIN_IMAGES = {
     hollow: require("../../../assets/pins/visitors_center-visited.png"),
   },
 };
+
+// Android's marker has no `icon`, and on iOS `image` puts a view inside the marker.
+const PICTURE_PROP = Platform.OS === "android" ? "image" : "icon";
 
 // Android throws on a camera without pitch or heading.
 const toNative = ({ lat, lon, zoom }: Camera) => ({ center: { latitude: lat, longitude: lon }, zoom, pitch: 0, heading: 0 });
@@ -32,7 +35,7 @@ const PlacePin = memo(function PlacePin({ id, name, caption, category, visited, 
       identifier={id}
       accessibilityLabel={`${name}. ${caption}`}
       coordinate={{ latitude: lat, longitude: lon }}
-      icon={PIN_IMAGES[category][visited ? "hollow" : "solid"]}
+      {...{ [PICTURE_PROP]: PIN_IMAGES[category][visited ? "hollow" : "solid"] }}
       tracksViewChanges={false}
     >
       {/* The marker's onCalloutPress never fires with Google's map on iOS. */}

@@ -10,7 +10,7 @@ import { FLOATING_SHADOW } from "@/config/palette";
 import { placeRoute } from "@/hooks/routes";
 import { useListedPlaces } from "@/hooks/usePlaces";
 import { useWhereabouts } from "@/hooks/useWhereabouts";
-import { cameraOn, pinsFor } from "@/models/mapView";
+import { cameraOn, pinsFor, type Pin } from "@/models/mapView";
 import { cameraStore, rememberCamera } from "@/stores/cameraStore";
 import { notify } from "@/stores/messageStore";
 import type { CanvasHandle } from "./canvasProps";
@@ -19,9 +19,7 @@ import { MapCanvas } from "./MapCanvas";
 
 const openPlace = (id: string) => router.navigate(placeRoute(id));
 
-function PlacesMap() {
-  const listed = useListedPlaces();
-  const pins = useMemo(() => (listed ? pinsFor(listed.places, listed.visits) : []), [listed]);
+function PinnedMap({ pins }: { pins: Pin[] }) {
   const { here, ask } = useWhereabouts();
   const [initialCamera] = useState(() => cameraStore.getState().camera);
   const canvas = useRef<CanvasHandle>(null);
@@ -50,6 +48,13 @@ function PlacesMap() {
       <Legend />
     </>
   );
+}
+
+function PlacesMap() {
+  const listed = useListedPlaces();
+  const pins = useMemo(() => (listed ? pinsFor(listed.places, listed.visits) : null), [listed]);
+  // Android's map mixes up pins that come or go while its tab is hidden, so another set of places gets a new map.
+  return pins && <PinnedMap key={pins.map(({ id }) => id).join()} pins={pins} />;
 }
 
 export function MapScreen() {
