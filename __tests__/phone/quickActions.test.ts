@@ -18,7 +18,7 @@ test("a cold start by Record Visit presets the place within 1 km, once, and leav
   await app.press("Back");
   expect(app.router.getPathname()).toBe("/");
 
-  await app.act(() => app.router.unmount());
+  await app.router.unmountAsync();
   await app.mount();
   expect(app.router.getPathname()).toBe("/");
 });
@@ -48,7 +48,7 @@ test("an action closes an open sheet before it opens its screen", async () => {
 if (Platform.OS === "android") {
   test("an action that starts a new activity in the old process is not lost", async () => {
     const app = await launch();
-    await app.act(() => app.router.unmount());
+    await app.router.unmountAsync();
     system.launchAction = { id: "random", title: "Random Place" };
     await app.mount();
     expect(app.shows("Your visits")).toBe(true);
