@@ -14,14 +14,16 @@ const sabotageWrite = (page, nth, how) =>
         // Only a write that grows a file needs space.
         const fits = how === "full" && parts[1].at + parts[0].byteLength <= this.getSize();
         if (how === "recover" || fits || ++writes < nth) return write.apply(this, parts);
+        console.log("sabotaged");
         if (how === "full") throw new DOMException("No space available for this operation", "QuotaExceededError");
         // Stops here for good, with the file half written, until the page is killed.
-        console.log("frozen");
         for (;;);
       };
     },
     [nth, how]
   );
+
+const untilSabotaged = (page) => page.waitForEvent("console", { predicate: (message) => message.text() === "sabotaged", timeout: 0 });
 
 test("a page killed at any point of a save keeps the old journal or the new one, whole", async ({ app, page }) => {
   test.slow();
@@ -38,7 +40,7 @@ test("a page killed at any point of a save keeps the old journal or the new one,
     await app.open(`/record?place=${MANTI}`);
     await expect(app.button("Save")).toBeEnabled();
     await sabotageWrite(page, nth, "freeze");
-    const frozen = page.waitForEvent("console", { predicate: (message) => message.text() === "frozen", timeout: 0 }).catch(() => null);
+    const frozen = untilSabotaged(page).catch(() => null);
     await app.tap("Save");
     const saved = await Promise.race([
       frozen.then(() => false),
@@ -68,7 +70,8 @@ test("full storage keeps the form and says why, and the save works once there is
   await app.fill({ Notes: "Not to be lost" });
   for (const nth of [1, 2, 6, 12]) {
     await sabotageWrite(page, nth, "full");
-    await app.tap("Save");
+    await Promise.all([untilSabotaged(page), app.tap("Save")]);
+    await expect(app.button("Save")).toBeEnabled();
     await expect(app.text(/The visit was not saved.*full/)).toBeVisible();
     await expect(app.field("Notes")).toHaveValue("Not to be lost");
   }
