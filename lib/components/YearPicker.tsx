@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, startTransition, useState } from "react";
 import { View } from "react-native";
 import type { Period } from "@/models/calendar";
 import { Tappable } from "./Button";
@@ -40,7 +40,8 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
 
   function choose(period: Value) {
     onChange(period);
-    setOpen(false);
+    // The new year is drawn before the sheet starts to slide.
+    startTransition(() => setOpen(false));
   }
 
   return (

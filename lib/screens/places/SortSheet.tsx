@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { startTransition, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { ChoiceRow } from "@/components/Choices";
 import { Sheet, type SheetControl } from "@/components/Sheet";
@@ -37,7 +37,8 @@ export function SortSheet({ order, whereabouts: { state, here, ask }, ...sheet }
       if (!here && ((await finding).state !== "known" || wanted.current !== next)) return;
     }
     arrangePlaces({ order: next });
-    sheet.onClose();
+    // The new order is drawn before the sheet starts to slide.
+    startTransition(sheet.onClose);
   }
 
   return (
