@@ -53,7 +53,7 @@ test("an entry outlives the process, and a tap next day cold-starts the form on 
   expect(waiting()).toEqual([]);
   waitMinutes(90);
   await travelTo(HOME);
-  killApp();
+  await killApp();
   waitMinutes(8 * 60);
 
   const [notification] = shownNotifications();

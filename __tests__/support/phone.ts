@@ -18,8 +18,8 @@ export async function settle(milliseconds = 600) {
   }
 }
 
-export function killApp() {
-  ui?.cleanup();
+export async function killApp() {
+  await ui?.cleanupAsync();
   ui = null;
   // Clearing the timers also rewinds the clock.
   const now = Date.now();
@@ -30,7 +30,7 @@ export function killApp() {
 
 /** Starts the app's code with no screen, as the system does for a region event or a widget. Returns the journal's functions. */
 export async function startHeadless() {
-  killApp();
+  await killApp();
   const journal = restart();
   const { AppRegistry, AppState, Linking, NativeModules } = jest.requireActual("react-native");
   AppState.addEventListener = (_, listener) => listen(system.process.appStateListeners, listener);
