@@ -25,6 +25,7 @@ module.exports = {
   getLastKnownPositionAsync: async () => null,
   async getCurrentPositionAsync() {
     need("location");
+    await new Promise((resolve) => (system.fixMs ? setTimeout(resolve, system.fixMs) : resolve()));
     if (!system.position) throw new Error("Current location is unavailable.");
     return { coords: system.position, timestamp: Date.now() };
   },

@@ -2,6 +2,7 @@
 const freshSystem = () => ({
   build: {},
   position: null,
+  fixMs: 0,
   /** What the user answers at each prompt, and what has been answered so far. */
   answers: { location: "granted", background: "granted", notifications: "granted", camera: "granted" },
   permissions: {},

@@ -20,28 +20,24 @@ interface Props {
 /** A list row about a place, or about a visit to one. Large text gets the whole width, under the picture. */
 export function PlaceRow({ place, lines, children, testID, onPress }: Props) {
   const largeText = useLargeText();
+  const caption = [...lines, place.retired && "Retired"].filter(Boolean).join("\n");
   return (
-    <View className="px-4 py-1">
-      <Tappable
-        testID={testID}
-        onPress={onPress}
-        className={`gap-3 rounded-card bg-card p-3 ${largeText ? "" : "flex-row items-center"}`}
-        style={CARD_SHADOW}
-      >
-        <PlacePicture place={place} className="h-16 w-16 rounded-field" />
-        <View className={largeText ? "" : "flex-1"}>
-          <Words kind="strong">{place.name}</Words>
-          {[...lines, place.retired && "Retired"].map(
-            (line, index) =>
-              !!line && (
-                <Words key={index} kind="caption" tone="muted">
-                  {line}
-                </Words>
-              )
-          )}
-          {children}
-        </View>
-      </Tappable>
-    </View>
+    <Tappable
+      testID={testID}
+      onPress={onPress}
+      className={`mx-4 my-1 gap-3 rounded-card bg-card p-3 ${largeText ? "" : "flex-row items-center"}`}
+      style={CARD_SHADOW}
+    >
+      <PlacePicture place={place} className="h-16 w-16 rounded-field" />
+      <View className={largeText ? "" : "flex-1"}>
+        <Words kind="strong">{place.name}</Words>
+        {caption !== "" && (
+          <Words kind="caption" tone="muted">
+            {caption}
+          </Words>
+        )}
+        {children}
+      </View>
+    </Tappable>
   );
 }

@@ -19,9 +19,11 @@ export async function askWhereabouts() {
 export function useWhereabouts() {
   const { data } = useQuery(whereaboutsRead);
   const { mutateAsync, isPending } = useMutation({ mutationFn: askWhereabouts });
+  const here = data?.state === "known" ? data.point : null;
   return {
-    state: isPending || !data ? ("searching" as const) : data.state,
-    here: data?.state === "known" ? data.point : null,
+    // The last position serves while a fresh one is on its way.
+    state: !data || (isPending && !here) ? ("searching" as const) : data.state,
+    here,
     ask: () => mutateAsync(),
   };
 }

@@ -56,9 +56,11 @@ export const filterPlaces = (places: KeyedPlace[], { categories, visited }: Plac
       (categories.length === 0 || categories.includes(category)) && (visited === "all" || visits.has(id) === (visited === "visited"))
   );
 
+const GENERAL_ORDERS = ["alphabetical", "nearest", "country"] as const;
+
 export function ordersFor({ categories }: PlaceFilter): readonly PlaceOrder[] {
   const templesOnly = categories.length === 1 && categories[0] === "temple";
-  return templesOnly ? PLACE_ORDERS : ["alphabetical", "nearest", "country"];
+  return templesOnly ? PLACE_ORDERS : GENERAL_ORDERS;
 }
 
 const COMPARISONS = {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -39,6 +39,8 @@ export function PlacesScreen() {
 
   const lacksPosition = chosenOrder === "nearest" && !here;
   const order = lacksPosition ? "alphabetical" : chosenOrder;
+  // The list is redrawn first; the sheet's tick follows as it slides away.
+  const tickedOrder = useDeferredValue(order);
   const arrangement = [
     ...categories.map((one) => CATEGORY_NAMES[one].many),
     visited !== "all" && VISITED_NAMES[visited],
@@ -85,7 +87,7 @@ export function PlacesScreen() {
         </Page>
       )}
       <FilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={places?.length ?? 0} />
-      <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} order={order} whereabouts={whereabouts} />
+      <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} order={tickedOrder} whereabouts={whereabouts} />
     </ScreenFrame>
   );
 }

@@ -23,7 +23,7 @@ interface Props extends SheetControl {
 }
 
 export function SortSheet({ order, whereabouts: { state, here, ask }, ...sheet }: Props) {
-  const orders = ordersFor(usePlaceList());
+  const orders = usePlaceList(ordersFor);
   const wanted = useRef<PlaceOrder>(null);
   useEffect(() => {
     wanted.current = null;
