@@ -4,17 +4,17 @@ import type { Sql } from "@/db/sql";
 import type { Change } from "@/models/change";
 import { readCache } from "./cache";
 
-/** Each kind of read, with the writes that outdate it. */
+/** Each kind of read, with the writes that outdate it. They refresh in this order, so what a save usually returns to comes first. */
 const OUTDATED_BY = {
   places: ["places"],
   catalogueStamp: ["places"],
-  visitsPerPlace: ["visits"],
-  visitsPerYear: ["visits"],
   visitPages: ["visits"],
-  lastEntered: ["visits"],
-  visit: ["visits"],
-  summary: ["visits", "places"],
   standings: ["visits", "places", "achievements"],
+  visitsPerYear: ["visits"],
+  visitsPerPlace: ["visits"],
+  visit: ["visits"],
+  lastEntered: ["visits"],
+  summary: ["visits", "places"],
   goals: ["visits", "places", "goals"],
   goalYears: ["goals"],
   quotes: [],
@@ -33,6 +33,6 @@ export const readOf = <Result, Parameters extends Argument[]>(
 ) => queryOptions({ queryKey: keyFor(topic, ...parameters), queryFn: () => read((sql) => select(sql, ...parameters)) });
 
 export function refreshAfter(change: Change) {
-  const outdatedBy: Record<string, Change[]> = OUTDATED_BY;
-  return readCache.invalidateQueries({ predicate: ({ queryKey }) => outdatedBy[String(queryKey[0])]?.includes(change) ?? false });
+  const outdated = Object.entries<Change[]>(OUTDATED_BY).filter(([, changes]) => changes.includes(change));
+  return Promise.all(outdated.map(([topic]) => readCache.invalidateQueries({ queryKey: [topic] })));
 }
