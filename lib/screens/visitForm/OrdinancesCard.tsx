@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -16,16 +17,19 @@ import {
 } from "@/models/visit";
 import { readCount, typedOrdinances, type VisitDraft } from "@/models/visitDraft";
 
+type CountChange = (type: OrdinanceType, typed: string) => void;
+
 interface StepperProps {
-  name: string;
+  type: OrdinanceType;
   typed: string;
   problem: string | undefined;
-  onChange: (typed: string) => void;
+  onChange: CountChange;
 }
 
-function Stepper({ name, typed, problem, onChange }: StepperProps) {
+const Stepper = memo(function Stepper({ type, typed, problem, onChange }: StepperProps) {
+  const name = ORDINANCE_NAMES[type].many;
   const count = readCount(typed) || 0;
-  const step = (by: number) => onChange(String(Math.min(MOST_PER_ORDINANCE, count + by)));
+  const step = (by: number) => onChange(type, String(Math.min(MOST_PER_ORDINANCE, count + by)));
   const largeText = useLargeText();
   return (
     <View className="gap-1">
@@ -39,8 +43,8 @@ function Stepper({ name, typed, problem, onChange }: StepperProps) {
             selectTextOnFocus
             value={typed}
             invalid={problem !== undefined}
-            onChangeText={onChange}
-            onBlur={() => !problem && onChange(String(count))}
+            onChangeText={(next) => onChange(type, next)}
+            onBlur={() => !problem && onChange(type, String(count))}
             className={`text-center ${largeText ? "w-28" : "w-[72px]"}`}
           />
           <IconButton label={`More ${name.toLowerCase()}`} icon="add" disabled={count >= MOST_PER_ORDINANCE} onPress={() => step(1)} />
@@ -49,14 +53,14 @@ function Stepper({ name, typed, problem, onChange }: StepperProps) {
       <Problem text={problem} />
     </View>
   );
-}
+});
 
 interface Props {
   draft: VisitDraft;
   place: Place;
   stored: Visit | null;
   problems: Record<OrdinanceType, string | undefined>;
-  onChange: (counts: VisitDraft["counts"]) => void;
+  onChange: CountChange;
 }
 
 export function OrdinancesCard({ draft, place, stored, problems, onChange }: Props) {
@@ -64,13 +68,7 @@ export function OrdinancesCard({ draft, place, stored, problems, onChange }: Pro
     return (
       <Card title="Ordinances">
         {ORDINANCE_TYPES.map((type) => (
-          <Stepper
-            key={type}
-            name={ORDINANCE_NAMES[type].many}
-            typed={draft.counts[type]}
-            problem={problems[type]}
-            onChange={(typed) => onChange({ ...draft.counts, [type]: typed })}
-          />
+          <Stepper key={type} type={type} typed={draft.counts[type]} problem={problems[type]} onChange={onChange} />
         ))}
       </Card>
     );

@@ -45,7 +45,10 @@ interface Props {
 }
 
 export function VisitForm({ title, initial, stored }: Props) {
-  const { draft, place, loaded, change, problems, obstacle, failure, picking, busy, save, remove, guard } = useVisitForm(initial, stored);
+  const { draft, place, loaded, change, changeCount, problems, obstacle, failure, picking, busy, save, remove, guard } = useVisitForm(
+    initial,
+    stored
+  );
   if (!loaded) return <WaitingScreen title={title} />;
 
   const footer = (
@@ -66,9 +69,7 @@ export function VisitForm({ title, initial, stored }: Props) {
         {stored && <VisitMilestones visitId={stored.id} />}
         <PlaceCard place={place} onChange={(placeId) => change({ placeId })} />
         <DateCard value={draft.date} problem={problems.date} isNew={!stored} onChange={(date) => change({ date })} />
-        {place && (
-          <OrdinancesCard draft={draft} place={place} stored={stored} problems={problems} onChange={(counts) => change({ counts })} />
-        )}
+        {place && <OrdinancesCard draft={draft} place={place} stored={stored} problems={problems} onChange={changeCount} />}
         <NotesCard value={draft.notes} problem={problems.notes} onChange={(notes) => change({ notes })} />
         <PhotoCard draft={draft} picking={picking} onChange={(photo) => change({ photo })} />
         {stored && (

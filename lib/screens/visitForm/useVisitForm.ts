@@ -7,7 +7,7 @@ import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { usePlacesById } from "@/hooks/usePlaces";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/models/calendar";
-import type { Visit } from "@/models/visit";
+import type { OrdinanceType, Visit } from "@/models/visit";
 import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visitDraft";
 import { notify } from "@/stores/messageStore";
 import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
@@ -60,6 +60,8 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     place,
     loaded: places !== undefined,
     change: (patch: Partial<VisitDraft>) => setDraft((current) => ({ ...current, ...patch })),
+    changeCount: (type: OrdinanceType, typed: string) =>
+      setDraft((current) => ({ ...current, counts: { ...current.counts, [type]: typed } })),
     problems,
     obstacle,
     failure: saving.problem ?? deleting.problem,
