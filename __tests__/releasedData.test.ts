@@ -7,7 +7,7 @@ test("release 1's journal opens whole", async () => {
   await eraseDevice(readFileSync(`${__dirname}/fixtures/release-1/journal.db`));
   const app = restart();
   await app.openJournal();
-  expect(await app.read((sql) => app.selectVisitPage(sql, "overall", null, 10))).toMatchObject([
+  expect(await app.read((sql) => app.selectNewestVisits(sql, "overall", 10))).toMatchObject([
     { id: "second", placeId: "h1", date: "2006-03-11", notes: "", photo: null },
     {
       id: "first",

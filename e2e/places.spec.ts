@@ -1,7 +1,9 @@
 import { catalogue, expect, LOGAN, MANTI, placesIn, test } from "./support/app";
 
 const TEMPLE_SQUARE = { latitude: 40.7705, longitude: -111.892 };
-const names = async (app) => (await app.rowTexts("place-row")).map((text) => text.split("\n")[0]);
+const nameIn = (text) => text.split("\n")[0];
+const names = async (app) => (await app.rowTexts("place-row")).map(nameIn);
+const allNames = async (app, count) => (await app.scrollThrough("place-row", count)).map(nameIn);
 
 async function filter(app, page, categories, visited = "All") {
   await app.tap("Filter");
@@ -13,18 +15,6 @@ async function filter(app, page, categories, visited = "All") {
 async function sort(app, order) {
   await app.tap("Sort");
   await app.finishSheet(app.radio(order));
-}
-
-/** Every row's name, by scrolling through the list. */
-async function allNames(app, page, count) {
-  const seen = new Set();
-  await page.mouse.move(190, 500);
-  await expect(async () => {
-    for (const name of await names(app)) seen.add(name);
-    if (seen.size < count) await page.mouse.wheel(0, 450);
-    expect(seen.size).toBe(count);
-  }).toPass({ intervals: [120], timeout: 100_000 });
-  return [...seen];
 }
 
 async function denyLocation(page) {
@@ -45,7 +35,7 @@ test("check 4: Historical sites and Not visited lists only unvisited historical 
   );
   await filter(app, page, ["Historical sites"], "Not visited");
   await expect(page.getByTestId("place-count")).toHaveText("107 places · Historical sites · Not visited · Alphabetical");
-  expect((await allNames(app, page, 107)).sort()).toEqual(unvisited.map(({ name }) => name).sort());
+  expect((await allNames(app, 107)).sort()).toEqual(unvisited.map(({ name }) => name).sort());
 });
 
 test("check 5: Size is largest first with unknowns last, and only for Temples", async ({ app, page }) => {
@@ -62,7 +52,7 @@ test("check 5: Size is largest first with unknowns last, and only for Temples", 
   const inBrazil = largest.filter(({ country }) => country === "Brazil");
   await expect(page.getByTestId("place-count")).toContainText(`${inBrazil.length} places`);
   await expect.poll(async () => (await names(app))[0]).toBe(inBrazil[0].name);
-  const sizes = (await allNames(app, page, inBrazil.length)).map((name) => inBrazil.find((place) => place.name === name).sizeSqFt);
+  const sizes = (await allNames(app, inBrazil.length)).map((name) => inBrazil.find((place) => place.name === name).sizeSqFt);
   expect(sizes).toEqual(inBrazil.map(({ sizeSqFt }) => sizeSqFt));
   expect(sizes.at(-1)).toBeNull();
 

@@ -13,7 +13,7 @@ test("a first visit unlocks its achievement, and all of it survives a reload", a
   await app.dismissCard();
 
   await page.reload();
-  await expect(app.rows("visit-row")).toContainText(/St. George Utah Temple.*6 January 2027.*1 endowment.*First temple visit/);
+  await expect(app.rows("visit-row")).toContainText(/St. George Utah Temple.*6 January 2027.*1 endowment.*First temple visit/s);
   await app.open("/achievements");
   await expect(page.getByTestId("tile-visits-1")).toContainText("St. George Utah Temple");
 });
@@ -146,6 +146,21 @@ test("an old diary carries on from its last entry, and the list is grouped and n
   await app.pickPlace("manti", "Manti Utah Temple");
   await app.tap("Continue from 1 April 2006");
   await expect(app.field("Date")).toHaveValue("2006-04-01");
+});
+
+test("a long journal scrolls to its first visit, and an edit there shows in place", async ({ app }) => {
+  const notes = Array.from({ length: 130 }, (_, index) => `Entry ${index + 1}.`);
+  await app.seed(
+    notes.map((text, index) => ({ place: LOGAN, date: `${2000 + Math.floor(index / 7)}-03-01`, notes: text })),
+    "/visits"
+  );
+  const texts = await app.scrollThrough("visit-row", notes.length);
+  expect(texts.map((text) => /Entry \d+\./.exec(text)[0])).toEqual(notes.toReversed());
+
+  await app.rows("visit-row").filter({ hasText: "Entry 1." }).click();
+  await app.fill({ Notes: "Where it began" });
+  await app.save();
+  await expect(app.rows("visit-row").filter({ hasText: "Where it began" })).toBeInViewport();
 });
 
 test("a photo is scaled, survives a reload, and its file goes when it is replaced or its visit deleted", async ({ app, page }) => {

@@ -13,6 +13,15 @@ export const placesIn = (category) => catalogue.places.filter((place) => place.c
 /** The flows' "now": a Wednesday morning in Utah. */
 const NOW = "2027-01-06T10:00:00-07:00";
 
+/** Runs in the page. Reads only the rows in view, since the list parks spare ones further down, and moves on no faster than it draws. */
+function readAndScroll(rows) {
+  const topOf = (row) => row.getBoundingClientRect().top;
+  const inView = rows.filter((row) => topOf(row) < innerHeight).sort((a, b) => topOf(a) - topOf(b));
+  const texts = inView.map((row) => row.innerText);
+  inView.at(-1)?.scrollIntoView({ block: "center" });
+  return texts;
+}
+
 function appOn(page) {
   const shown = (locator) => locator.filter({ visible: true });
   const app = {
@@ -94,6 +103,16 @@ function appOn(page) {
         .evaluateAll((rows) =>
           rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map((row) => row.innerText)
         ),
+
+    /** Scrolls down until this many different rows have been seen, and returns their texts in that order. */
+    async scrollThrough(testId, count) {
+      const seen = new Set();
+      await expect(async () => {
+        for (const text of await app.rows(testId).evaluateAll(readAndScroll)) seen.add(text);
+        expect(seen.size).toBe(count);
+      }).toPass({ intervals: [120], timeout: 100_000 });
+      return [...seen];
+    },
 
     async expectAccessible() {
       const { violations } = await new AxeBuilder({ page }).analyze();

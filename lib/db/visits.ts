@@ -2,14 +2,14 @@ import { spanOf, type Day, type Period } from "@/models/calendar";
 import { byOrdinance, ORDINANCE_TYPES, type Ordinances, type Visit } from "@/models/visit";
 import type { Sql } from "./sql";
 
-type StoredVisit = Visit & { seq: number; createdAt: string };
+type StoredVisit = Visit & { createdAt: string };
 type VisitRow = Omit<StoredVisit, "ordinances"> & Ordinances;
 
-const SELECT_VISITS = `SELECT seq, id, placeId, date, notes, photo, createdAt, ${ORDINANCE_TYPES.join(", ")} FROM visits`;
+const SELECT_VISITS = `SELECT id, placeId, date, notes, photo, createdAt, ${ORDINANCE_TYPES.join(", ")} FROM visits`;
 
 function toVisit(row: VisitRow): StoredVisit {
-  const { seq, id, placeId, date, notes, photo, createdAt } = row;
-  return { seq, id, placeId, date, notes, photo, createdAt, ordinances: byOrdinance((type) => row[type]) };
+  const { id, placeId, date, notes, photo, createdAt } = row;
+  return { id, placeId, date, notes, photo, createdAt, ordinances: byOrdinance((type) => row[type]) };
 }
 
 export const selectVisit = async (sql: Sql, id: string) =>
@@ -18,14 +18,9 @@ export const selectVisit = async (sql: Sql, id: string) =>
 export const selectLastEntered = async (sql: Sql) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT 1`)).map(toVisit)[0] ?? null;
 
-export type VisitCursor = Pick<StoredVisit, "date" | "seq">;
-
-/** Newest first, starting after the cursor. */
-export async function selectVisitPage(sql: Sql, period: Period, after: VisitCursor | null, size: number) {
-  const [first, last] = spanOf(period);
-  const { date, seq } = after ?? { date: last, seq: Number.MAX_SAFE_INTEGER };
-  const source = `${SELECT_VISITS} WHERE date >= ? AND (date, seq) < (?, ?) ORDER BY date DESC, seq DESC LIMIT ?`;
-  return (await sql.all<VisitRow>(source, first, date, seq, size)).map(toVisit);
+export async function selectNewestVisits(sql: Sql, period: Period, count: number) {
+  const source = `${SELECT_VISITS} WHERE date BETWEEN ? AND ? ORDER BY date DESC, seq DESC LIMIT ?`;
+  return (await sql.all<VisitRow>(source, ...spanOf(period), count)).map(toVisit);
 }
 
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>

@@ -1,30 +1,24 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { read } from "@/db/connection";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { selectVisitsPerYear } from "@/db/tallies";
-import { selectLastEntered, selectVisit, selectVisitPage, type VisitCursor } from "@/db/visits";
+import { selectLastEntered, selectNewestVisits, selectVisit } from "@/db/visits";
 import { locatePhoto } from "@/device/photoStore";
 import type { Period } from "@/models/calendar";
-import { keyFor, readOf } from "@/query/topics";
+import { readOf } from "@/query/topics";
 
-const VISITS_PER_PAGE = 60;
+const FIRST_COUNT = 60;
 
-export function useVisitPages(period: Period) {
-  const { data, isRefetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: keyFor("visitPages", period),
-    queryFn: ({ pageParam }) => read((sql) => selectVisitPage(sql, period, pageParam, VISITS_PER_PAGE)),
-    initialPageParam: null as VisitCursor | null,
-    getNextPageParam: (page) => page[VISITS_PER_PAGE - 1],
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+/** One read that doubles as the user scrolls. Separate pages would each be read again, in turn, after every save. */
+export function useNewestVisits(period: Period) {
+  const [reach, setReach] = useState({ period, count: FIRST_COUNT });
+  const count = reach.period === period ? reach.count : FIRST_COUNT;
+  const { data } = useQuery({ ...readOf("newestVisits", selectNewestVisits, period, count), placeholderData: keepPreviousData, gcTime: 0 });
 
-  async function loadMore() {
-    // The first call only joins a refresh in progress. Cancelling that would leave the earlier pages outdated.
-    if (isRefetching) await fetchNextPage({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
+  function loadMore() {
+    if (data?.length === count) setReach({ period, count: 2 * count });
   }
 
-  return { pages: data?.pages, loadMore };
+  return { visits: data, loadMore };
 }
 
 export const useVisitsPerYear = () => useQuery(readOf("visitsPerYear", selectVisitsPerYear)).data;

@@ -8,7 +8,7 @@ import { readCache } from "./cache";
 const OUTDATED_BY = {
   places: ["places"],
   catalogueStamp: ["places"],
-  visitPages: ["visits"],
+  newestVisits: ["visits"],
   standings: ["visits", "places", "achievements"],
   visitsPerYear: ["visits"],
   visitsPerPlace: ["visits"],
@@ -24,13 +24,11 @@ const OUTDATED_BY = {
 type Topic = keyof typeof OUTDATED_BY;
 type Argument = string | number;
 
-export const keyFor = (topic: Topic, ...parameters: Argument[]) => [topic, ...parameters];
-
 export const readOf = <Result, Parameters extends Argument[]>(
   topic: Topic,
   select: (sql: Sql, ...parameters: Parameters) => Promise<Result>,
   ...parameters: Parameters
-) => queryOptions({ queryKey: keyFor(topic, ...parameters), queryFn: () => read((sql) => select(sql, ...parameters)) });
+) => queryOptions({ queryKey: [topic, ...parameters], queryFn: () => read((sql) => select(sql, ...parameters)) });
 
 export function refreshAfter(change: Change) {
   const outdated = Object.entries<Change[]>(OUTDATED_BY).filter(([, changes]) => changes.includes(change));

@@ -13,7 +13,7 @@ import { FLOATING_SHADOW } from "@/config/palette";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById } from "@/hooks/usePlaces";
 import { useStandings } from "@/hooks/useStandings";
-import { useVisitPages, useVisitsPerYear } from "@/hooks/useVisits";
+import { useNewestVisits, useVisitsPerYear } from "@/hooks/useVisits";
 import { yearOf, type Period } from "@/models/calendar";
 import type { Visit } from "@/models/visit";
 import { countOf } from "@/models/wording";
@@ -41,8 +41,8 @@ export function VisitsScreen() {
   const [chosen, setChosen] = useState<Period>("overall");
   const options: Period[] = ["overall", ...(years?.map(({ year }) => year) ?? [])];
   const period = options.includes(chosen) ? chosen : "overall";
-  const { pages, loadMore } = useVisitPages(period);
-  const rows = useMemo(() => pages && withYears(pages.flat()), [pages]);
+  const { visits, loadMore } = useNewestVisits(period);
+  const rows = useMemo(() => visits && withYears(visits), [visits]);
   const loaded = rows && years && places && standings;
 
   return (
@@ -64,7 +64,7 @@ export function VisitsScreen() {
             )
           }
           onEndReachedThreshold={2}
-          onEndReached={() => void loadMore()}
+          onEndReached={loadMore}
           ListEmptyComponent={
             <EmptyState icon="book-outline" title="No visits yet" message="Record today’s visit, or one from years ago.">
               <Button label="Record Visit" onPress={record} />
