@@ -1,4 +1,4 @@
-import { memo, startTransition, useState } from "react";
+import { memo, startTransition, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import type { Period } from "@/models/calendar";
 import { Tappable } from "./Button";
@@ -31,6 +31,7 @@ interface Props<Value> {
 
 export function YearPicker<Value extends Period>({ options, value, onChange, onOpen, overallName = "Overall" }: Props<Value>) {
   const [open, setOpen] = useState(false);
+  const ticked = useDeferredValue(value);
   const nameOf = (period: Period) => (period === "overall" ? overallName : String(period));
 
   function show() {
@@ -40,7 +41,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
 
   function choose(period: Value) {
     onChange(period);
-    // The new year is drawn before the sheet starts to slide.
+    // The new year is drawn before the sheet moves its tick and starts to slide.
     startTransition(() => setOpen(false));
   }
 
@@ -59,7 +60,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
       <Sheet title="Choose a year" open={open} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label="Year">
           {options.map((period) => (
-            <Option key={period} period={period} label={nameOf(period)} chosen={period === value} onChoose={choose} />
+            <Option key={period} period={period} label={nameOf(period)} chosen={period === ticked} onChoose={choose} />
           ))}
         </View>
       </Sheet>

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
 import { selectSummary } from "@/db/tallies";
@@ -26,9 +27,12 @@ export async function readPeriodsAhead(periods: Period[]) {
 export const useQuotes = () => useQuery(readOf("quotes", selectQuotes)).data;
 
 /** This year, every year with a visit or a goal, and any others given, newest first. */
-export function useJournalYears(...others: number[]) {
+export function useJournalYears(others?: number[]) {
   const thisYear = useThisYear();
-  const withVisits = useVisitsPerYear()?.map(({ year }) => year) ?? [];
-  const withGoals = useQuery(readOf("goalYears", selectGoalYears)).data ?? [];
-  return [...new Set([thisYear, ...withVisits, ...withGoals, ...others])].sort((a, b) => b - a);
+  const withVisits = useVisitsPerYear();
+  const withGoals = useQuery(readOf("goalYears", selectGoalYears)).data;
+  return useMemo(() => {
+    const years = [thisYear, withVisits?.map(({ year }) => year), withGoals, others].flatMap((some) => some ?? []);
+    return [...new Set(years)].sort((a, b) => b - a);
+  }, [thisYear, others, withVisits, withGoals]);
 }

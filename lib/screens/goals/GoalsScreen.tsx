@@ -16,7 +16,7 @@ export function GoalsScreen() {
   const thisYear = useThisYear();
   const linked = String(useLocalSearchParams().year);
   const [year, setYear] = useState(/^[12]\d{3}$/.test(linked) ? Number(linked) : thisYear);
-  const years = useJournalYears(year, thisYear + 1);
+  const years = useJournalYears([year, thisYear + 1]);
   const goals = useGoals(year);
   const [editing, setEditing] = useState<Goal | null>(null);
   const [open, setOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { Page, ScreenFrame } from "@/components/ScreenFrame";
 import { YearPicker } from "@/components/YearPicker";
 import { readPeriodsAhead, useJournalYears } from "@/hooks/useSummary";
@@ -11,7 +11,8 @@ import { QuoteCard } from "./QuoteCard";
 
 export function SummaryScreen() {
   const thisYear = useThisYear();
-  const options: Period[] = ["overall", ...useJournalYears()];
+  const years = useJournalYears();
+  const options = useMemo((): Period[] => ["overall", ...years], [years]);
   // Null follows the calendar into a new year.
   const [chosen, setChosen] = useState<Period | null>(null);
   const period = chosen !== null && options.includes(chosen) ? chosen : thisYear;
