@@ -1,6 +1,6 @@
 import { storage } from "expo-file-system";
 import { Platform } from "react-native";
-import { launch, withFreshPhone } from "../support/phone";
+import { launch, settle, withFreshPhone } from "../support/phone";
 import { system } from "../support/phoneSystem";
 import { MANTI } from "../support/places";
 
@@ -21,6 +21,16 @@ async function pickDate(app, day) {
   expect([picker.timeZoneName, picker.maximumDate]).toEqual(["UTC", undefined]);
   await app.act(() => picker.onValueChange({}, new Date(`${day}T00:00:00Z`)));
 }
+
+test("the unlock card takes no tap until it has risen past the tabs", async () => {
+  const app = await openForm();
+  await app.press("Save");
+  while (!app.screen.queryByTestId("unlock-card")) await settle(60);
+  await app.press("Dismiss");
+  expect(app.screen.queryByTestId("unlock-card")).not.toBeNull();
+  await app.press("Dismiss");
+  expect(app.screen.queryByTestId("unlock-card")).toBeNull();
+});
 
 test("check 3: tomorrow disables Save; an old date saves, and its unlock is spoken as a memory", async () => {
   const app = await openForm();

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,9 +30,22 @@ function Notice({ text }: { text: string }) {
   );
 }
 
+/** Lets taps through while it rises, since it passes over the tabs and would take one that was aimed at them. */
+function Rising({ children }: { children: ReactNode }) {
+  const [arrived, setArrived] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArrived(true), RISE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View className="w-full max-w-[560px] px-3" style={{ pointerEvents: arrived ? "auto" : "none" }}>
+      {children}
+    </View>
+  );
+}
+
 // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
-const whileVisible = (isVisible: boolean, content: ReactNode) =>
-  isVisible ? <View className="w-full max-w-[560px] px-3">{content}</View> : null;
+const whileVisible = (isVisible: boolean, content: ReactNode) => (isVisible ? <Rising>{content}</Rising> : null);
 
 const TOASTS: ToastConfig = {
   success: () => null,
