@@ -24,6 +24,8 @@ function readAndScroll(rows) {
 
 function appOn(page) {
   const shown = (locator) => locator.filter({ visible: true });
+  // The address follows the screen a moment later, and a reload before then would reopen the form.
+  const leftForm = () => expect(page).not.toHaveURL(/\/(record|visit\/)/);
   const app = {
     button: (name, within = page) => shown(within.getByRole("button", { name, exact: typeof name === "string" })),
     text: (text, within = page) => shown(within.getByText(text, { exact: typeof text === "string" })),
@@ -62,6 +64,7 @@ function appOn(page) {
     async save() {
       await app.tap("Save");
       await expect(app.button("Save")).toHaveCount(0);
+      await leftForm();
     },
 
     /** Records a visit from the Visits tab. */
@@ -77,6 +80,7 @@ function appOn(page) {
       await app.tap("Delete visit");
       await app.finishSheet(app.button("Delete"));
       await expect(app.heading("Edit Visit")).toHaveCount(0);
+      await leftForm();
     },
 
     async dismissCard() {
