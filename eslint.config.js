@@ -15,7 +15,7 @@ const LAYERS = [
   ["lib/db"],
   ["lib/device"],
   ["lib/models"],
-  ["lib/config"],
+  ["lib/config", "lib/utils"],
 ];
 
 const zones = LAYERS.flatMap((row, depth) =>

@@ -1,5 +1,5 @@
 import { disk } from "expo-sqlite";
-import { announcementOf, remainderOf, titleOf } from "@/models/milestoneWords";
+import { announcementOf, remainderOf, titleOf } from "@/models/achievements/wording";
 import { ordinal } from "@/models/wording";
 import { emptyJournal, freezeClock, outcomeOf, restart } from "./support/journal";
 
@@ -24,7 +24,7 @@ test("a release that adds a milestone unlocks it at launch, at its old crossing 
   await old.acknowledgeUnlocks(["visits-1"]);
 
   const app = restart();
-  jest.requireActual("@/models/milestones").MILESTONES.push({ id: "visits-2", metric: "visits", threshold: 2, tier: 6 });
+  jest.requireActual("@/models/achievements/rules").MILESTONES.push({ id: "visits-2", metric: "visits", threshold: 2, tier: 6 });
   await app.openJournal();
   expect(await waiting(app)).toEqual(["visits-2"]);
   expect((await outcomeOf(app)).unlocked["visits-2"]).toEqual({ date: "2020-01-02", place: "t2", visit: "v2" });

@@ -1,6 +1,6 @@
 import { formatDistance, haversineKm } from "@/models/geo";
-import { permittedPhoto, phoneLink, websiteLink } from "@/models/links";
-import { keyPlaces, sortPlaces } from "@/models/placeList";
+import { permittedPhoto, phoneLink, websiteLink } from "@/models/places/links";
+import { keyPlaces, sortPlaces } from "@/models/places/placeList";
 import { placeAt, randomPlace } from "@/models/quickActions";
 import { searchIn } from "@/models/search";
 import { bundledPlaces, MANTI } from "./support/places";

@@ -1,4 +1,4 @@
-import { goalReading, primaryOf } from "@/models/goal";
+import { goalReading, primaryOf } from "@/models/goals/goal";
 import { emptyJournal, entry } from "./support/journal";
 
 let app;

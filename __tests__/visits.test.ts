@@ -140,7 +140,7 @@ test("a photo stays through edits and a move of the app's folder, and goes when 
   await app.save({ id: "a", place: "t2", photo: { stored: photo } });
   storage.files = new Map([...storage.files].map(([uri, content]) => [uri.replace("documents", "moved"), content]));
   storage.document = "file:///moved";
-  expect(storage.files.get(await jest.requireActual("@/device/photoStore").locatePhoto(photo))).toBe("one");
+  expect(storage.files.get(await jest.requireActual("@/device/photos/photoStore").locatePhoto(photo))).toBe("one");
   await app.save({ id: "a", place: "t2" });
   expect(storedPhotos()).toEqual([]);
 });

@@ -6,10 +6,10 @@ import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { MessageHost } from "@/components/MessageHost";
-import { stackLayout } from "@/components/Scene";
+import { stackLayout } from "@/components/ui/Scene";
 import { usePalette } from "@/hooks/useAppearance";
 import { useStartup } from "@/hooks/useStartup";
-import { readCache } from "@/query/cache";
+import { readCache } from "@/query/client";
 import { CrashScreen, UnopenedScreen } from "@/screens/TroubleScreens";
 
 // A screen opened by a link has the tabs beneath it, so leaving it lands in the app.

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import { checkCatalogueSize, readCatalogue } from "@/catalogue/readCatalogue";
-import { CATEGORIES, CATEGORY_NAMES } from "@/models/place";
+import { CATEGORIES, CATEGORY_NAMES } from "@/models/places/place";
 
 const [file] = process.argv.slice(2);
 if (!file) {

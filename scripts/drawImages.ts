@@ -2,7 +2,7 @@
 import { chromium } from "@playwright/test";
 import { glyphMarkup, PIN_BOX, pinMarkup } from "@/config/drawings";
 import { PALETTES } from "@/config/palette";
-import { CATEGORIES } from "@/models/place";
+import { CATEGORIES } from "@/models/places/place";
 import { LAUNCH_OPTIONS } from "./chromium";
 
 const { emphasis, band, gold, card } = PALETTES.light;

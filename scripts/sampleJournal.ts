@@ -1,6 +1,6 @@
 // Made-up journals for benchmarks, browser flows and screenshots. Nothing here ships in the app.
 import type { Database } from "sql.js";
-import { ORDINANCE_TYPES, type Ordinances } from "../lib/models/visit";
+import { ORDINANCE_TYPES, type Ordinances } from "../lib/models/visits/visit";
 
 export interface SampleVisit {
   id?: string;

@@ -23,8 +23,10 @@ export const casePlaces = () => [...numbered("t", 30), ...numbered("h", 30), ...
 export function restart() {
   jest.resetModules();
   const names = ["achievements", "catalogue", "commit", "goals", "open", "visits"].map((name) => `@/journal/${name}`);
-  names.push(...["achievements", "connection", "goals", "places", "quotes", "tallies", "visits"].map((name) => `@/db/${name}`));
-  names.push("@/models/catalogueSchema", "@/models/failure", "@/models/standings", "@/models/visit");
+  names.push(
+    ...["achievements", "connection", "goals", "places", "quotes", "visits/counts", "visits/visits"].map((name) => `@/db/${name}`)
+  );
+  names.push("@/models/places/catalogueSchema", "@/models/errors", "@/models/achievements/status", "@/models/visits/visit");
   const app = Object.assign({}, ...names.map((name) => jest.requireActual(name)));
   return {
     ...app,

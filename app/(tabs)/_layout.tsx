@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon } from "@/components/Icon";
-import { tabLayout } from "@/components/Scene";
+import { Icon } from "@/components/ui/Icon";
+import { tabLayout } from "@/components/ui/Scene";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import { useLaunchTasks } from "@/hooks/useLaunchTasks";

@@ -1,1 +1,1 @@
-export { PlaceDetailsScreen as default } from "@/screens/PlaceDetailsScreen";
+export { PlaceDetailsScreen as default } from "@/screens/placeDetails/PlaceDetailsScreen";

@@ -1,5 +1,5 @@
 import { isSafeFeedAddress } from "@/config/feedAddress";
-import { Refusal } from "@/models/failure";
+import { Refusal } from "@/models/errors";
 import { checkCatalogueSize, readCatalogue } from "./readCatalogue";
 
 const FEED_TIMEOUT_MS = 15_000;

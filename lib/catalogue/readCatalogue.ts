@@ -1,5 +1,5 @@
-import { parseCatalogue } from "@/models/catalogueSchema";
-import { Refusal } from "@/models/failure";
+import { parseCatalogue } from "@/models/places/catalogueSchema";
+import { Refusal } from "@/models/errors";
 
 const LARGEST_CATALOGUE_MB = 10;
 

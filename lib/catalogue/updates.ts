@@ -1,7 +1,7 @@
 import { read } from "@/db/connection";
 import { selectCatalogueStamp } from "@/db/places";
 import { applyCatalogue } from "@/journal/catalogue";
-import { explain } from "@/models/failure";
+import { explain } from "@/models/errors";
 import { fetchCatalogue, Unreachable } from "./fetchCatalogue";
 
 const DAY_MS = 24 * 60 * 60 * 1000;

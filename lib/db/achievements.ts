@@ -1,6 +1,6 @@
-import type { HeldAward, Link, Runs } from "@/models/awards";
-import { highestThreshold, MEASURES, METRICS, type Metric } from "@/models/milestones";
-import { standingsOf, type NamedAward } from "@/models/standings";
+import type { HeldAward, Link, Runs } from "@/models/achievements/crossings";
+import { highestThreshold, MEASURES, METRICS, type Metric } from "@/models/achievements/rules";
+import { standingsOf, type NamedAward } from "@/models/achievements/status";
 import type { Sql } from "./sql";
 
 /** A metric's candidates in journal order. */

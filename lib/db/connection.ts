@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
-import { createQueue } from "@/models/queue";
+import { createQueue } from "@/utils/queue";
 import { migrate } from "./migrations";
 import { inTransaction, sqlOver, type Sql } from "./sql";
 

@@ -1,6 +1,6 @@
-import type { Goal, TrackedGoal } from "@/models/goal";
+import type { Goal, TrackedGoal } from "@/models/goals/goal";
 import type { Sql } from "./sql";
-import { selectTally } from "./tallies";
+import { selectTally } from "./visits/counts";
 
 type GoalRow = Omit<Goal, "marked"> & { marked: number };
 

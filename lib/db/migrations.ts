@@ -1,4 +1,4 @@
-import { Refusal } from "@/models/failure";
+import { Refusal } from "@/models/errors";
 import { inTransaction, type Sql } from "./sql";
 
 /** Entry n takes the database from format n to n + 1. Released entries never change; add one at the end. */

@@ -1,4 +1,4 @@
-import type { Catalogue, CatalogueEntry, CatalogueOrigin, Place } from "@/models/place";
+import type { Catalogue, CatalogueEntry, CatalogueOrigin, Place } from "@/models/places/place";
 import type { Sql } from "./sql";
 
 type PlaceRow = Omit<Place, "locationApproximate" | "retired"> & { locationApproximate: number; retired: number };

@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import type { Point } from "@/models/geo";
-import { REGION_RADIUS_M } from "@/models/outings";
+import { REGION_RADIUS_M } from "@/models/reminders/outings";
 import { pointOf } from "./location";
 
 const REGION_TASK = "place-regions";

@@ -1,5 +1,5 @@
 import * as Location from "expo-location";
-import type { ReminderPermission } from "@/models/reminderSettings";
+import type { ReminderPermission } from "@/models/reminders/reminderSettings";
 import { mayNotify } from "./notifications";
 
 /** The first permission that reminders lack, or null. With `ask`, prompts for each in the order that the systems require. */

@@ -2,12 +2,12 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
-import { selectSummary } from "@/db/tallies";
+import { selectSummary } from "@/db/visits/counts";
 import type { Period } from "@/models/calendar";
-import { readCache } from "@/query/cache";
+import { readCache } from "@/query/client";
 import { readOf } from "@/query/topics";
 import { useThisYear } from "./useToday";
-import { useVisitsPerYear } from "./useVisits";
+import { useVisitsPerYear } from "./visits/useVisits";
 
 const summaryRead = (period: Period) => readOf("summary", selectSummary, period);
 const goalsRead = (year: number) => readOf("goals", selectGoals, year);

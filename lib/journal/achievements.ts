@@ -1,7 +1,7 @@
 import { eraseAward, selectEvidence, selectStandings, storeAnnounced, storeLink } from "@/db/achievements";
 import type { Sql } from "@/db/sql";
-import { judgeMilestones } from "@/models/awards";
-import { Refusal } from "@/models/failure";
+import { judgeMilestones } from "@/models/achievements/crossings";
+import { Refusal } from "@/models/errors";
 import { commit } from "./commit";
 
 /** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */

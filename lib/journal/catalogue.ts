@@ -1,5 +1,5 @@
 import { storeCatalogue } from "@/db/places";
-import type { Catalogue, CatalogueOrigin } from "@/models/place";
+import type { Catalogue, CatalogueOrigin } from "@/models/places/place";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
 

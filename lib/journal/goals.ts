@@ -1,7 +1,7 @@
 import { eraseGoal, storeGoal, storeGoalMark } from "@/db/goals";
 import { newId } from "@/device/ids";
-import { parseOrRefuse } from "@/models/failure";
-import { goalTargetSchema, type Goal } from "@/models/goal";
+import { parseOrRefuse } from "@/models/errors";
+import { goalTargetSchema, type Goal } from "@/models/goals/goal";
 import { commit } from "./commit";
 
 /** Adds the goal for that year and type, or changes its target. */

@@ -1,7 +1,7 @@
 import { read, write } from "@/db/connection";
 import { selectCatalogueStamp } from "@/db/places";
 import { selectQuotes, storeQuotes } from "@/db/quotes";
-import { parseCatalogue } from "@/models/catalogueSchema";
+import { parseCatalogue } from "@/models/places/catalogueSchema";
 import bundledCatalogue from "../../assets/data/catalogue.json";
 import bundledQuotes from "../../assets/data/quotes.json";
 import { reevaluate } from "./achievements";

@@ -1,11 +1,18 @@
 import { read } from "@/db/connection";
 import { selectPlace } from "@/db/places";
-import { eraseVisit, selectPhotoNames, selectVisit, storeVisit } from "@/db/visits";
+import { eraseVisit, selectPhotoNames, selectVisit, storeVisit } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
-import { copyPhotoIn, erasePhoto, listPhotos } from "@/device/photoStore";
+import { copyPhotoIn, erasePhoto, listPhotos } from "@/device/photos/photoStore";
 import { today } from "@/models/calendar";
-import { parseOrRefuse, Refusal } from "@/models/failure";
-import { FUTURE_DAY_RULE, isRefusedAsFuture, keepsOrdinances, NO_ORDINANCES, visitContentSchema, type VisitInput } from "@/models/visit";
+import { parseOrRefuse, Refusal } from "@/models/errors";
+import {
+  FUTURE_DAY_RULE,
+  isRefusedAsFuture,
+  keepsOrdinances,
+  NO_ORDINANCES,
+  visitContentSchema,
+  type VisitInput,
+} from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
 import { attempt, commit } from "./commit";
 

@@ -1,5 +1,5 @@
 import { haversineKm, nearestFirst, type Point } from "./geo";
-import { canBeArrivedAt, type Place } from "./place";
+import { canBeArrivedAt, type Place } from "./places/place";
 
 /** Each is handled at the link `/quick/<id>`. The symbols are Apple's; Android uses the app's icon. */
 export const QUICK_ACTIONS = [

@@ -2,7 +2,7 @@ import { queryOptions } from "@tanstack/react-query";
 import { read } from "@/db/connection";
 import type { Sql } from "@/db/sql";
 import type { Change } from "@/models/change";
-import { readCache } from "./cache";
+import { readCache } from "./client";
 
 /** Each kind of read, with the writes that outdate it. They refresh in this order, so what a save usually returns to comes first. */
 const OUTDATED_BY = {

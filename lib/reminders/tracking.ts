@@ -1,13 +1,13 @@
 import { read } from "@/db/connection";
 import { selectPlace, selectPlaces } from "@/db/places";
-import { hasVisit } from "@/db/visits";
+import { hasVisit } from "@/db/visits/visits";
 import { cancelAllNotices, scheduleNotice, withdrawNotice } from "@/device/notifications";
 import { stopWatching, watchRegions } from "@/device/regions";
 import { dayOf } from "@/models/calendar";
 import type { Point } from "@/models/geo";
-import { arrive, depart, placesToWatch, subjectOf, visitsThatSettle, type Outings, type Reminder } from "@/models/outings";
-import { canBeArrivedAt } from "@/models/place";
-import { createQueue } from "@/models/queue";
+import { arrive, depart, placesToWatch, subjectOf, visitsThatSettle, type Outings, type Reminder } from "@/models/reminders/outings";
+import { canBeArrivedAt } from "@/models/places/place";
+import { createQueue } from "@/utils/queue";
 import { outingStore } from "@/stores/outingStore";
 import { useSettings } from "@/stores/settingsStore";
 

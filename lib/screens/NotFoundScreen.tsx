@@ -1,6 +1,6 @@
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { goBack } from "@/hooks/routes";
 
 export const NotFoundScreen = ({ what = "Page" }: { what?: string }) => (

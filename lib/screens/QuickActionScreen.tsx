@@ -1,11 +1,11 @@
 import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "expo-router";
 import { useCallback } from "react";
 import { goBack, placeRoute, recordRoute } from "@/hooks/routes";
-import { loadPlaces } from "@/hooks/usePlaces";
-import { askWhereabouts } from "@/hooks/useWhereabouts";
-import { explain } from "@/models/failure";
+import { loadPlaces } from "@/hooks/places/usePlaces";
+import { askWhereabouts } from "@/hooks/places/useLocationStatus";
+import { explain } from "@/models/errors";
 import { placeAt, QUICK_ACTIONS, randomPlace } from "@/models/quickActions";
-import { notify } from "@/stores/messageStore";
+import { notify } from "@/stores/toastStore";
 import { arrangePlaces, showAllPlaces } from "@/stores/placeListStore";
 import { NotFoundScreen } from "./NotFoundScreen";
 import { WaitingScreen } from "./WaitingScreen";

@@ -1,9 +1,9 @@
 import { router, type ErrorBoundaryProps } from "expo-router";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Page, ScreenFrame } from "@/components/ScreenFrame";
-import { explain } from "@/models/failure";
-import { readCache } from "@/query/cache";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { explain } from "@/models/errors";
+import { readCache } from "@/query/client";
 
 // How a browser refuses a file that another tab holds.
 const HELD_BY_ANOTHER_TAB = /Access Handle|NoModificationAllowed/i;

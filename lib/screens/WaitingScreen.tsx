@@ -1,5 +1,5 @@
-import { Placeholder } from "@/components/Placeholder";
-import { Page, ScreenFrame } from "@/components/ScreenFrame";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 
 export const WaitingScreen = ({ title }: { title: string }) => (
   <ScreenFrame stacked title={title}>

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { OPENING_CAMERA, type Camera } from "@/models/mapView";
+import { OPENING_CAMERA, type Camera } from "@/models/places/mapView";
 import { savedStore } from "./savedStore";
 
 const cameraSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number(), zoom: z.number().min(0).max(23) });

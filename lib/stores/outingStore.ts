@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { outingsSchema } from "@/models/outings";
+import { outingsSchema } from "@/models/reminders/outings";
 import { savedStore } from "./savedStore";
 
 export const outingStore = savedStore(

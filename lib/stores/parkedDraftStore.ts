@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { visitDraftSchema, type VisitDraft } from "@/models/visitDraft";
+import { visitDraftSchema, type VisitDraft } from "@/models/visits/visitDraft";
 import { savedStore } from "./savedStore";
 
 /** The visit form while the photo picker is open, since Android may destroy the app's activity meanwhile. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { create } from "zustand";
-import { CATEGORIES } from "@/models/place";
-import { ordersFor, PLACE_ORDERS, VISITED_STATES, type PlaceFilter, type PlaceOrder } from "@/models/placeList";
+import { CATEGORIES } from "@/models/places/place";
+import { ordersFor, PLACE_ORDERS, VISITED_STATES, type PlaceFilter, type PlaceOrder } from "@/models/places/placeList";
 import { savedStore } from "./savedStore";
 
 export const usePlaceList = savedStore(

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { REMINDER_DELAYS, REMINDER_PERMISSIONS } from "@/models/reminderSettings";
+import { REMINDER_DELAYS, REMINDER_PERMISSIONS } from "@/models/reminders/reminderSettings";
 import { savedStore } from "./savedStore";
 
 const localUnits = () => (/-(US|GB)\b/.test(Intl.DateTimeFormat().resolvedOptions().locale) ? "mi" : "km");

@@ -1,4 +1,4 @@
-import { widgetSummarySchema } from "@/models/widgetFace";
+import { widgetSummarySchema } from "@/models/widgetContent";
 import { savedStore } from "./savedStore";
 
 /** What Android's widget draws from when the system wakes it without the app. */

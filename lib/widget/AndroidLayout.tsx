@@ -1,6 +1,6 @@
 import { FlexWidget, TextWidget, type HexColor } from "react-native-android-widget";
 import { PALETTES, type Tone } from "@/config/palette";
-import type { WidgetFace } from "@/models/widgetFace";
+import type { WidgetFace } from "@/models/widgetContent";
 
 function layout({ hasGoal, label, reading, percent, templeName, templeDate }: WidgetFace, palette: Record<Tone, string>) {
   const colour = (tone: Tone) => palette[tone] as HexColor;

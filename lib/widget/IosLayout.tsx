@@ -2,7 +2,7 @@ import { ProgressView, Spacer, Text, VStack } from "@expo/ui/swift-ui";
 import { containerBackground, font, foregroundStyle, frame, lineLimit, minimumScaleFactor, tint } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
 import type { PALETTES } from "@/config/palette";
-import type { WidgetFace } from "@/models/widgetFace";
+import type { WidgetFace } from "@/models/widgetContent";
 
 type Props = Partial<WidgetFace & { palettes: typeof PALETTES }>;
 

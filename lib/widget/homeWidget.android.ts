@@ -1,7 +1,7 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
 import { WIDGET_NAME } from "@/config/widgetName";
 import { today, yearOf } from "@/models/calendar";
-import { faceIn } from "@/models/widgetFace";
+import { faceIn } from "@/models/widgetContent";
 import { widgetStore } from "@/stores/widgetStore";
 import { androidLayouts } from "./AndroidLayout";
 import type { HomeWidget } from "./homeWidget";

@@ -1,7 +1,7 @@
 import { createWidget } from "expo-widgets";
 import { PALETTES } from "@/config/palette";
 import { WIDGET_NAME } from "@/config/widgetName";
-import { faceIn } from "@/models/widgetFace";
+import { faceIn } from "@/models/widgetContent";
 import type { HomeWidget } from "./homeWidget";
 import { IosLayout } from "./IosLayout";
 

@@ -1,4 +1,4 @@
-import type { WidgetSummary } from "@/models/widgetFace";
+import type { WidgetSummary } from "@/models/widgetContent";
 
 export interface HomeWidget {
   register?: () => void;

@@ -1,11 +1,11 @@
 import { read } from "@/db/connection";
 import { selectGoals } from "@/db/goals";
-import { selectLastTemple } from "@/db/tallies";
+import { selectLastTemple } from "@/db/visits/counts";
 import { onCommit } from "@/journal/commit";
 import { today, yearOf } from "@/models/calendar";
-import { primaryOf } from "@/models/goal";
-import { createQueue } from "@/models/queue";
-import { widgetSummaryOf } from "@/models/widgetFace";
+import { primaryOf } from "@/models/goals/goal";
+import { createQueue } from "@/utils/queue";
+import { widgetSummaryOf } from "@/models/widgetContent";
 import { homeWidget } from "./homeWidget";
 
 const enqueue = createQueue();

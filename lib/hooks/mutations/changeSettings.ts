@@ -1,5 +1,5 @@
-import { explain } from "@/models/failure";
-import { notify } from "@/stores/messageStore";
+import { explain } from "@/models/errors";
+import { notify } from "@/stores/toastStore";
 import { useSettings, type Settings } from "@/stores/settingsStore";
 
 export const changeSettings = (change: Partial<Settings>) =>

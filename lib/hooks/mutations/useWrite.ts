@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { explain } from "@/models/failure";
+import { explain } from "@/models/errors";
 
 /** A write with its failure put into words. Screens refresh through the journal's after-commit event, not from here. */
 export function useWrite<Input, Result>(write: (input: Input) => Promise<Result>, failed: string) {

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { VisitPhoto } from "@/components/VisitPhoto";
-import { Words } from "@/components/Words";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { VisitPhoto } from "@/components/visits/VisitPhoto";
+import { Words } from "@/components/ui/AppText";
 import { placeRoute, visitRoute } from "@/hooks/routes";
-import { useVisit } from "@/hooks/useVisits";
-import type { Award } from "@/models/awards";
-import { describeOrdinances } from "@/models/visit";
+import { useVisit } from "@/hooks/visits/useVisits";
+import type { Award } from "@/models/achievements/crossings";
+import { describeOrdinances } from "@/models/visits/visit";
 
 function CrossingVisit({ id }: { id: string }) {
   const visit = useVisit(id);

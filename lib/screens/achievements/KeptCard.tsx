@@ -1,10 +1,10 @@
-import { Card } from "@/components/Card";
-import { ConfirmButton } from "@/components/ConfirmButton";
-import { Problem } from "@/components/Fields";
-import { Words } from "@/components/Words";
-import { useResetMilestone } from "@/hooks/mutations/useResetMilestone";
-import { progressOf } from "@/models/milestoneWords";
-import type { Standing } from "@/models/standings";
+import { Card } from "@/components/ui/Card";
+import { ConfirmButton } from "@/components/ui/ConfirmButton";
+import { Problem } from "@/components/ui/Fields";
+import { Words } from "@/components/ui/AppText";
+import { useResetMilestone } from "@/hooks/mutations/achievements/useResetAchievements";
+import { progressOf } from "@/models/achievements/wording";
+import type { Standing } from "@/models/achievements/status";
 
 export function KeptCard({ standing }: { standing: Standing }) {
   const reset = useResetMilestone();

@@ -1,15 +1,15 @@
 import { router } from "expo-router";
 import { useWindowDimensions, View } from "react-native";
-import { Tappable } from "@/components/Button";
-import { Emblem } from "@/components/Emblem";
-import { ProgressBar } from "@/components/ProgressBar";
-import { Heading, Words } from "@/components/Words";
+import { Tappable } from "@/components/ui/Button";
+import { Emblem } from "@/components/achievements/Emblem";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Heading, Words } from "@/components/ui/AppText";
 import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
 import { formatDay } from "@/models/calendar";
-import type { Metric } from "@/models/milestones";
-import { METRIC_WORDS, progressOf, titleOf } from "@/models/milestoneWords";
-import { isEarned, type Standing } from "@/models/standings";
+import type { Metric } from "@/models/achievements/rules";
+import { METRIC_WORDS, progressOf, titleOf } from "@/models/achievements/wording";
+import { isEarned, type Standing } from "@/models/achievements/status";
 
 const NARROWEST_TILE = 140;
 const MOST_COLUMNS = 3;

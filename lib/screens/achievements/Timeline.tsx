@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { Card } from "@/components/Card";
-import { MilestoneRow } from "@/components/MilestoneRow";
+import { Card } from "@/components/ui/Card";
+import { MilestoneRow } from "@/components/achievements/AchievementRow";
 import { yearOf } from "@/models/calendar";
-import type { Earned } from "@/models/standings";
+import type { Earned } from "@/models/achievements/status";
 
 export function Timeline({ earned }: { earned: Earned[] }) {
   const years = [...new Set(earned.map(({ award }) => yearOf(award.date)))];

@@ -1,13 +1,13 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { ChoiceRow } from "@/components/Choices";
-import { ConfirmButton } from "@/components/ConfirmButton";
-import { Problem } from "@/components/Fields";
-import { GoalBar } from "@/components/GoalBar";
-import { useMarkGoalPrimary } from "@/hooks/mutations/useMarkGoalPrimary";
-import { useRemoveGoal } from "@/hooks/mutations/useRemoveGoal";
-import { goalName, type TrackedGoal } from "@/models/goal";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ChoiceRow } from "@/components/ui/Choices";
+import { ConfirmButton } from "@/components/ui/ConfirmButton";
+import { Problem } from "@/components/ui/Fields";
+import { GoalBar } from "@/components/goals/GoalBar";
+import { useMarkGoalPrimary } from "@/hooks/mutations/goals/useSetPrimaryGoal";
+import { useRemoveGoal } from "@/hooks/mutations/goals/useRemoveGoal";
+import { goalName, type TrackedGoal } from "@/models/goals/goal";
 
 export function GoalRow({ goal, primary, onEdit }: { goal: TrackedGoal; primary: boolean; onEdit: () => void }) {
   const marking = useMarkGoalPrimary();

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { Button } from "@/components/Button";
-import { PillToggle } from "@/components/Choices";
-import { Problem, TextField } from "@/components/Fields";
-import { Sheet, type SheetControl } from "@/components/Sheet";
-import { Words } from "@/components/Words";
-import { useSetGoal } from "@/hooks/mutations/useSetGoal";
-import { goalName, type Goal, type GoalType } from "@/models/goal";
+import { Button } from "@/components/ui/Button";
+import { PillToggle } from "@/components/ui/Choices";
+import { Problem, TextField } from "@/components/ui/Fields";
+import { Sheet, type SheetControl } from "@/components/ui/Sheet";
+import { Words } from "@/components/ui/AppText";
+import { useSetGoal } from "@/hooks/mutations/goals/useSetGoal";
+import { goalName, type Goal, type GoalType } from "@/models/goals/goal";
 import { readWholeNumber } from "@/models/wording";
 
 interface Props extends SheetControl {

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Placeholder } from "@/components/Placeholder";
-import { Page, ScreenFrame } from "@/components/ScreenFrame";
-import { Words } from "@/components/Words";
-import { YearPicker } from "@/components/YearPicker";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { Words } from "@/components/ui/AppText";
+import { YearPicker } from "@/components/ui/YearPicker";
 import { useGoals, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
-import { GOAL_TYPES, primaryOf, type Goal } from "@/models/goal";
+import { GOAL_TYPES, primaryOf, type Goal } from "@/models/goals/goal";
 import { GoalRow } from "./GoalRow";
 import { GoalSheet } from "./GoalSheet";
 

@@ -1,9 +1,9 @@
 import { ScrollView, View } from "react-native";
 import { SvgXml } from "react-native-svg";
-import { Words } from "@/components/Words";
+import { Words } from "@/components/ui/AppText";
 import { pinMarkup } from "@/config/drawings";
 import { useLargeText } from "@/hooks/useAppearance";
-import { CATEGORIES, CATEGORY_NAMES } from "@/models/place";
+import { CATEGORIES, CATEGORY_NAMES } from "@/models/places/place";
 
 const ENTRIES = [
   ...CATEGORIES.map((category) => ({ name: CATEGORY_NAMES[category].one, pin: pinMarkup(category, false) })),

@@ -2,7 +2,7 @@ import { memo, useImperativeHandle, useRef } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 import MapView, { Callout, Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { FONTS, PALETTES } from "@/config/palette";
-import type { Camera, Pin } from "@/models/mapView";
+import type { Camera, Pin } from "@/models/places/mapView";
 import type { CanvasProps } from "./canvasProps";
 
 // Images, because views inside a marker can come out blank on Android and `pinColor` cannot be hollow.

@@ -1,6 +1,6 @@
 import { lazy, Suspense } from "react";
-import { Placeholder } from "@/components/Placeholder";
-import { Page } from "@/components/ScreenFrame";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { Page } from "@/components/ui/ScreenFrame";
 import type { CanvasProps } from "./canvasProps";
 
 const OutlineMap = lazy(() => import("./OutlineMap"));

@@ -4,8 +4,8 @@ import * as Leaflet from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { PIN_BOX, pinMarkup } from "@/config/drawings";
 import { usePalette } from "@/hooks/useAppearance";
-import type { Pin } from "@/models/mapView";
-import { CATEGORIES, type Category } from "@/models/place";
+import type { Pin } from "@/models/places/mapView";
+import { CATEGORIES, type Category } from "@/models/places/place";
 import type { CanvasProps } from "./canvasProps";
 import { countryOutlines } from "./outlines";
 

@@ -1,6 +1,6 @@
 import type { Ref } from "react";
 import type { Point } from "@/models/geo";
-import type { Camera, Pin } from "@/models/mapView";
+import type { Camera, Pin } from "@/models/places/mapView";
 
 export interface CanvasHandle {
   moveTo: (camera: Camera, animated: boolean) => void;

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { PlaceRow } from "@/components/PlaceRow";
-import { Words } from "@/components/Words";
+import { Icon } from "@/components/ui/Icon";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { Words } from "@/components/ui/AppText";
 import { placeRoute } from "@/hooks/routes";
 import { formatDay } from "@/models/calendar";
 import { formatDistance, haversineKm, type Point } from "@/models/geo";
-import { formatFloorArea, localityOf, STATUS_NAMES, type Place } from "@/models/place";
-import type { PlaceOrder } from "@/models/placeList";
+import { formatFloorArea, localityOf, STATUS_NAMES, type Place } from "@/models/places/place";
+import type { PlaceOrder } from "@/models/places/placeList";
 import { useSettings } from "@/stores/settingsStore";
 
 interface Props {

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Pill, PillToggle } from "@/components/Choices";
-import { Sheet, type SheetControl } from "@/components/Sheet";
-import { Heading } from "@/components/Words";
-import { CATEGORIES, CATEGORY_NAMES, type Category } from "@/models/place";
-import { VISITED_NAMES, VISITED_STATES } from "@/models/placeList";
+import { Button } from "@/components/ui/Button";
+import { Pill, PillToggle } from "@/components/ui/Choices";
+import { Sheet, type SheetControl } from "@/components/ui/Sheet";
+import { Heading } from "@/components/ui/AppText";
+import { CATEGORIES, CATEGORY_NAMES, type Category } from "@/models/places/place";
+import { VISITED_NAMES, VISITED_STATES } from "@/models/places/placeList";
 import { countOf } from "@/models/wording";
 import { arrangePlaces, usePlaceList } from "@/stores/placeListStore";
 

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Words } from "@/components/Words";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Words } from "@/components/ui/AppText";
 import { changeSettings } from "@/hooks/mutations/changeSettings";
-import { CHURCH_SITE } from "@/models/links";
+import { CHURCH_SITE } from "@/models/places/links";
 import { useSettings } from "@/stores/settingsStore";
 
 export function PhotoOffer() {

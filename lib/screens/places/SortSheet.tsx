@@ -1,10 +1,10 @@
 import { startTransition, useEffect, useRef } from "react";
 import { View } from "react-native";
-import { ChoiceRow } from "@/components/Choices";
-import { Sheet, type SheetControl } from "@/components/Sheet";
-import { SystemSettingsButton } from "@/components/SystemSettingsButton";
-import type { useWhereabouts } from "@/hooks/useWhereabouts";
-import { ORDER_NAMES, ordersFor, type PlaceOrder } from "@/models/placeList";
+import { ChoiceRow } from "@/components/ui/Choices";
+import { Sheet, type SheetControl } from "@/components/ui/Sheet";
+import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
+import type { useWhereabouts } from "@/hooks/places/useLocationStatus";
+import { ORDER_NAMES, ordersFor, type PlaceOrder } from "@/models/places/placeList";
 import { arrangePlaces, usePlaceList } from "@/stores/placeListStore";
 
 const ALLOW_LOCATION = "Allow location to sort by distance";

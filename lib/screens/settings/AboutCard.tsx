@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { Card } from "@/components/Card";
-import { Heading, Words } from "@/components/Words";
+import { Card } from "@/components/ui/Card";
+import { Heading, Words } from "@/components/ui/AppText";
 import { appVersion } from "@/config/build";
-import { CHURCH_SITE } from "@/models/links";
+import { CHURCH_SITE } from "@/models/places/links";
 
 const SECTIONS = {
   "Your journal is private":

@@ -1,13 +1,13 @@
 import { useState } from "react";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { PillToggle, SwitchRow } from "@/components/Choices";
-import { Problem } from "@/components/Fields";
-import { SystemSettingsButton } from "@/components/SystemSettingsButton";
-import { Words } from "@/components/Words";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { PillToggle, SwitchRow } from "@/components/ui/Choices";
+import { Problem } from "@/components/ui/Fields";
+import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
+import { Words } from "@/components/ui/AppText";
 import { changeSettings } from "@/hooks/mutations/changeSettings";
 import { useSwitchReminders } from "@/hooks/mutations/useSwitchReminders";
-import { MISSING_PERMISSION_WORDS, REMINDER_DELAYS } from "@/models/reminderSettings";
+import { MISSING_PERMISSION_WORDS, REMINDER_DELAYS } from "@/models/reminders/reminderSettings";
 import { useSettings } from "@/stores/settingsStore";
 
 export function RemindersCard() {

@@ -1,5 +1,5 @@
-import { Card } from "@/components/Card";
-import { Words } from "@/components/Words";
+import { Card } from "@/components/ui/Card";
+import { Words } from "@/components/ui/AppText";
 
 export const RemindersCard = () => (
   <Card title="Reminders">

@@ -1,9 +1,9 @@
-import { Card } from "@/components/Card";
-import { PillToggle, SwitchRow } from "@/components/Choices";
-import { Page, ScreenFrame } from "@/components/ScreenFrame";
-import { Words } from "@/components/Words";
+import { Card } from "@/components/ui/Card";
+import { PillToggle, SwitchRow } from "@/components/ui/Choices";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { Words } from "@/components/ui/AppText";
 import { changeSettings } from "@/hooks/mutations/changeSettings";
-import { CHURCH_SITE } from "@/models/links";
+import { CHURCH_SITE } from "@/models/places/links";
 import { useSettings } from "@/stores/settingsStore";
 import { AboutCard } from "./AboutCard";
 import { RemindersCard } from "./RemindersCard";

@@ -1,10 +1,10 @@
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Problem, useSpoken } from "@/components/Fields";
-import { Words } from "@/components/Words";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Problem, useSpoken } from "@/components/ui/Fields";
+import { Words } from "@/components/ui/AppText";
 import { buildSettings } from "@/config/build";
 import { useCheckForUpdates } from "@/hooks/mutations/useCheckForUpdates";
-import { useCatalogueStamp } from "@/hooks/usePlaces";
+import { useCatalogueStamp } from "@/hooks/places/usePlaces";
 import { formatMoment } from "@/models/calendar";
 
 export function UpdatesCard() {

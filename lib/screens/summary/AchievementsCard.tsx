@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { MilestoneRow } from "@/components/MilestoneRow";
-import { Placeholder } from "@/components/Placeholder";
-import { useStandings } from "@/hooks/useStandings";
-import { nearestNext, timelineOf } from "@/models/standings";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { MilestoneRow } from "@/components/achievements/AchievementRow";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { useStandings } from "@/hooks/achievements/useAchievements";
+import { nearestNext, timelineOf } from "@/models/achievements/status";
 
 export function AchievementsCard() {
   const standings = useStandings();

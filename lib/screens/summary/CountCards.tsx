@@ -1,14 +1,14 @@
 import { router } from "expo-router";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Figure } from "@/components/Figure";
-import { Placeholder } from "@/components/Placeholder";
-import { Words } from "@/components/Words";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Figure } from "@/components/ui/StatRow";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { Words } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { useSummary } from "@/hooks/useSummary";
 import type { Period } from "@/models/calendar";
-import { CATEGORY_NAMES } from "@/models/place";
-import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visit";
+import { CATEGORY_NAMES } from "@/models/places/place";
+import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visits/visit";
 import { countOf, formatCount } from "@/models/wording";
 
 export function CountCards({ period }: { period: Period }) {

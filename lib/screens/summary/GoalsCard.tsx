@@ -1,8 +1,8 @@
 import { router } from "expo-router";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { GoalBar } from "@/components/GoalBar";
-import { Words } from "@/components/Words";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { GoalBar } from "@/components/goals/GoalBar";
+import { Words } from "@/components/ui/AppText";
 import { useGoals } from "@/hooks/useSummary";
 
 export function GoalsCard({ year }: { year: number }) {

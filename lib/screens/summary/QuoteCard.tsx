@@ -1,10 +1,10 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import { Tappable } from "@/components/Button";
-import { Icon } from "@/components/Icon";
-import { Placeholder } from "@/components/Placeholder";
-import { Words } from "@/components/Words";
+import { Tappable } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { Words } from "@/components/ui/AppText";
 import { useQuotes } from "@/hooks/useSummary";
 import { quoteAt } from "@/models/quote";
 

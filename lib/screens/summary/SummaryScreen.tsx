@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
-import { Page, ScreenFrame } from "@/components/ScreenFrame";
-import { YearPicker } from "@/components/YearPicker";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { YearPicker } from "@/components/ui/YearPicker";
 import { readPeriodsAhead, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
 import type { Period } from "@/models/calendar";

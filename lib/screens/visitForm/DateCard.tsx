@@ -1,8 +1,8 @@
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Problem } from "@/components/Fields";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Problem } from "@/components/ui/Fields";
 import { useToday } from "@/hooks/useToday";
-import { useLastEntered } from "@/hooks/useVisits";
+import { useLastEntered } from "@/hooks/visits/useVisits";
 import { dayOf, formatDay, type Day } from "@/models/calendar";
 import { DayInput } from "./DayInput";
 

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
-import { Tappable } from "@/components/Button";
-import { Icon } from "@/components/Icon";
-import { Words } from "@/components/Words";
+import { Tappable } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Words } from "@/components/ui/AppText";
 import { formatDayWithWeekday, type Day } from "@/models/calendar";
 
 export interface DayInputProps {

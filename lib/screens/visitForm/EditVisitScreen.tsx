@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
-import { useVisitToEdit } from "@/hooks/useVisits";
-import { draftOf } from "@/models/visitDraft";
+import { useVisitToEdit } from "@/hooks/visits/useVisits";
+import { draftOf } from "@/models/visits/visitDraft";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { VisitForm } from "./VisitForm";

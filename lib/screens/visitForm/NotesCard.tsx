@@ -1,8 +1,8 @@
-import { Card } from "@/components/Card";
-import { Problem, TextField } from "@/components/Fields";
-import { Words } from "@/components/Words";
+import { Card } from "@/components/ui/Card";
+import { Problem, TextField } from "@/components/ui/Fields";
+import { Words } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import { lengthOfNotes, LONGEST_NOTES } from "@/models/visit";
+import { lengthOfNotes, LONGEST_NOTES } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
 
 interface Props {

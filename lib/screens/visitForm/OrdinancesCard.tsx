@@ -1,11 +1,11 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { IconButton } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Problem, TextField } from "@/components/Fields";
-import { Words } from "@/components/Words";
+import { IconButton } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Problem, TextField } from "@/components/ui/Fields";
+import { Words } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import type { Place } from "@/models/place";
+import type { Place } from "@/models/places/place";
 import {
   describeOrdinances,
   keepsOrdinances,
@@ -14,8 +14,8 @@ import {
   ORDINANCE_TYPES,
   type OrdinanceType,
   type Visit,
-} from "@/models/visit";
-import { readCount, typedOrdinances, type VisitDraft } from "@/models/visitDraft";
+} from "@/models/visits/visit";
+import { readCount, typedOrdinances, type VisitDraft } from "@/models/visits/visitDraft";
 
 type CountChange = (type: OrdinanceType, typed: string) => void;
 

@@ -1,13 +1,13 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Problem } from "@/components/Fields";
-import { SystemSettingsButton } from "@/components/SystemSettingsButton";
-import { VisitPhoto } from "@/components/VisitPhoto";
-import { PhotoPermissionRefusal, type PhotoSource } from "@/device/photoPicker";
-import type { usePickPhoto } from "@/hooks/mutations/usePickPhoto";
-import type { PhotoChoice } from "@/models/visit";
-import type { VisitDraft } from "@/models/visitDraft";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Problem } from "@/components/ui/Fields";
+import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
+import { VisitPhoto } from "@/components/visits/VisitPhoto";
+import { PhotoPermissionRefusal, type PhotoSource } from "@/device/photos/photoPicker";
+import type { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
+import type { PhotoChoice } from "@/models/visits/visit";
+import type { VisitDraft } from "@/models/visits/visitDraft";
 
 interface Props {
   draft: VisitDraft;

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button, Tappable } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { PlacePicture } from "@/components/PlacePicture";
-import { Words } from "@/components/Words";
+import { Button, Tappable } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { PlacePicture } from "@/components/places/PlacePicture";
+import { Words } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import type { Place } from "@/models/place";
+import type { Place } from "@/models/places/place";
 import { PlacePicker } from "./PlacePicker";
 
 export function PlaceCard({ place, onChange }: { place: Place | undefined; onChange: (placeId: string) => void }) {

@@ -1,15 +1,15 @@
 import { useMemo, useState } from "react";
 import { Keyboard, View } from "react-native";
-import { EmptyState } from "@/components/EmptyState";
-import { SearchField } from "@/components/Fields";
-import { LongList } from "@/components/LongList";
-import { PlaceRow } from "@/components/PlaceRow";
-import { Sheet, type SheetControl } from "@/components/Sheet";
-import { Heading } from "@/components/Words";
-import { useListedPlaces } from "@/hooks/usePlaces";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SearchField } from "@/components/ui/Fields";
+import { LongList } from "@/components/ui/LongList";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { Sheet, type SheetControl } from "@/components/ui/Sheet";
+import { Heading } from "@/components/ui/AppText";
+import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
-import { localityOf } from "@/models/place";
-import { placesToPick } from "@/models/placeList";
+import { localityOf } from "@/models/places/place";
+import { placesToPick } from "@/models/places/placeList";
 
 type Pick = (placeId: string) => void;
 

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { newId } from "@/device/ids";
 import { today } from "@/models/calendar";
-import { visitDaySchema } from "@/models/visit";
-import { blankDraft } from "@/models/visitDraft";
+import { visitDaySchema } from "@/models/visits/visit";
+import { blankDraft } from "@/models/visits/visitDraft";
 import { VisitForm } from "./VisitForm";
 
 export function RecordVisitScreen() {

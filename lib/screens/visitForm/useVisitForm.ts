@@ -1,15 +1,15 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { useDeleteVisit } from "@/hooks/mutations/useDeleteVisit";
-import { usePickPhoto } from "@/hooks/mutations/usePickPhoto";
-import { useSaveVisit } from "@/hooks/mutations/useSaveVisit";
+import { useDeleteVisit } from "@/hooks/mutations/visits/useDeleteVisit";
+import { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
+import { useSaveVisit } from "@/hooks/mutations/visits/useSaveVisit";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { usePlacesById } from "@/hooks/usePlaces";
+import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/models/calendar";
-import type { OrdinanceType, Visit } from "@/models/visit";
-import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visitDraft";
-import { notify } from "@/stores/messageStore";
+import type { OrdinanceType, Visit } from "@/models/visits/visit";
+import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
+import { notify } from "@/stores/toastStore";
 import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
 
 export function useVisitForm(initial: VisitDraft, stored: Visit | null) {

@@ -1,15 +1,15 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
-import { Emblem } from "@/components/Emblem";
-import { PlaceRow } from "@/components/PlaceRow";
-import { Words } from "@/components/Words";
+import { Emblem } from "@/components/achievements/Emblem";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { Words } from "@/components/ui/AppText";
 import { visitRoute } from "@/hooks/routes";
 import { formatDay } from "@/models/calendar";
-import { titleOf } from "@/models/milestoneWords";
-import type { Place } from "@/models/place";
-import { earnedByVisit, type Standing } from "@/models/standings";
-import { describeOrdinances, type Visit } from "@/models/visit";
+import { titleOf } from "@/models/achievements/wording";
+import type { Place } from "@/models/places/place";
+import { earnedByVisit, type Standing } from "@/models/achievements/status";
+import { describeOrdinances, type Visit } from "@/models/visits/visit";
 
 interface Props {
   visit: Visit;

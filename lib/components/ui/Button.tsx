@@ -1,0 +1,51 @@
+import { Pressable, type PressableProps } from "react-native";
+import { useLargeText } from "@/hooks/useAppearance";
+import { Icon, type IconName } from "./Icon";
+import { Words } from "./AppText";
+
+const LOOKS = {
+  filled: { box: "bg-emphasis", tone: "on-emphasis" },
+  tinted: { box: "bg-tint", tone: "emphasis" },
+  raised: { box: "bg-card", tone: "emphasis" },
+  bare: { box: "", tone: "emphasis" },
+  danger: { box: "border border-danger", tone: "danger" },
+  band: { box: "", tone: "on-band" },
+} as const;
+
+interface Props extends Omit<PressableProps, "children"> {
+  label: string;
+  icon?: IconName;
+  look?: keyof typeof LOOKS;
+}
+
+/** Anything that can be tapped. It dims while pressed. */
+export function Tappable({ className = "", disabled, ...rest }: PressableProps) {
+  return (
+    <Pressable role="button" disabled={disabled} className={`active:opacity-60 ${disabled ? "opacity-40" : ""} ${className}`} {...rest} />
+  );
+}
+
+export function Button({ label, icon, look = "filled", className = "", ...rest }: Props) {
+  const { box, tone } = LOOKS[look];
+  const largeText = useLargeText();
+  return (
+    <Tappable
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-[26px] px-3.5 py-2 ${box} ${className}`}
+      {...rest}
+    >
+      {icon && !largeText && <Icon name={icon} tone={tone} size={20} />}
+      <Words kind="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Words>
+    </Tappable>
+  );
+}
+
+export function IconButton({ label, icon, look = "tinted", className = "", ...rest }: Props & { icon: IconName }) {
+  const { box, tone } = LOOKS[look];
+  return (
+    <Tappable aria-label={label} className={`h-12 w-12 items-center justify-center rounded-full ${box} ${className}`} {...rest}>
+      <Icon name={icon} tone={tone} size={26} />
+    </Tappable>
+  );
+}

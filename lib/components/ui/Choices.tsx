@@ -1,0 +1,105 @@
+import { View } from "react-native";
+import { Tappable } from "./Button";
+import { Icon } from "./Icon";
+import { Words } from "./AppText";
+
+interface PillProps {
+  label: string;
+  chosen: boolean;
+  role: "radio" | "checkbox";
+  onPress: () => void;
+}
+
+export function Pill({ label, chosen, role, onPress }: PillProps) {
+  return (
+    <Tappable
+      role={role}
+      aria-checked={chosen}
+      onPress={onPress}
+      className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-1 rounded-[26px] px-3 py-1.5 ${chosen ? "bg-emphasis" : "bg-tint"}`}
+    >
+      {chosen && <Icon name="checkmark" tone="on-emphasis" size={18} />}
+      <Words kind="strong" tone={chosen ? "on-emphasis" : "emphasis"} className="shrink text-center">
+        {label}
+      </Words>
+    </Tappable>
+  );
+}
+
+interface PillToggleProps<Value> {
+  label: string;
+  options: readonly Value[];
+  nameOf: (option: Value) => string;
+  value: Value;
+  onChange: (option: Value) => void;
+}
+
+export function PillToggle<Value extends string | number>({ label, options, nameOf, value, onChange }: PillToggleProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <Pill key={option} role="radio" label={nameOf(option)} chosen={option === value} onPress={() => onChange(option)} />
+      ))}
+    </View>
+  );
+}
+
+interface ChoiceRowProps {
+  label: string;
+  hint?: string;
+  chosen: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** One option of a radio group. The hint stays outside the control, so that it is not dimmed with it. */
+export function ChoiceRow({ label, hint, chosen, disabled, onPress }: ChoiceRowProps) {
+  return (
+    <View>
+      <Tappable
+        role="radio"
+        aria-checked={chosen}
+        disabled={disabled}
+        onPress={onPress}
+        className="min-h-12 flex-row items-center gap-3 py-1"
+      >
+        <Icon name={chosen ? "checkmark-circle" : "ellipse-outline"} tone={chosen ? "emphasis" : "edge"} size={26} />
+        <Words kind={chosen ? "strong" : "body"} className="flex-1">
+          {label}
+        </Words>
+      </Tappable>
+      {hint && (
+        <Words kind="caption" tone="muted" className="-mt-1 ml-[38px] pb-2">
+          {hint}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+interface SwitchRowProps {
+  label: string;
+  on: boolean;
+  disabled?: boolean;
+  onChange: (on: boolean) => void;
+}
+
+/** The whole row is the target, since a switch alone is smaller than a thumb. */
+export function SwitchRow({ label, on, disabled, onChange }: SwitchRowProps) {
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={on}
+      disabled={disabled}
+      onPress={() => onChange(!on)}
+      className="min-h-12 flex-row items-center gap-3"
+    >
+      <Words kind="strong" className="flex-1">
+        {label}
+      </Words>
+      <View className={`h-8 w-14 justify-center rounded-full px-1 ${on ? "items-end bg-emphasis" : "items-start bg-edge"}`}>
+        <View className="h-6 w-6 items-center justify-center rounded-full bg-card">{on && <Icon name="checkmark" size={16} />}</View>
+      </View>
+    </Tappable>
+  );
+}

@@ -1,0 +1,4 @@
+import { removeGoal } from "@/journal/goals";
+import { useWrite } from "../useWrite";
+
+export const useRemoveGoal = () => useWrite(removeGoal, "The goal was not removed.");

@@ -1,0 +1,46 @@
+import { formatDay, type Day } from "../calendar";
+import type { Metric, Milestone } from "./rules";
+import { isEarned, type Earned, type Standing } from "./status";
+import { countOf, formatCount, ordinal } from "../wording";
+
+export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; counts: string }> = {
+  visits: {
+    heading: "Temple visits",
+    noun: "temple visit",
+    counts: "Every visit to a temple counts, with or without ordinances. Two visits on one day count as two.",
+  },
+  temples_distinct: {
+    heading: "Different temples",
+    noun: "different temple",
+    counts: "Each temple counts once, on the day you first visited it.",
+  },
+  ordinances: {
+    heading: "Ordinances",
+    noun: "ordinance",
+    counts: "Baptisms, confirmations, initiatories, endowments and sealings all count, added up over all your visits.",
+  },
+  historic_distinct: {
+    heading: "Historical sites",
+    noun: "historical site",
+    counts: "Each historical site counts once, on the day you first visited it. Visitors’ centers do not count.",
+  },
+};
+
+export const titleOf = ({ metric, threshold }: Milestone) =>
+  threshold === 1 ? `First ${METRIC_WORDS[metric].noun}` : countOf(threshold, METRIC_WORDS[metric].noun);
+
+export const reachedOf = (standings: Standing[]) => `${standings.filter(isEarned).length} of ${standings.length} reached`;
+
+export const progressOf = ({ progress, threshold }: Standing) => `${formatCount(progress)} of ${formatCount(threshold)}`;
+
+export const remainderOf = ({ metric, progress, threshold }: Standing) =>
+  `${countOf(threshold - progress, `${progress > 0 ? "more " : ""}${METRIC_WORDS[metric].noun}`)} to go`;
+
+export const whenAndWhere = ({ award }: Earned) => `${formatDay(award.date)} · ${award.placeName}`;
+
+/** An unlock as it is announced: news when it happened today, otherwise a memory. */
+export function announcementOf({ metric, threshold, award }: Earned, today: Day) {
+  const when = formatDay(award.date);
+  if (award.date >= today) return `Reached today, ${when}, at ${award.placeName}.`;
+  return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${METRIC_WORDS[metric].noun} was on ${when} at ${award.placeName}.`;
+}

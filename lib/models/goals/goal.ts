@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "../visits/visit";
+import { formatCount } from "../wording";
+
+export const GOAL_TYPES = ["visits", ...ORDINANCE_TYPES] as const;
+export type GoalType = (typeof GOAL_TYPES)[number];
+
+export interface Goal {
+  id: string;
+  year: number;
+  type: GoalType;
+  target: number;
+  /** Chosen by the user as the year's primary goal. */
+  marked: boolean;
+}
+
+export type TrackedGoal = Goal & { progress: number };
+
+const TARGET_RULE = "A target is a whole number from 1 to 999.";
+export const goalTargetSchema = z.int(TARGET_RULE).min(1, TARGET_RULE).max(999, TARGET_RULE);
+
+export const goalName = (type: GoalType) => (type === "visits" ? "Temple visits" : ORDINANCE_NAMES[type].many);
+
+export const percentOf = ({ progress, target }: TrackedGoal) => Math.min(100, Math.floor((progress * 100) / target));
+
+export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}/${goal.target} (${percentOf(goal)}%)`;
+
+/** Among one year's goals, in the order they were added. */
+export const primaryOf = <Kind extends Goal>(goals: Kind[]): Kind | undefined =>
+  goals.find(({ marked }) => marked) ?? goals.find(({ type }) => type === "visits") ?? goals[0];

@@ -1,0 +1,84 @@
+import { z } from "zod";
+import { Refusal } from "../errors";
+import { CATEGORIES, STATUSES, type Catalogue } from "./place";
+import { formatCount } from "../wording";
+
+const MOST_PLACES = 20_000;
+
+const text = z.string("must be text").trim();
+const name = text.min(1, "must not be empty");
+
+/** Absent, null and blank all mean none. */
+const optional = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value) => (typeof value === "string" ? value.trim() || null : value), schema.nullable()).default(null);
+
+function within(least: number, most: number) {
+  const rule = `must be a number from ${least} to ${most}`;
+  return z.number(rule).min(least, rule).max(most, rule);
+}
+
+const oneOf = <const Values extends readonly string[]>(values: Values) =>
+  text.toLowerCase().pipe(z.enum(values, `must be one of ${values.join(", ")}`));
+
+const entrySchema = z.object(
+  {
+    id: name,
+    name,
+    category: oneOf(CATEGORIES),
+    status: oneOf(STATUSES),
+    lat: within(-90, 90),
+    lon: within(-180, 180),
+    locationApproximate: optional(z.boolean("must be true or false")).transform(Boolean),
+    address: optional(text),
+    city: text,
+    region: optional(text),
+    country: text,
+    phone: optional(text),
+    website: optional(text),
+    imageUrl: optional(text),
+    dedicationDate: optional(z.iso.date("must be a real date, written like 2005-08-07")),
+    sizeSqFt: optional(z.number("must be a number above 0").positive("must be a number above 0")),
+    progressNote: optional(text),
+    // Databases write a space for the T, and an offset without its colon.
+    updatedAt: text
+      .overwrite((time) => time.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+      .pipe(z.iso.datetime({ offset: true, local: true, error: "must be a real time, written like 2025-01-10T00:00:00Z" })),
+  },
+  "must be an object"
+);
+
+const envelopeSchema = z.object(
+  { version: name, places: z.array(z.unknown(), "must be a list") },
+  'must be an object with "version" and "places"'
+);
+
+function check<Value>(schema: z.ZodType<Value>, input: unknown, subject: () => string) {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const { path = [], message } = result.error.issues[0] ?? {};
+  const [field] = path;
+  if (field === undefined) throw new Refusal(`${subject()} ${message}.`);
+  const value = (input as Record<PropertyKey, unknown>)[field];
+  const fault = value === undefined ? "is missing" : `${message}, but is ${JSON.stringify(value).slice(0, 60)}`;
+  throw new Refusal(`${subject()}: "${String(field)}" ${fault}.`);
+}
+
+function labelOf(entry: unknown, index: number) {
+  const id = z.object({ id: name }).safeParse(entry).data?.id;
+  return `Place ${formatCount(index + 1)}${id ? ` (${id.slice(0, 80)})` : ""}`;
+}
+
+/** Validates a catalogue in the feed's shape, or refuses it at its first fault. */
+export function parseCatalogue(input: unknown): Catalogue {
+  const { version, places: entries } = check(envelopeSchema, input, () => "The catalogue");
+  if (entries.length === 0) throw new Refusal("The catalogue has no places.");
+  if (entries.length > MOST_PLACES) throw new Refusal(`The catalogue has more than ${formatCount(MOST_PLACES)} places.`);
+  const ids = new Set<string>();
+  const places = entries.map((entry, index) => {
+    const place = check(entrySchema, entry, () => labelOf(entry, index));
+    if (ids.has(place.id)) throw new Refusal(`${labelOf(entry, index)} repeats the id of an earlier place.`);
+    ids.add(place.id);
+    return place;
+  });
+  return { version, places };
+}

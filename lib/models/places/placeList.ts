@@ -1,0 +1,88 @@
+import type { Day } from "../calendar";
+import { nearestFirst, type Point } from "../geo";
+import type { Category, Place } from "./place";
+import { searchIn, searchKeyOf, sortKeyOf } from "../search";
+import { STATE_CODES } from "./stateCodes";
+
+type KeyedPlace = Place & { nameKey: string; countryKey: string; searchKey: string };
+export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
+
+export const VISITED_STATES = ["all", "visited", "unvisited"] as const;
+export const PLACE_ORDERS = ["alphabetical", "nearest", "country", "dedication", "size"] as const;
+export type PlaceOrder = (typeof PLACE_ORDERS)[number];
+
+export const VISITED_NAMES = { all: "All", visited: "Visited", unvisited: "Not visited" };
+export const ORDER_NAMES: Record<PlaceOrder, string> = {
+  alphabetical: "Alphabetical",
+  nearest: "Nearest",
+  country: "Country",
+  dedication: "Dedication date",
+  size: "Size",
+};
+
+export interface PlaceFilter {
+  /** None chosen means all. */
+  categories: Category[];
+  visited: (typeof VISITED_STATES)[number];
+}
+
+/** Ascending by a key, with unknowns last. Sorting is stable, so ties keep the order they had. */
+const by =
+  (keyOf: (place: KeyedPlace) => string | number | null) =>
+  (one: KeyedPlace, other: KeyedPlace): number => {
+    const [a, b] = [keyOf(one), keyOf(other)];
+    if (a === b) return 0;
+    return a === null || (b !== null && a > b) ? 1 : -1;
+  };
+
+const stateKeyOf = ({ region }: Place) => ` ${STATE_CODES.get(region ?? "")?.toLowerCase() ?? ""}`;
+
+/** Adds the keys that searching and sorting use, and puts the places in alphabetical order. */
+export const keyPlaces = (places: Place[]): KeyedPlace[] =>
+  places
+    .map((place) => ({
+      ...place,
+      nameKey: sortKeyOf(place.name),
+      countryKey: sortKeyOf(place.country),
+      searchKey: searchKeyOf(`${place.name} ${place.city} ${place.region ?? ""} ${place.country}`) + stateKeyOf(place),
+    }))
+    .sort(by(({ nameKey }) => nameKey));
+
+export const listedAmong = (places: KeyedPlace[], visits: VisitsPerPlace) => places.filter(({ id, retired }) => !retired || visits.has(id));
+
+export const filterPlaces = (places: KeyedPlace[], { categories, visited }: PlaceFilter, visits: VisitsPerPlace) =>
+  places.filter(
+    ({ id, category }) =>
+      (categories.length === 0 || categories.includes(category)) && (visited === "all" || visits.has(id) === (visited === "visited"))
+  );
+
+const GENERAL_ORDERS = ["alphabetical", "nearest", "country"] as const;
+
+export function ordersFor({ categories }: PlaceFilter): readonly PlaceOrder[] {
+  const templesOnly = categories.length === 1 && categories[0] === "temple";
+  return templesOnly ? PLACE_ORDERS : GENERAL_ORDERS;
+}
+
+const COMPARISONS = {
+  country: by(({ countryKey }) => countryKey || null),
+  dedication: by(({ dedicationDate }) => dedicationDate),
+  size: by(({ sizeSqFt }) => sizeSqFt && -sizeSqFt),
+};
+
+/** Takes places in alphabetical order, which also settles ties and stands in for Nearest without a position. */
+export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point | null) {
+  if (order === "nearest" && here) return nearestFirst(places, here);
+  return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
+}
+
+const MOST_RECENT = 5;
+
+/** The matches for a search, split into the most recently visited and the rest. */
+export function placesToPick(places: KeyedPlace[], typed: string, visits: VisitsPerPlace) {
+  const matches = searchIn(places, typed);
+  const recent = matches
+    .filter(({ id }) => visits.has(id))
+    .sort(by(({ id }) => -Date.parse(visits.get(id)?.lastDate ?? "")))
+    .slice(0, MOST_RECENT);
+  return { recent, others: matches.filter((place) => !recent.includes(place)) };
+}
