@@ -11,6 +11,6 @@ module.exports = {
   // Fixed as the module loads, and never cleared.
   initial: system.launchAction,
   takeInitialId: Platform.OS === "android" ? takeInitialId : undefined,
-  setItems: async (items) => void (system.homeActions = items),
+  setItems: async (items) => void (system.quickActions = items),
   addListener: (listener) => listen(system.process.actionListeners, listener),
 };

@@ -12,7 +12,7 @@ test.each(cases)("$name", async ({ steps }) => {
       continue;
     }
     const returned = await play(app, step, places);
-    const shown = app.unannounced(await app.standings()).map(({ id }) => id);
+    const shown = app.unannounced(await app.achievements()).map(({ id }) => id);
     const announces = step.announces ?? [];
     expect({ index, returned, shown }).toEqual({ index, returned: announces, shown: announces });
     await app.acknowledgeUnlocks(shown);

@@ -3,8 +3,8 @@ import { announcementOf, remainderOf, titleOf } from "@/models/achievements/word
 import { ordinal } from "@/models/wording";
 import { emptyJournal, freezeClock, outcomeOf, restart } from "./support/journal";
 
-const waiting = async (app) => app.unannounced(await app.standings()).map(({ id }) => id);
-const standing = async (app, milestoneId) => (await app.standings()).find(({ id }) => id === milestoneId);
+const waiting = async (app) => app.unannounced(await app.achievements()).map(({ id }) => id);
+const achievement = async (app, milestoneId) => (await app.achievements()).find(({ id }) => id === milestoneId);
 
 afterEach(() => jest.useRealTimers());
 
@@ -18,28 +18,28 @@ test("an unlock waits across restarts until it is acknowledged, then never retur
   expect(await waiting(restart())).toEqual(["ordinances-100"]);
 });
 
-test("a release that adds a milestone unlocks it at launch, at its old crossing visit", async () => {
+test("a release that adds an achievement unlocks it at launch, at its old crossing visit", async () => {
   const old = await emptyJournal();
   for (const day of [3, 1, 2]) await old.save({ id: `v${day}`, place: `t${day}`, date: `2020-01-0${day}` });
   await old.acknowledgeUnlocks(["visits-1"]);
 
   const app = restart();
-  jest.requireActual("@/models/achievements/rules").MILESTONES.push({ id: "visits-2", metric: "visits", threshold: 2, tier: 6 });
+  jest.requireActual("@/models/achievements/rules").ACHIEVEMENT_RULES.push({ id: "visits-2", metric: "visits", threshold: 2, tier: 6 });
   await app.openJournal();
   expect(await waiting(app)).toEqual(["visits-2"]);
   expect((await outcomeOf(app)).unlocked["visits-2"]).toEqual({ date: "2020-01-02", place: "t2", visit: "v2" });
 });
 
-test("only a kept milestone can be reset, and it is then as if never earned", async () => {
+test("only a kept achievement can be reset, and it is then as if never earned", async () => {
   const app = await emptyJournal();
   await app.acknowledgeUnlocks(await app.save({ id: "slip", place: "t1", ordinances: { baptism: 100 } }));
-  await expect(app.resetMilestone("ordinances-100")).rejects.toThrow("cannot be reset");
-  expect(await standing(app, "ordinances-100")).toMatchObject({ kept: false, award: { visitId: "slip" } });
+  await expect(app.resetAchievements(["ordinances-100"])).rejects.toThrow("cannot be reset");
+  expect(await achievement(app, "ordinances-100")).toMatchObject({ kept: false, unlock: { visitId: "slip" } });
 
   await app.save({ id: "slip", place: "t1", ordinances: { baptism: 10 } });
-  expect(await standing(app, "ordinances-100")).toMatchObject({ kept: true });
-  await app.resetMilestone("ordinances-100");
-  expect(await standing(app, "ordinances-100")).toMatchObject({ award: null, kept: false, next: true, progress: 10 });
+  expect(await achievement(app, "ordinances-100")).toMatchObject({ kept: true });
+  await app.resetAchievements(["ordinances-100"]);
+  expect(await achievement(app, "ordinances-100")).toMatchObject({ unlock: null, kept: false, next: true, progress: 10 });
   expect(await app.save({ id: "real", place: "t2", ordinances: { sealing: 90 } })).toEqual(["ordinances-100"]);
 });
 
@@ -73,20 +73,20 @@ test("no statement of a save or delete scans the visits", async () => {
   expect(plans.filter((plan) => plan.includes("TEMP B-TREE"))).toHaveLength(2);
 });
 
-test("the nearest next milestone is the one with the largest share done, and the latest goes by date", async () => {
+test("the nearest next achievement is the one with the largest share done, and the latest goes by date", async () => {
   const app = await emptyJournal();
-  expect(app.nearestNext(await app.standings()).id).toBe("visits-1");
+  expect(app.nearestNext(await app.achievements()).id).toBe("visits-1");
   await app.save({ id: "a", place: "t1", date: "2020-05-05" });
   for (let n = 1; n <= 5; n++) await app.save({ id: `h${n}`, place: `h${n}`, date: "2010-01-01" });
-  const standings = await app.standings();
-  expect(app.timelineOf(standings).map(({ id }) => id)).toEqual(["historic_distinct-5", "visits-1"]);
-  expect(remainderOf(app.nearestNext(standings))).toBe("5 more historical sites to go");
+  const achievements = await app.achievements();
+  expect(app.timelineOf(achievements).map(({ id }) => id)).toEqual(["historic_distinct-5", "visits-1"]);
+  expect(remainderOf(app.nearestNext(achievements))).toBe("5 more historical sites to go");
 });
 
 test("an old crossing reads as a memory, and today's as news", () => {
-  const earned = { metric: "visits", threshold: 10, award: { date: "2006-03-11", placeName: "Manti Utah Temple" } };
-  expect(titleOf(earned)).toBe("10 temple visits");
-  expect(announcementOf(earned, "2027-01-06")).toBe("Your 10th temple visit was on 11 March 2006 at Manti Utah Temple.");
-  expect(announcementOf(earned, "2006-03-11")).toBe("Reached today, 11 March 2006, at Manti Utah Temple.");
+  const unlocked = { metric: "visits", threshold: 10, unlock: { date: "2006-03-11", placeName: "Manti Utah Temple" } };
+  expect(titleOf(unlocked)).toBe("10 temple visits");
+  expect(announcementOf(unlocked, "2027-01-06")).toBe("Your 10th temple visit was on 11 March 2006 at Manti Utah Temple.");
+  expect(announcementOf(unlocked, "2006-03-11")).toBe("Reached today, 11 March 2006, at Manti Utah Temple.");
   expect([2, 11, 13, 23, 101, 112, 1000].map(ordinal)).toEqual(["2nd", "11th", "13th", "23rd", "101st", "112th", "1,000th"]);
 });

@@ -127,13 +127,13 @@ test("a dropped place is flagged, still takes a save, and comes back renamed wit
   await app.save({ id: "b", place: "t2" });
   await app.deleteVisit("b");
   await app.deleteVisit("a");
-  expect((await app.standings())[0].award.placeName).toBe("Place t1");
+  expect((await app.achievements())[0].unlock.placeName).toBe("Place t1");
   await app.save({ id: "a", place: "t1" });
 
   serve(feedOf([entry("t1", { name: "Renamed'); --" })]));
   await check();
   expect(await place("t1")).toMatchObject({ retired: false, name: "Renamed'); --" });
-  expect((await app.standings())[0].award).toMatchObject({ visitId: "a", placeName: "Renamed'); --" });
+  expect((await app.achievements())[0].unlock).toMatchObject({ visitId: "a", placeName: "Renamed'); --" });
 });
 
 test("a failure at any statement of the write leaves the old catalogue, version and achievements", async () => {

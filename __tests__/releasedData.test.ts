@@ -22,19 +22,19 @@ test("release 1's journal opens whole", async () => {
     "visits-1": { date: "2006-03-11", place: "t1", visit: "first" },
     "ordinances-100": { date: "2010-05-05", place: "t2", visit: null },
   });
-  expect(app.unannounced(await app.standings())).toEqual([]);
+  expect(app.unannounced(await app.achievements())).toEqual([]);
   expect(await app.read((sql) => app.selectGoals(sql, 2006))).toMatchObject([
-    { type: "visits", target: 12, progress: 1, marked: false },
-    { type: "sealing", target: 20, progress: 5, marked: true },
+    { type: "visits", target: 12, progress: 1, isPrimary: false },
+    { type: "sealing", target: 20, progress: 5, isPrimary: true },
   ]);
   expect(await app.read((sql) => app.selectPlace(sql, "h1"))).toMatchObject({ name: "Place h1", retired: true });
   expect(await app.read(app.selectCatalogueStamp)).toMatchObject({ version: "fixture", origin: "feed" });
 });
 
 test.each([
-  ["settingsStore", "useSettings", { units: "km", placePhotos: "on", reminderOn: true, reminderDelayMin: 120 }],
-  ["placeListStore", "usePlaceList", { categories: ["temple"], visited: "visited", order: "size" }],
-  ["cameraStore", "cameraStore", { camera: { lat: 39.27, lon: -111.63, zoom: 9 } }],
+  ["settingsStore", "useSettingsStore", { units: "km", placePhotos: "on", reminderOn: true, reminderDelayMin: 120 }],
+  ["placeListStore", "usePlaceListStore", { categories: ["temple"], visited: "visited", order: "size" }],
+  ["cameraStore", "useCameraStore", { camera: { lat: 39.27, lon: -111.63, zoom: 9 } }],
 ])("release 1's %s opens whole", async (file, name, state) => {
   const { setItem } = jest.requireMock("@react-native-async-storage/async-storage");
   for (const [key, value] of Object.entries(settings)) await setItem(key, value);

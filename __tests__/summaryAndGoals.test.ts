@@ -60,10 +60,10 @@ test("the primary goal is the year's marked one, else its visits goal, else its 
   expect(await primary(2020)).toBe("sealing");
   await app.setGoal({ year: 2020, type: "visits", target: 5 });
   expect(await primary(2020)).toBe("visits");
-  await app.markGoalPrimary(await idOf(2020, "sealing"));
-  await app.markGoalPrimary(await idOf(2020, "baptism"));
+  await app.setPrimaryGoal(await idOf(2020, "sealing"));
+  await app.setPrimaryGoal(await idOf(2020, "baptism"));
   await app.setGoal({ year: 2021, type: "sealing", target: 5 });
-  await app.markGoalPrimary(await idOf(2021, "sealing"));
+  await app.setPrimaryGoal(await idOf(2021, "sealing"));
   expect([await primary(2020), await primary(2021), await primary(2022)]).toEqual(["baptism", "sealing", undefined]);
   await app.removeGoal(await idOf(2020, "baptism"));
   expect(await primary(2020)).toBe("visits");

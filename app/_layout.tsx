@@ -9,7 +9,7 @@ import { MessageHost } from "@/components/MessageHost";
 import { stackLayout } from "@/components/ui/Scene";
 import { usePalette } from "@/hooks/useAppearance";
 import { useStartup } from "@/hooks/useStartup";
-import { readCache } from "@/query/client";
+import { appQueryClient } from "@/query/client";
 import { CrashScreen, UnopenedScreen } from "@/screens/TroubleScreens";
 
 // A screen opened by a link has the tabs beneath it, so leaving it lands in the app.
@@ -39,7 +39,7 @@ function Screens() {
 export default function AppShell() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <QueryClientProvider client={readCache}>
+      <QueryClientProvider client={appQueryClient}>
         <StatusBar style="auto" />
         <View role="main" className="flex-1 overflow-hidden bg-ground">
           <Screens />

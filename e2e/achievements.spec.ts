@@ -58,7 +58,7 @@ test("check 12: a delete lowers the counts and keeps the achievement, which can 
   await expect(page.getByText("The visit that reached it")).toBeVisible();
 });
 
-test("a back-dated visit moves milestones without announcing them again", async ({ app, page }) => {
+test("a back-dated visit moves achievements without announcing them again", async ({ app, page }) => {
   await app.seed(yearlyVisits(10));
   await app.record("Manti Utah Temple", { Date: "1999-06-01" });
   await expect(app.text("Saved: Manti Utah Temple, 1 June 1999")).toBeVisible();

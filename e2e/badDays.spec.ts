@@ -32,7 +32,7 @@ test("a page killed at any point of a save keeps the old journal or the new one,
     editDatabase(page, (database) => ({
       integrity: column(database, "PRAGMA integrity_check"),
       visits: column(database, "SELECT count(*) FROM visits")[0],
-      milestones: column(database, "SELECT milestoneId FROM achievements ORDER BY 1"),
+      achievements: column(database, "SELECT milestoneId FROM achievements ORDER BY 1"),
     }));
 
   let kills = 0;
@@ -56,10 +56,10 @@ test("a page killed at any point of a save keeps the old journal or the new one,
     await expect(app.rows("visit-row").first()).toBeVisible();
     const after = await stored();
     if (saved || after.visits === 10) {
-      expect(after).toEqual({ integrity: ["ok"], visits: 10, milestones: ["visits-1", "visits-10"] });
+      expect(after).toEqual({ integrity: ["ok"], visits: 10, achievements: ["visits-1", "visits-10"] });
       break;
     }
-    expect(after).toEqual({ integrity: ["ok"], visits: 9, milestones: ["visits-1"] });
+    expect(after).toEqual({ integrity: ["ok"], visits: 9, achievements: ["visits-1"] });
     kills++;
   }
   expect(kills).toBeGreaterThan(3);

@@ -7,7 +7,7 @@ withFreshPhone();
 
 const choose = (app, title) =>
   app.act(() =>
-    system.process.actionListeners.forEach((listener) => listener(system.homeActions.find((action) => action.title === title)))
+    system.process.actionListeners.forEach((listener) => listener(system.quickActions.find((action) => action.title === title)))
   );
 
 test("a cold start by Record Visit presets the place within 1 km, once, and leaving lands in the app", async () => {
@@ -26,7 +26,7 @@ test("a cold start by Record Visit presets the place within 1 km, once, and leav
 test("each action works from a warm start", async () => {
   await travelTo(HOME);
   const app = await launch("/settings");
-  expect(system.homeActions.map(({ title }) => title)).toEqual(["Nearest Places", "Random Place", "Record Visit"]);
+  expect(system.quickActions.map(({ title }) => title)).toEqual(["Nearest Places", "Random Place", "Record Visit"]);
 
   await choose(app, "Random Place");
   expect(app.shows("Your visits")).toBe(true);

@@ -33,7 +33,7 @@ export function restart() {
     save: ({ id, place, date = "2020-01-01", ordinances = {}, notes = "", photo = null }) =>
       app.saveVisit({ id, placeId: place, date, notes, photo, ordinances: { ...app.NO_ORDINANCES, ...ordinances } }),
     publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed"),
-    standings: () => app.read(app.selectStandings),
+    achievements: () => app.read(app.selectAchievements),
     visit: (id) => app.read((sql) => app.selectVisit(sql, id)),
   };
 }
@@ -54,12 +54,12 @@ export async function emptyJournal(places = casePlaces()) {
 
 /** The achievements in the shape of the cases' `expect`. */
 export async function outcomeOf(app) {
-  const standings = await app.standings();
+  const achievements = await app.achievements();
   return {
     unlocked: Object.fromEntries(
-      standings.filter(app.isEarned).map(({ id, award }) => [id, { date: award.date, place: award.placeId, visit: award.visitId }])
+      achievements.filter(app.isUnlocked).map(({ id, unlock }) => [id, { date: unlock.date, place: unlock.placeId, visit: unlock.visitId }])
     ),
-    progress: Object.fromEntries(standings.map(({ metric, progress }) => [metric, progress])),
+    progress: Object.fromEntries(achievements.map(({ metric, progress }) => [metric, progress])),
   };
 }
 

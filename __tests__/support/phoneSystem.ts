@@ -15,7 +15,7 @@ const freshSystem = () => ({
   scheduled: new Map(),
   lastResponse: null,
   launchAction: undefined,
-  homeActions: [],
+  quickActions: [],
   widget: null,
   widgetBroken: false,
   pickerResult: null,

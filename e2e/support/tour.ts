@@ -37,7 +37,7 @@ export async function tourEveryScreen(app, page, look) {
   await app.radio("Timeline").click();
   await at("timeline", page.getByTestId("timeline"));
   await app.button(/100 ordinances/).click();
-  await at("earned achievement", app.button("Open this visit"));
+  await at("unlocked achievement", app.button("Open this visit"));
   await app.tap("Open this place");
   await at("place details", app.heading("Reached here"));
   for (let screens = 0; screens < 3; screens++) await app.tap("Back");

@@ -1,17 +1,17 @@
 import { isSafeFeedAddress } from "@/config/feedAddress";
-import { Refusal } from "@/models/errors";
+import { UserFacingError } from "@/models/errors";
 import { checkCatalogueSize, readCatalogue } from "./readCatalogue";
 
 const FEED_TIMEOUT_MS = 15_000;
 
-export class Unreachable extends Refusal {
+export class FeedUnreachableError extends UserFacingError {
   constructor() {
     super("Offline – showing saved places");
   }
 }
 
 function checkAddress(url: string) {
-  if (!isSafeFeedAddress(new URL(url))) throw new Refusal("The update source does not use HTTPS.");
+  if (!isSafeFeedAddress(new URL(url))) throw new UserFacingError("The update source does not use HTTPS.");
 }
 
 /** Counts as it reads, since a server need not declare the length, and a compressed body is longer than declared. */
@@ -34,22 +34,22 @@ async function download(url: string, signal: AbortSignal) {
   // A cached copy would pass for a successful check. Expo's fetch ignores `cache`; in a browser the header would need a preflight.
   const headers = process.env.EXPO_OS === "web" ? undefined : { "Cache-Control": "no-cache" };
   const response = await fetch(url, { signal, headers, cache: "no-store", credentials: "omit" });
-  if (!response.ok) throw new Unreachable();
+  if (!response.ok) throw new FeedUnreachableError();
   // After any redirect, which Android does not report.
   checkAddress(response.url);
   return readBody(response);
 }
 
-/** Downloads and validates the catalogue. Throws `Unreachable` if the feed is slow, down or refusing, and a `Refusal` if its reply is unusable. */
+/** Downloads and validates the catalogue. Throws `FeedUnreachableError` if the feed is slow, down or refusing, and a `UserFacingError` if its reply is unusable. */
 export async function fetchCatalogue(url: string) {
   const request = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   // A race rather than the abort alone, so that the limit does not depend on a stalled native read noticing it.
-  const timeout = new Promise<never>((_, reject) => (timer = setTimeout(() => reject(new Unreachable()), FEED_TIMEOUT_MS)));
+  const timeout = new Promise<never>((_, reject) => (timer = setTimeout(() => reject(new FeedUnreachableError()), FEED_TIMEOUT_MS)));
   const bytes = await Promise.race([download(url, request.signal), timeout])
     .catch((error: unknown) => {
       request.abort();
-      throw error instanceof Refusal ? error : new Unreachable();
+      throw error instanceof UserFacingError ? error : new FeedUnreachableError();
     })
     .finally(() => clearTimeout(timer));
   return readCatalogue(bytes);

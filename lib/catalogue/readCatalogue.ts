@@ -1,10 +1,10 @@
 import { parseCatalogue } from "@/models/places/catalogueSchema";
-import { Refusal } from "@/models/errors";
+import { UserFacingError } from "@/models/errors";
 
 const LARGEST_CATALOGUE_MB = 10;
 
 export function checkCatalogueSize(bytes: number) {
-  if (bytes > LARGEST_CATALOGUE_MB * 1e6) throw new Refusal(`The catalogue is larger than ${LARGEST_CATALOGUE_MB} MB.`);
+  if (bytes > LARGEST_CATALOGUE_MB * 1e6) throw new UserFacingError(`The catalogue is larger than ${LARGEST_CATALOGUE_MB} MB.`);
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -12,14 +12,14 @@ function parseJson(bytes: Uint8Array): unknown {
   try {
     text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal("The catalogue is cut off or is not UTF-8 text.");
+    throw new UserFacingError("The catalogue is cut off or is not UTF-8 text.");
   }
   try {
     return JSON.parse(text);
   } catch (error) {
     if (text.trimStart().startsWith("<"))
-      throw new Refusal("A web page came instead of the catalogue. This network may want you to sign in.");
-    throw new Refusal(`The catalogue is cut off or is not valid JSON (${(error as Error).message}).`);
+      throw new UserFacingError("A web page came instead of the catalogue. This network may want you to sign in.");
+    throw new UserFacingError(`The catalogue is cut off or is not valid JSON (${(error as Error).message}).`);
   }
 }
 

@@ -2,7 +2,7 @@ import { read } from "@/db/connection";
 import { selectCatalogueStamp } from "@/db/places";
 import { applyCatalogue } from "@/journal/catalogue";
 import { explain } from "@/models/errors";
-import { fetchCatalogue, Unreachable } from "./fetchCatalogue";
+import { fetchCatalogue, FeedUnreachableError } from "./fetchCatalogue";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -19,7 +19,10 @@ async function update(url: string): Promise<UpdateOutcome> {
     await applyCatalogue(catalogue, "feed");
     return { succeeded: true, message: before?.version === catalogue.version ? "Places are up to date." : "Places were updated." };
   } catch (error) {
-    return { succeeded: false, message: error instanceof Unreachable ? error.message : `Places were not updated. ${explain(error)}` };
+    return {
+      succeeded: false,
+      message: error instanceof FeedUnreachableError ? error.message : `Places were not updated. ${explain(error)}`,
+    };
   }
 }
 

@@ -7,12 +7,12 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 import { FLOATING_SHADOW } from "@/config/palette";
 import { achievementRoute } from "@/hooks/routes";
 import { useAnnouncement } from "@/hooks/achievements/useAnnouncement";
-import { dropNotice, useMessages } from "@/stores/toastStore";
-import { useOpenSheets } from "@/stores/sheetStore";
+import { dismissToast, useToastStore } from "@/stores/toastStore";
+import { useSheetStore } from "@/stores/sheetStore";
 import { Tappable } from "./ui/Button";
-import { useSpoken } from "./ui/Fields";
+import { useSpoken } from "@/hooks/useSpoken";
 import { UnlockCard, type UnlockCardProps } from "./achievements/UnlockCard";
-import { Words } from "./ui/AppText";
+import { AppText } from "./ui/AppText";
 
 const ABOVE_TAB_BAR = 72;
 const ABOVE_ADD_BUTTON = 152;
@@ -23,8 +23,8 @@ function Notice({ text }: { text: string }) {
   useSpoken(text);
   return (
     <View role="alert">
-      <Tappable onPress={() => dropNotice(text)} className="min-h-12 rounded-card bg-emphasis p-4" style={FLOATING_SHADOW}>
-        <Words tone="on-emphasis">{text}</Words>
+      <Tappable onPress={() => dismissToast(text)} className="min-h-12 rounded-card bg-emphasis p-4" style={FLOATING_SHADOW}>
+        <AppText tone="on-emphasis">{text}</AppText>
       </Tappable>
     </View>
   );
@@ -58,8 +58,8 @@ export function MessageHost() {
   const { bottom } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : RISE_MS;
   const { unlocks, due, dismiss } = useAnnouncement();
-  const latest = useMessages((state) => state.notice);
-  const notice = useOpenSheets((sheets) => (due || sheets.length > 0 ? null : latest));
+  const latest = useToastStore((state) => state.notice);
+  const notice = useSheetStore((sheets) => (due || sheets.length > 0 ? null : latest));
 
   const onDismiss = useEffectEvent(dismiss);
   useEffect(() => {
@@ -75,11 +75,11 @@ export function MessageHost() {
   useEffect(() => {
     if (!notice) return;
     Toast.show({ type: "notice", text1: notice, bottomOffset: bottom + ABOVE_ADD_BUTTON });
-    const timer = setTimeout(() => dropNotice(notice), readingTime(notice));
+    const timer = setTimeout(() => dismissToast(notice), readingTime(notice));
     return () => {
       clearTimeout(timer);
       // Once seen, it does not come back after a sheet or the card.
-      dropNotice(notice);
+      dismissToast(notice);
       Toast.hide();
     };
   }, [notice, bottom]);

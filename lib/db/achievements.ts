@@ -1,10 +1,10 @@
-import type { HeldAward, Link, Runs } from "@/models/achievements/crossings";
+import type { StoredUnlock, CrossingUpdate, Contributions } from "@/models/achievements/crossings";
 import { highestThreshold, MEASURES, METRICS, type Metric } from "@/models/achievements/rules";
-import { standingsOf, type NamedAward } from "@/models/achievements/status";
+import { statusesOf, type NamedUnlock } from "@/models/achievements/status";
 import type { Sql } from "./sql";
 
-/** A metric's candidates in journal order. */
-function candidatesFor(metric: Metric) {
+/** A metric's contributions in journal order. */
+function contributionsTo(metric: Metric) {
   const measure = MEASURES[metric];
   if (measure.of === "ordinances") return "SELECT seq, ordinances AS amount FROM visits WHERE ordinances > 0 ORDER BY date, seq";
   if (measure.of === "visits") return `SELECT seq, 1 AS amount FROM visits WHERE category = '${measure.category}' ORDER BY date, seq`;
@@ -17,11 +17,11 @@ function candidatesFor(metric: Metric) {
     SELECT CAST(substr(position, -12) AS INTEGER) AS seq, 1 AS amount FROM firsts WHERE position IS NOT NULL ORDER BY position`;
 }
 
-/** Each candidate adds at least 1, so a threshold of n is decided within the first n, however long the journal. */
+/** Each contribution adds at least 1, so a threshold of n is decided within the first n, however long the journal. */
 const runOf = (metric: Metric) =>
-  `SELECT json_group_array(json_array(seq, amount)) FROM (${candidatesFor(metric)} LIMIT ${highestThreshold(metric)})`;
+  `SELECT json_group_array(json_array(seq, amount)) FROM (${contributionsTo(metric)} LIMIT ${highestThreshold(metric)})`;
 
-const AWARDS = `
+const UNLOCKS = `
   SELECT json_group_array(json_object(
     'milestoneId', a.milestoneId, 'visitId', a.visitId, 'date', a.date, 'placeId', a.placeId, 'placeName', p.name,
     'announced', json(iif(a.announced, 'true', 'false')),
@@ -29,32 +29,32 @@ const AWARDS = `
   )) FROM achievements a JOIN places p ON p.id = a.placeId LEFT JOIN visits v ON v.id = a.visitId`;
 
 // One row of JSON, since every statement costs three trips to SQLite's thread and every cell a conversion.
-const EVIDENCE = `SELECT (${AWARDS}) AS awards, ${METRICS.map((metric) => `(${runOf(metric)}) AS ${metric}`).join(", ")}`;
+const EVIDENCE = `SELECT (${UNLOCKS}) AS unlocks, ${METRICS.map((metric) => `(${runOf(metric)}) AS ${metric}`).join(", ")}`;
 
-/** All that deciding the milestones takes: each metric's run, and the stored awards. */
+/** All that deciding the achievements takes: each metric's run, and the stored unlocks. */
 export async function selectEvidence(sql: Sql) {
-  const [row] = (await sql.all(EVIDENCE)) as [Record<Metric | "awards", string>];
+  const [row] = (await sql.all(EVIDENCE)) as [Record<Metric | "unlocks", string>];
   return {
-    runs: Object.fromEntries(METRICS.map((metric) => [metric, JSON.parse(row[metric])])) as Runs,
-    awards: JSON.parse(row.awards) as (HeldAward & NamedAward)[],
+    contributions: Object.fromEntries(METRICS.map((metric) => [metric, JSON.parse(row[metric])])) as Contributions,
+    unlocks: JSON.parse(row.unlocks) as (StoredUnlock & NamedUnlock)[],
   };
 }
 
-export async function selectStandings(sql: Sql) {
-  const { runs, awards } = await selectEvidence(sql);
-  return standingsOf(runs, awards);
+export async function selectAchievements(sql: Sql) {
+  const { contributions, unlocks } = await selectEvidence(sql);
+  return statusesOf(contributions, unlocks);
 }
 
-const LINK_AWARD = `
+const UPSERT_UNLOCK = `
   INSERT INTO achievements SELECT ?, id, date, placeId, 0 FROM visits WHERE seq = ?
   ON CONFLICT (milestoneId) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
 
-export const storeLink = (sql: Sql, { milestoneId, seq }: Link) =>
+export const storeCrossing = (sql: Sql, { milestoneId, seq }: CrossingUpdate) =>
   seq === null
     ? sql.run("UPDATE achievements SET visitId = NULL WHERE milestoneId = ?", milestoneId)
-    : sql.run(LINK_AWARD, milestoneId, seq);
+    : sql.run(UPSERT_UNLOCK, milestoneId, seq);
 
-export const storeAnnounced = (sql: Sql, milestoneIds: string[]) =>
-  sql.run("UPDATE achievements SET announced = 1 WHERE milestoneId IN (SELECT value FROM json_each(?))", JSON.stringify(milestoneIds));
+export const storeAnnounced = (sql: Sql, achievementIds: string[]) =>
+  sql.run("UPDATE achievements SET announced = 1 WHERE milestoneId IN (SELECT value FROM json_each(?))", JSON.stringify(achievementIds));
 
-export const eraseAward = (sql: Sql, milestoneId: string) => sql.run("DELETE FROM achievements WHERE milestoneId = ?", milestoneId);
+export const eraseUnlock = (sql: Sql, milestoneId: string) => sql.run("DELETE FROM achievements WHERE milestoneId = ?", milestoneId);

@@ -2,20 +2,24 @@ import type { Goal, TrackedGoal } from "@/models/goals/goal";
 import type { Sql } from "./sql";
 import { selectTally } from "./visits/counts";
 
-type GoalRow = Omit<Goal, "marked"> & { marked: number };
+type GoalRow = Omit<Goal, "isPrimary"> & { isPrimary: number };
 
 /** One year's goals with their progress, in the order they were added. */
 export async function selectGoals(sql: Sql, year: number): Promise<TrackedGoal[]> {
-  const rows = await sql.all<GoalRow>("SELECT id, year, type, target, marked FROM goals WHERE year = ? ORDER BY seq", year);
+  const rows = await sql.all<GoalRow>("SELECT id, year, type, target, marked AS isPrimary FROM goals WHERE year = ? ORDER BY seq", year);
   if (rows.length === 0) return [];
   const { templeVisits, ordinances } = await selectTally(sql, year);
-  return rows.map((row) => ({ ...row, marked: row.marked === 1, progress: row.type === "visits" ? templeVisits : ordinances[row.type] }));
+  return rows.map((row) => ({
+    ...row,
+    isPrimary: row.isPrimary === 1,
+    progress: row.type === "visits" ? templeVisits : ordinances[row.type],
+  }));
 }
 
 export const selectGoalYears = async (sql: Sql) =>
   (await sql.all<{ year: number }>("SELECT DISTINCT year FROM goals")).map(({ year }) => year);
 
-export const storeGoal = (sql: Sql, { id, year, type, target }: Omit<Goal, "marked">) =>
+export const storeGoal = (sql: Sql, { id, year, type, target }: Omit<Goal, "isPrimary">) =>
   sql.run(
     "INSERT INTO goals (id, year, type, target) VALUES (?, ?, ?, ?) ON CONFLICT (year, type) DO UPDATE SET target = excluded.target",
     id,
@@ -24,7 +28,7 @@ export const storeGoal = (sql: Sql, { id, year, type, target }: Omit<Goal, "mark
     target
   );
 
-export async function storeGoalMark(sql: Sql, id: string) {
+export async function storePrimaryGoal(sql: Sql, id: string) {
   await sql.run("UPDATE goals SET marked = 0 WHERE year = (SELECT year FROM goals WHERE id = ?)", id);
   await sql.run("UPDATE goals SET marked = 1 WHERE id = ?", id);
 }

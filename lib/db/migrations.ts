@@ -1,4 +1,4 @@
-import { Refusal } from "@/models/errors";
+import { UserFacingError } from "@/models/errors";
 import { inTransaction, type Sql } from "./sql";
 
 /** Entry n takes the database from format n to n + 1. Released entries never change; add one at the end. */
@@ -91,7 +91,7 @@ export async function migrate(sql: Sql) {
   const [header] = await sql.all<{ user_version: number }>("PRAGMA user_version");
   const format = header?.user_version ?? 0;
   if (format > MIGRATIONS.length) {
-    throw new Refusal("This journal was saved by a newer version of the app. Update the app to open it.");
+    throw new UserFacingError("This journal was saved by a newer version of the app. Update the app to open it.");
   }
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index >= format) await inTransaction(sql, () => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));

@@ -1,5 +1,5 @@
 import * as Location from "expo-location";
-import type { Point, Whereabouts } from "@/models/geo";
+import type { Point, LocationStatus } from "@/models/geo";
 
 const FIX_TIMEOUT_MS = 10_000;
 const FRESH_MS = 60_000;
@@ -20,7 +20,7 @@ export function currentPoint() {
 }
 
 /** Shows the system's permission prompt only when `ask` is set. */
-export async function findWhereabouts(ask: boolean): Promise<Whereabouts> {
+export async function findLocationStatus(ask: boolean): Promise<LocationStatus> {
   const { status } = await (ask ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync());
   if (status !== Location.PermissionStatus.GRANTED) return { state: status === Location.PermissionStatus.DENIED ? "denied" : "unasked" };
   const point = await currentPoint();

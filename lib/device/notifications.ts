@@ -17,7 +17,7 @@ export async function mayNotify(ask: boolean) {
   return granted && channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
-export const scheduleNotice = (identifier: string, title: string, data: Record<string, string>, seconds: number) =>
+export const scheduleNotification = (identifier: string, title: string, data: Record<string, string>, seconds: number) =>
   Notifications.scheduleNotificationAsync({
     identifier,
     content: { title, data },
@@ -26,15 +26,15 @@ export const scheduleNotice = (identifier: string, title: string, data: Record<s
   });
 
 /** Whether it is still waiting or already on show. */
-export async function withdrawNotice(identifier: string) {
+export async function withdrawNotification(identifier: string) {
   await Notifications.cancelScheduledNotificationAsync(identifier);
   await Notifications.dismissNotificationAsync(identifier);
 }
 
-export const cancelAllNotices = () => Notifications.cancelAllScheduledNotificationsAsync();
+export const cancelAllNotifications = () => Notifications.cancelAllScheduledNotificationsAsync();
 
 /** Reports each tap, starting with the one that launched the app. A tap can be reported more than once. */
-export function onNoticeTap(listener: (identifier: string, data: unknown) => void) {
+export function onNotificationTap(listener: (identifier: string, data: unknown) => void) {
   function report({ notification: { request } }: Notifications.NotificationResponse) {
     Notifications.clearLastNotificationResponse();
     listener(request.identifier, request.content.data);

@@ -2,7 +2,7 @@ import * as QuickActions from "expo-quick-actions";
 import { Platform } from "react-native";
 import { QUICK_ACTIONS } from "@/models/quickActions";
 
-export const offerHomeActions = () =>
+export const offerQuickActions = () =>
   QuickActions.setItems(
     QUICK_ACTIONS.map(({ id, title, symbol }) => ({ id, title, icon: Platform.OS === "ios" ? `symbol:${symbol}` : null }))
   );
@@ -17,7 +17,7 @@ function takeLaunchAction() {
 }
 
 /** Reports each chosen action's id, starting with the one that launched the app. */
-export function onHomeAction(listener: (id: string) => void) {
+export function onQuickAction(listener: (id: string) => void) {
   const launchAction = takeLaunchAction();
   if (launchAction) listener(launchAction);
   const subscription = QuickActions.addListener(({ id }) => listener(id));

@@ -4,13 +4,13 @@ import { checkIfDue } from "@/catalogue/updates";
 import { buildSettings } from "@/config/build";
 import { read } from "@/db/connection";
 import { selectVisit } from "@/db/visits/visits";
-import { offerHomeActions, onHomeAction } from "@/device/quickActions";
+import { offerQuickActions, onQuickAction } from "@/device/quickActions";
 import { onForeground } from "@/device/lifecycle";
 import { recoverPickedPhoto } from "@/device/photos/photoPicker";
-import { attempt } from "@/journal/commit";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { sweepPhotos } from "@/journal/visits";
 import { attendReminders } from "@/reminders/control";
-import { notify } from "@/stores/toastStore";
+import { showToast } from "@/stores/toastStore";
 import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
 import { closeSheets } from "@/stores/sheetStore";
 import { refreshWidget } from "@/widget/refresh";
@@ -19,7 +19,7 @@ import { recordRoute, visitRoute } from "./routes";
 async function checkFeed() {
   const { feedUrl } = buildSettings();
   const outcome = feedUrl ? await checkIfDue(feedUrl) : null;
-  if (outcome && !outcome.succeeded) notify(outcome.message);
+  if (outcome && !outcome.succeeded) showToast(outcome.message);
 }
 
 /** Reopens a form that Android closed while the photo picker was in front, with the photo that was picked. */
@@ -37,9 +37,9 @@ const openFromOutside = (route: Href) => void closeSheets().then(() => router.pu
 /** What follows a launch once screens can be opened. Nothing waits for any of it. */
 export function useLaunchTasks() {
   useEffect(() => {
-    for (const task of [resumeParkedDraft, checkFeed, offerHomeActions, refreshWidget, sweepPhotos]) void attempt(task);
+    for (const task of [resumeParkedDraft, checkFeed, offerQuickActions, refreshWidget, sweepPhotos]) void runIgnoringErrors(task);
   }, []);
-  useEffect(() => onForeground(() => void attempt(refreshWidget)), []);
+  useEffect(() => onForeground(() => void runIgnoringErrors(refreshWidget)), []);
   useEffect(() => attendReminders((visit) => openFromOutside(recordRoute(visit))), []);
-  useEffect(() => onHomeAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })), []);
+  useEffect(() => onQuickAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })), []);
 }

@@ -11,15 +11,15 @@ import { reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
 import { refreshAfter } from "@/query/topics";
-import { cameraStore } from "@/stores/cameraStore";
+import { useCameraStore } from "@/stores/cameraStore";
 import { parkedDraftStore } from "@/stores/parkedDraftStore";
-import { usePlaceList } from "@/stores/placeListStore";
-import { useSettings } from "@/stores/settingsStore";
+import { usePlaceListStore } from "@/stores/placeListStore";
+import { useSettingsStore } from "@/stores/settingsStore";
 
 void SplashScreen.preventAutoHideAsync();
 
 const openEverything = () =>
-  Promise.all([openJournal(), useSettings.load(), usePlaceList.load(), cameraStore.load(), parkedDraftStore.load()]);
+  Promise.all([openJournal(), useSettingsStore.load(), usePlaceListStore.load(), useCameraStore.load(), parkedDraftStore.load()]);
 
 /** Holds the splash screen until the fonts, journal and settings are ready, or the journal has failed to open. */
 export function useStartup() {

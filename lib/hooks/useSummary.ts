@@ -4,33 +4,33 @@ import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
 import { selectSummary } from "@/db/visits/counts";
 import type { Period } from "@/models/calendar";
-import { readCache } from "@/query/client";
-import { readOf } from "@/query/topics";
+import { appQueryClient } from "@/query/client";
+import { sqlQueryOptions } from "@/query/topics";
 import { useThisYear } from "./useToday";
 import { useVisitsPerYear } from "./visits/useVisits";
 
-const summaryRead = (period: Period) => readOf("summary", selectSummary, period);
-const goalsRead = (year: number) => readOf("goals", selectGoals, year);
+const summaryQuery = (period: Period) => sqlQueryOptions("summary/period", selectSummary, period);
+const goalsQuery = (year: number) => sqlQueryOptions("goals/ofYear", selectGoals, year);
 
-export const useSummary = (period: Period) => useQuery({ ...summaryRead(period), placeholderData: keepPreviousData }).data;
+export const useSummary = (period: Period) => useQuery({ ...summaryQuery(period), placeholderData: keepPreviousData }).data;
 
-export const useGoals = (year: number) => useQuery(goalsRead(year)).data;
+export const useGoals = (year: number) => useQuery(goalsQuery(year)).data;
 
 /** Reads the periods while the user chooses among them. One at a time, so that no other read or write waits for them all. */
 export async function readPeriodsAhead(periods: Period[]) {
   for (const period of periods) {
-    await readCache.prefetchQuery(summaryRead(period));
-    if (period !== "overall") await readCache.prefetchQuery(goalsRead(period));
+    await appQueryClient.prefetchQuery(summaryQuery(period));
+    if (period !== "overall") await appQueryClient.prefetchQuery(goalsQuery(period));
   }
 }
 
-export const useQuotes = () => useQuery(readOf("quotes", selectQuotes)).data;
+export const useQuotes = () => useQuery(sqlQueryOptions("once/quotes", selectQuotes)).data;
 
 /** This year, every year with a visit or a goal, and any others given, newest first. */
 export function useJournalYears(others?: number[]) {
   const thisYear = useThisYear();
   const withVisits = useVisitsPerYear();
-  const withGoals = useQuery(readOf("goalYears", selectGoalYears)).data;
+  const withGoals = useQuery(sqlQueryOptions("goals/years", selectGoalYears)).data;
   return useMemo(() => {
     const years = [thisYear, withVisits?.map(({ year }) => year), withGoals, others].flatMap((some) => some ?? []);
     return [...new Set(years)].sort((a, b) => b - a);

@@ -3,7 +3,7 @@ import type { Catalogue, CatalogueOrigin } from "@/models/places/place";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
 
-/** Makes this the current catalogue. Places that it lacks are flagged as retired. Returns the newly unlocked milestone ids. */
+/** Makes this the current catalogue. Places that it lacks are flagged as retired. Returns the newly unlocked achievement ids. */
 export const applyCatalogue = (catalogue: Catalogue, origin: CatalogueOrigin) =>
   commit("places", async (sql) => {
     await storeCatalogue(sql, catalogue, origin);

@@ -1,6 +1,7 @@
 import { write } from "@/db/connection";
 import type { Sql } from "@/db/sql";
 import type { Change } from "@/models/change";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
 type Listener = (change: Change) => unknown;
 const listeners = new Set<Listener>();
@@ -11,17 +12,8 @@ export function onCommit(listener: Listener) {
   return () => void listeners.delete(listener);
 }
 
-/** Runs a side effect whose failure must not reach the caller. */
-export async function attempt(effect: () => unknown) {
-  try {
-    await effect();
-  } catch (error) {
-    console.warn(error);
-  }
-}
-
 export async function commit<Result>(change: Change, work: (sql: Sql) => Promise<Result>) {
   const result = await write(work);
-  for (const listener of listeners) void attempt(() => listener(change));
+  for (const listener of listeners) void runIgnoringErrors(() => listener(change));
   return result;
 }

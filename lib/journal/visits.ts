@@ -4,7 +4,7 @@ import { eraseVisit, selectPhotoNames, selectVisit, storeVisit } from "@/db/visi
 import { newId } from "@/device/ids";
 import { copyPhotoIn, erasePhoto, listPhotos } from "@/device/photos/photoStore";
 import { today } from "@/models/calendar";
-import { parseOrRefuse, Refusal } from "@/models/errors";
+import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import {
   FUTURE_DAY_RULE,
   isRefusedAsFuture,
@@ -14,12 +14,13 @@ import {
   type VisitInput,
 } from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
-import { attempt, commit } from "./commit";
+import { commit } from "./commit";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
 /** A file that cannot be erased now is left for `sweepPhotos`. */
-const discardPhoto = (name: string | null | undefined) => (name ? attempt(() => erasePhoto(name)) : undefined);
+const discardPhoto = (name: string | null | undefined) => (name ? runIgnoringErrors(() => erasePhoto(name)) : undefined);
 
-/** Records a visit, or replaces the one with that id. Returns the ids of the milestones that this newly unlocks. */
+/** Records a visit, or replaces the one with that id. Returns the ids of the achievements that this newly unlocks. */
 export async function saveVisit({ id, placeId, photo: choice, ...content }: VisitInput) {
   const { date, notes, ordinances } = parseOrRefuse(visitContentSchema, content);
   const copy = choice && "picked" in choice ? { from: choice.picked, name: `${newId()}.jpg` } : null;
@@ -27,8 +28,8 @@ export async function saveVisit({ id, placeId, photo: choice, ...content }: Visi
     const { unlocked, stored, photo } = await commit("visits", async (sql) => {
       const stored = await selectVisit(sql, id);
       const place = await selectPlace(sql, placeId);
-      if (!place) throw new Refusal("That place is not in the catalogue. Choose another.");
-      if (isRefusedAsFuture(date, today(), stored)) throw new Refusal(FUTURE_DAY_RULE);
+      if (!place) throw new UserFacingError("That place is not in the catalogue. Choose another.");
+      if (isRefusedAsFuture(date, today(), stored)) throw new UserFacingError(FUTURE_DAY_RULE);
       // The form may be older than the visit, so keeping a photo means keeping the one that is stored now.
       const photo = choice && (copy?.name ?? stored?.photo ?? null);
       // Copied while the queue is held, so that a sweep cannot find the file before its visit exists.

@@ -1,11 +1,11 @@
 import type { ZodType } from "zod";
 
 /** A failure whose message is already written for the user. */
-export class Refusal extends Error {}
+export class UserFacingError extends Error {}
 
 export function parseOrRefuse<Value>(schema: ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
-  if (!result.success) throw new Refusal(result.error.issues[0]?.message);
+  if (!result.success) throw new UserFacingError(result.error.issues[0]?.message);
   return result.data;
 }
 
@@ -15,7 +15,7 @@ const OUT_OF_SPACE = /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out 
 
 /** The cause of a failure, as a sentence. */
 export function explain(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
+  if (error instanceof UserFacingError) return error.message;
   if (OUT_OF_SPACE.test(String(error))) return "This device’s storage is full. Free some space and try again.";
   const detail = (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, "");
   // A browser reports a full disk to SQLite as a plain file error.

@@ -8,7 +8,7 @@ export interface Point {
 export type Units = "km" | "mi";
 
 /** What the phone can say about where it is. */
-export type Whereabouts = { state: "unasked" | "denied" | "no-fix" } | { state: "known"; point: Point };
+export type LocationStatus = { state: "unasked" | "denied" | "no-fix" } | { state: "known"; point: Point };
 
 const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_MILE = 1.609344;

@@ -27,10 +27,10 @@ export const widgetSummaryOf = (goals: TrackedGoal[], lastTemple: { name: string
 });
 
 /** What the widget shows during a year. */
-export function faceIn(year: number, { goals, templeName, templeDate }: WidgetSummary) {
+export function widgetContentFor(year: number, { goals, templeName, templeDate }: WidgetSummary) {
   const goal = goals.find((one) => one.year === year);
   const { label = "", reading = "Set a goal", percent = 0 } = goal ?? {};
   return { hasGoal: goal !== undefined, label, reading, percent, templeName, templeDate };
 }
 
-export type WidgetFace = ReturnType<typeof faceIn>;
+export type WidgetContent = ReturnType<typeof widgetContentFor>;

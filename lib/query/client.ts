@@ -1,6 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 
-export const readCache = new QueryClient({
+export const appQueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       // Everything is on the device: it needs no network, and goes stale only when a write says so.

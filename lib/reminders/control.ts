@@ -1,18 +1,19 @@
 import { z } from "zod";
 import { onForeground } from "@/device/lifecycle";
 import { currentPoint } from "@/device/location";
-import { onNoticeTap } from "@/device/notifications";
+import { onNotificationTap } from "@/device/notifications";
 import { defineRegionTasks, watchMovement } from "@/device/regions";
 import { findMissingPermission } from "@/device/reminderPermissions";
-import { attempt, onCommit } from "@/journal/commit";
+import { onCommit } from "@/journal/commit";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { MISSING_PERMISSION_WORDS, type ReminderPermission } from "@/models/reminders/reminderSettings";
-import { notify } from "@/stores/toastStore";
-import { outingStore } from "@/stores/outingStore";
-import { useSettings } from "@/stores/settingsStore";
+import { showToast } from "@/stores/toastStore";
+import { useOutingStore } from "@/stores/outingStore";
+import { useSettingsStore } from "@/stores/settingsStore";
 import { forgetRegions, handleCrossing, rewatch, stopTracking, withdrawSettled } from "./tracking";
 
 async function turnOff(missingPermission: ReminderPermission | null) {
-  await Promise.all([useSettings.save({ reminderOn: false, missingPermission }), stopTracking()]);
+  await Promise.all([useSettingsStore.save({ reminderOn: false, missingPermission }), stopTracking()]);
 }
 
 async function startTracking() {
@@ -26,7 +27,7 @@ export async function switchReminders(on: boolean) {
   const missing = on ? await findMissingPermission(true) : null;
   if (!on || missing) return turnOff(missing);
   try {
-    await useSettings.save({ reminderOn: true, missingPermission: null });
+    await useSettingsStore.save({ reminderOn: true, missingPermission: null });
     await startTracking();
   } catch (error) {
     await turnOff(null);
@@ -36,10 +37,10 @@ export async function switchReminders(on: boolean) {
 
 async function recheck() {
   // Also when off: a restored phone can hold the system's tasks without the setting that started them.
-  if (!useSettings.getState().reminderOn) return stopTracking();
+  if (!useSettingsStore.getState().reminderOn) return stopTracking();
   const missing = await findMissingPermission(false);
   if (!missing) return startTracking();
-  notify(MISSING_PERMISSION_WORDS[missing]);
+  showToast(MISSING_PERMISSION_WORDS[missing]);
   await turnOff(missing);
 }
 
@@ -53,15 +54,15 @@ export function registerReminders() {
 
 /** Runs while the app has a screen: rechecks the permissions, and reports each tapped reminder once. Returns its own stop. */
 export function attendReminders(onOpen: (visit: z.infer<typeof tapSchema>) => void) {
-  void attempt(recheck);
-  const stopRechecks = onForeground(() => useSettings.getState().reminderOn && void attempt(recheck));
-  const stopTaps = onNoticeTap((identifier, data) =>
-    attempt(async () => {
-      await outingStore.load();
+  void runIgnoringErrors(recheck);
+  const stopRechecks = onForeground(() => useSettingsStore.getState().reminderOn && void runIgnoringErrors(recheck));
+  const stopTaps = onNotificationTap((identifier, data) =>
+    runIgnoringErrors(async () => {
+      await useOutingStore.load();
       const visit = tapSchema.safeParse(data).data;
-      if (!visit || outingStore.getState().opened === identifier) return;
+      if (!visit || useOutingStore.getState().opened === identifier) return;
       onOpen(visit);
-      await outingStore.save({ opened: identifier });
+      await useOutingStore.save({ opened: identifier });
     })
   );
   return () => {

@@ -2,10 +2,10 @@ import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "exp
 import { useCallback } from "react";
 import { goBack, placeRoute, recordRoute } from "@/hooks/routes";
 import { loadPlaces } from "@/hooks/places/usePlaces";
-import { askWhereabouts } from "@/hooks/places/useLocationStatus";
+import { askForLocation } from "@/hooks/places/useLocationStatus";
 import { explain } from "@/models/errors";
 import { placeAt, QUICK_ACTIONS, randomPlace } from "@/models/quickActions";
-import { notify } from "@/stores/toastStore";
+import { showToast } from "@/stores/toastStore";
 import { arrangePlaces, showAllPlaces } from "@/stores/placeListStore";
 import { NotFoundScreen } from "./NotFoundScreen";
 import { WaitingScreen } from "./WaitingScreen";
@@ -13,7 +13,7 @@ import { WaitingScreen } from "./WaitingScreen";
 /** Each finds out what it needs, then returns the step that takes this screen's place. */
 const RESOLVERS: Record<(typeof QUICK_ACTIONS)[number]["id"], () => Promise<(overScreens: boolean) => void>> = {
   async nearest() {
-    const { state } = await askWhereabouts();
+    const { state } = await askForLocation();
     return (overScreens) => {
       showAllPlaces();
       // Without a position, Places lists alphabetically and says why.
@@ -28,7 +28,7 @@ const RESOLVERS: Record<(typeof QUICK_ACTIONS)[number]["id"], () => Promise<(ove
     return () => router.replace(place ? placeRoute(place.id) : "/places");
   },
   async record() {
-    const [found, places] = await Promise.all([askWhereabouts(), loadPlaces()]);
+    const [found, places] = await Promise.all([askForLocation(), loadPlaces()]);
     const place = found.state === "known" ? placeAt(places, found.point) : undefined;
     return () => router.replace(recordRoute(place && { place: place.id }));
   },
@@ -44,7 +44,7 @@ export function QuickActionScreen() {
       if (!action) return;
       let focused = true;
       const giveUp = (error: unknown) => () => {
-        notify(`${action.title} could not be opened. ${explain(error)}`);
+        showToast(`${action.title} could not be opened. ${explain(error)}`);
         goBack();
       };
       void RESOLVERS[action.id]()

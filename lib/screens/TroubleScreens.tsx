@@ -3,7 +3,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { explain } from "@/models/errors";
-import { readCache } from "@/query/client";
+import { appQueryClient } from "@/query/client";
 
 // How a browser refuses a file that another tab holds.
 const HELD_BY_ANOTHER_TAB = /Access Handle|NoModificationAllowed/i;
@@ -32,7 +32,7 @@ function goToSummary() {
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   async function tryAgain() {
-    await readCache.resetQueries({ predicate: ({ state }) => state.status === "error" });
+    await appQueryClient.resetQueries({ predicate: ({ state }) => state.status === "error" });
     await retry();
   }
 

@@ -4,6 +4,6 @@ import { savedStore } from "./savedStore";
 
 const cameraSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number(), zoom: z.number().min(0).max(23) });
 
-export const cameraStore = savedStore("map", z.object({ camera: cameraSchema.catch(OPENING_CAMERA) }));
+export const useCameraStore = savedStore("map", z.object({ camera: cameraSchema.catch(OPENING_CAMERA) }));
 
-export const rememberCamera = (camera: Camera) => void cameraStore.save({ camera }).catch(console.warn);
+export const rememberCamera = (camera: Camera) => void useCameraStore.save({ camera }).catch(console.warn);

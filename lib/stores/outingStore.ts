@@ -2,7 +2,7 @@ import { z } from "zod";
 import { outingsSchema } from "@/models/reminders/outings";
 import { savedStore } from "./savedStore";
 
-export const outingStore = savedStore(
+export const useOutingStore = savedStore(
   "outings",
   outingsSchema.extend({
     /** Where the watched regions were chosen from, and what they were, so that an unchanged set is not registered again. */

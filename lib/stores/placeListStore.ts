@@ -4,7 +4,7 @@ import { CATEGORIES } from "@/models/places/place";
 import { ordersFor, PLACE_ORDERS, VISITED_STATES, type PlaceFilter, type PlaceOrder } from "@/models/places/placeList";
 import { savedStore } from "./savedStore";
 
-export const usePlaceList = savedStore(
+export const usePlaceListStore = savedStore(
   "placeList",
   z.object({
     categories: z.array(z.enum(CATEGORIES)).catch([]),
@@ -13,15 +13,15 @@ export const usePlaceList = savedStore(
   })
 );
 
-export const usePlaceSearch = create(() => ({ typed: "" }));
+export const usePlaceSearchStore = create(() => ({ typed: "" }));
 
 /** An order that the resulting filter does not offer falls back to Alphabetical. */
 export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder }>) {
-  const next = { ...usePlaceList.getState(), ...change };
-  usePlaceList.save({ ...next, order: ordersFor(next).includes(next.order) ? next.order : "alphabetical" }).catch(console.warn);
+  const next = { ...usePlaceListStore.getState(), ...change };
+  usePlaceListStore.save({ ...next, order: ordersFor(next).includes(next.order) ? next.order : "alphabetical" }).catch(console.warn);
 }
 
 export function showAllPlaces() {
-  usePlaceSearch.setState({ typed: "" });
+  usePlaceSearchStore.setState({ typed: "" });
   arrangePlaces({ categories: [], visited: "all" });
 }

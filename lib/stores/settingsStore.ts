@@ -15,4 +15,4 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const useSettings = savedStore("settings", settingsSchema);
+export const useSettingsStore = savedStore("settings", settingsSchema);

@@ -3,17 +3,17 @@ import { create } from "zustand";
 export const SLIDE_MS = 220;
 
 /** The open sheets, each as the function that closes it. */
-export const useOpenSheets = create<(() => void)[]>(() => []);
+export const useSheetStore = create<(() => void)[]>(() => []);
 
 /** Counts a sheet as open until the returned function is called. */
 export function trackSheet(close: () => void) {
-  useOpenSheets.setState((open) => [...open, close], true);
-  return () => useOpenSheets.setState((open) => open.filter((other) => other !== close), true);
+  useSheetStore.setState((open) => [...open, close], true);
+  return () => useSheetStore.setState((open) => open.filter((other) => other !== close), true);
 }
 
 /** Resolves once every sheet has slid away. A sheet would cover a screen opened from outside the app, and iOS shows only one at a time. */
 export async function closeSheets() {
-  const open = useOpenSheets.getState();
+  const open = useSheetStore.getState();
   for (const close of open) close();
   if (open.length > 0) await new Promise((resolve) => setTimeout(resolve, 2 * SLIDE_MS));
 }

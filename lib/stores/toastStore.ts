@@ -1,10 +1,10 @@
 import { create } from "zustand";
 
-export const useMessages = create(() => ({
+export const useToastStore = create(() => ({
   /** A newer notice replaces it. */
   notice: null as string | null,
 }));
 
-export const notify = (notice: string) => useMessages.setState({ notice });
+export const showToast = (notice: string) => useToastStore.setState({ notice });
 
-export const dropNotice = (text: string) => useMessages.setState(({ notice }) => ({ notice: notice === text ? null : notice }));
+export const dismissToast = (text: string) => useToastStore.setState(({ notice }) => ({ notice: notice === text ? null : notice }));

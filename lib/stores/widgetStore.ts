@@ -2,4 +2,4 @@ import { widgetSummarySchema } from "@/models/widgetContent";
 import { savedStore } from "./savedStore";
 
 /** What Android's widget draws from when the system wakes it without the app. */
-export const widgetStore = savedStore("widget", widgetSummarySchema);
+export const useWidgetStore = savedStore("widget", widgetSummarySchema);

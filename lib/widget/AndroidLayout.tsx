@@ -1,8 +1,8 @@
 import { FlexWidget, TextWidget, type HexColor } from "react-native-android-widget";
 import { PALETTES, type Tone } from "@/config/palette";
-import type { WidgetFace } from "@/models/widgetContent";
+import type { WidgetContent } from "@/models/widgetContent";
 
-function layout({ hasGoal, label, reading, percent, templeName, templeDate }: WidgetFace, palette: Record<Tone, string>) {
+function layout({ hasGoal, label, reading, percent, templeName, templeDate }: WidgetContent, palette: Record<Tone, string>) {
   const colour = (tone: Tone) => palette[tone] as HexColor;
   const line = (text: string, fontSize: number, fontWeight: "400" | "600", tone: Tone) =>
     text ? <TextWidget text={text} maxLines={1} truncate="END" style={{ fontSize, fontWeight, color: colour(tone) }} /> : null;
@@ -38,4 +38,7 @@ function layout({ hasGoal, label, reading, percent, templeName, templeDate }: Wi
   );
 }
 
-export const androidLayouts = (face: WidgetFace) => ({ light: layout(face, PALETTES.light), dark: layout(face, PALETTES.dark) });
+export const androidLayouts = (content: WidgetContent) => ({
+  light: layout(content, PALETTES.light),
+  dark: layout(content, PALETTES.dark),
+});

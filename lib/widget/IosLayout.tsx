@@ -2,9 +2,9 @@ import { ProgressView, Spacer, Text, VStack } from "@expo/ui/swift-ui";
 import { containerBackground, font, foregroundStyle, frame, lineLimit, minimumScaleFactor, tint } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
 import type { PALETTES } from "@/config/palette";
-import type { WidgetFace } from "@/models/widgetContent";
+import type { WidgetContent } from "@/models/widgetContent";
 
-type Props = Partial<WidgetFace & { palettes: typeof PALETTES }>;
+type Props = Partial<WidgetContent & { palettes: typeof PALETTES }>;
 
 /** Compiled to a string and run in the widget's own process, where only its arguments and @expo/ui exist. Props can be empty. */
 export function IosLayout(props: Props, environment: WidgetEnvironment) {

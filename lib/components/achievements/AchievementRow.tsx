@@ -4,43 +4,43 @@ import { View } from "react-native";
 import { achievementRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
 import { progressOf, titleOf, whenAndWhere } from "@/models/achievements/wording";
-import { isEarned, type Standing } from "@/models/achievements/status";
+import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 import { Tappable } from "../ui/Button";
 import { Emblem } from "./Emblem";
 import { Icon } from "../ui/Icon";
 import { ProgressBar } from "../ui/ProgressBar";
-import { Words } from "../ui/AppText";
+import { AppText } from "../ui/AppText";
 
 interface Props {
-  standing: Standing;
+  achievement: AchievementStatus;
   /** Above the title, such as "Latest". */
   eyebrow?: string;
   /** Replaces the date and place, or the progress. */
   caption?: string;
 }
 
-export function MilestoneLine({ standing, eyebrow, caption, children }: Props & { children?: ReactNode }) {
-  const earned = isEarned(standing);
+export function AchievementLine({ achievement, eyebrow, caption, children }: Props & { children?: ReactNode }) {
+  const unlocked = isUnlocked(achievement);
   const largeText = useLargeText();
   const detail = (
     <>
-      <Words kind="caption" tone="muted">
-        {caption ?? (earned ? whenAndWhere(standing) : progressOf(standing))}
-      </Words>
-      {!earned && <ProgressBar value={standing.progress} of={standing.threshold} />}
+      <AppText kind="caption" tone="muted">
+        {caption ?? (unlocked ? whenAndWhere(achievement) : progressOf(achievement))}
+      </AppText>
+      {!unlocked && <ProgressBar value={achievement.progress} of={achievement.threshold} />}
     </>
   );
   return (
     <View className="gap-1">
       <View className={`flex-row items-center ${largeText ? "gap-2" : "gap-3"}`}>
-        <Emblem milestone={standing} earned={earned} size={56} />
+        <Emblem achievement={achievement} unlocked={unlocked} size={56} />
         <View className="flex-1 gap-0.5">
           {eyebrow && (
-            <Words kind="label" tone={earned ? "gold-ink" : "emphasis"}>
+            <AppText kind="label" tone={unlocked ? "gold-ink" : "emphasis"}>
               {eyebrow}
-            </Words>
+            </AppText>
           )}
-          <Words kind="strong">{titleOf(standing)}</Words>
+          <AppText kind="strong">{titleOf(achievement)}</AppText>
           {!largeText && detail}
         </View>
         {!largeText && children}
@@ -50,11 +50,11 @@ export function MilestoneLine({ standing, eyebrow, caption, children }: Props & 
   );
 }
 
-/** Leads to the milestone's detail. */
-export const MilestoneRow = (props: Props) => (
-  <Tappable onPress={() => router.navigate(achievementRoute(props.standing.id))}>
-    <MilestoneLine {...props}>
+/** Leads to the achievement's detail. */
+export const AchievementRow = (props: Props) => (
+  <Tappable onPress={() => router.navigate(achievementRoute(props.achievement.id))}>
+    <AchievementLine {...props}>
       <Icon name="chevron-forward" tone="edge" />
-    </MilestoneLine>
+    </AchievementLine>
   </Tappable>
 );

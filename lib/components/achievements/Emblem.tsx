@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Polygon, Rect, Text } from "react-native-svg";
 import { GLYPHS, type Glyph } from "@/config/drawings";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
-import type { Metric, Milestone } from "@/models/achievements/rules";
+import type { Metric, AchievementRule } from "@/models/achievements/rules";
 
 const GLYPH_OF: Record<Metric, Glyph> = {
   visits: "temple",
@@ -24,14 +24,14 @@ function raysOf(tier: number) {
 }
 
 interface Props {
-  milestone: Milestone;
-  earned: boolean;
+  achievement: AchievementRule;
+  unlocked: boolean;
   size: number;
 }
 
-export const Emblem = memo(function Emblem({ milestone: { metric, tier, threshold }, earned, size }: Props) {
+export const Emblem = memo(function Emblem({ achievement: { metric, tier, threshold }, unlocked, size }: Props) {
   const palette = usePalette();
-  const [rim, face, mark, plaque, figure] = earned
+  const [rim, face, mark, plaque, figure] = unlocked
     ? [palette["gold-deep"], palette.gold, palette["on-gold"], palette["on-gold"], palette.gold]
     : [palette.line, palette.tint, palette.edge, palette.muted, palette.card];
   return (

@@ -2,14 +2,14 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { useToday } from "@/hooks/useToday";
 import { announcementOf, titleOf } from "@/models/achievements/wording";
-import type { Earned } from "@/models/achievements/status";
+import type { UnlockedAchievement } from "@/models/achievements/status";
 import { Button, IconButton } from "../ui/Button";
-import { useSpoken } from "../ui/Fields";
-import { MilestoneLine } from "./AchievementRow";
+import { useSpoken } from "@/hooks/useSpoken";
+import { AchievementLine } from "./AchievementRow";
 import { Heading } from "../ui/AppText";
 
 export interface UnlockCardProps {
-  unlocks: Earned[];
+  unlocks: UnlockedAchievement[];
   onOpen: () => void;
   onDismiss: () => void;
 }
@@ -18,7 +18,7 @@ export function UnlockCard({ unlocks, onOpen, onDismiss }: UnlockCardProps) {
   const today = useToday();
   const { height } = useWindowDimensions();
   const heading = unlocks.length === 1 ? "Achievement reached" : `${unlocks.length}\u00a0achievements`;
-  useSpoken([`${heading}.`, ...unlocks.map((unlock) => `${titleOf(unlock)}. ${announcementOf(unlock, today)}`)].join(" "));
+  useSpoken([`${heading}.`, ...unlocks.map((status) => `${titleOf(status)}. ${announcementOf(status, today)}`)].join(" "));
 
   return (
     <View
@@ -36,7 +36,7 @@ export function UnlockCard({ unlocks, onOpen, onDismiss }: UnlockCardProps) {
       <ScrollView tabIndex={0} persistentScrollbar>
         <View className="gap-3 px-3 pb-1">
           {unlocks.map((unlock) => (
-            <MilestoneLine key={unlock.id} standing={unlock} caption={announcementOf(unlock, today)} />
+            <AchievementLine key={unlock.id} achievement={unlock} caption={announcementOf(unlock, today)} />
           ))}
         </View>
       </ScrollView>

@@ -5,7 +5,7 @@ import { useLargeText } from "@/hooks/useAppearance";
 import type { Place } from "@/models/places/place";
 import { Tappable } from "../ui/Button";
 import { PlacePicture } from "./PlacePicture";
-import { Words } from "../ui/AppText";
+import { AppText } from "../ui/AppText";
 
 interface Props {
   place: Place;
@@ -30,11 +30,11 @@ export function PlaceRow({ place, lines, children, testID, onPress }: Props) {
     >
       <PlacePicture place={place} className="h-16 w-16 rounded-field" />
       <View className={largeText ? "" : "flex-1"}>
-        <Words kind="strong">{place.name}</Words>
+        <AppText kind="strong">{place.name}</AppText>
         {caption !== "" && (
-          <Words kind="caption" tone="muted">
+          <AppText kind="caption" tone="muted">
             {caption}
-          </Words>
+          </AppText>
         )}
         {children}
       </View>

@@ -30,8 +30,8 @@ interface Props extends TextProps {
   tone?: TextTone;
 }
 
-export function Words({ kind = "body", tone = "ink", className = "", ...rest }: Props) {
+export function AppText({ kind = "body", tone = "ink", className = "", ...rest }: Props) {
   return <Text maxFontSizeMultiplier={LARGEST_SCALE[kind]} className={`${KINDS[kind]} ${TONES[tone]} ${className}`} {...rest} />;
 }
 
-export const Heading = (props: Props) => <Words role="heading" aria-level={props.kind === "title" ? 1 : 2} kind="heading" {...props} />;
+export const Heading = (props: Props) => <AppText role="heading" aria-level={props.kind === "title" ? 1 : 2} kind="heading" {...props} />;

@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps } from "react-native";
 import { useLargeText } from "@/hooks/useAppearance";
 import { Icon, type IconName } from "./Icon";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 const LOOKS = {
   filled: { box: "bg-emphasis", tone: "on-emphasis" },
@@ -34,9 +34,9 @@ export function Button({ label, icon, look = "filled", className = "", ...rest }
       {...rest}
     >
       {icon && !largeText && <Icon name={icon} tone={tone} size={20} />}
-      <Words kind="strong" tone={tone} className="shrink text-center">
+      <AppText kind="strong" tone={tone} className="shrink text-center">
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Tappable } from "./Button";
 import { Icon } from "./Icon";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 interface PillProps {
   label: string;
@@ -19,9 +19,9 @@ export function Pill({ label, chosen, role, onPress }: PillProps) {
       className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-1 rounded-[26px] px-3 py-1.5 ${chosen ? "bg-emphasis" : "bg-tint"}`}
     >
       {chosen && <Icon name="checkmark" tone="on-emphasis" size={18} />}
-      <Words kind="strong" tone={chosen ? "on-emphasis" : "emphasis"} className="shrink text-center">
+      <AppText kind="strong" tone={chosen ? "on-emphasis" : "emphasis"} className="shrink text-center">
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }
@@ -64,14 +64,14 @@ export function ChoiceRow({ label, hint, chosen, disabled, onPress }: ChoiceRowP
         className="min-h-12 flex-row items-center gap-3 py-1"
       >
         <Icon name={chosen ? "checkmark-circle" : "ellipse-outline"} tone={chosen ? "emphasis" : "edge"} size={26} />
-        <Words kind={chosen ? "strong" : "body"} className="flex-1">
+        <AppText kind={chosen ? "strong" : "body"} className="flex-1">
           {label}
-        </Words>
+        </AppText>
       </Tappable>
       {hint && (
-        <Words kind="caption" tone="muted" className="-mt-1 ml-[38px] pb-2">
+        <AppText kind="caption" tone="muted" className="-mt-1 ml-[38px] pb-2">
           {hint}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -94,9 +94,9 @@ export function SwitchRow({ label, on, disabled, onChange }: SwitchRowProps) {
       onPress={() => onChange(!on)}
       className="min-h-12 flex-row items-center gap-3"
     >
-      <Words kind="strong" className="flex-1">
+      <AppText kind="strong" className="flex-1">
         {label}
-      </Words>
+      </AppText>
       <View className={`h-8 w-14 justify-center rounded-full px-1 ${on ? "items-end bg-emphasis" : "items-start bg-edge"}`}>
         <View className="h-6 w-6 items-center justify-center rounded-full bg-card">{on && <Icon name="checkmark" size={16} />}</View>
       </View>

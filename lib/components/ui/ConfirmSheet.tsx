@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { Button } from "./Button";
 import { Sheet, type SheetControl } from "./Sheet";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 export interface Question {
   title: string;
@@ -28,7 +28,7 @@ export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, ..
 
   return (
     <Sheet {...sheet} onGone={finish}>
-      <Words>{message}</Words>
+      <AppText>{message}</AppText>
       <Button label={confirmLabel} look="danger" onPress={() => answer(true)} />
       <Button label={cancelLabel} onPress={() => answer(false)} />
     </Sheet>

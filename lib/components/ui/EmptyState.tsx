@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, type IconName } from "./Icon";
-import { Heading, Words } from "./AppText";
+import { Heading, AppText } from "./AppText";
 
 interface Props {
   icon: IconName;
@@ -18,9 +18,9 @@ export function EmptyState({ icon, title, message, children }: Props) {
         <Icon name={icon} size={40} />
       </View>
       <Heading className="max-w-full text-center">{title}</Heading>
-      <Words tone="muted" className="max-w-full text-center">
+      <AppText tone="muted" className="max-w-full text-center">
         {message}
-      </Words>
+      </AppText>
       {children}
     </View>
   );

@@ -4,13 +4,13 @@ import { View } from "react-native";
 
 interface Props<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
-  arrangement: string | number;
+  scrollResetKey: string | number;
 }
 
 /** A list that mounts only the rows near the screen. */
-export function LongList<Item>({ arrangement, ...rest }: Props<Item>) {
+export function LongList<Item>({ scrollResetKey, ...rest }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [arrangement]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
   return (
     <View className="w-full max-w-page flex-1 self-center">
       <FlashList

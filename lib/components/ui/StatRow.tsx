@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { ProgressBar } from "./ProgressBar";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 interface Props {
   name: string;
@@ -9,14 +9,14 @@ interface Props {
 }
 
 /** A name with its figure, read out as one. */
-export function Figure({ name, reading, bar }: Props) {
+export function StatRow({ name, reading, bar }: Props) {
   return (
     <View accessible role="group" aria-label={`${name}: ${reading}`} className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Words className="shrink">{name}</Words>
-        <Words kind="strong" className="shrink">
+        <AppText className="shrink">{name}</AppText>
+        <AppText kind="strong" className="shrink">
           {reading}
-        </Words>
+        </AppText>
       </View>
       {bar && <ProgressBar {...bar} />}
     </View>

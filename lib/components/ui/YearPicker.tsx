@@ -5,7 +5,7 @@ import { Tappable } from "./Button";
 import { ChoiceRow } from "./Choices";
 import { Icon } from "./Icon";
 import { Sheet } from "./Sheet";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 interface OptionProps<Value> {
   period: Value;
@@ -52,9 +52,9 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
         onPress={show}
         className="min-h-12 flex-row items-center gap-1 rounded-full bg-card pl-4 pr-3"
       >
-        <Words kind="strong" tone="emphasis">
+        <AppText kind="strong" tone="emphasis">
           {nameOf(value)}
-        </Words>
+        </AppText>
         <Icon name="chevron-down" size={20} />
       </Tappable>
       <Sheet title="Choose a year" open={open} onClose={() => setOpen(false)}>

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 import { useStoredPhoto } from "@/hooks/visits/useVisits";
 import type { PhotoChoice } from "@/models/visits/visit";
-import { Words } from "../ui/AppText";
+import { AppText } from "../ui/AppText";
 
 const Framed = ({ uri }: { uri?: string }) => (
   <View className="aspect-[4/3] w-full overflow-hidden rounded-field bg-tint">
@@ -13,7 +13,7 @@ const Framed = ({ uri }: { uri?: string }) => (
 function Stored({ name }: { name: string }) {
   const uri = useStoredPhoto(name);
   return uri === null ? (
-    <Words tone="muted">This visit’s photo is missing from the device. The rest of the visit is safe.</Words>
+    <AppText tone="muted">This visit’s photo is missing from the device. The rest of the visit is safe.</AppText>
   ) : (
     <Framed uri={uri} />
   );

@@ -1,12 +1,12 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import { Refusal } from "@/models/errors";
+import { UserFacingError } from "@/models/errors";
 
 export type PhotoSource = "camera" | "library";
 
 const LONGEST_SIDE = 2048;
 
-export class PhotoPermissionRefusal extends Refusal {
+export class PhotoPermissionError extends UserFacingError {
   constructor(source: PhotoSource) {
     super(
       `This app is not allowed to use your ${source === "camera" ? "camera" : "photos"}. You can still save the visit without a photo.`
@@ -25,17 +25,17 @@ async function prepare({ assets }: ImagePicker.ImagePickerResult) {
     }
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
   } catch {
-    throw new Refusal("That file could not be read as a photo, or there is no room to copy it. Try another.");
+    throw new UserFacingError("That file could not be read as a photo, or there is no room to copy it. Try another.");
   }
 }
 
 /** The address of a temporary copy of the photo that the user picks, or null if they cancel. */
 export async function pickPhoto(source: PhotoSource) {
   // The system's library picker needs no permission, though a restricted phone can still refuse it.
-  if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new PhotoPermissionRefusal(source);
+  if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new PhotoPermissionError(source);
   const launch = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const result = await launch({ mediaTypes: ["images"] }).catch((error: unknown) => {
-    throw /permission/i.test(String(error)) ? new PhotoPermissionRefusal(source) : error;
+    throw /permission/i.test(String(error)) ? new PhotoPermissionError(source) : error;
   });
   return prepare(result);
 }

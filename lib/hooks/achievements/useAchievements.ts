@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { selectStandings } from "@/db/achievements";
+import { selectAchievements } from "@/db/achievements";
 import { unannounced } from "@/models/achievements/status";
-import { readOf } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/topics";
 
-const standingsRead = readOf("standings", selectStandings);
+const achievementsQuery = sqlQueryOptions("achievements/all", selectAchievements);
 
-export const useStandings = () => useQuery(standingsRead).data;
+export const useAchievements = () => useQuery(achievementsQuery).data;
 
 /** Used above the screens, where there is no error page to show. */
-export const useUnannounced = () => useQuery({ ...standingsRead, select: unannounced, throwOnError: false }).data;
+export const useUnannounced = () => useQuery({ ...achievementsQuery, select: unannounced, throwOnError: false }).data;

@@ -1,8 +1,8 @@
 import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import type { Earned } from "@/models/achievements/status";
-import { notify } from "@/stores/toastStore";
-import { useOpenSheets } from "@/stores/sheetStore";
+import type { UnlockedAchievement } from "@/models/achievements/status";
+import { showToast } from "@/stores/toastStore";
+import { useSheetStore } from "@/stores/sheetStore";
 import { useAcknowledgeUnlocks } from "../mutations/achievements/useAcknowledgeUnlocks";
 import { useUnannounced } from "./useAchievements";
 
@@ -17,19 +17,19 @@ export function useAnnouncement() {
   const pathname = usePathname();
   const stored = useUnannounced();
   const { mutate: acknowledge, variables: acknowledged, reset, problem } = useAcknowledgeUnlocks();
-  const [shown, setShown] = useState<Earned[] | null>(null);
+  const [shown, setShown] = useState<UnlockedAchievement[] | null>(null);
 
   // Acknowledged ones are hidden at once, even if storing that fails.
   const waiting = useMemo(() => stored?.filter(({ id }) => !acknowledged?.includes(id)) ?? [], [stored, acknowledged]);
-  const due = useOpenSheets((sheets) => waiting.length > 0 && sheets.length === 0) && !BUSY_SCREEN.test(pathname);
+  const due = useSheetStore((sheets) => waiting.length > 0 && sheets.length === 0) && !BUSY_SCREEN.test(pathname);
 
-  // Once that is stored, forget them: a milestone that is reset and earned anew is announced again.
+  // Once that is stored, forget them: an achievement that is reset and earned anew is announced again.
   useEffect(() => {
     if (stored?.length === 0) reset();
   }, [stored, reset]);
 
   useEffect(() => {
-    if (problem) notify(problem);
+    if (problem) showToast(problem);
   }, [problem]);
 
   useEffect(() => {

@@ -1,24 +1,24 @@
 import { queryOptions, useMutation, useQuery } from "@tanstack/react-query";
-import { findWhereabouts } from "@/device/location";
-import type { Whereabouts } from "@/models/geo";
-import { readCache } from "@/query/client";
+import { findLocationStatus } from "@/device/location";
+import type { LocationStatus } from "@/models/geo";
+import { appQueryClient } from "@/query/client";
 
-const find = (ask: boolean) => findWhereabouts(ask).catch((): Whereabouts => ({ state: "no-fix" }));
+const find = (ask: boolean) => findLocationStatus(ask).catch((): LocationStatus => ({ state: "no-fix" }));
 
-const whereaboutsRead = queryOptions({ queryKey: ["whereabouts"], queryFn: () => find(false), staleTime: 0, refetchOnWindowFocus: true });
+const locationQuery = queryOptions({ queryKey: ["location"], queryFn: () => find(false), staleTime: 0, refetchOnWindowFocus: true });
 
 /** Takes a fresh position, prompting for permission if the user has not been asked. */
-export async function askWhereabouts() {
-  const whereabouts = await find(true);
-  await readCache.cancelQueries(whereaboutsRead);
-  readCache.setQueryData(whereaboutsRead.queryKey, whereabouts);
-  return whereabouts;
+export async function askForLocation() {
+  const location = await find(true);
+  await appQueryClient.cancelQueries(locationQuery);
+  appQueryClient.setQueryData(locationQuery.queryKey, location);
+  return location;
 }
 
 /** Never prompts by itself; `ask` does. */
-export function useWhereabouts() {
-  const { data } = useQuery(whereaboutsRead);
-  const { mutateAsync, isPending } = useMutation({ mutationFn: askWhereabouts });
+export function useLocationStatus() {
+  const { data } = useQuery(locationQuery);
+  const { mutateAsync, isPending } = useMutation({ mutationFn: askForLocation });
   const here = data?.state === "known" ? data.point : null;
   return {
     // The last position serves while a fresh one is on its way.

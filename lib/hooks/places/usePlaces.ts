@@ -4,29 +4,29 @@ import { selectCatalogueStamp, selectPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerPlace } from "@/db/visits/counts";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
-import { readCache } from "@/query/client";
-import { readOf } from "@/query/topics";
+import { appQueryClient } from "@/query/client";
+import { sqlQueryOptions } from "@/query/topics";
 
 async function selectKeyedPlaces(sql: Sql) {
   const all = keyPlaces(await selectPlaces(sql));
   return { all, byId: new Map(all.map((place) => [place.id, place])) };
 }
 
-const placesRead = { ...readOf("places", selectKeyedPlaces), structuralSharing: false, gcTime: Infinity };
-const visitsPerPlaceRead = readOf("visitsPerPlace", selectVisitsPerPlace);
+const placesQuery = { ...sqlQueryOptions("places/all", selectKeyedPlaces), structuralSharing: false, gcTime: Infinity };
+const visitsPerPlaceQuery = sqlQueryOptions("visits/perPlace", selectVisitsPerPlace);
 
-export const loadPlaces = async () => (await readCache.fetchQuery(placesRead)).all;
+export const loadPlaces = async () => (await appQueryClient.fetchQuery(placesQuery)).all;
 
 /** Every place ever listed, retired ones too. */
-export const usePlacesById = () => useQuery(placesRead).data?.byId;
+export const usePlacesById = () => useQuery(placesQuery).data?.byId;
 
-export const useVisitsPerPlace = () => useQuery(visitsPerPlaceRead).data;
+export const useVisitsPerPlace = () => useQuery(visitsPerPlaceQuery).data;
 
 /** The places that lists and the map show, alphabetically, with the user's visits to them. */
 export function useListedPlaces() {
-  const all = useQuery(placesRead).data?.all;
+  const all = useQuery(placesQuery).data?.all;
   const visits = useVisitsPerPlace();
   return useMemo(() => all && visits && { places: listedAmong(all, visits), visits }, [all, visits]);
 }
 
-export const useCatalogueStamp = () => useQuery(readOf("catalogueStamp", selectCatalogueStamp)).data;
+export const useCatalogueStamp = () => useQuery(sqlQueryOptions("places/stamp", selectCatalogueStamp)).data;

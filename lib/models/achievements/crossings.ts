@@ -1,15 +1,15 @@
 import type { Day } from "../calendar";
-import { MEASURES, MILESTONES, type Metric } from "./rules";
+import { MEASURES, ACHIEVEMENT_RULES, type Metric } from "./rules";
 import type { Category } from "../places/place";
 
 /** A visit, by its order of entry, and what it adds to a metric (at least 1). */
-type Candidate = [seq: number, amount: number];
+type Contribution = [seq: number, amount: number];
 
-/** Each metric's candidates in journal order, as far as its highest threshold needs them. */
-export type Runs = Record<Metric, Candidate[]>;
+/** Each metric's contributions in journal order, as far as its highest threshold needs them. */
+export type Contributions = Record<Metric, Contribution[]>;
 
-/** An unlocked milestone. */
-export interface Award {
+/** An unlocked achievement. */
+export interface Unlock {
   milestoneId: string;
   /** Null once the crossing visit was deleted or stopped counting. */
   visitId: string | null;
@@ -18,38 +18,38 @@ export interface Award {
   announced: boolean;
 }
 
-/** A stored award beside the present state of the visit that it links to. */
-export interface HeldAward extends Award {
+/** A stored unlock beside the present state of the visit that it links to. */
+export interface StoredUnlock extends Unlock {
   visit: { seq: number; date: Day; placeId: string; category: Category; ordinances: number } | null;
 }
 
-/** Tells a milestone to take that visit's date and place or, with null, to drop its link and keep those it has. */
-export interface Link {
+/** Tells an achievement to take that visit's date and place or, with null, to drop its link and keep those it has. */
+export interface CrossingUpdate {
   milestoneId: string;
   seq: number | null;
 }
 
-function crossingOf(run: Candidate[], threshold: number) {
+function crossingOf(run: Contribution[], threshold: number) {
   let total = 0;
-  return run.find((candidate) => (total += candidate[1]) >= threshold)?.[0];
+  return run.find((contribution) => (total += contribution[1]) >= threshold)?.[0];
 }
 
-function stillCounts(visit: NonNullable<HeldAward["visit"]>, metric: Metric) {
+function stillCounts(visit: NonNullable<StoredUnlock["visit"]>, metric: Metric) {
   const measure = MEASURES[metric];
   return measure.of === "ordinances" ? visit.ordinances > 0 : visit.category === measure.category;
 }
 
-const isLinkedTo = ({ visit, date, placeId }: HeldAward, seq: number | null) =>
+const isLinkedTo = ({ visit, date, placeId }: StoredUnlock, seq: number | null) =>
   visit ? visit.seq === seq && visit.date === date && visit.placeId === placeId : seq === null;
 
-/** Decides every milestone. Returns the links to store, and the ids of those newly unlocked, both in the table's order. */
-export function judgeMilestones(runs: Runs, stored: HeldAward[]) {
-  const changed: Link[] = [];
+/** Decides every achievement. Returns the links to store, and the ids of those newly unlocked, both in the table's order. */
+export function evaluateAchievements(contributions: Contributions, stored: StoredUnlock[]) {
+  const changed: CrossingUpdate[] = [];
   const unlocked: string[] = [];
-  for (const { id, metric, threshold } of MILESTONES) {
+  for (const { id, metric, threshold } of ACHIEVEMENT_RULES) {
     const held = stored.find(({ milestoneId }) => milestoneId === id);
     const keptVisit = held?.visit && stillCounts(held.visit, metric) ? held.visit.seq : null;
-    const seq = crossingOf(runs[metric], threshold) ?? keptVisit;
+    const seq = crossingOf(contributions[metric], threshold) ?? keptVisit;
     if (held ? isLinkedTo(held, seq) : seq === null) continue;
     changed.push({ milestoneId: id, seq });
     if (!held) unlocked.push(id);

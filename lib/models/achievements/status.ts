@@ -1,51 +1,51 @@
-import type { Award, Runs } from "./crossings";
-import { highestThreshold, MILESTONES, type Milestone } from "./rules";
+import type { Unlock, Contributions } from "./crossings";
+import { highestThreshold, ACHIEVEMENT_RULES, type AchievementRule } from "./rules";
 
-export type NamedAward = Award & { placeName: string };
+export type NamedUnlock = Unlock & { placeName: string };
 
-/** A milestone as the screens show it. */
-export interface Standing extends Milestone {
+/** An achievement as the screens show it. */
+export interface AchievementStatus extends AchievementRule {
   /** The metric's value, capped at its highest threshold. */
   progress: number;
-  award: NamedAward | null;
+  unlock: NamedUnlock | null;
   /** Unlocked, though the journal no longer meets the threshold. */
   kept: boolean;
-  /** The lowest locked milestone of its metric. */
+  /** The lowest locked achievement of its metric. */
   next: boolean;
 }
 
-export type Earned = Standing & { award: NamedAward };
+export type UnlockedAchievement = AchievementStatus & { unlock: NamedUnlock };
 
-export function standingsOf(runs: Runs, awards: NamedAward[]): Standing[] {
-  const awardOf = ({ id }: Milestone) => awards.find(({ milestoneId }) => milestoneId === id) ?? null;
-  return MILESTONES.map((milestone) => {
-    const { metric, threshold } = milestone;
-    const total = runs[metric].reduce((sum, [, amount]) => sum + amount, 0);
-    const award = awardOf(milestone);
+export function statusesOf(contributions: Contributions, unlocks: NamedUnlock[]): AchievementStatus[] {
+  const unlockOf = ({ id }: AchievementRule) => unlocks.find(({ milestoneId }) => milestoneId === id) ?? null;
+  return ACHIEVEMENT_RULES.map((achievement) => {
+    const { metric, threshold } = achievement;
+    const total = contributions[metric].reduce((sum, [, amount]) => sum + amount, 0);
+    const unlock = unlockOf(achievement);
     return {
-      ...milestone,
+      ...achievement,
       progress: Math.min(total, highestThreshold(metric)),
-      award,
-      kept: award !== null && total < threshold,
-      next: milestone === MILESTONES.find((other) => other.metric === metric && !awardOf(other)),
+      unlock,
+      kept: unlock !== null && total < threshold,
+      next: achievement === ACHIEVEMENT_RULES.find((other) => other.metric === metric && !unlockOf(other)),
     };
   });
 }
 
-export const isEarned = (standing: Standing): standing is Earned => standing.award !== null;
+export const isUnlocked = (achievement: AchievementStatus): achievement is UnlockedAchievement => achievement.unlock !== null;
 
 /** Oldest first; the table's order within a day. */
-export const timelineOf = (standings: Standing[]) =>
-  standings.filter(isEarned).sort((a, b) => Date.parse(a.award.date) - Date.parse(b.award.date));
+export const timelineOf = (achievements: AchievementStatus[]) =>
+  achievements.filter(isUnlocked).sort((a, b) => Date.parse(a.unlock.date) - Date.parse(b.unlock.date));
 
-export const earnedByVisit = (standings: Standing[], visitId: string) =>
-  standings.filter(isEarned).filter(({ award }) => award.visitId === visitId);
+export const unlockedByVisit = (achievements: AchievementStatus[], visitId: string) =>
+  achievements.filter(isUnlocked).filter(({ unlock }) => unlock.visitId === visitId);
 
-export const earnedAtPlace = (standings: Standing[], placeId: string) =>
-  timelineOf(standings).filter(({ award }) => award.placeId === placeId);
+export const unlockedAtPlace = (achievements: AchievementStatus[], placeId: string) =>
+  timelineOf(achievements).filter(({ unlock }) => unlock.placeId === placeId);
 
-export const unannounced = (standings: Standing[]) => standings.filter(isEarned).filter(({ award }) => !award.announced);
+export const unannounced = (achievements: AchievementStatus[]) => achievements.filter(isUnlocked).filter(({ unlock }) => !unlock.announced);
 
-/** The locked milestone with the largest share done. */
-export const nearestNext = (standings: Standing[]): Standing | undefined =>
-  standings.filter(({ next }) => next).sort((a, b) => b.progress / b.threshold - a.progress / a.threshold)[0];
+/** The locked achievement with the largest share done. */
+export const nearestNext = (achievements: AchievementStatus[]): AchievementStatus | undefined =>
+  achievements.filter(({ next }) => next).sort((a, b) => b.progress / b.threshold - a.progress / a.threshold)[0];

@@ -1,6 +1,6 @@
 import { formatDay, type Day } from "../calendar";
-import type { Metric, Milestone } from "./rules";
-import { isEarned, type Earned, type Standing } from "./status";
+import type { Metric, AchievementRule } from "./rules";
+import { isUnlocked, type UnlockedAchievement, type AchievementStatus } from "./status";
 import { countOf, formatCount, ordinal } from "../wording";
 
 export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; counts: string }> = {
@@ -26,21 +26,22 @@ export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; count
   },
 };
 
-export const titleOf = ({ metric, threshold }: Milestone) =>
+export const titleOf = ({ metric, threshold }: AchievementRule) =>
   threshold === 1 ? `First ${METRIC_WORDS[metric].noun}` : countOf(threshold, METRIC_WORDS[metric].noun);
 
-export const reachedOf = (standings: Standing[]) => `${standings.filter(isEarned).length} of ${standings.length} reached`;
+export const reachedOf = (achievements: AchievementStatus[]) =>
+  `${achievements.filter(isUnlocked).length} of ${achievements.length} reached`;
 
-export const progressOf = ({ progress, threshold }: Standing) => `${formatCount(progress)} of ${formatCount(threshold)}`;
+export const progressOf = ({ progress, threshold }: AchievementStatus) => `${formatCount(progress)} of ${formatCount(threshold)}`;
 
-export const remainderOf = ({ metric, progress, threshold }: Standing) =>
+export const remainderOf = ({ metric, progress, threshold }: AchievementStatus) =>
   `${countOf(threshold - progress, `${progress > 0 ? "more " : ""}${METRIC_WORDS[metric].noun}`)} to go`;
 
-export const whenAndWhere = ({ award }: Earned) => `${formatDay(award.date)} · ${award.placeName}`;
+export const whenAndWhere = ({ unlock }: UnlockedAchievement) => `${formatDay(unlock.date)} · ${unlock.placeName}`;
 
 /** An unlock as it is announced: news when it happened today, otherwise a memory. */
-export function announcementOf({ metric, threshold, award }: Earned, today: Day) {
-  const when = formatDay(award.date);
-  if (award.date >= today) return `Reached today, ${when}, at ${award.placeName}.`;
-  return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${METRIC_WORDS[metric].noun} was on ${when} at ${award.placeName}.`;
+export function announcementOf({ metric, threshold, unlock }: UnlockedAchievement, today: Day) {
+  const when = formatDay(unlock.date);
+  if (unlock.date >= today) return `Reached today, ${when}, at ${unlock.placeName}.`;
+  return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${METRIC_WORDS[metric].noun} was on ${when} at ${unlock.placeName}.`;
 }

@@ -11,7 +11,7 @@ export interface Goal {
   type: GoalType;
   target: number;
   /** Chosen by the user as the year's primary goal. */
-  marked: boolean;
+  isPrimary: boolean;
 }
 
 export type TrackedGoal = Goal & { progress: number };
@@ -27,4 +27,4 @@ export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}
 
 /** Among one year's goals, in the order they were added. */
 export const primaryOf = <Kind extends Goal>(goals: Kind[]): Kind | undefined =>
-  goals.find(({ marked }) => marked) ?? goals.find(({ type }) => type === "visits") ?? goals[0];
+  goals.find(({ isPrimary }) => isPrimary) ?? goals.find(({ type }) => type === "visits") ?? goals[0];

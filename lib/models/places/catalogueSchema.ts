@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { Refusal } from "../errors";
+import { UserFacingError } from "../errors";
 import { CATEGORIES, STATUSES, type Catalogue } from "./place";
 import { formatCount } from "../wording";
 
@@ -57,10 +57,10 @@ function check<Value>(schema: z.ZodType<Value>, input: unknown, subject: () => s
   if (result.success) return result.data;
   const { path = [], message } = result.error.issues[0] ?? {};
   const [field] = path;
-  if (field === undefined) throw new Refusal(`${subject()} ${message}.`);
+  if (field === undefined) throw new UserFacingError(`${subject()} ${message}.`);
   const value = (input as Record<PropertyKey, unknown>)[field];
   const fault = value === undefined ? "is missing" : `${message}, but is ${JSON.stringify(value).slice(0, 60)}`;
-  throw new Refusal(`${subject()}: "${String(field)}" ${fault}.`);
+  throw new UserFacingError(`${subject()}: "${String(field)}" ${fault}.`);
 }
 
 function labelOf(entry: unknown, index: number) {
@@ -71,12 +71,12 @@ function labelOf(entry: unknown, index: number) {
 /** Validates a catalogue in the feed's shape, or refuses it at its first fault. */
 export function parseCatalogue(input: unknown): Catalogue {
   const { version, places: entries } = check(envelopeSchema, input, () => "The catalogue");
-  if (entries.length === 0) throw new Refusal("The catalogue has no places.");
-  if (entries.length > MOST_PLACES) throw new Refusal(`The catalogue has more than ${formatCount(MOST_PLACES)} places.`);
+  if (entries.length === 0) throw new UserFacingError("The catalogue has no places.");
+  if (entries.length > MOST_PLACES) throw new UserFacingError(`The catalogue has more than ${formatCount(MOST_PLACES)} places.`);
   const ids = new Set<string>();
   const places = entries.map((entry, index) => {
     const place = check(entrySchema, entry, () => labelOf(entry, index));
-    if (ids.has(place.id)) throw new Refusal(`${labelOf(entry, index)} repeats the id of an earlier place.`);
+    if (ids.has(place.id)) throw new UserFacingError(`${labelOf(entry, index)} repeats the id of an earlier place.`);
     ids.add(place.id);
     return place;
   });

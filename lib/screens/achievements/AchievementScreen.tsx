@@ -5,9 +5,9 @@ import { Card } from "@/components/ui/Card";
 import { Emblem } from "@/components/achievements/Emblem";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Heading, Words } from "@/components/ui/AppText";
+import { Heading, AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
-import { useStandings } from "@/hooks/achievements/useAchievements";
+import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { formatDayWithWeekday } from "@/models/calendar";
 import { METRIC_WORDS, progressOf, remainderOf, titleOf } from "@/models/achievements/wording";
 import { NotFoundScreen } from "../NotFoundScreen";
@@ -17,33 +17,33 @@ import { KeptCard } from "./KeptCard";
 
 export function AchievementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const standings = useStandings();
-  if (!standings) return <WaitingScreen title="Achievement" />;
-  const standing = standings.find((one) => one.id === id);
-  if (!standing) return <NotFoundScreen what="Achievement" />;
-  const { award } = standing;
+  const achievements = useAchievements();
+  if (!achievements) return <WaitingScreen title="Achievement" />;
+  const achievement = achievements.find((one) => one.id === id);
+  if (!achievement) return <NotFoundScreen what="Achievement" />;
+  const { unlock } = achievement;
 
   return (
     <ScreenFrame stacked title="Achievement">
       <Page>
-        <View className={`gap-2 rounded-card border-2 px-4 py-6 ${award ? "border-gold bg-gold-tint" : "border-line bg-card"}`}>
+        <View className={`gap-2 rounded-card border-2 px-4 py-6 ${unlock ? "border-gold bg-gold-tint" : "border-line bg-card"}`}>
           <View className="items-center">
-            <Emblem milestone={standing} earned={award !== null} size={144} />
+            <Emblem achievement={achievement} unlocked={unlock !== null} size={144} />
           </View>
-          <Heading className="text-center">{titleOf(standing)}</Heading>
-          <Words kind="strong" tone={award ? "gold-ink" : "emphasis"} className="text-center">
-            {award ? formatDayWithWeekday(award.date) : progressOf(standing)}
-          </Words>
-          {!award && <ProgressBar value={standing.progress} of={standing.threshold} />}
-          <Words tone="muted" className="text-center">
-            {award ? award.placeName : remainderOf(standing)}
-          </Words>
+          <Heading className="text-center">{titleOf(achievement)}</Heading>
+          <AppText kind="strong" tone={unlock ? "gold-ink" : "emphasis"} className="text-center">
+            {unlock ? formatDayWithWeekday(unlock.date) : progressOf(achievement)}
+          </AppText>
+          {!unlock && <ProgressBar value={achievement.progress} of={achievement.threshold} />}
+          <AppText tone="muted" className="text-center">
+            {unlock ? unlock.placeName : remainderOf(achievement)}
+          </AppText>
         </View>
-        {standing.kept && <KeptCard standing={standing} />}
-        {award && <CrossingCard award={award} />}
+        {achievement.kept && <KeptCard achievement={achievement} />}
+        {unlock && <CrossingCard unlock={unlock} />}
         <Card title="What counts">
-          <Words>{METRIC_WORDS[standing.metric].counts}</Words>
-          {!award && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
+          <AppText>{METRIC_WORDS[achievement.metric].counts}</AppText>
+          {!unlock && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
         </Card>
       </Page>
     </ScreenFrame>

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { VisitPhoto } from "@/components/visits/VisitPhoto";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { placeRoute, visitRoute } from "@/hooks/routes";
 import { useVisit } from "@/hooks/visits/useVisits";
-import type { Award } from "@/models/achievements/crossings";
+import type { Unlock } from "@/models/achievements/crossings";
 import { describeOrdinances } from "@/models/visits/visit";
 
 function CrossingVisit({ id }: { id: string }) {
@@ -15,20 +15,20 @@ function CrossingVisit({ id }: { id: string }) {
   return (
     <>
       {visit.photo !== null && <VisitPhoto photo={{ stored: visit.photo }} />}
-      {ordinances !== "" && <Words tone="muted">{ordinances}</Words>}
-      {visit.notes.trim() !== "" && <Words numberOfLines={4}>{visit.notes.trim()}</Words>}
+      {ordinances !== "" && <AppText tone="muted">{ordinances}</AppText>}
+      {visit.notes.trim() !== "" && <AppText numberOfLines={4}>{visit.notes.trim()}</AppText>}
       <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.navigate(visitRoute(id))} />
     </>
   );
 }
 
-export const CrossingCard = ({ award }: { award: Award }) => (
+export const CrossingCard = ({ unlock }: { unlock: Unlock }) => (
   <Card title="The visit that reached it">
-    {award.visitId === null ? (
-      <Words tone="muted">That visit was deleted or no longer counts. Its date and place are remembered.</Words>
+    {unlock.visitId === null ? (
+      <AppText tone="muted">That visit was deleted or no longer counts. Its date and place are remembered.</AppText>
     ) : (
-      <CrossingVisit id={award.visitId} />
+      <CrossingVisit id={unlock.visitId} />
     )}
-    <Button label="Open this place" icon="location-outline" look="tinted" onPress={() => router.navigate(placeRoute(award.placeId))} />
+    <Button label="Open this place" icon="location-outline" look="tinted" onPress={() => router.navigate(placeRoute(unlock.placeId))} />
   </Card>
 );

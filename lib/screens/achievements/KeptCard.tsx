@@ -1,17 +1,17 @@
 import { Card } from "@/components/ui/Card";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
-import { Problem } from "@/components/ui/Fields";
-import { Words } from "@/components/ui/AppText";
-import { useResetMilestone } from "@/hooks/mutations/achievements/useResetAchievements";
+import { InlineError } from "@/components/ui/InlineError";
+import { AppText } from "@/components/ui/AppText";
+import { useResetAchievements } from "@/hooks/mutations/achievements/useResetAchievements";
 import { progressOf } from "@/models/achievements/wording";
-import type { Standing } from "@/models/achievements/status";
+import type { AchievementStatus } from "@/models/achievements/status";
 
-export function KeptCard({ standing }: { standing: Standing }) {
-  const reset = useResetMilestone();
+export function KeptCard({ achievement }: { achievement: AchievementStatus }) {
+  const reset = useResetAchievements();
   return (
     <Card title="Kept for you">
-      <Words>{`Your journal now shows ${progressOf(standing)}, and this achievement was kept. If it came from a slip or a trial visit, you can reset it.`}</Words>
-      <Problem text={reset.problem} />
+      <AppText>{`Your journal now shows ${progressOf(achievement)}, and this achievement was kept. If it came from a slip or a trial visit, you can reset it.`}</AppText>
+      <InlineError text={reset.problem} />
       <ConfirmButton
         label="Reset achievement"
         look="tinted"
@@ -21,7 +21,7 @@ export function KeptCard({ standing }: { standing: Standing }) {
           confirmLabel: "Reset",
           cancelLabel: "Keep it",
         }}
-        onConfirm={() => reset.mutate(standing.id)}
+        onConfirm={() => reset.mutate([achievement.id])}
       />
     </Card>
   );

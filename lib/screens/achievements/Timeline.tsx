@@ -1,21 +1,21 @@
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
-import { MilestoneRow } from "@/components/achievements/AchievementRow";
+import { AchievementRow } from "@/components/achievements/AchievementRow";
 import { yearOf } from "@/models/calendar";
-import type { Earned } from "@/models/achievements/status";
+import type { UnlockedAchievement } from "@/models/achievements/status";
 
-export function Timeline({ earned }: { earned: Earned[] }) {
-  const years = [...new Set(earned.map(({ award }) => yearOf(award.date)))];
+export function Timeline({ unlocked }: { unlocked: UnlockedAchievement[] }) {
+  const years = [...new Set(unlocked.map(({ unlock }) => yearOf(unlock.date)))];
   return (
     <View testID="timeline">
       {years.map((year, index) => (
         <View key={year}>
           {index > 0 && <View className="ml-[42px] h-6 w-1 bg-gold" />}
           <Card title={String(year)}>
-            {earned
-              .filter(({ award }) => yearOf(award.date) === year)
-              .map((milestone) => (
-                <MilestoneRow key={milestone.id} standing={milestone} />
+            {unlocked
+              .filter(({ unlock }) => yearOf(unlock.date) === year)
+              .map((achievement) => (
+                <AchievementRow key={achievement.id} achievement={achievement} />
               ))}
           </Card>
         </View>

@@ -3,14 +3,14 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChoiceRow } from "@/components/ui/Choices";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
-import { Problem } from "@/components/ui/Fields";
+import { InlineError } from "@/components/ui/InlineError";
 import { GoalBar } from "@/components/goals/GoalBar";
-import { useMarkGoalPrimary } from "@/hooks/mutations/goals/useSetPrimaryGoal";
+import { useSetPrimaryGoal } from "@/hooks/mutations/goals/useSetPrimaryGoal";
 import { useRemoveGoal } from "@/hooks/mutations/goals/useRemoveGoal";
 import { goalName, type TrackedGoal } from "@/models/goals/goal";
 
 export function GoalRow({ goal, primary, onEdit }: { goal: TrackedGoal; primary: boolean; onEdit: () => void }) {
-  const marking = useMarkGoalPrimary();
+  const marking = useSetPrimaryGoal();
   const removing = useRemoveGoal();
   const name = goalName(goal.type);
   return (
@@ -33,7 +33,7 @@ export function GoalRow({ goal, primary, onEdit }: { goal: TrackedGoal; primary:
           onConfirm={() => removing.mutate(goal.id)}
         />
       </View>
-      <Problem text={marking.problem ?? removing.problem} />
+      <InlineError text={marking.problem ?? removing.problem} />
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { PillToggle } from "@/components/ui/Choices";
-import { Problem, TextField } from "@/components/ui/Fields";
+import { InlineError } from "@/components/ui/InlineError";
+import { TextField } from "@/components/ui/TextField";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { useSetGoal } from "@/hooks/mutations/goals/useSetGoal";
 import { goalName, type Goal, type GoalType } from "@/models/goals/goal";
 import { readWholeNumber } from "@/models/wording";
@@ -30,7 +31,7 @@ function GoalFields({ year, goal, freeTypes, onClose }: Props) {
   return (
     <>
       {!goal && <PillToggle label="Goal type" options={options} nameOf={goalName} value={type} onChange={setType} />}
-      <Words kind="strong">{`Target for ${goalName(type).toLowerCase()}`}</Words>
+      <AppText kind="strong">{`Target for ${goalName(type).toLowerCase()}`}</AppText>
       <TextField
         aria-label="Target"
         inputMode="numeric"
@@ -41,7 +42,7 @@ function GoalFields({ year, goal, freeTypes, onClose }: Props) {
         onChangeText={retype}
         onSubmitEditing={save}
       />
-      <Problem text={saving.problem} />
+      <InlineError text={saving.problem} />
       <Button label="Save goal" disabled={saving.isPending} onPress={save} />
     </>
   );

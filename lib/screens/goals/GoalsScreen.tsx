@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { useGoals, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
@@ -47,9 +47,9 @@ export function GoalsScreen() {
           <GoalRow key={goal.id} goal={goal} primary={goal === primaryOf(goals)} onEdit={() => edit(goal)} />
         ))}
         {!!goals?.length && (
-          <Words kind="caption" tone="muted">
+          <AppText kind="caption" tone="muted">
             The home-screen widget shows this year’s primary goal.
-          </Words>
+          </AppText>
         )}
       </Page>
       <GoalSheet open={open} onClose={() => setOpen(false)} year={year} goal={editing} freeTypes={freeTypes} />

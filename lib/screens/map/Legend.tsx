@@ -1,6 +1,6 @@
 import { ScrollView, View } from "react-native";
 import { SvgXml } from "react-native-svg";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { pinMarkup } from "@/config/drawings";
 import { useLargeText } from "@/hooks/useAppearance";
 import { CATEGORIES, CATEGORY_NAMES } from "@/models/places/place";
@@ -21,9 +21,9 @@ export function Legend() {
             <View aria-hidden>
               <SvgXml xml={pin} width={21} height={27} />
             </View>
-            <Words kind="caption" className="shrink">
+            <AppText kind="caption" className="shrink">
               {name}
-            </Words>
+            </AppText>
           </View>
         ))}
       </View>

@@ -9,10 +9,10 @@ import { buildSettings } from "@/config/build";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { placeRoute } from "@/hooks/routes";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
-import { useWhereabouts } from "@/hooks/places/useLocationStatus";
+import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { cameraOn, pinsFor, type Pin } from "@/models/places/mapView";
-import { cameraStore, rememberCamera } from "@/stores/cameraStore";
-import { notify } from "@/stores/toastStore";
+import { useCameraStore, rememberCamera } from "@/stores/cameraStore";
+import { showToast } from "@/stores/toastStore";
 import type { CanvasHandle } from "./canvasProps";
 import { Legend } from "./Legend";
 import { MapCanvas } from "./MapCanvas";
@@ -20,16 +20,16 @@ import { MapCanvas } from "./MapCanvas";
 const openPlace = (id: string) => router.navigate(placeRoute(id));
 
 function PinnedMap({ pins }: { pins: Pin[] }) {
-  const { here, ask } = useWhereabouts();
-  const [initialCamera] = useState(() => cameraStore.getState().camera);
+  const { here, ask } = useLocationStatus();
+  const [initialCamera] = useState(() => useCameraStore.getState().camera);
   const canvas = useRef<CanvasHandle>(null);
   const animated = !useReducedMotion();
 
   async function locate() {
     const found = await ask();
-    if (found.state === "known") canvas.current?.moveTo(cameraOn(found.point, cameraStore.getState().camera), animated);
-    else if (found.state === "no-fix") notify("Your location could not be found. Check that location is turned on.");
-    else notify("Allow location for this app to see where you are on the map.");
+    if (found.state === "known") canvas.current?.moveTo(cameraOn(found.point, useCameraStore.getState().camera), animated);
+    else if (found.state === "no-fix") showToast("Your location could not be found. Check that location is turned on.");
+    else showToast("Allow location for this app to see where you are on the map.");
   }
 
   return (

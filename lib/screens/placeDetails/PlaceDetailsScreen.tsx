@@ -2,20 +2,20 @@ import { router, useLocalSearchParams } from "expo-router";
 import { Platform, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { MilestoneRow } from "@/components/achievements/AchievementRow";
+import { AchievementRow } from "@/components/achievements/AchievementRow";
 import { PlacePicture } from "@/components/places/PlacePicture";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Heading, Words } from "@/components/ui/AppText";
+import { Heading, AppText } from "@/components/ui/AppText";
 import { openLink } from "@/device/links";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
-import { useStandings } from "@/hooks/achievements/useAchievements";
+import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { formatDay } from "@/models/calendar";
 import { mapsLink, phoneLink, websiteLink } from "@/models/places/links";
 import { addressOf, CATEGORY_NAMES, formatFloorArea, STATUS_NAMES, type Place } from "@/models/places/place";
-import { earnedAtPlace } from "@/models/achievements/status";
+import { unlockedAtPlace } from "@/models/achievements/status";
 import { countOf } from "@/models/wording";
-import { notify } from "@/stores/toastStore";
+import { showToast } from "@/stores/toastStore";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 
@@ -36,7 +36,7 @@ function QuickLinks({ place }: { place: Place }) {
               icon={icon}
               look="tinted"
               className="grow"
-              onPress={() => openLink(url).catch(() => notify(failure))}
+              onPress={() => openLink(url).catch(() => showToast(failure))}
             />
           )
       )}
@@ -59,10 +59,10 @@ function Facts({ place }: { place: Place }) {
     ([name, fact]) =>
       !!fact && (
         <View key={name}>
-          <Words kind="label" tone="muted">
+          <AppText kind="label" tone="muted">
             {name}
-          </Words>
-          <Words selectable>{fact}</Words>
+          </AppText>
+          <AppText selectable>{fact}</AppText>
         </View>
       )
   );
@@ -72,7 +72,7 @@ export function PlaceDetailsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const places = usePlacesById();
   const visits = useVisitsPerPlace();
-  const milestones = earnedAtPlace(useStandings() ?? [], id);
+  const achievements = unlockedAtPlace(useAchievements() ?? [], id);
   if (!places || !visits) return <WaitingScreen title="Place Details" />;
   const place = places.get(id);
   if (!place) return <NotFoundScreen what="Place" />;
@@ -89,22 +89,22 @@ export function PlaceDetailsScreen() {
           <PlacePicture place={place} className="-mx-4 -mt-4 aspect-[2/1] rounded-t-card" />
           <View>
             <Heading>{place.name}</Heading>
-            <Words tone="muted">{`${CATEGORY_NAMES[place.category].one} · ${STATUS_NAMES[place.status]}`}</Words>
+            <AppText tone="muted">{`${CATEGORY_NAMES[place.category].one} · ${STATUS_NAMES[place.status]}`}</AppText>
           </View>
           <QuickLinks place={place} />
           <Facts place={place} />
         </Card>
         <Card title="Your visits">
-          <Words>
+          <AppText>
             {tally
               ? `${countOf(tally.visits, "visit")}, most recently on ${formatDay(tally.lastDate)}`
               : "You have not recorded a visit here."}
-          </Words>
+          </AppText>
         </Card>
-        {milestones.length > 0 && (
+        {achievements.length > 0 && (
           <Card title="Reached here">
-            {milestones.map((milestone) => (
-              <MilestoneRow key={milestone.id} standing={milestone} caption={formatDay(milestone.award.date)} />
+            {achievements.map((achievement) => (
+              <AchievementRow key={achievement.id} achievement={achievement} caption={formatDay(achievement.unlock.date)} />
             ))}
           </Card>
         )}

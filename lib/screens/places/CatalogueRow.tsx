@@ -3,13 +3,13 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { PlaceRow } from "@/components/places/PlaceRow";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { placeRoute } from "@/hooks/routes";
 import { formatDay } from "@/models/calendar";
 import { formatDistance, haversineKm, type Point } from "@/models/geo";
 import { formatFloorArea, localityOf, STATUS_NAMES, type Place } from "@/models/places/place";
 import type { PlaceOrder } from "@/models/places/placeList";
-import { useSettings } from "@/stores/settingsStore";
+import { useSettingsStore } from "@/stores/settingsStore";
 
 interface Props {
   place: Place;
@@ -25,7 +25,7 @@ function sortedFact({ sizeSqFt, dedicationDate }: Place, order: PlaceOrder) {
 }
 
 export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, order }: Props) {
-  const units = useSettings((settings) => settings.units);
+  const units = useSettingsStore((settings) => settings.units);
   const facts = [
     here && formatDistance(haversineKm(here, place), units),
     sortedFact(place, order),
@@ -41,9 +41,9 @@ export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, o
       {visited && (
         <View className="flex-row items-center gap-1">
           <Icon name="checkmark-circle" size={20} />
-          <Words kind="label" tone="emphasis">
+          <AppText kind="label" tone="emphasis">
             Visited
-          </Words>
+          </AppText>
         </View>
       )}
     </PlaceRow>

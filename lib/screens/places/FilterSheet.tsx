@@ -6,10 +6,10 @@ import { Heading } from "@/components/ui/AppText";
 import { CATEGORIES, CATEGORY_NAMES, type Category } from "@/models/places/place";
 import { VISITED_NAMES, VISITED_STATES } from "@/models/places/placeList";
 import { countOf } from "@/models/wording";
-import { arrangePlaces, usePlaceList } from "@/stores/placeListStore";
+import { arrangePlaces, usePlaceListStore } from "@/stores/placeListStore";
 
 export function FilterSheet({ matches, ...sheet }: SheetControl & { matches: number }) {
-  const { categories, visited } = usePlaceList();
+  const { categories, visited } = usePlaceListStore();
   const toggle = (category: Category) =>
     arrangePlaces({ categories: CATEGORIES.filter((one) => categories.includes(one) !== (one === category)) });
   return (

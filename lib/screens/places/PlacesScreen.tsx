@@ -2,20 +2,20 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { SearchField } from "@/components/ui/Fields";
+import { SearchField } from "@/components/ui/SearchField";
 import { LongList } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
-import { useWhereabouts } from "@/hooks/places/useLocationStatus";
+import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { CATEGORY_NAMES } from "@/models/places/place";
 import { filterPlaces, ORDER_NAMES, sortPlaces, VISITED_NAMES } from "@/models/places/placeList";
 import { searchIn } from "@/models/search";
 import { countOf } from "@/models/wording";
-import { showAllPlaces, usePlaceList, usePlaceSearch } from "@/stores/placeListStore";
+import { showAllPlaces, usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
 import { CatalogueRow } from "./CatalogueRow";
 import { FilterSheet } from "./FilterSheet";
 import { PhotoOffer } from "./PhotoOffer";
@@ -23,11 +23,11 @@ import { NEAREST_HINTS, SortSheet } from "./SortSheet";
 
 export function PlacesScreen() {
   const listed = useListedPlaces();
-  const { categories, visited, order: chosenOrder } = usePlaceList();
-  const typed = usePlaceSearch((state) => state.typed);
+  const { categories, visited, order: chosenOrder } = usePlaceListStore();
+  const typed = usePlaceSearchStore((state) => state.typed);
   const search = useSettledSearch(typed);
-  const whereabouts = useWhereabouts();
-  const { here } = whereabouts;
+  const location = useLocationStatus();
+  const { here } = location;
   const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
   const BandButton = useLargeText() ? IconButton : Button;
 
@@ -41,7 +41,7 @@ export function PlacesScreen() {
   const order = lacksPosition ? "alphabetical" : chosenOrder;
   // The list is redrawn first; the sheet's tick follows as it slides away.
   const tickedOrder = useDeferredValue(order);
-  const arrangement = [
+  const description = [
     ...categories.map((one) => CATEGORY_NAMES[one].many),
     visited !== "all" && VISITED_NAMES[visited],
     ORDER_NAMES[order],
@@ -58,11 +58,18 @@ export function PlacesScreen() {
           <BandButton label="Sort" icon="swap-vertical" look="raised" onPress={() => setSheet("sort")} />
         </View>
       }
-      toolbar={<SearchField value={typed} onChange={(next) => usePlaceSearch.setState({ typed: next })} />}
+      toolbar={
+        <SearchField
+          label="Search places"
+          placeholder="Name, city or country"
+          value={typed}
+          onChange={(next) => usePlaceSearchStore.setState({ typed: next })}
+        />
+      }
     >
       {listed && places ? (
         <LongList
-          arrangement={`${arrangement} ${search}`}
+          scrollResetKey={`${description} ${search}`}
           data={places}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <CatalogueRow place={item} visited={listed.visits.has(item.id)} here={here} order={order} />}
@@ -70,9 +77,9 @@ export function PlacesScreen() {
           ListHeaderComponent={
             <View className="gap-2 px-4 pb-1 pt-3">
               {search === "" && <PhotoOffer />}
-              <Words testID="place-count" kind="caption" tone="muted" aria-live="polite" className="px-1">
-                {`${countOf(places.length, "place")} · ${arrangement}${lacksPosition ? `\n${NEAREST_HINTS[whereabouts.state]}` : ""}`}
-              </Words>
+              <AppText testID="place-count" kind="caption" tone="muted" aria-live="polite" className="px-1">
+                {`${countOf(places.length, "place")} · ${description}${lacksPosition ? `\n${NEAREST_HINTS[location.state]}` : ""}`}
+              </AppText>
             </View>
           }
           ListEmptyComponent={
@@ -87,7 +94,7 @@ export function PlacesScreen() {
         </Page>
       )}
       <FilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={places?.length ?? 0} />
-      <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} order={tickedOrder} whereabouts={whereabouts} />
+      <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} order={tickedOrder} location={location} />
     </ScreenFrame>
   );
 }

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { ChoiceRow } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
-import type { useWhereabouts } from "@/hooks/places/useLocationStatus";
+import type { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { ORDER_NAMES, ordersFor, type PlaceOrder } from "@/models/places/placeList";
-import { arrangePlaces, usePlaceList } from "@/stores/placeListStore";
+import { arrangePlaces, usePlaceListStore } from "@/stores/placeListStore";
 
 const ALLOW_LOCATION = "Allow location to sort by distance";
 
@@ -19,11 +19,11 @@ export const NEAREST_HINTS = {
 
 interface Props extends SheetControl {
   order: PlaceOrder;
-  whereabouts: ReturnType<typeof useWhereabouts>;
+  location: ReturnType<typeof useLocationStatus>;
 }
 
-export function SortSheet({ order, whereabouts: { state, here, ask }, ...sheet }: Props) {
-  const orders = usePlaceList(ordersFor);
+export function SortSheet({ order, location: { state, here, ask }, ...sheet }: Props) {
+  const orders = usePlaceListStore(ordersFor);
   const wanted = useRef<PlaceOrder>(null);
   useEffect(() => {
     wanted.current = null;

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
-import { Heading, Words } from "@/components/ui/AppText";
+import { Heading, AppText } from "@/components/ui/AppText";
 import { appVersion } from "@/config/build";
 import { CHURCH_SITE } from "@/models/places/links";
 
@@ -17,11 +17,11 @@ export const AboutCard = () => (
     {Object.entries(SECTIONS).map(([heading, text]) => (
       <View key={heading}>
         <Heading kind="strong">{heading}</Heading>
-        <Words tone="muted">{text}</Words>
+        <AppText tone="muted">{text}</AppText>
       </View>
     ))}
-    <Words kind="caption" tone="muted">
+    <AppText kind="caption" tone="muted">
       {`Temple Visit Tracker ${appVersion()} is not an official app of the Church.`}
-    </Words>
+    </AppText>
   </Card>
 );

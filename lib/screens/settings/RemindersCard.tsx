@@ -2,16 +2,16 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PillToggle, SwitchRow } from "@/components/ui/Choices";
-import { Problem } from "@/components/ui/Fields";
+import { InlineError } from "@/components/ui/InlineError";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { changeSettings } from "@/hooks/mutations/changeSettings";
 import { useSwitchReminders } from "@/hooks/mutations/useSwitchReminders";
 import { MISSING_PERMISSION_WORDS, REMINDER_DELAYS } from "@/models/reminders/reminderSettings";
-import { useSettings } from "@/stores/settingsStore";
+import { useSettingsStore } from "@/stores/settingsStore";
 
 export function RemindersCard() {
-  const { reminderOn, reminderDelayMin, missingPermission } = useSettings();
+  const { reminderOn, reminderDelayMin, missingPermission } = useSettingsStore();
   const switching = useSwitchReminders();
   // The system asks only once, and Android's request leaves the app, so the user hears what is coming first.
   const [explaining, setExplaining] = useState(false);
@@ -29,22 +29,22 @@ export function RemindersCard() {
         disabled={switching.isPending}
         onChange={(on) => (on ? setExplaining(!explaining) : switchTo(false))}
       />
-      <Words tone="muted">A notification to record your visit, a little after you leave a temple or site.</Words>
+      <AppText tone="muted">A notification to record your visit, a little after you leave a temple or site.</AppText>
       {explaining ? (
         <>
-          <Words>
+          <AppText>
             Your phone will ask for location and notifications. Choose precise location, and “Always” or “Allow all the time”, so that it
             can notice you leaving while the app is closed. Your location stays on this phone.
-          </Words>
+          </AppText>
           <Button label="Turn on reminders" onPress={() => switchTo(true)} />
         </>
       ) : (
         <>
-          <Problem text={switching.problem ?? (missingPermission ? MISSING_PERMISSION_WORDS[missingPermission] : undefined)} />
+          <InlineError text={switching.problem ?? (missingPermission ? MISSING_PERMISSION_WORDS[missingPermission] : undefined)} />
           {missingPermission && <SystemSettingsButton />}
         </>
       )}
-      <Words kind="strong">Remind me after</Words>
+      <AppText kind="strong">Remind me after</AppText>
       <PillToggle
         label="Remind me after"
         options={REMINDER_DELAYS}

@@ -1,8 +1,8 @@
 import { Card } from "@/components/ui/Card";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 
 export const RemindersCard = () => (
   <Card title="Reminders">
-    <Words tone="muted">Leave reminders need the phone app, since a browser cannot tell when you leave a place.</Words>
+    <AppText tone="muted">Leave reminders need the phone app, since a browser cannot tell when you leave a place.</AppText>
   </Card>
 );

@@ -1,10 +1,10 @@
 import { Card } from "@/components/ui/Card";
 import { PillToggle, SwitchRow } from "@/components/ui/Choices";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { changeSettings } from "@/hooks/mutations/changeSettings";
 import { CHURCH_SITE } from "@/models/places/links";
-import { useSettings } from "@/stores/settingsStore";
+import { useSettingsStore } from "@/stores/settingsStore";
 import { AboutCard } from "./AboutCard";
 import { RemindersCard } from "./RemindersCard";
 import { UpdatesCard } from "./UpdatesCard";
@@ -12,8 +12,8 @@ import { UpdatesCard } from "./UpdatesCard";
 const UNIT_NAMES = { km: "Kilometers", mi: "Miles" };
 
 export function SettingsScreen() {
-  const units = useSettings((settings) => settings.units);
-  const photosOn = useSettings(({ placePhotos }) => placePhotos === "on");
+  const units = useSettingsStore((settings) => settings.units);
+  const photosOn = useSettingsStore(({ placePhotos }) => placePhotos === "on");
   return (
     <ScreenFrame title="Settings">
       <Page>
@@ -29,7 +29,7 @@ export function SettingsScreen() {
         </Card>
         <Card title="Photos">
           <SwitchRow label="Place photos" on={photosOn} onChange={(on) => changeSettings({ placePhotos: on ? "on" : "off" })} />
-          <Words tone="muted">{`Loads photos from ${CHURCH_SITE} and keeps them for offline use.`}</Words>
+          <AppText tone="muted">{`Loads photos from ${CHURCH_SITE} and keeps them for offline use.`}</AppText>
         </Card>
         <UpdatesCard />
         <AboutCard />

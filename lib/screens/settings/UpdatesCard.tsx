@@ -1,7 +1,8 @@
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Problem, useSpoken } from "@/components/ui/Fields";
-import { Words } from "@/components/ui/AppText";
+import { InlineError } from "@/components/ui/InlineError";
+import { useSpoken } from "@/hooks/useSpoken";
+import { AppText } from "@/components/ui/AppText";
 import { buildSettings } from "@/config/build";
 import { useCheckForUpdates } from "@/hooks/mutations/useCheckForUpdates";
 import { useCatalogueStamp } from "@/hooks/places/usePlaces";
@@ -16,11 +17,11 @@ export function UpdatesCard() {
   return (
     <Card title="Place updates">
       {stamp && (
-        <Words tone="muted">
+        <AppText tone="muted">
           {stamp.origin === "feed"
             ? `Last updated ${formatMoment(new Date(stamp.appliedAt))} (version ${stamp.version}).`
             : `Showing the places that came with the app (version ${stamp.version}).`}
-        </Words>
+        </AppText>
       )}
       {feedUrl ? (
         <Button
@@ -30,9 +31,9 @@ export function UpdatesCard() {
           onPress={() => check(feedUrl)}
         />
       ) : (
-        <Words>This build has no update source. New places arrive with new versions of the app.</Words>
+        <AppText>This build has no update source. New places arrive with new versions of the app.</AppText>
       )}
-      {outcome?.succeeded ? <Words role="status">{outcome.message}</Words> : <Problem text={outcome?.message} />}
+      {outcome?.succeeded ? <AppText role="status">{outcome.message}</AppText> : <InlineError text={outcome?.message} />}
     </Card>
   );
 }

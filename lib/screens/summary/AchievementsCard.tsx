@@ -1,16 +1,16 @@
 import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { MilestoneRow } from "@/components/achievements/AchievementRow";
+import { AchievementRow } from "@/components/achievements/AchievementRow";
 import { Placeholder } from "@/components/ui/Placeholder";
-import { useStandings } from "@/hooks/achievements/useAchievements";
+import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { nearestNext, timelineOf } from "@/models/achievements/status";
 
 export function AchievementsCard() {
-  const standings = useStandings();
-  if (!standings) return <Placeholder blocks={1} />;
-  const latest = timelineOf(standings).pop();
-  const next = nearestNext(standings);
+  const achievements = useAchievements();
+  if (!achievements) return <Placeholder blocks={1} />;
+  const latest = timelineOf(achievements).pop();
+  const next = nearestNext(achievements);
   return (
     <Card
       title="Achievements"
@@ -24,8 +24,8 @@ export function AchievementsCard() {
         />
       }
     >
-      {latest && <MilestoneRow eyebrow="Latest" standing={latest} />}
-      {next && <MilestoneRow eyebrow="Next" standing={next} />}
+      {latest && <AchievementRow eyebrow="Latest" achievement={latest} />}
+      {next && <AchievementRow eyebrow="Next" achievement={next} />}
     </Card>
   );
 }

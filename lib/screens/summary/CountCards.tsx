@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Figure } from "@/components/ui/StatRow";
+import { StatRow } from "@/components/ui/StatRow";
 import { Placeholder } from "@/components/ui/Placeholder";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { useSummary } from "@/hooks/useSummary";
 import type { Period } from "@/models/calendar";
@@ -20,9 +20,9 @@ export function CountCards({ period }: { period: Period }) {
 
   return (
     <>
-      <Card title="Places visited" aside={<Words tone="muted">{`${countOf(visits, "visit")} ${when}`}</Words>}>
+      <Card title="Places visited" aside={<AppText tone="muted">{`${countOf(visits, "visit")} ${when}`}</AppText>}>
         {places.map(({ category, visited, total }) => (
-          <Figure
+          <StatRow
             key={category}
             name={CATEGORY_NAMES[category].many}
             reading={`${formatCount(visited)} / ${formatCount(total)}`}
@@ -31,9 +31,9 @@ export function CountCards({ period }: { period: Period }) {
         ))}
         {visits === 0 && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
       </Card>
-      <Card title="Ordinances" aside={<Words tone="muted">{`${formatCount(total)} ${when}`}</Words>}>
+      <Card title="Ordinances" aside={<AppText tone="muted">{`${formatCount(total)} ${when}`}</AppText>}>
         {ORDINANCE_TYPES.map((type) => (
-          <Figure key={type} name={ORDINANCE_NAMES[type].many} reading={formatCount(ordinances[type])} />
+          <StatRow key={type} name={ORDINANCE_NAMES[type].many} reading={formatCount(ordinances[type])} />
         ))}
       </Card>
     </>

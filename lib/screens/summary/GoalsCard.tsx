@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { GoalBar } from "@/components/goals/GoalBar";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { useGoals } from "@/hooks/useSummary";
 
 export function GoalsCard({ year }: { year: number }) {
@@ -12,7 +12,7 @@ export function GoalsCard({ year }: { year: number }) {
       {goals?.map((goal) => (
         <GoalBar key={goal.id} goal={goal} />
       ))}
-      {goals?.length === 0 && <Words tone="muted">Set a goal for temple visits or for an ordinance, and follow it here.</Words>}
+      {goals?.length === 0 && <AppText tone="muted">Set a goal for temple visits or for an ordinance, and follow it here.</AppText>}
       <Button
         label={goals?.length ? "Edit goals" : "Set a goal"}
         look="tinted"

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Tappable } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Placeholder } from "@/components/ui/Placeholder";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { useQuotes } from "@/hooks/useSummary";
 import { quoteAt } from "@/models/quote";
 
@@ -21,15 +21,15 @@ export function QuoteCard() {
 
   return (
     <Tappable testID="quote" onPress={() => setPosition(position + 1)} className="gap-2 rounded-card bg-tint p-4">
-      <Words aria-live="polite">{`“${quote.text}”`}</Words>
+      <AppText aria-live="polite">{`“${quote.text}”`}</AppText>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Words kind="label" tone="emphasis" className="shrink">
+        <AppText kind="label" tone="emphasis" className="shrink">
           {quote.source}
-        </Words>
+        </AppText>
         <View className="flex-row items-center">
-          <Words kind="caption" tone="muted">
+          <AppText kind="caption" tone="muted">
             Next quote
-          </Words>
+          </AppText>
           <Icon name="chevron-forward" tone="muted" size={18} />
         </View>
       </View>

@@ -1,6 +1,6 @@
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Problem } from "@/components/ui/Fields";
+import { InlineError } from "@/components/ui/InlineError";
 import { useToday } from "@/hooks/useToday";
 import { useLastEntered } from "@/hooks/visits/useVisits";
 import { dayOf, formatDay, type Day } from "@/models/calendar";
@@ -21,7 +21,7 @@ export function DateCard({ value, problem, isNew, onChange }: Props) {
   return (
     <Card title="Date">
       <DayInput value={value} onChange={onChange} />
-      <Problem text={problem} />
+      <InlineError text={problem} />
       {carryOn && <Button label={`Continue from ${formatDay(last.date)}`} look="tinted" onPress={() => onChange(last.date)} />}
     </Card>
   );

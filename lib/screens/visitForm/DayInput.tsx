@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
 import { Tappable } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { formatDayWithWeekday, type Day } from "@/models/calendar";
 
 export interface DayInputProps {
@@ -38,7 +38,7 @@ export function DayInput({ value, onChange }: DayInputProps) {
         onPress={open}
         className="min-h-12 flex-row items-center gap-2 rounded-field border border-edge px-3 py-2"
       >
-        <Words className="flex-1">{formatDayWithWeekday(value)}</Words>
+        <AppText className="flex-1">{formatDayWithWeekday(value)}</AppText>
         <Icon name={wheelsShown ? "chevron-up" : "calendar-outline"} />
       </Tappable>
       {wheelsShown && <DateTimePicker {...picker} testID="date-wheels" style={{ alignSelf: "center" }} />}

@@ -1,6 +1,7 @@
 import { Card } from "@/components/ui/Card";
-import { Problem, TextField } from "@/components/ui/Fields";
-import { Words } from "@/components/ui/AppText";
+import { InlineError } from "@/components/ui/InlineError";
+import { TextField } from "@/components/ui/TextField";
+import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
 import { lengthOfNotes, LONGEST_NOTES } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
@@ -13,9 +14,9 @@ interface Props {
 
 export function NotesCard({ value, problem, onChange }: Props) {
   const count = (
-    <Words kind="caption" tone={problem ? "danger" : "muted"}>
+    <AppText kind="caption" tone={problem ? "danger" : "muted"}>
       {`${formatCount(lengthOfNotes(value))} / ${formatCount(LONGEST_NOTES)}`}
-    </Words>
+    </AppText>
   );
   return (
     <Card title="Notes" aside={count}>
@@ -30,7 +31,7 @@ export function NotesCard({ value, problem, onChange }: Props) {
         onChangeText={onChange}
         className={useLargeText() ? "h-60" : "max-h-60 min-h-36"}
       />
-      <Problem text={problem} />
+      <InlineError text={problem} />
     </Card>
   );
 }

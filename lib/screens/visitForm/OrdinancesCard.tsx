@@ -2,8 +2,9 @@ import { memo } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Problem, TextField } from "@/components/ui/Fields";
-import { Words } from "@/components/ui/AppText";
+import { InlineError } from "@/components/ui/InlineError";
+import { TextField } from "@/components/ui/TextField";
+import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
 import type { Place } from "@/models/places/place";
 import {
@@ -34,7 +35,7 @@ const Stepper = memo(function Stepper({ type, typed, problem, onChange }: Steppe
   return (
     <View className="gap-1">
       <View className={largeText ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
-        <Words className="min-w-[116px]">{name}</Words>
+        <AppText className="min-w-[116px]">{name}</AppText>
         <View className="flex-row items-center gap-2">
           <IconButton label={`Fewer ${name.toLowerCase()}`} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
           <TextField
@@ -50,7 +51,7 @@ const Stepper = memo(function Stepper({ type, typed, problem, onChange }: Steppe
           <IconButton label={`More ${name.toLowerCase()}`} icon="add" disabled={count >= MOST_PER_ORDINANCE} onPress={() => step(1)} />
         </View>
       </View>
-      <Problem text={problem} />
+      <InlineError text={problem} />
     </View>
   );
 });
@@ -80,9 +81,9 @@ export function OrdinancesCard({ draft, place, stored, problems, onChange }: Pro
   return (
     <Card title="Ordinances">
       {staying ? (
-        <Words>{`This place is no longer listed as a temple. The visit keeps its ${staying}.`}</Words>
+        <AppText>{`This place is no longer listed as a temple. The visit keeps its ${staying}.`}</AppText>
       ) : (
-        <Problem text={`This place is not a temple, so the visit’s ordinances (${leaving}) will be cleared when you save.`} />
+        <InlineError text={`This place is not a temple, so the visit’s ordinances (${leaving}) will be cleared when you save.`} />
       )}
     </Card>
   );

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Problem } from "@/components/ui/Fields";
+import { InlineError } from "@/components/ui/InlineError";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
 import { VisitPhoto } from "@/components/visits/VisitPhoto";
-import { PhotoPermissionRefusal, type PhotoSource } from "@/device/photos/photoPicker";
+import { PhotoPermissionError, type PhotoSource } from "@/device/photos/photoPicker";
 import type { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
 import type { PhotoChoice } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
@@ -39,8 +39,8 @@ export function PhotoCard({ draft, picking, onChange }: Props) {
         />
         {draft.photo && <Button label="Remove photo" look="bare" className="grow" onPress={() => onChange(null)} />}
       </View>
-      <Problem text={picking.problem} />
-      {picking.error instanceof PhotoPermissionRefusal && <SystemSettingsButton />}
+      <InlineError text={picking.problem} />
+      {picking.error instanceof PhotoPermissionError && <SystemSettingsButton />}
     </Card>
   );
 }

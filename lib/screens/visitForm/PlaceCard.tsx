@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button, Tappable } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PlacePicture } from "@/components/places/PlacePicture";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
 import type { Place } from "@/models/places/place";
 import { PlacePicker } from "./PlacePicker";
@@ -17,10 +17,10 @@ export function PlaceCard({ place, onChange }: { place: Place | undefined; onCha
         <Tappable aria-label={`${place.name}. Change place`} onPress={() => setPicking(true)} className="flex-row items-center gap-3">
           {!largeText && <PlacePicture place={place} className="h-16 w-16 rounded-field" />}
           <View className="flex-1">
-            <Words kind="strong">{place.name}</Words>
-            <Words kind="label" tone="emphasis" className="underline">
+            <AppText kind="strong">{place.name}</AppText>
+            <AppText kind="label" tone="emphasis" className="underline">
               Change place
-            </Words>
+            </AppText>
           </View>
         </Tappable>
       ) : (

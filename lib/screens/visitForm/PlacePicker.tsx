@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { SearchField } from "@/components/ui/Fields";
+import { SearchField } from "@/components/ui/SearchField";
 import { LongList } from "@/components/ui/LongList";
 import { PlaceRow } from "@/components/places/PlaceRow";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
@@ -26,12 +26,12 @@ function PlaceChoices({ onPick }: { onPick: Pick }) {
   return (
     <>
       <View className="px-4 pb-3">
-        <SearchField value={typed} onChange={setTyped} />
+        <SearchField label="Search places" placeholder="Name, city or country" value={typed} onChange={setTyped} />
       </View>
       <View className="flex-1 bg-ground">
         {rows && (
           <LongList
-            arrangement={search}
+            scrollResetKey={search}
             data={rows}
             keyExtractor={(row) => (typeof row === "string" ? `heading ${row}` : row.id)}
             getItemType={(row) => typeof row}

@@ -2,12 +2,12 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { Problem } from "@/components/ui/Fields";
-import { MilestoneLine } from "@/components/achievements/AchievementRow";
+import { InlineError } from "@/components/ui/InlineError";
+import { AchievementLine } from "@/components/achievements/AchievementRow";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Words } from "@/components/ui/AppText";
-import { useStandings } from "@/hooks/achievements/useAchievements";
-import { earnedByVisit } from "@/models/achievements/status";
+import { AppText } from "@/components/ui/AppText";
+import { useAchievements } from "@/hooks/achievements/useAchievements";
+import { unlockedByVisit } from "@/models/achievements/status";
 import type { Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 import { WaitingScreen } from "../WaitingScreen";
@@ -18,13 +18,13 @@ import { PhotoCard } from "./PhotoCard";
 import { PlaceCard } from "./PlaceCard";
 import { useVisitForm } from "./useVisitForm";
 
-function VisitMilestones({ visitId }: { visitId: string }) {
-  const milestones = earnedByVisit(useStandings() ?? [], visitId);
-  if (milestones.length === 0) return null;
+function VisitAchievements({ visitId }: { visitId: string }) {
+  const achievements = unlockedByVisit(useAchievements() ?? [], visitId);
+  if (achievements.length === 0) return null;
   return (
     <Card title="Reached with this visit">
-      {milestones.map((milestone) => (
-        <MilestoneLine key={milestone.id} standing={milestone} />
+      {achievements.map((achievement) => (
+        <AchievementLine key={achievement.id} achievement={achievement} />
       ))}
     </Card>
   );
@@ -53,11 +53,11 @@ export function VisitForm({ title, initial, stored }: Props) {
 
   const footer = (
     <>
-      <Problem text={failure} />
+      <InlineError text={failure} />
       {obstacle && (
-        <Words kind="caption" tone="muted" className="text-center">
+        <AppText kind="caption" tone="muted" className="text-center">
           {obstacle}
-        </Words>
+        </AppText>
       )}
       <Button label="Save" disabled={busy || obstacle !== undefined} onPress={save} />
     </>
@@ -66,7 +66,7 @@ export function VisitForm({ title, initial, stored }: Props) {
   return (
     <ScreenFrame stacked title={title} footer={footer}>
       <Page>
-        {stored && <VisitMilestones visitId={stored.id} />}
+        {stored && <VisitAchievements visitId={stored.id} />}
         <PlaceCard place={place} onChange={(placeId) => change({ placeId })} />
         <DateCard value={draft.date} problem={problems.date} isNew={!stored} onChange={(date) => change({ date })} />
         {place && <OrdinancesCard draft={draft} place={place} stored={stored} problems={problems} onChange={changeCount} />}

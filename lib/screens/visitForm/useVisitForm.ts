@@ -9,7 +9,7 @@ import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/models/calendar";
 import type { OrdinanceType, Visit } from "@/models/visits/visit";
 import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
-import { notify } from "@/stores/toastStore";
+import { showToast } from "@/stores/toastStore";
 import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
 
 export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
@@ -46,7 +46,7 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     saving.mutate(input, {
       onError: () => (inFlight.current = false),
       // An old visit lands far down the list, where nothing else would show that it was saved.
-      onSuccess: (unlocked) => unlocked.length === 0 && notify(`Saved: ${place?.name}, ${formatDay(input.date)}`),
+      onSuccess: (unlocked) => unlocked.length === 0 && showToast(`Saved: ${place?.name}, ${formatDay(input.date)}`),
     });
   }
 

@@ -3,21 +3,21 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Emblem } from "@/components/achievements/Emblem";
 import { PlaceRow } from "@/components/places/PlaceRow";
-import { Words } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { visitRoute } from "@/hooks/routes";
 import { formatDay } from "@/models/calendar";
 import { titleOf } from "@/models/achievements/wording";
 import type { Place } from "@/models/places/place";
-import { earnedByVisit, type Standing } from "@/models/achievements/status";
+import { unlockedByVisit, type AchievementStatus } from "@/models/achievements/status";
 import { describeOrdinances, type Visit } from "@/models/visits/visit";
 
 interface Props {
   visit: Visit;
   place: Place | undefined;
-  standings: Standing[];
+  achievements: AchievementStatus[];
 }
 
-export const VisitRow = memo(function VisitRow({ visit, place, standings }: Props) {
+export const VisitRow = memo(function VisitRow({ visit, place, achievements }: Props) {
   if (!place) return null;
   const when = `${formatDay(visit.date)}${visit.photo === null ? "" : " · Photo"}`;
   const notes = visit.notes.trim();
@@ -29,16 +29,16 @@ export const VisitRow = memo(function VisitRow({ visit, place, standings }: Prop
       onPress={() => router.navigate(visitRoute(visit.id))}
     >
       {notes !== "" && (
-        <Words kind="caption" numberOfLines={1}>
+        <AppText kind="caption" numberOfLines={1}>
           {notes}
-        </Words>
+        </AppText>
       )}
-      {earnedByVisit(standings, visit.id).map((milestone) => (
-        <View key={milestone.id} className="mt-1 flex-row items-center gap-2">
-          <Emblem milestone={milestone} earned size={32} />
-          <Words kind="label" tone="gold-ink" className="flex-1">
-            {titleOf(milestone)}
-          </Words>
+      {unlockedByVisit(achievements, visit.id).map((achievement) => (
+        <View key={achievement.id} className="mt-1 flex-row items-center gap-2">
+          <Emblem achievement={achievement} unlocked size={32} />
+          <AppText kind="label" tone="gold-ink" className="flex-1">
+            {titleOf(achievement)}
+          </AppText>
         </View>
       ))}
     </PlaceRow>

@@ -7,12 +7,12 @@ import { Icon } from "@/components/ui/Icon";
 import { LongList } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { Heading, Words } from "@/components/ui/AppText";
+import { Heading, AppText } from "@/components/ui/AppText";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById } from "@/hooks/places/usePlaces";
-import { useStandings } from "@/hooks/achievements/useAchievements";
+import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { useNewestVisits, useVisitsPerYear } from "@/hooks/visits/useVisits";
 import { yearOf, type Period } from "@/models/calendar";
 import type { Visit } from "@/models/visits/visit";
@@ -28,7 +28,7 @@ function withYears(visits: Visit[]) {
 const YearHeading = ({ year, visits }: { year: number; visits: number }) => (
   <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-5 pb-1 pt-4">
     <Heading>{year}</Heading>
-    <Words tone="muted">{countOf(visits, "visit")}</Words>
+    <AppText tone="muted">{countOf(visits, "visit")}</AppText>
   </View>
 );
 
@@ -37,13 +37,13 @@ const record = () => router.navigate(recordRoute());
 export function VisitsScreen() {
   const years = useVisitsPerYear();
   const places = usePlacesById();
-  const standings = useStandings();
+  const achievements = useAchievements();
   const [chosen, setChosen] = useState<Period>("overall");
   const options: Period[] = ["overall", ...(years?.map(({ year }) => year) ?? [])];
   const period = options.includes(chosen) ? chosen : "overall";
   const { visits, loadMore } = useNewestVisits(period);
   const rows = useMemo(() => visits && withYears(visits), [visits]);
-  const loaded = rows && years && places && standings;
+  const loaded = rows && years && places && achievements;
 
   return (
     <ScreenFrame
@@ -52,7 +52,7 @@ export function VisitsScreen() {
     >
       {loaded ? (
         <LongList
-          arrangement={period}
+          scrollResetKey={period}
           data={rows}
           keyExtractor={(row) => (typeof row === "number" ? String(row) : row.id)}
           getItemType={(row) => typeof row}
@@ -60,7 +60,7 @@ export function VisitsScreen() {
             typeof item === "number" ? (
               <YearHeading year={item} visits={years.find(({ year }) => year === item)?.visits ?? 0} />
             ) : (
-              <VisitRow visit={item} place={places.get(item.placeId)} standings={standings} />
+              <VisitRow visit={item} place={places.get(item.placeId)} achievements={achievements} />
             )
           }
           onEndReachedThreshold={2}

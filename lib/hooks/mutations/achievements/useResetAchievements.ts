@@ -1,4 +1,4 @@
-import { resetMilestone } from "@/journal/achievements";
+import { resetAchievements } from "@/journal/achievements";
 import { useWrite } from "../useWrite";
 
-export const useResetMilestone = () => useWrite(resetMilestone, "The achievement was not reset.");
+export const useResetAchievements = () => useWrite(resetAchievements, "The achievement was not reset.");

@@ -1,4 +1,4 @@
-import { markGoalPrimary } from "@/journal/goals";
+import { setPrimaryGoal } from "@/journal/goals";
 import { useWrite } from "../useWrite";
 
-export const useMarkGoalPrimary = () => useWrite(markGoalPrimary, "The primary goal was not changed.");
+export const useSetPrimaryGoal = () => useWrite(setPrimaryGoal, "The primary goal was not changed.");

@@ -1,0 +1,36 @@
+import { TextInput, View } from "react-native";
+import { useLargeText, usePalette } from "@/hooks/useAppearance";
+import { IconButton } from "./Button";
+import { Icon } from "./Icon";
+
+interface Props {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange: (typed: string) => void;
+}
+
+export function SearchField({ label, placeholder, value, onChange }: Props) {
+  return (
+    <View className="justify-center">
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={useLargeText() ? "Search" : placeholder}
+        placeholderTextColor={usePalette().muted}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="search"
+        className={`min-h-12 rounded-full border border-edge bg-card py-2 pl-11 font-regular text-body text-ink ${value ? "pr-12" : "pr-3"}`}
+      />
+      <View className="pointer-events-none absolute left-3.5">
+        <Icon name="search" tone="muted" />
+      </View>
+      {value !== "" && (
+        <IconButton label="Clear search" icon="close-circle" look="bare" className="absolute right-0" onPress={() => onChange("")} />
+      )}
+    </View>
+  );
+}
