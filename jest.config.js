@@ -1,3 +1,5 @@
+const ES_MODULES = "@zip.js|supercluster|kdbush|uuid";
+
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/lib/$1", "\\.css$": "<rootDir>/__mocks__/empty.js" },
   modulePathIgnorePatterns: ["<rootDir>/.build/"],
@@ -13,7 +15,7 @@ const phone = (platform) => ({
   transform: {
     "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
   },
-  transformIgnorePatterns: ["/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|nativewind))"],
+  transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|nativewind|${ES_MODULES}))`],
 });
 
 module.exports = {
@@ -26,6 +28,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/__tests__/*.test.ts"],
       transform: { "\\.[jt]s$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }] },
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],
     },
     phone("ios"),
     phone("android"),
