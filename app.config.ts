@@ -59,7 +59,7 @@ const config: ExpoConfig = {
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
   web: { output: "single", favicon: "./assets/images/favicon.png" },
   plugins: [
     "expo-router",

@@ -1,12 +1,15 @@
 import { createServer } from "node:http";
 import sirv from "sirv";
 
-export const TEST_FEED_PORT = 8793;
+/** Set TEST_PORT to run two checkouts side by side. Each uses three ports, from that one up. */
+const FIRST_PORT = Number(process.env.TEST_PORT ?? 8791);
+
+export const TEST_FEED_PORT = FIRST_PORT + 2;
 
 /** The exported web builds that the browser flows and the benchmark drive. */
 export const WEB_BUILDS = {
-  plain: { folder: ".build/web", port: 8791, feedUrl: "" },
-  "with-feed": { folder: ".build/web-with-feed", port: 8792, feedUrl: `http://127.0.0.1:${TEST_FEED_PORT}/catalogue.json` },
+  plain: { folder: ".build/web", port: FIRST_PORT, feedUrl: "" },
+  "with-feed": { folder: ".build/web-with-feed", port: FIRST_PORT + 1, feedUrl: `http://127.0.0.1:${TEST_FEED_PORT}/catalogue.json` },
 };
 
 export type WebBuild = keyof typeof WEB_BUILDS;

@@ -28,8 +28,8 @@ async function resumeParkedDraft() {
   if (!draft) return;
   const picked = await recoverPickedPhoto().catch(() => null);
   if (picked) await parkDraft({ ...draft, photo: { picked } });
-  const { pathname, params } = (await read((sql) => selectVisit(sql, draft.id))) ? visitRoute(draft.id) : recordRoute();
-  router.push({ pathname, params: { ...params, resume: "1" } });
+  const isEdit = await read((sql) => selectVisit(sql, draft.id));
+  router.push(isEdit ? { pathname: "/visit/[id]", params: { id: draft.id, resume: "1" } } : "/record?resume=1");
 }
 
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
