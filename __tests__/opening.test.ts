@@ -88,14 +88,23 @@ test("a migration that stops halfway leaves the old format, and runs whole at th
   const app = restart();
   const { MIGRATIONS } = jest.requireActual("@/db/migrations");
   const script = "ALTER TABLE visits ADD COLUMN companion TEXT; UPDATE visits SET companion = notes";
-  MIGRATIONS.push(`${script}; SELECT interrupted()`);
+  MIGRATIONS.push([script, "SELECT interrupted()"]);
   const before = everythingStored();
   await expect(app.openJournal()).rejects.toThrow("interrupted");
   expect([formatOnDisk(), everythingStored()]).toEqual([format, before]);
 
-  MIGRATIONS.splice(-1, 1, script);
+  MIGRATIONS.splice(-1, 1, [script]);
   await app.openJournal();
   expect([formatOnDisk(), rowsOf("visits")[0].at(-1)]).toEqual([format + 1, "kept"]);
+});
+
+test("a migration that would break a link is refused", async () => {
+  await (await emptyJournal()).save({ id: "a", place: "t1" });
+  const app = restart();
+  jest.requireActual("@/db/migrations").MIGRATIONS.push(["DELETE FROM visits"]);
+  const before = everythingStored();
+  await expect(app.openJournal()).rejects.toThrow("link from achievements to visits");
+  expect(everythingStored()).toEqual(before);
 });
 
 test.each([

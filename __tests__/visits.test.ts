@@ -95,6 +95,16 @@ test.each(["🙏".repeat(2000), `'); DROP TABLE visits; -- "quoted" <b>bold</b> 
   }
 );
 
+test("a deleted or rewritten note cannot be read in the database file", async () => {
+  await app.save({ id: "a", place: "t1", notes: "A confidence. ".repeat(100) });
+  await app.save({ id: "b", place: "t1", notes: "Another confidence" });
+  await app.save({ id: "c", place: "t1", notes: "Still here" });
+  await app.deleteVisit("a");
+  await app.save({ id: "b", place: "t1" });
+  const file = Buffer.from(disk.database.export());
+  expect([file.includes("confidence"), file.includes("Still here")]).toEqual([false, true]);
+});
+
 test("a pasted NUL does not cut the notes short", async () => {
   await app.save({ id: "a", place: "t1", notes: "before\0 after" });
   expect((await app.visit("a")).notes).toBe("before after");

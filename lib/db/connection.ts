@@ -11,7 +11,7 @@ async function connect() {
   try {
     const sql = sqlOver(database);
     // The default 2 MB cache is smaller than the pages that one re-evaluation touches in a long journal.
-    await sql.exec("PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000; PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL");
+    await sql.exec("PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL");
     await migrate(sql);
     return sql;
   } catch (error) {

@@ -1,8 +1,4 @@
-import { UserFacingError } from "@/models/errors";
-import { inTransaction, type Sql } from "./sql";
-
-/** Entry n takes the database from format n to n + 1. Released entries never change; add one at the end. */
-export const MIGRATIONS = [
+export const FORMAT_1 = [
   `
   CREATE TABLE places (
     id TEXT PRIMARY KEY,
@@ -86,14 +82,3 @@ export const MIGRATIONS = [
   CREATE TABLE quotes (id TEXT PRIMARY KEY, text TEXT NOT NULL, source TEXT NOT NULL) STRICT;
   `,
 ];
-
-export async function migrate(sql: Sql) {
-  const [header] = await sql.all<{ user_version: number }>("PRAGMA user_version");
-  const format = header?.user_version ?? 0;
-  if (format > MIGRATIONS.length) {
-    throw new UserFacingError("This journal was saved by a newer version of the app. Update the app to open it.");
-  }
-  for (const [index, script] of MIGRATIONS.entries()) {
-    if (index >= format) await inTransaction(sql, () => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
-  }
-}
