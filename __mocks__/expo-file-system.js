@@ -14,11 +14,14 @@ class File extends Entry {
   get exists() {
     return storage.files.has(this.uri);
   }
-  async copy(target) {
+  async bytes() {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
-    if (!storage.folders.has(target.uri.slice(0, -target.name.length - 1))) throw new Error("The destination folder does not exist");
+    return Buffer.from(storage.files.get(this.uri));
+  }
+  write(content) {
+    if (!storage.folders.has(this.uri.slice(0, -this.name.length - 1))) throw new Error("The destination folder does not exist");
     if (storage.full) throw new Error("write failed: ENOSPC (No space left on device)");
-    storage.files.set(target.uri, storage.files.get(this.uri));
+    storage.files.set(this.uri, Buffer.from(content));
   }
   delete() {
     if (!storage.files.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);

@@ -1,21 +1,38 @@
 const { storage } = require("./expo-file-system");
 
-// A picture in the fake file system is its size, such as "4000x3000".
-function manipulate(source) {
-  let [width, height] = typeof source === "string" ? storage.files.get(source).split("x").map(Number) : [source.width, source.height];
-  async function saveAsync() {
-    const uri = `file:///cache/manipulated-${storage.files.size}.jpg`;
-    storage.files.set(uri, `${width}x${height}`);
-    return { uri, width, height };
-  }
-  return {
-    resize(size) {
-      const scale = size.width ? size.width / width : size.height / height;
-      [width, height] = [Math.round(width * scale), Math.round(height * scale)];
-      return this;
-    },
-    renderAsync: async () => ({ width, height, saveAsync }),
-  };
+/** The native objects that the app has not released. */
+const held = new Set();
+
+function native(object) {
+  held.add(object);
+  return Object.assign(object, { release: () => held.delete(object) });
 }
 
-module.exports = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg" } };
+/** A fake picture starts with its size, such as "4000x3000". */
+function sizeOf(source) {
+  if (typeof source !== "string") return source;
+  const content = source.startsWith("data:") ? Buffer.from(source.slice(0, 200).split(",")[1], "base64") : storage.files.get(source);
+  const [, width, height] = /^(\d+)x(\d+)/.exec(Buffer.from(content?.slice(0, 20) ?? "").toString()) ?? [];
+  return width && { width: Number(width), height: Number(height) };
+}
+
+function manipulate(source) {
+  let size = sizeOf(source);
+  async function saveAsync({ format }) {
+    const uri = `file:///cache/${require("node:crypto").randomUUID()}.${format}`;
+    storage.files.set(uri, Buffer.from(`${size.width}x${size.height}`));
+    return { uri, ...size };
+  }
+  return native({
+    resize(wanted) {
+      size = wanted;
+      return this;
+    },
+    async renderAsync() {
+      if (!size) throw new Error("Could not load the image");
+      return native({ width: size.width, height: size.height, saveAsync });
+    },
+  });
+}
+
+module.exports = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg", WEBP: "webp" }, held };

@@ -4,7 +4,7 @@ import { ordinal } from "@/models/wording";
 import { emptyJournal, freezeClock, outcomeOf, restart } from "./support/journal";
 
 const waiting = async (app) => app.unannounced(await app.achievements()).map(({ id }) => id);
-const achievement = async (app, milestoneId) => (await app.achievements()).find(({ id }) => id === milestoneId);
+const achievement = async (app, achievementId) => (await app.achievements()).find(({ id }) => id === achievementId);
 
 afterEach(() => jest.useRealTimers());
 
@@ -68,7 +68,7 @@ test("no statement of a save or delete scans the visits", async () => {
   await app.deleteVisit("a");
   const plans = [...sources].flatMap((source) => disk.database.exec(`EXPLAIN QUERY PLAN ${source}`)[0]?.values.map((row) => row[3]) ?? []);
   // That index holds only the visits with ordinances, in order, and the query stops at its limit.
-  expect(plans.filter((plan) => /^SCAN (v|visits)\b/.test(plan))).toEqual(["SCAN visits USING INDEX visitsWithOrdinances"]);
+  expect(plans.filter((plan) => /^SCAN (v|visits)\b/.test(plan))).toEqual(["SCAN visits USING INDEX visitsWith_ordinances"]);
   // The two counts of different places each sort one row per place.
   expect(plans.filter((plan) => plan.includes("TEMP B-TREE"))).toHaveLength(2);
 });

@@ -40,8 +40,26 @@ test("the spec's example is read, with a byte-order mark, unknown fields, and bl
   };
   serve(`\uFEFF${feedOf([{ ...example, imageUrl: "", dedicationDate: " ", sizeSqFt: "", architect: "unknown" }])}\r\n`);
   expect(await check()).toEqual({ succeeded: true, message: "Places were updated." });
-  const none = { address: null, region: null, imageUrl: null, dedicationDate: null, sizeSqFt: null };
-  expect(await place("t-031")).toEqual({ ...example, ...none, locationApproximate: false, retired: false });
+  const none = {
+    address: null,
+    region: null,
+    imageUrl: null,
+    dedicationDate: null,
+    sizeSqFt: null,
+    kind: null,
+    about: null,
+    scripture: null,
+  };
+  expect(await place("t-031")).toEqual({
+    ...example,
+    ...none,
+    locationApproximate: false,
+    retired: false,
+    own: false,
+    closed: false,
+    formerNames: [],
+    otherNames: [],
+  });
   expect(await check()).toEqual({ succeeded: true, message: "Places are up to date." });
   expect(requests[0]["cache-control"]).toBe("no-cache");
 });

@@ -32,7 +32,7 @@ test("a page killed at any point of a save keeps the old journal or the new one,
     editDatabase(page, (database) => ({
       integrity: column(database, "PRAGMA integrity_check"),
       visits: column(database, "SELECT count(*) FROM visits")[0],
-      achievements: column(database, "SELECT milestoneId FROM achievements ORDER BY 1"),
+      achievements: column(database, "SELECT achievementId FROM achievements ORDER BY 1"),
     }));
 
   let kills = 0;

@@ -1,24 +1,33 @@
 // Made-up journals for benchmarks, browser flows and screenshots. Nothing here ships in the app.
 import type { Database } from "sql.js";
-import { ORDINANCE_TYPES, type Ordinances } from "../lib/models/visits/visit";
+import { NO_DETAILS, ORDINANCE_TYPES, type Ordinances, type Visit } from "../lib/models/visits/visit";
 
-export interface SampleVisit {
-  id?: string;
+export interface SampleVisit extends Partial<Omit<Visit, "placeId" | "ordinances">> {
   place: string;
   date: string;
   ordinances?: Partial<Ordinances>;
-  notes?: string;
-  photo?: string;
 }
+
+export const toVisit = ({ place, ordinances, ...rest }: SampleVisit): Visit => ({
+  ...NO_DETAILS,
+  id: crypto.randomUUID(),
+  placeId: place,
+  ordinances: { ...NO_DETAILS.ordinances, ...ordinances },
+  ...rest,
+});
+
+const ENTERED = "2020-01-01T00:00:00.000Z";
 
 /** Inserts rows directly, so achievements follow only at the app's next launch or write. */
 export function insertVisits(database: Database, visits: SampleVisit[]) {
+  const columns = ["id", "placeId", "date", "title", "starred", "minutesServed", "notes", "photo", ...ORDINANCE_TYPES] as const;
   const insert = database.prepare(`
-    INSERT INTO visits (id, placeId, category, date, notes, photo, createdAt, ${ORDINANCE_TYPES.join(", ")})
-    VALUES (?1, ?2, (SELECT category FROM places WHERE id = ?2), ?, ?, ?, '2020-01-01T00:00:00.000Z', ?, ?, ?, ?, ?)`);
+    INSERT INTO visits (category, createdAt, editedAt, ${columns.join(", ")})
+    VALUES ((SELECT category FROM places WHERE id = ?2), '${ENTERED}', '${ENTERED}', ${columns.map((_, index) => `?${index + 1}`).join(", ")})`);
   database.run("BEGIN");
-  for (const { id = crypto.randomUUID(), place, date, ordinances = {}, notes = "", photo = null } of visits) {
-    insert.run([id, place, date, notes, photo, ...ORDINANCE_TYPES.map((type) => ordinances[type] ?? 0)]);
+  for (const visit of visits.map(toVisit)) {
+    const row = { ...visit, ...visit.ordinances, starred: Number(visit.starred) };
+    insert.run(columns.map((column) => row[column]));
   }
   database.run("COMMIT");
   insert.free();

@@ -1,4 +1,5 @@
 import { storage } from "expo-file-system";
+import { disk } from "expo-sqlite";
 import { Platform } from "react-native";
 import { launch, settle, withFreshPhone } from "../support/phone";
 import { system } from "../support/phoneSystem";
@@ -7,7 +8,7 @@ import { MANTI } from "../support/places";
 withFreshPhone();
 
 const openForm = () => launch(`/record?place=${MANTI.id}`);
-const storedPhotos = () => [...storage.files].filter(([uri]) => uri.includes("/photos/")).map(([, size]) => size);
+const storedPhotos = () => [...storage.files].filter(([uri]) => uri.includes("/photos/")).map(([, size]) => String(size));
 
 function pictureOf(size) {
   storage.files.set("file:///cache/original.jpg", size);
@@ -86,13 +87,13 @@ test("a refused camera is explained, and a library photo is then scaled and save
 test("a failed save keeps the form and says why, and can be tried again", async () => {
   const app = await openForm();
   await app.type("Notes", "Not to be lost");
-  system.pickerResult = pictureOf("800x600");
-  await app.press(/Choose photo/);
-  storage.full = true;
+  disk.beforeStatement = (source) => {
+    if (source === "COMMIT") throw new Error("database or disk is full");
+  };
   await app.press("Save");
   expect(app.shows(/The visit was not saved. This device’s storage is full/)).toBe(true);
   expect(await app.read(app.selectLastEntered)).toBeNull();
-  storage.full = false;
+  disk.beforeStatement = null;
   await app.press("Save");
   expect(await app.read(app.selectLastEntered)).toMatchObject({ notes: "Not to be lost" });
 });

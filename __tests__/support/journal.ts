@@ -1,5 +1,7 @@
 import { storage } from "expo-file-system";
 import { disk, replaceFile } from "expo-sqlite";
+import { readdirSync } from "node:fs";
+import { toVisit } from "../../scripts/sampleJournal";
 
 export const entry = (id, overrides = {}) => ({
   id,
@@ -22,16 +24,13 @@ export const casePlaces = () => [...numbered("t", 30), ...numbered("h", 30), ...
 /** The app's own modules as a new process would load them, over whatever is on the disk. */
 export function restart() {
   jest.resetModules();
-  const names = ["achievements", "catalogue", "commit", "goals", "open", "visits"].map((name) => `@/journal/${name}`);
-  names.push(
-    ...["achievements", "connection", "goals", "places", "quotes", "visits/counts", "visits/visits"].map((name) => `@/db/${name}`)
-  );
-  names.push("@/models/places/catalogueSchema", "@/models/errors", "@/models/achievements/status", "@/models/visits/visit");
-  const app = Object.assign({}, ...names.map((name) => jest.requireActual(name)));
+  const modulesIn = (folder) =>
+    readdirSync(`lib/${folder}`, { recursive: true }).flatMap((file) => (/^[^.]+\.ts$/.test(file) ? `@/${folder}/${file}` : []));
+  const models = ["places/catalogueSchema", "errors", "achievements/status", "visits/visit"].map((name) => `@/models/${name}`);
+  const app = Object.assign({}, ...[...modulesIn("journal"), ...modulesIn("db"), ...models].map((name) => jest.requireActual(name)));
   return {
     ...app,
-    save: ({ id, place, date = "2020-01-01", ordinances = {}, notes = "", photo = null }) =>
-      app.saveVisit({ id, placeId: place, date, notes, photo, ordinances: { ...app.NO_ORDINANCES, ...ordinances } }),
+    save: (...visits) => app.saveVisits(visits.map((visit) => toVisit({ date: "2020-01-01", ...visit }))),
     publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed"),
     achievements: () => app.read(app.selectAchievements),
     visit: (id) => app.read((sql) => app.selectVisit(sql, id)),
@@ -79,13 +78,14 @@ export const everythingStored = () => ({
   files: [...storage.files.entries()].sort(),
 });
 
-/** Fails each statement of `action` in turn, checking that nothing changed, until it runs through. Returns how many it failed. */
-export async function failEveryStatement(action) {
+/** Fails each statement of `action` in turn, up to `lastStatement`, checking that nothing changed, until it runs through. Returns how many it failed. */
+export async function failEveryStatement(action, lastStatement = "COMMIT") {
   const before = everythingStored();
   for (let failures = 0; ; failures++) {
     let seen = 0;
-    disk.beforeStatement = () => {
+    disk.beforeStatement = (source) => {
       if (seen++ === failures) throw new Error("injected failure");
+      if (source === lastStatement) disk.beforeStatement = null;
     };
     const error = await action().then(
       () => null,

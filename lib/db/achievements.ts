@@ -23,7 +23,7 @@ const runOf = (metric: Metric) =>
 
 const UNLOCKS = `
   SELECT json_group_array(json_object(
-    'milestoneId', a.milestoneId, 'visitId', a.visitId, 'date', a.date, 'placeId', a.placeId, 'placeName', p.name,
+    'achievementId', a.id, 'visitId', a.visitId, 'date', a.date, 'placeId', a.placeId, 'placeName', p.name,
     'announced', json(iif(a.announced, 'true', 'false')),
     'visit', iif(v.id IS NULL, NULL, json_object('seq', v.seq, 'date', v.date, 'placeId', v.placeId, 'category', v.category, 'ordinances', v.ordinances))
   )) FROM achievements a JOIN places p ON p.id = a.placeId LEFT JOIN visits v ON v.id = a.visitId`;
@@ -46,15 +46,13 @@ export async function selectAchievements(sql: Sql) {
 }
 
 const UPSERT_UNLOCK = `
-  INSERT INTO achievements SELECT ?, id, date, placeId, 0 FROM visits WHERE seq = ?
-  ON CONFLICT (milestoneId) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
+  INSERT INTO achievements (id, visitId, date, placeId, announced) SELECT ?, id, date, placeId, 0 FROM visits WHERE seq = ?
+  ON CONFLICT (id) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
 
-export const storeCrossing = (sql: Sql, { milestoneId, seq }: CrossingUpdate) =>
-  seq === null
-    ? sql.run("UPDATE achievements SET visitId = NULL WHERE milestoneId = ?", milestoneId)
-    : sql.run(UPSERT_UNLOCK, milestoneId, seq);
+export const storeCrossing = (sql: Sql, { achievementId, seq }: CrossingUpdate) =>
+  seq === null ? sql.run("UPDATE achievements SET visitId = NULL WHERE id = ?", achievementId) : sql.run(UPSERT_UNLOCK, achievementId, seq);
 
 export const storeAnnounced = (sql: Sql, achievementIds: string[]) =>
-  sql.run("UPDATE achievements SET announced = 1 WHERE milestoneId IN (SELECT value FROM json_each(?))", JSON.stringify(achievementIds));
+  sql.run("UPDATE achievements SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(achievementIds));
 
-export const eraseUnlock = (sql: Sql, milestoneId: string) => sql.run("DELETE FROM achievements WHERE milestoneId = ?", milestoneId);
+export const eraseUnlock = (sql: Sql, achievementId: string) => sql.run("DELETE FROM achievements WHERE id = ?", achievementId);

@@ -1,12 +1,12 @@
 import type { Goal, TrackedGoal } from "@/models/goals/goal";
 import type { Sql } from "./sql";
-import { selectTally } from "./visits/counts";
+import { selectTally } from "./summary";
 
 type GoalRow = Omit<Goal, "isPrimary"> & { isPrimary: number };
 
 /** One year's goals with their progress, in the order they were added. */
 export async function selectGoals(sql: Sql, year: number): Promise<TrackedGoal[]> {
-  const rows = await sql.all<GoalRow>("SELECT id, year, type, target, marked AS isPrimary FROM goals WHERE year = ? ORDER BY seq", year);
+  const rows = await sql.all<GoalRow>("SELECT id, year, type, target, isPrimary FROM goals WHERE year = ? ORDER BY seq", year);
   if (rows.length === 0) return [];
   const { templeVisits, ordinances } = await selectTally(sql, year);
   return rows.map((row) => ({
@@ -29,8 +29,8 @@ export const storeGoal = (sql: Sql, { id, year, type, target }: Omit<Goal, "isPr
   );
 
 export async function storePrimaryGoal(sql: Sql, id: string) {
-  await sql.run("UPDATE goals SET marked = 0 WHERE year = (SELECT year FROM goals WHERE id = ?)", id);
-  await sql.run("UPDATE goals SET marked = 1 WHERE id = ?", id);
+  await sql.run("UPDATE goals SET isPrimary = 0 WHERE year = (SELECT year FROM goals WHERE id = ?)", id);
+  await sql.run("UPDATE goals SET isPrimary = 1 WHERE id = ?", id);
 }
 
 export const eraseGoal = (sql: Sql, id: string) => sql.run("DELETE FROM goals WHERE id = ?", id);

@@ -1,9 +1,23 @@
-import type { Catalogue, CatalogueEntry, CatalogueOrigin, Place } from "@/models/places/place";
+import { entrySchema } from "@/models/places/catalogueSchema";
+import type { Catalogue, CatalogueEntry, CatalogueOrigin, CataloguePlace, OwnPlace, Place } from "@/models/places/place";
 import type { Sql } from "./sql";
 
-type PlaceRow = Omit<Place, "locationApproximate" | "retired"> & { locationApproximate: number; retired: number };
+type Flag = "own" | "retired" | "closed" | "locationApproximate";
+type List = "formerNames" | "otherNames";
+type PlaceRow = Omit<CataloguePlace, Flag | List> & Record<Flag, number> & Record<List, string>;
 
-const toPlace = (row: PlaceRow): Place => ({ ...row, locationApproximate: row.locationApproximate === 1, retired: row.retired === 1 });
+function toPlace(row: PlaceRow): Place {
+  if (row.own) return { own: true, id: row.id, name: row.name, category: row.category };
+  return {
+    ...row,
+    own: false,
+    retired: row.retired === 1,
+    closed: row.closed === 1,
+    locationApproximate: row.locationApproximate === 1,
+    formerNames: JSON.parse(row.formerNames),
+    otherNames: JSON.parse(row.otherNames),
+  };
+}
 
 export const selectPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT * FROM places")).map(toPlace);
 
@@ -19,34 +33,34 @@ interface CatalogueStamp {
 export const selectCatalogueStamp = async (sql: Sql) =>
   (await sql.all<CatalogueStamp>("SELECT version, origin, appliedAt FROM catalogue"))[0] ?? null;
 
-const COLUMNS: (keyof CatalogueEntry)[] = [
-  "name",
-  "category",
-  "status",
-  "lat",
-  "lon",
-  "locationApproximate",
-  "address",
-  "city",
-  "region",
-  "country",
-  "phone",
-  "website",
-  "imageUrl",
-  "dedicationDate",
-  "sizeSqFt",
-  "progressNote",
-  "updatedAt",
-];
+const COLUMNS = Object.keys(entrySchema.shape);
 
 // "WHERE true" tells SQLite's parser that the ON belongs to the upsert, not to a join.
-const UPSERT_PLACES = `
-  INSERT INTO places (id, ${COLUMNS.join(", ")})
-  SELECT value ->> 'id', ${COLUMNS.map((column) => `value ->> '${column}'`).join(", ")} FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET retired = 0, ${COLUMNS.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+const INSERT_ENTRIES = `
+  INSERT INTO places (retired, ${COLUMNS.join(", ")})
+  SELECT ?, ${COLUMNS.map((column) => `value ->> '${column}'`).join(", ")} FROM json_each(?) WHERE true`;
+
+const UPSERT_ENTRIES = `${INSERT_ENTRIES}
+  ON CONFLICT (id) DO UPDATE SET retired = 0, ${COLUMNS.flatMap((column) => (column === "id" ? [] : `${column} = excluded.${column}`)).join(", ")}
+  WHERE own = 0`;
 
 export async function storeCatalogue(sql: Sql, { version, places }: Catalogue, origin: CatalogueOrigin) {
-  await sql.run("UPDATE places SET retired = 1");
-  await sql.run(UPSERT_PLACES, JSON.stringify(places));
-  await sql.run("REPLACE INTO catalogue VALUES (1, ?, ?, ?)", version, origin, new Date().toISOString());
+  await sql.run("UPDATE places SET retired = 1 WHERE own = 0");
+  await sql.run(UPSERT_ENTRIES, 0, JSON.stringify(places));
+  await sql.run(
+    "REPLACE INTO catalogue (single, version, origin, appliedAt) VALUES (1, ?, ?, ?)",
+    version,
+    origin,
+    new Date().toISOString()
+  );
 }
+
+/** Adds, as retired, those of another catalogue's places that are not stored. */
+export const storeMissingPlaces = (sql: Sql, places: CatalogueEntry[]) =>
+  sql.run(`${INSERT_ENTRIES} ON CONFLICT (id) DO NOTHING`, 1, JSON.stringify(places));
+
+const UPSERT_OWN_PLACES = `
+  INSERT INTO places (own, id, name, category) SELECT 1, value ->> 'id', value ->> 'name', value ->> 'category' FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category WHERE own = 1`;
+
+export const storeOwnPlaces = (sql: Sql, places: OwnPlace[]) => sql.run(UPSERT_OWN_PLACES, JSON.stringify(places));

@@ -5,5 +5,8 @@ export const selectQuotes = (sql: Sql) => sql.all<Quote>("SELECT id, text, sourc
 
 export async function storeQuotes(sql: Sql, quotes: Quote[]) {
   await sql.run("DELETE FROM quotes");
-  await sql.run("INSERT INTO quotes SELECT value ->> 'id', value ->> 'text', value ->> 'source' FROM json_each(?)", JSON.stringify(quotes));
+  await sql.run(
+    "INSERT INTO quotes (id, text, source) SELECT value ->> 'id', value ->> 'text', value ->> 'source' FROM json_each(?)",
+    JSON.stringify(quotes)
+  );
 }

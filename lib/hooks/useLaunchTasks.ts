@@ -8,7 +8,7 @@ import { offerQuickActions, onQuickAction } from "@/device/quickActions";
 import { onForeground } from "@/device/lifecycle";
 import { recoverPickedPhoto } from "@/device/photos/photoPicker";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
-import { sweepPhotos } from "@/journal/visits";
+import { addPhoto, sweepPhotos } from "@/journal/photos";
 import { attendReminders } from "@/reminders/control";
 import { showToast } from "@/stores/toastStore";
 import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
@@ -25,9 +25,10 @@ async function checkFeed() {
 /** Reopens a form that Android closed while the photo picker was in front, with the photo that was picked. */
 async function resumeParkedDraft() {
   const { draft } = parkedDraftStore.getState();
+  await sweepPhotos(draft?.photo);
   if (!draft) return;
   const picked = await recoverPickedPhoto().catch(() => null);
-  if (picked) await parkDraft({ ...draft, photo: { picked } });
+  if (picked) await parkDraft({ ...draft, photo: await addPhoto(picked) });
   const isEdit = await read((sql) => selectVisit(sql, draft.id));
   router.push(isEdit ? { pathname: "/visit/[id]", params: { id: draft.id, resume: "1" } } : "/record?resume=1");
 }
@@ -37,7 +38,7 @@ const openFromOutside = (route: Href) => void closeSheets().then(() => router.pu
 /** What follows a launch once screens can be opened. Nothing waits for any of it. */
 export function useLaunchTasks() {
   useEffect(() => {
-    for (const task of [resumeParkedDraft, checkFeed, offerQuickActions, refreshWidget, sweepPhotos]) void runIgnoringErrors(task);
+    for (const task of [resumeParkedDraft, checkFeed, offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
   }, []);
   useEffect(() => onForeground(() => void runIgnoringErrors(refreshWidget)), []);
   useEffect(() => attendReminders((visit) => openFromOutside(recordRoute(visit))), []);

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
-import { selectSummary } from "@/db/visits/counts";
+import { selectSummary } from "@/db/summary";
 import type { Period } from "@/models/calendar";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";

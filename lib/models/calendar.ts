@@ -3,24 +3,33 @@ import { lightFormat } from "date-fns/lightFormat";
 /** A calendar day as `YYYY-MM-DD`. It names the same day in every time zone and sorts as text. */
 export type Day = string;
 
+/** A day, or where only that much is known, a month as `YYYY-MM` or a year as `YYYY`. As text, each sorts before the days within it. */
+export type VisitDate = string;
+
 /** A calendar year, or the whole journal. */
 export type Period = number | "overall";
 
-const MONTHS = "January February March April May June July August September October November December".split(" ");
+export const MONTHS = "January February March April May June July August September October November December".split(" ");
 const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 
 export const dayOf = (moment: Date | number): Day => lightFormat(moment, "yyyy-MM-dd");
 
 export const today = (): Day => dayOf(Date.now());
 
-export const yearOf = (day: Day) => Number(day.slice(0, 4));
+export const yearOf = (date: VisitDate) => Number(date.slice(0, 4));
 
-export const spanOf = (period: Period): [first: Day, last: Day] =>
-  period === "overall" ? ["0000-01-01", "9999-12-31"] : [`${period}-01-01`, `${period}-12-31`];
+export const isDay = (date: VisitDate) => date.length === 10;
+
+export const firstDayOf = (date: VisitDate): Day => `${date}-01-01`.slice(0, 10);
+
+export const spanOf = (period: Period): [first: VisitDate, last: Day] =>
+  period === "overall" ? ["0000", "9999-12-31"] : [`${period}`, `${period}-12-31`];
 
 // Built from the text, because a local Date cannot hold a day that its zone skipped (30 December 2011 in Samoa).
-export const formatDay = (day: Day) => `${Number(day.slice(8))} ${MONTHS[Number(day.slice(5, 7)) - 1]} ${yearOf(day)}`;
+export const formatDate = (date: VisitDate) =>
+  [Number(date.slice(8)), MONTHS[Number(date.slice(5, 7)) - 1], yearOf(date)].filter(Boolean).join(" ");
 
-export const formatDayWithWeekday = (day: Day) => `${WEEKDAYS[new Date(day).getUTCDay()]}, ${formatDay(day)}`;
+export const formatDateWithWeekday = (date: VisitDate) =>
+  isDay(date) ? `${WEEKDAYS[new Date(date).getUTCDay()]}, ${formatDate(date)}` : formatDate(date);
 
-export const formatMoment = (moment: Date) => `${formatDay(dayOf(moment))} at ${lightFormat(moment, "h:mm a")}`;
+export const formatMoment = (moment: Date) => `${formatDate(dayOf(moment))} at ${lightFormat(moment, "h:mm a")}`;

@@ -1,5 +1,5 @@
 import { haversineKm, nearestFirst, type Point } from "./geo";
-import { canBeArrivedAt, type Place } from "./places/place";
+import { canBeArrivedAt, isInCatalogue, type Place } from "./places/place";
 
 /** Each is handled at the link `/quick/<id>`. The symbols are Apple's; Android uses the app's icon. */
 export const QUICK_ACTIONS = [
@@ -12,7 +12,7 @@ const PRESET_WITHIN_KM = 1;
 
 /** `chance` is from 0 up to 1. */
 export function randomPlace(places: Place[], chance: number) {
-  const current = places.filter(({ retired }) => !retired);
+  const current = places.filter(isInCatalogue);
   return current[Math.floor(chance * current.length)];
 }
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { formatDay, type Day } from "./calendar";
+import { formatDate, type Day } from "./calendar";
 import { goalName, percentOf, type TrackedGoal } from "./goals/goal";
 import { formatCount } from "./wording";
 
@@ -23,7 +23,7 @@ export const widgetSummaryOf = (goals: TrackedGoal[], lastTemple: { name: string
     percent: percentOf(goal),
   })),
   templeName: lastTemple?.name ?? "",
-  templeDate: lastTemple ? formatDay(lastTemple.date) : "",
+  templeDate: lastTemple ? formatDate(lastTemple.date) : "",
 });
 
 /** What the widget shows during a year. */

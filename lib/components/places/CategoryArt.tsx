@@ -2,7 +2,7 @@ import { memo } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
 import type { Tone } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
-import type { Category } from "@/models/places/place";
+import type { OwnCategory } from "@/models/places/place";
 
 type Shape = [Tone, path: string];
 
@@ -19,7 +19,7 @@ const LANDSCAPE: Shape[] = [
   ["tree", fir(18, 26) + fir(32, 34) + fir(56, 22) + fir(144, 22) + fir(168, 32) + fir(183, 24)],
 ];
 
-const BUILDINGS: Record<Category, Shape[]> = {
+const BUILDINGS: Record<OwnCategory, Shape[]> = {
   temple: [
     ["stone", "M100 8l3 24h2.5v10H110v8h5v7h19v26h3v3H63v-3h3V57h19v-7h5v-8h4.5V32H97zM96 86h8l8 14H88z"],
     ["pane", [71, 79, 117, 125].map((x) => arch(x, 78, 12)).join("") + arch(98, 43, 5) + disc(100, 54, 3)],
@@ -36,9 +36,10 @@ const BUILDINGS: Record<Category, Shape[]> = {
     ["roof", "M62 53h76v5H62z"],
     ["pane", [71, 83, 95, 107, 119].map((x) => `M${x} 63h10v20h-10z`).join("") + disc(100, 45, 4)],
   ],
+  other: [],
 };
 
-export const CategoryArt = memo(function CategoryArt({ category }: { category: Category }) {
+export const CategoryArt = memo(function CategoryArt({ category }: { category: OwnCategory }) {
   const palette = usePalette();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 200 100" preserveAspectRatio="xMidYMid slice">

@@ -9,7 +9,7 @@ import { CategoryArt } from "./CategoryArt";
 /** The drawing lies under the photo, so it shows while the photo loads and if the photo fails. */
 export function PlacePicture({ place, className }: { place: Place; className: string }) {
   const churchAllowed = useSettingsStore(({ placePhotos }) => placePhotos === "on");
-  const uri = permittedPhoto(place, buildSettings().feedUrl, churchAllowed);
+  const uri = place.own ? null : permittedPhoto(place, buildSettings().feedUrl, churchAllowed);
   return (
     <View aria-hidden className={`overflow-hidden ${className}`}>
       <CategoryArt category={place.category} />

@@ -20,7 +20,7 @@ interface Props {
 /** A list row about a place, or about a visit to one. Large text gets the whole width, under the picture. */
 export function PlaceRow({ place, lines, children, testID, onPress }: Props) {
   const largeText = useLargeText();
-  const caption = [...lines, place.retired && "Retired"].filter(Boolean).join("\n");
+  const caption = [...lines, !place.own && place.retired && "Retired"].filter(Boolean).join("\n");
   return (
     <Tappable
       testID={testID}

@@ -1,7 +1,6 @@
 import { Image } from "expo-image";
 import { View } from "react-native";
 import { useStoredPhoto } from "@/hooks/visits/useVisits";
-import type { PhotoChoice } from "@/models/visits/visit";
 import { AppText } from "../ui/AppText";
 
 const Framed = ({ uri }: { uri?: string }) => (
@@ -10,14 +9,11 @@ const Framed = ({ uri }: { uri?: string }) => (
   </View>
 );
 
-function Stored({ name }: { name: string }) {
-  const uri = useStoredPhoto(name);
+export function VisitPhoto({ photo }: { photo: string }) {
+  const uri = useStoredPhoto(photo);
   return uri === null ? (
     <AppText tone="muted">This visit’s photo is missing from the device. The rest of the visit is safe.</AppText>
   ) : (
     <Framed uri={uri} />
   );
 }
-
-export const VisitPhoto = ({ photo }: { photo: NonNullable<PhotoChoice> }) =>
-  "picked" in photo ? <Framed uri={photo.picked} /> : <Stored name={photo.stored} />;

@@ -1,9 +1,10 @@
 import { UserFacingError } from "@/models/errors";
 import { inTransaction, type Sql } from "../sql";
 import { FORMAT_1 } from "./format1";
+import { FORMAT_2 } from "./format2";
 
 /** Entry n is the scripts that take the database from format n to n + 1. A released one never changes; add a file. */
-export const MIGRATIONS = [FORMAT_1];
+export const MIGRATIONS = [FORMAT_1, FORMAT_2];
 
 /** Foreign keys are off meanwhile: rebuilding a table would fire their `ON DELETE`, and a transaction cannot switch them. */
 export async function migrate(sql: Sql) {

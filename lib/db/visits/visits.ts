@@ -1,16 +1,34 @@
-import { spanOf, type Day, type Period } from "@/models/calendar";
-import { byOrdinance, ORDINANCE_TYPES, type Ordinances, type Visit } from "@/models/visits/visit";
+import type { Day } from "@/models/calendar";
+import { byOrdinance, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import type { Sql } from "../sql";
 
-type StoredVisit = Visit & { createdAt: string };
-type VisitRow = Omit<StoredVisit, "ordinances"> & Ordinances;
+export type VisitRow = Omit<StoredVisit, "ordinances" | "starred"> & Ordinances & { starred: number };
 
-const SELECT_VISITS = `SELECT id, placeId, date, notes, photo, createdAt, ${ORDINANCE_TYPES.join(", ")} FROM visits`;
+/** Every column of a visit, and whether storing the visit again changes it. */
+const CHANGES_ON_EDIT: Record<keyof VisitRow, boolean> = {
+  seq: false,
+  id: false,
+  createdAt: false,
+  editedAt: true,
+  placeId: true,
+  date: true,
+  title: true,
+  starred: true,
+  minutesServed: true,
+  notes: true,
+  photo: true,
+  ...byOrdinance(() => true),
+};
 
-function toVisit(row: VisitRow): StoredVisit {
-  const { id, placeId, date, notes, photo, createdAt } = row;
-  return { id, placeId, date, notes, photo, createdAt, ordinances: byOrdinance((type) => row[type]) };
-}
+const COLUMNS = Object.keys(CHANGES_ON_EDIT) as (keyof VisitRow)[];
+
+export const SELECT_VISITS = `SELECT ${COLUMNS.join(", ")} FROM visits`;
+
+export const toVisit = ({ baptism, confirmation, initiatory, endowment, sealing, starred, ...rest }: VisitRow): StoredVisit => ({
+  ...rest,
+  starred: starred === 1,
+  ordinances: { baptism, confirmation, initiatory, endowment, sealing },
+});
 
 export const selectVisit = async (sql: Sql, id: string) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE id = ?`, id)).map(toVisit)[0] ?? null;
@@ -18,26 +36,34 @@ export const selectVisit = async (sql: Sql, id: string) =>
 export const selectLastEntered = async (sql: Sql) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT 1`)).map(toVisit)[0] ?? null;
 
-export async function selectNewestVisits(sql: Sql, period: Period, count: number) {
-  const source = `${SELECT_VISITS} WHERE date BETWEEN ? AND ? ORDER BY date DESC, seq DESC LIMIT ?`;
-  return (await sql.all<VisitRow>(source, ...spanOf(period), count)).map(toVisit);
-}
-
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
 
-export const selectPhotoNames = async (sql: Sql) =>
-  (await sql.all<{ photo: string }>("SELECT photo FROM visits WHERE photo IS NOT NULL")).map(({ photo }) => photo);
+const valueOf = (column: keyof VisitRow) => `value ->> ${COLUMNS.indexOf(column)}`;
 
-const EDITABLE = ["placeId", "category", "date", "notes", "photo", ...ORDINANCE_TYPES];
+// "WHERE true" tells SQLite's parser that the ON belongs to the upsert, not to a join.
+const UPSERT_VISITS = `
+  INSERT INTO visits (category, ${COLUMNS.join(", ")})
+  SELECT (SELECT category FROM places WHERE places.id = ${valueOf("placeId")}), ${COLUMNS.map(valueOf).join(", ")}
+  FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET category = excluded.category,
+    ${COLUMNS.flatMap((column) => (CHANGES_ON_EDIT[column] ? `${column} = excluded.${column}` : [])).join(", ")}`;
 
-const UPSERT_VISIT = `
-  INSERT INTO visits (id, createdAt, ${EDITABLE.join(", ")})
-  VALUES (?1, ?2, ?3, (SELECT category FROM places WHERE id = ?3), ?, ?, ?, ${ORDINANCE_TYPES.map(() => "?").join(", ")})
-  ON CONFLICT (id) DO UPDATE SET ${EDITABLE.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+const VISITS_PER_STATEMENT = 1000;
 
-/** An edit keeps the visit's `seq` and `createdAt`. */
-export const storeVisit = (sql: Sql, { id, placeId, date, notes, photo, ordinances }: Visit) =>
-  sql.run(UPSERT_VISIT, id, new Date().toISOString(), placeId, date, notes, photo, ...ORDINANCE_TYPES.map((type) => ordinances[type]));
+/** Without a `seq`, a new visit is entered after all others. */
+export type VisitToStore = Omit<StoredVisit, "seq"> & { seq?: number };
 
-export const eraseVisit = (sql: Sql, id: string) => sql.run("DELETE FROM visits WHERE id = ?", id);
+/** The one way that visits are stored. Adds them in the order given; one whose id is stored already is replaced where it stands. */
+export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
+  for (let start = 0; start < visits.length; start += VISITS_PER_STATEMENT) {
+    const rows = visits.slice(start, start + VISITS_PER_STATEMENT).map((visit) => {
+      const row = { ...visit, ...visit.ordinances };
+      return COLUMNS.map((column) => row[column]);
+    });
+    await sql.run(UPSERT_VISITS, JSON.stringify(rows));
+  }
+}
+
+export const eraseVisits = (sql: Sql, ids: string[]) =>
+  sql.run("DELETE FROM visits WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(ids));

@@ -1,36 +1,37 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { UserFacingError } from "@/models/errors";
+import { PHOTO_PIXELS } from "@/models/visits/photo";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { scalePhoto } from "./scalePhoto";
 
-export type PhotoSource = "camera" | "library";
-
-const LONGEST_SIDE = 2048;
+export type PhotoOrigin = "camera" | "library";
 
 export class PhotoPermissionError extends UserFacingError {
-  constructor(source: PhotoSource) {
+  constructor(source: PhotoOrigin) {
     super(
       `This app is not allowed to use your ${source === "camera" ? "camera" : "photos"}. You can still save the visit without a photo.`
     );
   }
 }
 
-/** Re-encoding turns the photo upright, bounds its size and drops its GPS tags. */
+/** The picker hands over a copy of its own making, which still has its GPS tags. */
+const eraseCopy = (uri: string) => (uri.startsWith("blob:") ? URL.revokeObjectURL(uri) : new File(uri).delete());
+
 async function prepare({ assets }: ImagePicker.ImagePickerResult) {
-  if (!assets?.[0]) return null;
+  const picked = assets?.[0];
+  if (!picked) return null;
   try {
-    let image = await ImageManipulator.manipulate(assets[0].uri).renderAsync();
-    if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-      const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
-      image = await ImageManipulator.manipulate(image).resize(size).renderAsync();
-    }
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+    return await scalePhoto(picked, PHOTO_PIXELS);
   } catch {
     throw new UserFacingError("That file could not be read as a photo, or there is no room to copy it. Try another.");
+  } finally {
+    await runIgnoringErrors(() => eraseCopy(picked.uri));
   }
 }
 
-/** The address of a temporary copy of the photo that the user picks, or null if they cancel. */
-export async function pickPhoto(source: PhotoSource) {
+/** The photo that the user picks, ready to store, or null if they cancel. */
+export async function pickPhoto(source: PhotoOrigin) {
   // The system's library picker needs no permission, though a restricted phone can still refuse it.
   if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new PhotoPermissionError(source);
   const launch = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;

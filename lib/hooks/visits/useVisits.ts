@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { selectVisitsPerYear } from "@/db/visits/counts";
-import { selectLastEntered, selectNewestVisits, selectVisit } from "@/db/visits/visits";
+import { selectNewestVisits } from "@/db/visits/list";
+import { selectLastEntered, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import type { Period } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/topics";

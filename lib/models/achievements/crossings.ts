@@ -10,7 +10,7 @@ export type Contributions = Record<Metric, Contribution[]>;
 
 /** An unlocked achievement. */
 export interface Unlock {
-  milestoneId: string;
+  achievementId: string;
   /** Null once the crossing visit was deleted or stopped counting. */
   visitId: string | null;
   date: Day;
@@ -25,7 +25,7 @@ export interface StoredUnlock extends Unlock {
 
 /** Tells an achievement to take that visit's date and place or, with null, to drop its link and keep those it has. */
 export interface CrossingUpdate {
-  milestoneId: string;
+  achievementId: string;
   seq: number | null;
 }
 
@@ -47,11 +47,11 @@ export function evaluateAchievements(contributions: Contributions, stored: Store
   const changed: CrossingUpdate[] = [];
   const unlocked: string[] = [];
   for (const { id, metric, threshold } of ACHIEVEMENT_RULES) {
-    const held = stored.find(({ milestoneId }) => milestoneId === id);
+    const held = stored.find(({ achievementId }) => achievementId === id);
     const keptVisit = held?.visit && stillCounts(held.visit, metric) ? held.visit.seq : null;
     const seq = crossingOf(contributions[metric], threshold) ?? keptVisit;
     if (held ? isLinkedTo(held, seq) : seq === null) continue;
-    changed.push({ milestoneId: id, seq });
+    changed.push({ achievementId: id, seq });
     if (!held) unlocked.push(id);
   }
   return { changed, unlocked };

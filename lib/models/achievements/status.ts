@@ -17,7 +17,7 @@ export interface AchievementStatus extends AchievementRule {
 export type UnlockedAchievement = AchievementStatus & { unlock: NamedUnlock };
 
 export function statusesOf(contributions: Contributions, unlocks: NamedUnlock[]): AchievementStatus[] {
-  const unlockOf = ({ id }: AchievementRule) => unlocks.find(({ milestoneId }) => milestoneId === id) ?? null;
+  const unlockOf = ({ id }: AchievementRule) => unlocks.find(({ achievementId }) => achievementId === id) ?? null;
   return ACHIEVEMENT_RULES.map((achievement) => {
     const { metric, threshold } = achievement;
     const total = contributions[metric].reduce((sum, [, amount]) => sum + amount, 0);
@@ -36,7 +36,7 @@ export const isUnlocked = (achievement: AchievementStatus): achievement is Unloc
 
 /** Oldest first; the table's order within a day. */
 export const timelineOf = (achievements: AchievementStatus[]) =>
-  achievements.filter(isUnlocked).sort((a, b) => Date.parse(a.unlock.date) - Date.parse(b.unlock.date));
+  achievements.filter(isUnlocked).sort((a, b) => Number(a.unlock.date > b.unlock.date) - Number(a.unlock.date < b.unlock.date));
 
 export const unlockedByVisit = (achievements: AchievementStatus[], visitId: string) =>
   achievements.filter(isUnlocked).filter(({ unlock }) => unlock.visitId === visitId);

@@ -1,4 +1,4 @@
-import { formatDay, type Day } from "../calendar";
+import { formatDate, type Day } from "../calendar";
 import type { Metric, AchievementRule } from "./rules";
 import { isUnlocked, type UnlockedAchievement, type AchievementStatus } from "./status";
 import { countOf, formatCount, ordinal } from "../wording";
@@ -37,11 +37,11 @@ export const progressOf = ({ progress, threshold }: AchievementStatus) => `${for
 export const remainderOf = ({ metric, progress, threshold }: AchievementStatus) =>
   `${countOf(threshold - progress, `${progress > 0 ? "more " : ""}${METRIC_WORDS[metric].noun}`)} to go`;
 
-export const whenAndWhere = ({ unlock }: UnlockedAchievement) => `${formatDay(unlock.date)} · ${unlock.placeName}`;
+export const whenAndWhere = ({ unlock }: UnlockedAchievement) => `${formatDate(unlock.date)} · ${unlock.placeName}`;
 
 /** An unlock as it is announced: news when it happened today, otherwise a memory. */
 export function announcementOf({ metric, threshold, unlock }: UnlockedAchievement, today: Day) {
-  const when = formatDay(unlock.date);
+  const when = formatDate(unlock.date);
   if (unlock.date >= today) return `Reached today, ${when}, at ${unlock.placeName}.`;
   return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${METRIC_WORDS[metric].noun} was on ${when} at ${unlock.placeName}.`;
 }

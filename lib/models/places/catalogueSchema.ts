@@ -12,6 +12,10 @@ const name = text.min(1, "must not be empty");
 const optional = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess((value) => (typeof value === "string" ? value.trim() || null : value), schema.nullable()).default(null);
 
+const flag = optional(z.boolean("must be true or false")).transform(Boolean);
+
+const names = optional(z.array(name, "must be a list of names")).transform((list) => list ?? []);
+
 function within(least: number, most: number) {
   const rule = `must be a number from ${least} to ${most}`;
   return z.number(rule).min(least, rule).max(most, rule);
@@ -20,7 +24,7 @@ function within(least: number, most: number) {
 const oneOf = <const Values extends readonly string[]>(values: Values) =>
   text.toLowerCase().pipe(z.enum(values, `must be one of ${values.join(", ")}`));
 
-const entrySchema = z.object(
+export const entrySchema = z.object(
   {
     id: name,
     name,
@@ -28,7 +32,7 @@ const entrySchema = z.object(
     status: oneOf(STATUSES),
     lat: within(-90, 90),
     lon: within(-180, 180),
-    locationApproximate: optional(z.boolean("must be true or false")).transform(Boolean),
+    locationApproximate: flag,
     address: optional(text),
     city: text,
     region: optional(text),
@@ -39,6 +43,12 @@ const entrySchema = z.object(
     dedicationDate: optional(z.iso.date("must be a real date, written like 2005-08-07")),
     sizeSqFt: optional(z.number("must be a number above 0").positive("must be a number above 0")),
     progressNote: optional(text),
+    closed: flag,
+    formerNames: names,
+    otherNames: names,
+    kind: optional(text.toLowerCase()),
+    about: optional(text),
+    scripture: optional(text),
     // Databases write a space for the T, and an offset without its colon.
     updatedAt: text
       .overwrite((time) => time.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))

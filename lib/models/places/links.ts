@@ -1,4 +1,4 @@
-import type { Place } from "./place";
+import type { CataloguePlace } from "./place";
 
 export const CHURCH_SITE = "churchofjesuschrist.org";
 
@@ -13,10 +13,11 @@ function webAddress(text: string | null | undefined, base?: string) {
 }
 
 /** An address written without its scheme, like "www.example.org", means https. */
-export const websiteLink = ({ website }: Place) => webAddress(website?.replace(/^(?=[\w-]+(\.[\w-]+)+(\/|$))/, "https://"))?.href ?? null;
+export const websiteLink = ({ website }: CataloguePlace) =>
+  webAddress(website?.replace(/^(?=[\w-]+(\.[\w-]+)+(\/|$))/, "https://"))?.href ?? null;
 
 /** Only the number reaches the dialer: no extension, remark, second number, service code or national "(0)". */
-export function phoneLink({ phone }: Place) {
+export function phoneLink({ phone }: CataloguePlace) {
   const plain = (phone ?? "").replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/\([^)]*[a-z][^)]*\)/gi, ";");
   const parts =
     /\+?\(?\d[\d\s()./\u2010-\u2015\u2212-]*/
@@ -28,7 +29,7 @@ export function phoneLink({ phone }: Place) {
   return /^\+?\d{5,15}$/.test(dialled) ? `tel:${dialled}` : null;
 }
 
-export function mapsLink({ lat, lon, name }: Place, platform: string) {
+export function mapsLink({ lat, lon, name }: CataloguePlace, platform: string) {
   // encodeURIComponent leaves brackets, which would end Android's label early.
   const label = encodeURIComponent(name).replaceAll("(", "%28").replaceAll(")", "%29");
   if (platform === "ios") return `https://maps.apple.com/?ll=${lat},${lon}&q=${label}`;
@@ -37,7 +38,7 @@ export function mapsLink({ lat, lon, name }: Place, platform: string) {
 }
 
 /** The place's photo, if it is on the feed's server, or on the Church's site and the user agreed to that. */
-export function permittedPhoto({ imageUrl }: Place, feedUrl: string | undefined, churchAllowed: boolean) {
+export function permittedPhoto({ imageUrl }: CataloguePlace, feedUrl: string | undefined, churchAllowed: boolean) {
   const address = feedUrl || churchAllowed ? webAddress(imageUrl, feedUrl || undefined) : null;
   if (!address) return null;
   const onChurchSite = address.protocol === "https:" && `.${address.hostname}`.endsWith(`.${CHURCH_SITE}`);

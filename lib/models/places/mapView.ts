@@ -20,8 +20,15 @@ export interface Pin extends Point {
 }
 
 export const pinsFor = (places: Place[], visits: VisitsPerPlace): Pin[] =>
-  places.map(({ id, name, category, lat, lon, retired, locationApproximate }) => {
-    const visited = visits.has(id);
-    const facts = [CATEGORY_NAMES[category].one, visited && "Visited", retired && "Retired", locationApproximate && "Approximate location"];
-    return { id, name, category, lat, lon, visited, caption: facts.filter(Boolean).join(" · ") };
-  });
+  places
+    .filter((place) => !place.own)
+    .map(({ id, name, category, lat, lon, retired, locationApproximate }) => {
+      const visited = visits.has(id);
+      const facts = [
+        CATEGORY_NAMES[category].one,
+        visited && "Visited",
+        retired && "Retired",
+        locationApproximate && "Approximate location",
+      ];
+      return { id, name, category, lat, lon, visited, caption: facts.filter(Boolean).join(" · ") };
+    });

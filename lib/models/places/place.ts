@@ -5,13 +5,18 @@ import { formatCount } from "../wording";
 export const CATEGORIES = ["temple", "historic", "visitors_center"] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+/** "other" counts toward nothing. */
+export const OWN_CATEGORIES = [...CATEGORIES, "other"] as const;
+export type OwnCategory = (typeof OWN_CATEGORIES)[number];
+
 export const STATUSES = ["announced", "construction", "operating", "historic"] as const;
 type Status = (typeof STATUSES)[number];
 
-export const CATEGORY_NAMES: Record<Category, { one: string; many: string }> = {
+export const CATEGORY_NAMES: Record<OwnCategory, { one: string; many: string }> = {
   temple: { one: "Temple", many: "Temples" },
   historic: { one: "Historical site", many: "Historical sites" },
   visitors_center: { one: "Visitors’ center", many: "Visitors’ centers" },
+  other: { one: "Other", many: "Other places" },
 };
 
 export const STATUS_NAMES: Record<Status, string> = {
@@ -39,12 +44,31 @@ export interface CatalogueEntry extends Point {
   sizeSqFt: number | null;
   progressNote: string | null;
   updatedAt: string;
+  /** For renovation or reconstruction. */
+  closed: boolean;
+  formerNames: string[];
+  otherNames: string[];
+  /** Which drawing suits a site. */
+  kind: string | null;
+  about: string | null;
+  scripture: string | null;
 }
 
-export interface Place extends CatalogueEntry {
+export interface CataloguePlace extends CatalogueEntry {
+  own: false;
   /** No longer in the catalogue. It is listed only while it has visits. */
   retired: boolean;
 }
+
+/** A place that the user named. It has no position, no feed touches it, and it is listed only while it has visits. */
+export interface OwnPlace {
+  own: true;
+  id: string;
+  name: string;
+  category: OwnCategory;
+}
+
+export type Place = CataloguePlace | OwnPlace;
 
 export interface Catalogue {
   version: string;
@@ -55,13 +79,16 @@ export type CatalogueOrigin = "bundled" | "feed";
 
 const joinKnown = (parts: (string | null)[]) => parts.filter((part, index) => part && part !== parts[index - 1]).join(", ");
 
-export const localityOf = (place: Place) => joinKnown([place.city, place.country]);
+export const localityOf = (place: Place) => (place.own ? "Your own place" : joinKnown([place.city, place.country]));
 
-export const addressOf = (place: Place) => joinKnown([place.address, place.city, place.region, place.country]);
+export const addressOf = (place: CataloguePlace) => joinKnown([place.address, place.city, place.region, place.country]);
 
 const SQUARE_METRES_PER_SQUARE_FOOT = 0.09290304;
 
 export const formatFloorArea = (sqFt: number) => `${formatCount(sqFt)} sq ft (${formatCount(sqFt * SQUARE_METRES_PER_SQUARE_FOOT)} m²)`;
 
+export const isInCatalogue = (place: Place): place is CataloguePlace & { retired: false } => !place.own && !place.retired;
+
 /** Whether standing at the place's coordinates means being at the place. */
-export const canBeArrivedAt = (place: Place) => !place.retired && !place.locationApproximate && place.status !== "announced";
+export const canBeArrivedAt = (place: Place): place is CataloguePlace =>
+  isInCatalogue(place) && !place.locationApproximate && place.status !== "announced";

@@ -1,6 +1,6 @@
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
-import type { Category, Place } from "./place";
+import { isInCatalogue, type CataloguePlace, type Category, type Place } from "./place";
 import { searchIn, searchKeyOf, sortKeyOf } from "../search";
 import { STATE_CODES } from "./stateCodes";
 
@@ -35,7 +35,7 @@ const by =
     return a === null || (b !== null && a > b) ? 1 : -1;
   };
 
-const stateKeyOf = ({ region }: Place) => ` ${STATE_CODES.get(region ?? "")?.toLowerCase() ?? ""}`;
+const stateKeyOf = ({ region }: CataloguePlace) => ` ${STATE_CODES.get(region ?? "")?.toLowerCase() ?? ""}`;
 
 /** Adds the keys that searching and sorting use, and puts the places in alphabetical order. */
 export const keyPlaces = (places: Place[]): KeyedPlace[] =>
@@ -43,17 +43,21 @@ export const keyPlaces = (places: Place[]): KeyedPlace[] =>
     .map((place) => ({
       ...place,
       nameKey: sortKeyOf(place.name),
-      countryKey: sortKeyOf(place.country),
-      searchKey: searchKeyOf(`${place.name} ${place.city} ${place.region ?? ""} ${place.country}`) + stateKeyOf(place),
+      countryKey: place.own ? "" : sortKeyOf(place.country),
+      searchKey: place.own
+        ? searchKeyOf(place.name)
+        : searchKeyOf(`${place.name} ${place.city} ${place.region ?? ""} ${place.country}`) + stateKeyOf(place),
     }))
     .sort(by(({ nameKey }) => nameKey));
 
-export const listedAmong = (places: KeyedPlace[], visits: VisitsPerPlace) => places.filter(({ id, retired }) => !retired || visits.has(id));
+export const listedAmong = (places: KeyedPlace[], visits: VisitsPerPlace) =>
+  places.filter((place) => isInCatalogue(place) || visits.has(place.id));
 
 export const filterPlaces = (places: KeyedPlace[], { categories, visited }: PlaceFilter, visits: VisitsPerPlace) =>
   places.filter(
     ({ id, category }) =>
-      (categories.length === 0 || categories.includes(category)) && (visited === "all" || visits.has(id) === (visited === "visited"))
+      (categories.length === 0 || categories.some((one) => one === category)) &&
+      (visited === "all" || visits.has(id) === (visited === "visited"))
   );
 
 const GENERAL_ORDERS = ["alphabetical", "nearest", "country"] as const;
@@ -65,13 +69,20 @@ export function ordersFor({ categories }: PlaceFilter): readonly PlaceOrder[] {
 
 const COMPARISONS = {
   country: by(({ countryKey }) => countryKey || null),
-  dedication: by(({ dedicationDate }) => dedicationDate),
-  size: by(({ sizeSqFt }) => sizeSqFt && -sizeSqFt),
+  dedication: by((place) => (place.own ? null : place.dedicationDate)),
+  size: by((place) => (place.own ? null : place.sizeSqFt && -place.sizeSqFt)),
 };
 
 /** Takes places in alphabetical order, which also settles ties and stands in for Nearest without a position. */
 export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point | null) {
-  if (order === "nearest" && here) return nearestFirst(places, here);
+  if (order === "nearest" && here)
+    return [
+      ...nearestFirst(
+        places.filter((place) => !place.own),
+        here
+      ),
+      ...places.filter(({ own }) => own),
+    ];
   return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
 }
 

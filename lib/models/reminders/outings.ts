@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dayOf } from "../calendar";
 import { haversineKm, nearestFirst, type Point } from "../geo";
-import { canBeArrivedAt, type Place } from "../places/place";
+import { canBeArrivedAt, type CataloguePlace, type Place } from "../places/place";
 
 export const REGION_RADIUS_M = 300;
 /** iOS watches no more than this, and silently drops the rest. */
@@ -65,7 +65,7 @@ export function depart({ stops: before, reminders }: Outings, left: (stop: Stop)
 }
 
 /** Enters a place. Coming back before a reminder is due withdraws it and carries its outing on. */
-export function arrive(outings: Outings, place: Place, now: number, delayMs: number): Outings {
+export function arrive(outings: Outings, place: CataloguePlace, now: number, delayMs: number): Outings {
   const isNear = (stop: Stop) => haversineKm(stop, place) <= SAME_OUTING_KM;
   const isRecent = ({ arrivedAt }: Stop) => now - arrivedAt < LONGEST_STAY_MS;
   // Lodging beside a site keeps an outing open overnight. The places that were left still get their reminder.

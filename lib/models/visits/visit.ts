@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { formatDay, type Day } from "../calendar";
-import type { Category } from "../places/place";
+import { firstDayOf, yearOf, type Day, type VisitDate } from "../calendar";
+import { problemWith } from "../errors";
+import type { Place } from "../places/place";
 import { countOf, formatCount } from "../wording";
 
 export const ORDINANCE_TYPES = ["baptism", "confirmation", "initiatory", "endowment", "sealing"] as const;
@@ -17,61 +18,91 @@ export const ORDINANCE_NAMES: Record<OrdinanceType, { one: string; many: string 
 
 export const MOST_PER_ORDINANCE = 999;
 export const LONGEST_NOTES = 2000;
-const EARLIEST_VISIT_DAY = "1830-01-01";
+export const LONGEST_TITLE = 100;
+export const MOST_MINUTES_SERVED = 24 * 60;
+const EARLIEST_YEAR = 1830;
 
 export const byOrdinance = <Value>(valueOf: (type: OrdinanceType) => Value) =>
   Object.fromEntries(ORDINANCE_TYPES.map((type) => [type, valueOf(type)])) as Record<OrdinanceType, Value>;
 
 export const NO_ORDINANCES = byOrdinance(() => 0);
 
-export interface Visit {
-  id: string;
-  placeId: string;
-  date: Day;
-  notes: string;
-  /** A file name in the app's photo store. iOS moves the app's folder on update, so no path is kept. */
-  photo: string | null;
-  ordinances: Ordinances;
-}
-
-/** A photo already in the store, or one just picked that a save will copy in. */
-export type PhotoChoice = { stored: string } | { picked: string } | null;
-
-export type VisitInput = Omit<Visit, "photo"> & { photo: PhotoChoice };
-
-/** Counts characters as SQLite does, so an emoji outside the basic plane is one, not two. */
-export const lengthOfNotes = (notes: string) => Array.from(notes).length;
-
 const COUNT_RULE = `Enter a whole number from 0 to ${MOST_PER_ORDINANCE}.`;
 export const ordinanceCountSchema = z.int(COUNT_RULE).min(0, COUNT_RULE).max(MOST_PER_ORDINANCE, COUNT_RULE);
 
-export const notesSchema = z
-  .string()
-  // SQLite would end the text at a NUL.
-  .overwrite((notes) => notes.replaceAll("\0", ""))
-  .refine((notes) => lengthOfNotes(notes) <= LONGEST_NOTES, {
-    error: ({ input }) =>
-      `Notes can hold ${formatCount(LONGEST_NOTES)} characters. Remove ${countOf(lengthOfNotes(String(input)) - LONGEST_NOTES, "character")} to save.`,
-  });
+const TIME_RULE = "Enter up to 24 hours, like 4, 4.5 or 4:30.";
+export const minutesServedSchema = z.int(TIME_RULE).min(0, TIME_RULE).max(MOST_MINUTES_SERVED, TIME_RULE);
 
-export const visitDaySchema = z.iso
-  .date("Enter a complete date: day, month and year.")
-  .refine((day) => day >= EARLIEST_VISIT_DAY, `Check the year. The earliest date is ${formatDay(EARLIEST_VISIT_DAY)}.`);
+const DATE_RULE = "Enter a complete date, or only a month or year.";
+const daySchema = z.iso.date();
 
-export const visitContentSchema = z.object({
-  date: visitDaySchema,
-  notes: notesSchema,
+export const visitDateSchema = z
+  .string(DATE_RULE)
+  .refine((date) => /^\d{4}(-\d\d){0,2}$/.test(date) && daySchema.safeParse(firstDayOf(date)).success, DATE_RULE)
+  .refine((date) => yearOf(date) >= EARLIEST_YEAR, `Check the year. The earliest is ${EARLIEST_YEAR}.`);
+
+// SQLite would end the text at a NUL.
+const textSchema = z.string().overwrite((text) => text.replaceAll("\0", ""));
+
+/** What any stored visit satisfies. The limits on typing are apart, in `problemWithLength`, since imported text is kept whole. */
+export const visitSchema = z.object({
+  id: z.string().min(1),
+  placeId: z.string().min(1),
+  date: visitDateSchema,
+  title: textSchema.trim(),
+  starred: z.boolean(),
   ordinances: z.object(byOrdinance(() => ordinanceCountSchema)),
+  minutesServed: minutesServedSchema,
+  notes: textSchema,
+  /** A file name in the app's photo store. iOS moves the app's folder on update, so no path is kept. */
+  photo: z.string().nullable(),
 });
 
-export const FUTURE_DAY_RULE = "This date is in the future. Choose today or an earlier day.";
+export type Visit = z.infer<typeof visitSchema>;
 
-/** A stored date is exempt: flying east to west can turn yesterday's "today" into tomorrow. */
-export const isRefusedAsFuture = (date: Day, today: Day, stored: Pick<Visit, "date"> | null) => date > today && date !== stored?.date;
+export interface StoredVisit extends Visit {
+  /** The order of entry, which orders the visits of one date. */
+  seq: number;
+  createdAt: string;
+  editedAt: string;
+}
 
-/** Ordinances belong to temples, and stay with a visit whose place later stopped being one. */
-export const keepsOrdinances = (place: { id: string; category: Category }, stored: Pick<Visit, "placeId"> | null) =>
-  place.category === "temple" || place.id === stored?.placeId;
+/** Everything optional about a visit, left out. */
+export const NO_DETAILS: Omit<Visit, "id" | "placeId" | "date"> = {
+  title: "",
+  starred: false,
+  ordinances: NO_ORDINANCES,
+  minutesServed: 0,
+  notes: "",
+  photo: null,
+};
+
+/** An emoji outside the basic plane is one character, not two. */
+export const lengthOfText = (text: string) => Array.from(text).length;
+
+const TYPING_LIMITS = { notes: { subject: "Notes", longest: LONGEST_NOTES }, title: { subject: "A title", longest: LONGEST_TITLE } };
+
+type TextField = keyof typeof TYPING_LIMITS;
+
+/** Text that was imported longer than the limit may stay that long. */
+export const longestAllowed = (field: TextField, stored: Visit | null) =>
+  Math.max(TYPING_LIMITS[field].longest, lengthOfText(stored?.[field] ?? ""));
+
+export function problemWithLength(field: TextField, text: string, stored: Visit | null) {
+  const longest = longestAllowed(field, stored);
+  const excess = lengthOfText(text) - longest;
+  if (excess > 0)
+    return `${TYPING_LIMITS[field].subject} can hold ${formatCount(longest)} characters. Remove ${countOf(excess, "character")} to save.`;
+}
+
+/** A stored date may lie in the future: flying east to west can turn yesterday's "today" into tomorrow. */
+export const problemWithDate = (date: VisitDate, today: Day, stored: Visit | null) =>
+  problemWith(visitDateSchema, date) ??
+  (date > today && date !== stored?.date ? "This date is in the future. Choose today or an earlier day." : undefined);
+
+/** What a visit to this place keeps of these. Ordinances belong to temples, and stay with a visit whose place later stopped being one. */
+export const ordinancesAt = (place: Pick<Place, "id" | "category">, ordinances: Ordinances, stored: Pick<Visit, "placeId"> | null) =>
+  place.category === "temple" || place.id === stored?.placeId ? ordinances : NO_ORDINANCES;
 
 export const describeOrdinances = (ordinances: Ordinances) =>
   ORDINANCE_TYPES.filter((type) => ordinances[type] > 0)

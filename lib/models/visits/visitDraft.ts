@@ -1,72 +1,83 @@
 import { z } from "zod";
-import type { Day } from "../calendar";
+import type { Day, VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Place } from "../places/place";
+import { readWholeNumber } from "../wording";
+import { readTimeServed, typeTimeServed } from "./timeServed";
 import {
   byOrdinance,
-  FUTURE_DAY_RULE,
-  isRefusedAsFuture,
-  keepsOrdinances,
-  NO_ORDINANCES,
-  notesSchema,
+  describeOrdinances,
+  minutesServedSchema,
+  NO_DETAILS,
   ordinanceCountSchema,
-  visitDaySchema,
+  ordinancesAt,
+  problemWithDate,
+  problemWithLength,
   type Visit,
-  type VisitInput,
 } from "./visit";
-import { readWholeNumber } from "../wording";
 
 /** The visit form's fields, as typed. */
 export const visitDraftSchema = z.object({
   id: z.string(),
   placeId: z.string().nullable(),
   date: z.string(),
-  counts: z.object(byOrdinance(() => z.string())),
+  title: z.string(),
+  starred: z.boolean(),
+  ordinances: z.object(byOrdinance(() => z.string())),
+  minutesServed: z.string(),
   notes: z.string(),
-  photo: z.union([z.object({ stored: z.string() }), z.object({ picked: z.string() })]).nullable(),
-});
+  photo: z.string().nullable(),
+} satisfies Record<keyof Visit, z.ZodType>);
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
 
-export const blankDraft = (id: string, placeId: string | null, date: Day): VisitDraft => ({
-  id,
-  placeId,
-  date,
-  counts: byOrdinance(() => "0"),
-  notes: "",
-  photo: null,
-});
+export const draftOf = (visit: Visit): VisitDraft =>
+  visitDraftSchema.parse({
+    ...visit,
+    ordinances: byOrdinance((type) => String(visit.ordinances[type])),
+    minutesServed: typeTimeServed(visit.minutesServed),
+  } satisfies VisitDraft);
 
-export const draftOf = ({ id, placeId, date, ordinances, notes, photo }: Visit): VisitDraft => ({
-  ...blankDraft(id, placeId, date),
-  counts: byOrdinance((type) => String(ordinances[type])),
-  notes,
-  photo: photo === null ? null : { stored: photo },
+export const blankDraft = (id: string, placeId: string | null, date: VisitDate): VisitDraft => ({
+  ...draftOf({ ...NO_DETAILS, id, placeId: "", date }),
+  placeId,
 });
 
 /** An emptied field means none. */
 export const readCount = (typed: string) => (typed.trim() === "" ? 0 : readWholeNumber(typed));
 
-export const typedOrdinances = ({ counts }: VisitDraft) => byOrdinance((type) => readCount(counts[type]));
+const readDraft = (draft: VisitDraft) => ({
+  ...draft,
+  ordinances: byOrdinance((type) => readCount(draft.ordinances[type])),
+  minutesServed: readTimeServed(draft.minutesServed),
+});
 
-const contentOf = (draft: VisitDraft) => JSON.stringify([draft.placeId, draft.date, typedOrdinances(draft), draft.notes, draft.photo]);
+export const draftsDiffer = (one: VisitDraft, other: VisitDraft) => JSON.stringify(readDraft(one)) !== JSON.stringify(readDraft(other));
 
-export const draftsDiffer = (one: VisitDraft, other: VisitDraft) => contentOf(one) !== contentOf(other);
+const FIELD_NAMES = {
+  date: "date",
+  title: "title",
+  notes: "notes",
+  minutesServed: "hours served",
+  ...byOrdinance((type) => `${type} count`),
+};
 
-/** Checks a draft. `input` is what a save would store, or null while a field has a problem or no place is chosen. */
+/** Checks a draft. `visit` is what a save would store, or null while a field has a problem or no place is chosen. */
 export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored: Visit | null, today: Day) {
-  const { id, date, notes, photo } = draft;
-  const untouchable = place && stored && keepsOrdinances(place, stored) ? stored.ordinances : NO_ORDINANCES;
-  const ordinances = place?.category === "temple" ? typedOrdinances(draft) : untouchable;
-  const problems = {
-    date: problemWith(visitDaySchema, date) ?? (isRefusedAsFuture(date, today, stored) ? FUTURE_DAY_RULE : undefined),
+  const typed = readDraft(draft);
+  const ordinances = place ? ordinancesAt(place, typed.ordinances, stored) : typed.ordinances;
+  const problems: Record<keyof typeof FIELD_NAMES, string | undefined> = {
+    date: problemWithDate(draft.date, today, stored),
     ...byOrdinance((type) => problemWith(ordinanceCountSchema, ordinances[type])),
-    notes: problemWith(notesSchema, notes),
+    notes: problemWithLength("notes", draft.notes, stored),
+    title: problemWithLength("title", draft.title, stored),
+    minutesServed: problemWith(minutesServedSchema, typed.minutesServed),
   };
-  const faulty = Object.entries(problems).find(([, problem]) => problem)?.[0];
-  const obstacle = place
-    ? faulty && `Correct the ${faulty in draft.counts ? `${faulty} count` : faulty} to save.`
-    : "Choose a place to save.";
-  const input: VisitInput | null = place && !obstacle ? { id, placeId: place.id, date, ordinances, notes, photo } : null;
-  return { problems, obstacle, input };
+  const faulty = (Object.keys(problems) as (keyof typeof problems)[]).find((field) => problems[field]);
+  const obstacle = place ? faulty && `Correct the ${FIELD_NAMES[faulty]} to save.` : "Choose a place to save.";
+  const visit: Visit | null = place && !obstacle ? { ...typed, placeId: place.id, ordinances } : null;
+  const [entered, kept] = [describeOrdinances(typed.ordinances), describeOrdinances(ordinances)];
+  return { problems, obstacle, visit, keptOrdinances: kept, clearedOrdinances: kept ? "" : entered };
 }
+
+export type DraftReview = ReturnType<typeof reviewDraft>;

@@ -8,7 +8,7 @@ import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { Heading, AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { formatDayWithWeekday } from "@/models/calendar";
+import { formatDateWithWeekday } from "@/models/calendar";
 import { METRIC_WORDS, progressOf, remainderOf, titleOf } from "@/models/achievements/wording";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
@@ -32,7 +32,7 @@ export function AchievementScreen() {
           </View>
           <Heading className="text-center">{titleOf(achievement)}</Heading>
           <AppText kind="strong" tone={unlock ? "gold-ink" : "emphasis"} className="text-center">
-            {unlock ? formatDayWithWeekday(unlock.date) : progressOf(achievement)}
+            {unlock ? formatDateWithWeekday(unlock.date) : progressOf(achievement)}
           </AppText>
           {!unlock && <ProgressBar value={achievement.progress} of={achievement.threshold} />}
           <AppText tone="muted" className="text-center">

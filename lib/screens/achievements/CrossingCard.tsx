@@ -14,7 +14,7 @@ function CrossingVisit({ id }: { id: string }) {
   const ordinances = describeOrdinances(visit.ordinances);
   return (
     <>
-      {visit.photo !== null && <VisitPhoto photo={{ stored: visit.photo }} />}
+      {visit.photo !== null && <VisitPhoto photo={visit.photo} />}
       {ordinances !== "" && <AppText tone="muted">{ordinances}</AppText>}
       {visit.notes.trim() !== "" && <AppText numberOfLines={4}>{visit.notes.trim()}</AppText>}
       <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.navigate(visitRoute(id))} />

@@ -6,7 +6,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Heading, AppText } from "@/components/ui/AppText";
 import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
-import { formatDay } from "@/models/calendar";
+import { formatDate } from "@/models/calendar";
 import type { Metric } from "@/models/achievements/rules";
 import { METRIC_WORDS, progressOf, titleOf } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
@@ -31,7 +31,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
       {unlocked ? (
         <View className="w-full">
           <AppText kind="label" tone="gold-ink" className="text-center">
-            {formatDay(achievement.unlock.date)}
+            {formatDate(achievement.unlock.date)}
           </AppText>
           <AppText kind="caption" tone="muted" className="text-center">
             {achievement.unlock.placeName}

@@ -10,16 +10,16 @@ import { openLink } from "@/device/links";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { formatDay } from "@/models/calendar";
+import { formatDate } from "@/models/calendar";
 import { mapsLink, phoneLink, websiteLink } from "@/models/places/links";
-import { addressOf, CATEGORY_NAMES, formatFloorArea, STATUS_NAMES, type Place } from "@/models/places/place";
+import { addressOf, CATEGORY_NAMES, formatFloorArea, STATUS_NAMES, type CataloguePlace } from "@/models/places/place";
 import { unlockedAtPlace } from "@/models/achievements/status";
 import { countOf } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 
-function QuickLinks({ place }: { place: Place }) {
+function QuickLinks({ place }: { place: CataloguePlace }) {
   const links = [
     { label: "Map", icon: "navigate-outline", url: mapsLink(place, Platform.OS), failure: "The maps app could not be opened." },
     { label: "Call", icon: "call-outline", url: phoneLink(place), failure: `The call was not placed. The number is ${place.phone}.` },
@@ -44,12 +44,12 @@ function QuickLinks({ place }: { place: Place }) {
   );
 }
 
-function Facts({ place }: { place: Place }) {
+function Facts({ place }: { place: CataloguePlace }) {
   const isTemple = place.category === "temple";
   const facts = {
     Address: addressOf(place),
 
-    Dedicated: isTemple && place.dedicationDate && formatDay(place.dedicationDate),
+    Dedicated: isTemple && place.dedicationDate && formatDate(place.dedicationDate),
     "Floor area": isTemple && place.sizeSqFt !== null && formatFloorArea(place.sizeSqFt),
     Progress: place.progressNote,
     "On the map": place.locationApproximate && "The position is approximate.",
@@ -89,22 +89,22 @@ export function PlaceDetailsScreen() {
           <PlacePicture place={place} className="-mx-4 -mt-4 aspect-[2/1] rounded-t-card" />
           <View>
             <Heading>{place.name}</Heading>
-            <AppText tone="muted">{`${CATEGORY_NAMES[place.category].one} · ${STATUS_NAMES[place.status]}`}</AppText>
+            <AppText tone="muted">{`${CATEGORY_NAMES[place.category].one} · ${place.own ? "Your own place" : STATUS_NAMES[place.status]}`}</AppText>
           </View>
-          <QuickLinks place={place} />
-          <Facts place={place} />
+          {!place.own && <QuickLinks place={place} />}
+          {!place.own && <Facts place={place} />}
         </Card>
         <Card title="Your visits">
           <AppText>
             {tally
-              ? `${countOf(tally.visits, "visit")}, most recently on ${formatDay(tally.lastDate)}`
+              ? `${countOf(tally.visits, "visit")}, most recently on ${formatDate(tally.lastDate)}`
               : "You have not recorded a visit here."}
           </AppText>
         </Card>
         {achievements.length > 0 && (
           <Card title="Reached here">
             {achievements.map((achievement) => (
-              <AchievementRow key={achievement.id} achievement={achievement} caption={formatDay(achievement.unlock.date)} />
+              <AchievementRow key={achievement.id} achievement={achievement} caption={formatDate(achievement.unlock.date)} />
             ))}
           </Card>
         )}

@@ -5,9 +5,9 @@ import { Icon } from "@/components/ui/Icon";
 import { PlaceRow } from "@/components/places/PlaceRow";
 import { AppText } from "@/components/ui/AppText";
 import { placeRoute } from "@/hooks/routes";
-import { formatDay } from "@/models/calendar";
+import { formatDate } from "@/models/calendar";
 import { formatDistance, haversineKm, type Point } from "@/models/geo";
-import { formatFloorArea, localityOf, STATUS_NAMES, type Place } from "@/models/places/place";
+import { formatFloorArea, localityOf, STATUS_NAMES, type CataloguePlace, type Place } from "@/models/places/place";
 import type { PlaceOrder } from "@/models/places/placeList";
 import { useSettingsStore } from "@/stores/settingsStore";
 
@@ -19,18 +19,20 @@ interface Props {
 }
 
 /** The figure that the list is sorted by, where the row would not otherwise show it. */
-function sortedFact({ sizeSqFt, dedicationDate }: Place, order: PlaceOrder) {
+function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order: PlaceOrder) {
   if (order === "size") return sizeSqFt === null ? "Size not known" : formatFloorArea(sizeSqFt);
-  return order === "dedication" && dedicationDate && `Dedicated ${formatDay(dedicationDate)}`;
+  return order === "dedication" && dedicationDate && `Dedicated ${formatDate(dedicationDate)}`;
 }
 
 export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, order }: Props) {
   const units = useSettingsStore((settings) => settings.units);
-  const facts = [
-    here && formatDistance(haversineKm(here, place), units),
-    sortedFact(place, order),
-    (place.status === "announced" || place.status === "construction") && STATUS_NAMES[place.status],
-  ];
+  const facts = place.own
+    ? []
+    : [
+        here && formatDistance(haversineKm(here, place), units),
+        sortedFact(place, order),
+        (place.status === "announced" || place.status === "construction") && STATUS_NAMES[place.status],
+      ];
   return (
     <PlaceRow
       testID="place-row"

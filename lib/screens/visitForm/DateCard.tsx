@@ -3,7 +3,7 @@ import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { useToday } from "@/hooks/useToday";
 import { useLastEntered } from "@/hooks/visits/useVisits";
-import { dayOf, formatDay, type Day } from "@/models/calendar";
+import { dayOf, formatDate, type Day } from "@/models/calendar";
 import { DayInput } from "./DayInput";
 
 interface Props {
@@ -22,7 +22,7 @@ export function DateCard({ value, problem, isNew, onChange }: Props) {
     <Card title="Date">
       <DayInput value={value} onChange={onChange} />
       <InlineError text={problem} />
-      {carryOn && <Button label={`Continue from ${formatDay(last.date)}`} look="tinted" onPress={() => onChange(last.date)} />}
+      {carryOn && <Button label={`Continue from ${formatDate(last.date)}`} look="tinted" onPress={() => onChange(last.date)} />}
     </Card>
   );
 }

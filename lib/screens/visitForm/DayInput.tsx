@@ -4,7 +4,7 @@ import { Keyboard, Platform, View } from "react-native";
 import { Tappable } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { AppText } from "@/components/ui/AppText";
-import { formatDayWithWeekday, type Day } from "@/models/calendar";
+import { formatDateWithWeekday, type Day } from "@/models/calendar";
 
 export interface DayInputProps {
   value: Day;
@@ -34,11 +34,11 @@ export function DayInput({ value, onChange }: DayInputProps) {
   return (
     <View>
       <Tappable
-        aria-label={`Date: ${formatDayWithWeekday(value)}`}
+        aria-label={`Date: ${formatDateWithWeekday(value)}`}
         onPress={open}
         className="min-h-12 flex-row items-center gap-2 rounded-field border border-edge px-3 py-2"
       >
-        <AppText className="flex-1">{formatDayWithWeekday(value)}</AppText>
+        <AppText className="flex-1">{formatDateWithWeekday(value)}</AppText>
         <Icon name={wheelsShown ? "chevron-up" : "calendar-outline"} />
       </Tappable>
       {wheelsShown && <DateTimePicker {...picker} testID="date-wheels" style={{ alignSelf: "center" }} />}

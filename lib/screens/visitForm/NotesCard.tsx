@@ -3,19 +3,20 @@ import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import { lengthOfNotes, LONGEST_NOTES } from "@/models/visits/visit";
+import { lengthOfText } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
 
 interface Props {
   value: string;
+  longest: number;
   problem: string | undefined;
   onChange: (notes: string) => void;
 }
 
-export function NotesCard({ value, problem, onChange }: Props) {
+export function NotesCard({ value, longest, problem, onChange }: Props) {
   const count = (
     <AppText kind="caption" tone={problem ? "danger" : "muted"}>
-      {`${formatCount(lengthOfNotes(value))} / ${formatCount(LONGEST_NOTES)}`}
+      {`${formatCount(lengthOfText(value))} / ${formatCount(longest)}`}
     </AppText>
   );
   return (

@@ -7,16 +7,8 @@ import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
 import type { Place } from "@/models/places/place";
-import {
-  describeOrdinances,
-  keepsOrdinances,
-  MOST_PER_ORDINANCE,
-  ORDINANCE_NAMES,
-  ORDINANCE_TYPES,
-  type OrdinanceType,
-  type Visit,
-} from "@/models/visits/visit";
-import { readCount, typedOrdinances, type VisitDraft } from "@/models/visits/visitDraft";
+import { MOST_PER_ORDINANCE, ORDINANCE_NAMES, ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
+import { readCount, type DraftReview, type VisitDraft } from "@/models/visits/visitDraft";
 
 type CountChange = (type: OrdinanceType, typed: string) => void;
 
@@ -59,31 +51,28 @@ const Stepper = memo(function Stepper({ type, typed, problem, onChange }: Steppe
 interface Props {
   draft: VisitDraft;
   place: Place;
-  stored: Visit | null;
-  problems: Record<OrdinanceType, string | undefined>;
+  review: DraftReview;
   onChange: CountChange;
 }
 
-export function OrdinancesCard({ draft, place, stored, problems, onChange }: Props) {
+export function OrdinancesCard({ draft, place, review: { problems, keptOrdinances, clearedOrdinances }, onChange }: Props) {
   if (place.category === "temple") {
     return (
       <Card title="Ordinances">
         {ORDINANCE_TYPES.map((type) => (
-          <Stepper key={type} type={type} typed={draft.counts[type]} problem={problems[type]} onChange={onChange} />
+          <Stepper key={type} type={type} typed={draft.ordinances[type]} problem={problems[type]} onChange={onChange} />
         ))}
       </Card>
     );
   }
 
-  const staying = stored && keepsOrdinances(place, stored) ? describeOrdinances(stored.ordinances) : null;
-  const leaving = describeOrdinances(typedOrdinances(draft)) || (stored && describeOrdinances(stored.ordinances));
-  if (!staying && !leaving) return null;
+  if (!keptOrdinances && !clearedOrdinances) return null;
   return (
     <Card title="Ordinances">
-      {staying ? (
-        <AppText>{`This place is no longer listed as a temple. The visit keeps its ${staying}.`}</AppText>
+      {keptOrdinances ? (
+        <AppText>{`This place is no longer listed as a temple. The visit keeps its ${keptOrdinances}.`}</AppText>
       ) : (
-        <InlineError text={`This place is not a temple, so the visit’s ordinances (${leaving}) will be cleared when you save.`} />
+        <InlineError text={`This place is not a temple, so the visit’s ordinances (${clearedOrdinances}) will be cleared when you save.`} />
       )}
     </Card>
   );

@@ -4,19 +4,18 @@ import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
 import { VisitPhoto } from "@/components/visits/VisitPhoto";
-import { PhotoPermissionError, type PhotoSource } from "@/device/photos/photoPicker";
+import { PhotoPermissionError, type PhotoOrigin } from "@/device/photos/photoPicker";
 import type { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
-import type { PhotoChoice } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 
 interface Props {
   draft: VisitDraft;
   picking: ReturnType<typeof usePickPhoto>;
-  onChange: (photo: PhotoChoice) => void;
+  onChange: (photo: string | null) => void;
 }
 
 export function PhotoCard({ draft, picking, onChange }: Props) {
-  const pick = (source: PhotoSource) => picking.mutate({ source, draft }, { onSuccess: (picked) => picked && onChange({ picked }) });
+  const pick = (source: PhotoOrigin) => picking.mutate({ source, draft }, { onSuccess: (picked) => picked && onChange(picked) });
   return (
     <Card title="Photo">
       {draft.photo && <VisitPhoto photo={draft.photo} />}

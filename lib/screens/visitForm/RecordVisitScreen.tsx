@@ -2,12 +2,12 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { newId } from "@/device/ids";
 import { today } from "@/models/calendar";
-import { visitDaySchema } from "@/models/visits/visit";
+import { visitDateSchema } from "@/models/visits/visit";
 import { blankDraft } from "@/models/visits/visitDraft";
 import { VisitForm } from "./VisitForm";
 
 export function RecordVisitScreen() {
   const { place, date } = useLocalSearchParams<{ place?: string; date?: string }>();
-  const [initial] = useState(() => blankDraft(newId(), place ?? null, visitDaySchema.safeParse(date).data ?? today()));
+  const [initial] = useState(() => blankDraft(newId(), place ?? null, visitDateSchema.safeParse(date).data ?? today()));
   return <VisitForm title="Record Visit" initial={initial} stored={null} />;
 }

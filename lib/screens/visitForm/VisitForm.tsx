@@ -8,7 +8,7 @@ import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { AppText } from "@/components/ui/AppText";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { unlockedByVisit } from "@/models/achievements/status";
-import type { Visit } from "@/models/visits/visit";
+import { longestAllowed, type Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 import { WaitingScreen } from "../WaitingScreen";
 import { DateCard } from "./DateCard";
@@ -45,10 +45,8 @@ interface Props {
 }
 
 export function VisitForm({ title, initial, stored }: Props) {
-  const { draft, place, loaded, change, changeCount, problems, obstacle, failure, picking, busy, save, remove, guard } = useVisitForm(
-    initial,
-    stored
-  );
+  const { draft, place, loaded, change, changeCount, review, problems, obstacle, failure, picking, busy, save, remove, guard } =
+    useVisitForm(initial, stored);
   if (!loaded) return <WaitingScreen title={title} />;
 
   const footer = (
@@ -69,8 +67,13 @@ export function VisitForm({ title, initial, stored }: Props) {
         {stored && <VisitAchievements visitId={stored.id} />}
         <PlaceCard place={place} onChange={(placeId) => change({ placeId })} />
         <DateCard value={draft.date} problem={problems.date} isNew={!stored} onChange={(date) => change({ date })} />
-        {place && <OrdinancesCard draft={draft} place={place} stored={stored} problems={problems} onChange={changeCount} />}
-        <NotesCard value={draft.notes} problem={problems.notes} onChange={(notes) => change({ notes })} />
+        {place && <OrdinancesCard draft={draft} place={place} review={review} onChange={changeCount} />}
+        <NotesCard
+          value={draft.notes}
+          longest={longestAllowed("notes", stored)}
+          problem={problems.notes}
+          onChange={(notes) => change({ notes })}
+        />
         <PhotoCard draft={draft} picking={picking} onChange={(photo) => change({ photo })} />
         {stored && (
           <ConfirmButton

@@ -6,7 +6,7 @@ import { useSaveVisit } from "@/hooks/mutations/visits/useSaveVisit";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useToday } from "@/hooks/useToday";
-import { formatDay } from "@/models/calendar";
+import { formatDate } from "@/models/calendar";
 import type { OrdinanceType, Visit } from "@/models/visits/visit";
 import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
 import { showToast } from "@/stores/toastStore";
@@ -21,7 +21,8 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
   });
   const places = usePlacesById();
   const place = draft.placeId === null ? undefined : places?.get(draft.placeId);
-  const { problems, obstacle, input } = reviewDraft(draft, place, stored, useToday());
+  const review = reviewDraft(draft, place, stored, useToday());
+  const { problems, obstacle, visit: input } = review;
   const picking = usePickPhoto();
   const saving = useSaveVisit();
   const deleting = useDeleteVisit();
@@ -43,10 +44,10 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     if (!input || inFlight.current) return;
     inFlight.current = true;
     deleting.reset();
-    saving.mutate(input, {
+    saving.mutate([input], {
       onError: () => (inFlight.current = false),
       // An old visit lands far down the list, where nothing else would show that it was saved.
-      onSuccess: (unlocked) => unlocked.length === 0 && showToast(`Saved: ${place?.name}, ${formatDay(input.date)}`),
+      onSuccess: (unlocked) => unlocked.length === 0 && showToast(`Saved: ${place?.name}, ${formatDate(input.date)}`),
     });
   }
 
@@ -61,7 +62,8 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     loaded: places !== undefined,
     change: (patch: Partial<VisitDraft>) => setDraft((current) => ({ ...current, ...patch })),
     changeCount: (type: OrdinanceType, typed: string) =>
-      setDraft((current) => ({ ...current, counts: { ...current.counts, [type]: typed } })),
+      setDraft((current) => ({ ...current, ordinances: { ...current.ordinances, [type]: typed } })),
+    review,
     problems,
     obstacle,
     failure: saving.problem ?? deleting.problem,

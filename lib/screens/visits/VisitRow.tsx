@@ -5,7 +5,7 @@ import { Emblem } from "@/components/achievements/Emblem";
 import { PlaceRow } from "@/components/places/PlaceRow";
 import { AppText } from "@/components/ui/AppText";
 import { visitRoute } from "@/hooks/routes";
-import { formatDay } from "@/models/calendar";
+import { formatDate } from "@/models/calendar";
 import { titleOf } from "@/models/achievements/wording";
 import type { Place } from "@/models/places/place";
 import { unlockedByVisit, type AchievementStatus } from "@/models/achievements/status";
@@ -19,7 +19,7 @@ interface Props {
 
 export const VisitRow = memo(function VisitRow({ visit, place, achievements }: Props) {
   if (!place) return null;
-  const when = `${formatDay(visit.date)}${visit.photo === null ? "" : " · Photo"}`;
+  const when = `${formatDate(visit.date)}${visit.photo === null ? "" : " · Photo"}`;
   const notes = visit.notes.trim();
   return (
     <PlaceRow

@@ -1,4 +1,4 @@
-import { saveVisit } from "@/journal/visits";
+import { saveVisits } from "@/journal/visits";
 import { useWrite } from "../useWrite";
 
-export const useSaveVisit = () => useWrite(saveVisit, "The visit was not saved.");
+export const useSaveVisit = () => useWrite(saveVisits, "The visit was not saved.");

@@ -1,0 +1,24 @@
+/** A stored photo's largest area: 2,048 by 1,536 for a camera's. A limit on the side would turn a long screenshot into a thread. */
+export const PHOTO_PIXELS = 2048 * 1536;
+
+/** WebP can hold no more. */
+const LONGEST_SIDE = 16_383;
+
+/** A picture that has not been stored yet. Without a type, it is taken for a camera's. */
+export interface PhotoSource {
+  uri: string;
+  mimeType?: string;
+}
+
+export interface EncodedPhoto {
+  bytes: Uint8Array<ArrayBuffer>;
+  extension: "jpg" | "webp";
+}
+
+/** The same shape with at most that many pixels. Never larger. */
+export function sizeWithin({ width, height }: { width: number; height: number }, mostPixels: number) {
+  const scale = Math.min(1, Math.sqrt(mostPixels / (width * height)), LONGEST_SIDE / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+export const thumbnailNameOf = (photo: string) => `small-${photo}`;
