@@ -6,7 +6,8 @@ import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { MessageHost } from "@/components/MessageHost";
-import { stackLayout } from "@/components/ui/Scene";
+import { sceneLayout } from "@/components/ui/Scene";
+import { DoubleTapShield } from "@/components/ui/Tappable";
 import { usePalette } from "@/hooks/useAppearance";
 import { useStartup } from "@/hooks/useStartup";
 import { appQueryClient } from "@/query/client";
@@ -28,7 +29,7 @@ function Screens() {
     <>
       <Stack
         screenOptions={{ headerShown: false, contentStyle, animation, presentation }}
-        screenLayout={stackLayout}
+        screenLayout={sceneLayout}
         unstable_screenErrorBoundary={CrashScreen}
       />
       <MessageHost />
@@ -43,6 +44,7 @@ export default function AppShell() {
         <StatusBar style="auto" />
         <View role="main" className="flex-1 overflow-hidden bg-ground">
           <Screens />
+          <DoubleTapShield />
         </View>
       </QueryClientProvider>
     </GestureHandlerRootView>

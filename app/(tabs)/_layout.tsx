@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
-import { tabLayout } from "@/components/ui/Scene";
+import { sceneLayout } from "@/components/ui/Scene";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import { useLaunchTasks } from "@/hooks/useLaunchTasks";
@@ -24,7 +24,7 @@ export default function TabBar() {
   return (
     <Tabs
       unstable_screenErrorBoundary={CrashScreen}
-      screenLayout={tabLayout}
+      screenLayout={sceneLayout}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: palette.ground },

@@ -9,7 +9,7 @@ import { achievementRoute } from "@/hooks/routes";
 import { useAnnouncement } from "@/hooks/achievements/useAnnouncement";
 import { dismissToast, useToastStore } from "@/stores/toastStore";
 import { useSheetStore } from "@/stores/sheetStore";
-import { Tappable } from "./ui/Button";
+import { Tappable } from "./ui/Tappable";
 import { useSpoken } from "@/hooks/useSpoken";
 import { UnlockCard, type UnlockCardProps } from "./achievements/UnlockCard";
 import { AppText } from "./ui/AppText";

@@ -5,7 +5,7 @@ import { achievementRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
 import { progressOf, titleOf, whenAndWhere } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
-import { Tappable } from "../ui/Button";
+import { Tappable } from "../ui/Tappable";
 import { Emblem } from "./Emblem";
 import { Icon } from "../ui/Icon";
 import { ProgressBar } from "../ui/ProgressBar";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { CARD_SHADOW } from "@/config/palette";
 import { useLargeText } from "@/hooks/useAppearance";
 import type { Place } from "@/models/places/place";
-import { Tappable } from "../ui/Button";
+import { Tappable } from "../ui/Tappable";
 import { PlacePicture } from "./PlacePicture";
 import { AppText } from "../ui/AppText";
 

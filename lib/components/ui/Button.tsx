@@ -1,7 +1,7 @@
-import { Pressable, type PressableProps } from "react-native";
 import { useLargeText } from "@/hooks/useAppearance";
 import { Icon, type IconName } from "./Icon";
 import { AppText } from "./AppText";
+import { Tappable, type TappableProps } from "./Tappable";
 
 const LOOKS = {
   filled: { box: "bg-emphasis", tone: "on-emphasis" },
@@ -12,17 +12,10 @@ const LOOKS = {
   band: { box: "", tone: "on-band" },
 } as const;
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<TappableProps, "children"> {
   label: string;
   icon?: IconName;
   look?: keyof typeof LOOKS;
-}
-
-/** Anything that can be tapped. It dims while pressed. */
-export function Tappable({ className = "", disabled, ...rest }: PressableProps) {
-  return (
-    <Pressable role="button" disabled={disabled} className={`active:opacity-60 ${disabled ? "opacity-40" : ""} ${className}`} {...rest} />
-  );
 }
 
 export function Button({ label, icon, look = "filled", className = "", ...rest }: Props) {

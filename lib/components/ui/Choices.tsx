@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Tappable } from "./Button";
+import { Tappable } from "./Tappable";
 import { Icon } from "./Icon";
 import { AppText } from "./AppText";
 

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SLIDE_MS, trackSheet } from "@/stores/sheetStore";
 import { IconButton } from "./Button";
 import { Heading } from "./AppText";
+import { DoubleTapShield, Tappable } from "./Tappable";
 
 export interface SheetControl {
   open: boolean;
@@ -41,7 +42,7 @@ export function Sheet({ title, open, onClose, onGone, tall, children }: Props) {
       backdropOpacity={0.5}
       statusBarTranslucent
       // The default backdrop raises an error on the web.
-      customBackdrop={<Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={onClose} />}
+      customBackdrop={<Tappable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={onClose} />}
       style={{ margin: 0 }}
     >
       <KeyboardAvoidingView
@@ -68,6 +69,7 @@ export function Sheet({ title, open, onClose, onGone, tall, children }: Props) {
           )}
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Modal>
   );
 }

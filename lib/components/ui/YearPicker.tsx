@@ -1,7 +1,7 @@
 import { memo, startTransition, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import type { Period } from "@/models/calendar";
-import { Tappable } from "./Button";
+import { Tappable } from "./Tappable";
 import { ChoiceRow } from "./Choices";
 import { Icon } from "./Icon";
 import { Sheet } from "./Sheet";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useWindowDimensions, View } from "react-native";
-import { Tappable } from "@/components/ui/Button";
+import { Tappable } from "@/components/ui/Tappable";
 import { Emblem } from "@/components/achievements/Emblem";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Heading, AppText } from "@/components/ui/AppText";

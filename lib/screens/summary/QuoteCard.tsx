@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import { Tappable } from "@/components/ui/Button";
+import { Tappable } from "@/components/ui/Tappable";
 import { Icon } from "@/components/ui/Icon";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { AppText } from "@/components/ui/AppText";
@@ -20,7 +20,7 @@ export function QuoteCard() {
   if (!quote) return null;
 
   return (
-    <Tappable testID="quote" onPress={() => setPosition(position + 1)} className="gap-2 rounded-card bg-tint p-4">
+    <Tappable repeatable testID="quote" onPress={() => setPosition(position + 1)} className="gap-2 rounded-card bg-tint p-4">
       <AppText aria-live="polite">{`“${quote.text}”`}</AppText>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText kind="label" tone="emphasis" className="shrink">

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
-import { Tappable } from "@/components/ui/Button";
+import { Tappable } from "@/components/ui/Tappable";
 import { Icon } from "@/components/ui/Icon";
 import { AppText } from "@/components/ui/AppText";
 import { formatDateWithWeekday, type Day } from "@/models/calendar";

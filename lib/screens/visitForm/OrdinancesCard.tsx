@@ -29,7 +29,7 @@ const Stepper = memo(function Stepper({ type, typed, problem, onChange }: Steppe
       <View className={largeText ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
         <AppText className="min-w-[116px]">{name}</AppText>
         <View className="flex-row items-center gap-2">
-          <IconButton label={`Fewer ${name.toLowerCase()}`} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
+          <IconButton repeatable label={`Fewer ${name.toLowerCase()}`} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
           <TextField
             aria-label={name}
             inputMode="numeric"
@@ -40,7 +40,13 @@ const Stepper = memo(function Stepper({ type, typed, problem, onChange }: Steppe
             onBlur={() => !problem && onChange(type, String(count))}
             className={`text-center ${largeText ? "w-28" : "w-[72px]"}`}
           />
-          <IconButton label={`More ${name.toLowerCase()}`} icon="add" disabled={count >= MOST_PER_ORDINANCE} onPress={() => step(1)} />
+          <IconButton
+            repeatable
+            label={`More ${name.toLowerCase()}`}
+            icon="add"
+            disabled={count >= MOST_PER_ORDINANCE}
+            onPress={() => step(1)}
+          />
         </View>
       </View>
       <InlineError text={problem} />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button, Tappable } from "@/components/ui/Button";
+import { Button } from "@/components/ui/Button";
+import { Tappable } from "@/components/ui/Tappable";
 import { Card } from "@/components/ui/Card";
 import { PlacePicture } from "@/components/places/PlacePicture";
 import { AppText } from "@/components/ui/AppText";

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { Button, Tappable } from "@/components/ui/Button";
+import { Button } from "@/components/ui/Button";
+import { Tappable } from "@/components/ui/Tappable";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
 import { LongList } from "@/components/ui/LongList";

@@ -1,0 +1,30 @@
+// The one rule for double taps: for a moment after a tap, nothing takes another in the same spot, whatever has moved under it.
+import { create } from "zustand";
+
+/** A slow double tap has a gap of up to 700 ms. */
+const DOUBLE_TAP_MS = 750;
+
+/** How far a finger strays between the two halves, in points. */
+export const DOUBLE_TAP_REACH = 24;
+
+interface Spot {
+  pageX: number;
+  pageY: number;
+}
+
+export const useLastTapStore = create<{ spot: Spot | null }>(() => ({ spot: null }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function rememberTap({ pageX, pageY }: Partial<Spot> = {}) {
+  // A keyboard or screen reader presses at no spot.
+  if (!pageX || !pageY) return;
+  useLastTapStore.setState({ spot: { pageX, pageY } });
+  clearTimeout(timer);
+  timer = setTimeout(() => useLastTapStore.setState({ spot: null }), DOUBLE_TAP_MS);
+}
+
+export function isSecondTap({ pageX = NaN, pageY = NaN }: Partial<Spot> = {}) {
+  const { spot } = useLastTapStore.getState();
+  return spot !== null && Math.hypot(pageX - spot.pageX, pageY - spot.pageY) < DOUBLE_TAP_REACH;
+}
