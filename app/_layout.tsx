@@ -5,7 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
-import { MessageHost } from "@/components/MessageHost";
+import { MessageHost } from "@/components/messages/MessageHost";
 import { sceneLayout } from "@/components/ui/Scene";
 import { DoubleTapShield } from "@/components/ui/Tappable";
 import { usePalette } from "@/hooks/useAppearance";

@@ -75,7 +75,7 @@ test("an edit unlocks at the old visit where the total crosses, and reads as a m
   await app.fill({ Baptisms: 60 });
   await app.save();
   await expect(app.card).toContainText("Your 100th ordinance was on 11 March 2006 at Manti Utah Temple.");
-  await app.tap("View achievements");
+  await app.button(/^View/, app.card).click();
   await expect(app.heading("100 ordinances")).toBeVisible();
   await expect(app.card).toHaveCount(0);
 });
@@ -139,7 +139,7 @@ test.describe("on a small phone at 200% text", () => {
       await expect(app.text(title, app.card)).toBeInViewport();
     }
     await app.expectAccessible();
-    await app.tap("View achievements");
+    await app.button(/^View/, app.card).click();
     await expect(page.getByText("6 of 13 reached")).toBeVisible();
   });
 });

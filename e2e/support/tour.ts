@@ -32,7 +32,7 @@ export async function tourEveryScreen(app, page, look) {
   await app.fill({ Date: "2006-09-20" });
   await app.save();
   await at("unlock card", app.card);
-  await app.tap("View achievements");
+  await app.button(/^View/, app.card).click();
   await at("achievements", app.heading("2 of 13 reached"));
   await app.radio("Timeline").click();
   await at("timeline", page.getByTestId("timeline"));

@@ -1,10 +1,27 @@
 import { create } from "zustand";
 
+/** A message with buttons. It has no time limit: it stays until it is answered, dismissed, or read and left behind. */
+export interface Offer {
+  text: string;
+  choices: { label: string; run: () => unknown }[];
+  /** Called if it goes without a choice. */
+  onDecline?: () => void;
+  /** Other offers wait until a form is left. */
+  overForms?: boolean;
+}
+
 export const useToastStore = create(() => ({
-  /** A newer notice replaces it. */
-  notice: null as string | null,
+  /** A newer toast replaces it. */
+  toast: null as string | null,
+  /** Newest first. */
+  offers: [] as Offer[],
 }));
 
-export const showToast = (notice: string) => useToastStore.setState({ notice });
+export const showToast = (toast: string) => useToastStore.setState({ toast });
 
-export const dismissToast = (text: string) => useToastStore.setState(({ notice }) => ({ notice: notice === text ? null : notice }));
+export const dismissToast = (text: string) => useToastStore.setState(({ toast }) => ({ toast: toast === text ? null : toast }));
+
+export const showOffer = (offer: Offer) => useToastStore.setState(({ offers }) => ({ offers: [offer, ...offers] }));
+
+export const removeOffer = (offer: Offer) =>
+  useToastStore.setState(({ offers }) => ({ offers: offers.filter((other) => other !== offer) }));

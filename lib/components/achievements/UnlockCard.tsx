@@ -1,31 +1,35 @@
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { router } from "expo-router";
+import { ScrollView, View } from "react-native";
 import { FLOATING_SHADOW } from "@/config/palette";
-import { useToday } from "@/hooks/useToday";
-import { announcementOf, titleOf } from "@/models/achievements/wording";
-import type { UnlockedAchievement } from "@/models/achievements/status";
-import { Button, IconButton } from "../ui/Button";
+import { achievementRoute } from "@/hooks/routes";
+import { useLargeText } from "@/hooks/useAppearance";
 import { useSpoken } from "@/hooks/useSpoken";
+import { useToday } from "@/hooks/useToday";
+import type { UnlockedAchievement } from "@/models/achievements/status";
+import { announcementOf, titleOf } from "@/models/achievements/wording";
+import { AppText, Heading } from "../ui/AppText";
+import { Button, IconButton } from "../ui/Button";
 import { AchievementLine } from "./AchievementRow";
-import { Heading } from "../ui/AppText";
 
-export interface UnlockCardProps {
-  unlocks: UnlockedAchievement[];
-  onOpen: () => void;
-  onDismiss: () => void;
-}
-
-export function UnlockCard({ unlocks, onOpen, onDismiss }: UnlockCardProps) {
+export function UnlockCard({ achievements, onDismiss }: { achievements: UnlockedAchievement[]; onDismiss: () => void }) {
   const today = useToday();
-  const { height } = useWindowDimensions();
-  const heading = unlocks.length === 1 ? "Achievement reached" : `${unlocks.length}\u00a0achievements`;
-  useSpoken([`${heading}.`, ...unlocks.map((status) => `${titleOf(status)}. ${announcementOf(status, today)}`)].join(" "));
+  const only = achievements.length === 1 ? achievements[0] : undefined;
+  const titlesOnly = useLargeText() && !only;
+  const heading = only ? "Achievement reached" : `${achievements.length}\u00a0achievements`;
+  const listed = achievements;
+  useSpoken([`${heading}.`, ...listed.map((achievement) => `${titleOf(achievement)}. ${announcementOf(achievement, today)}`)].join(" "));
+
+  function open() {
+    onDismiss();
+    router.navigate(only ? achievementRoute(only.id) : "/achievements");
+  }
 
   return (
     <View
       role="alert"
       testID="unlock-card"
-      className="gap-2 rounded-card border-2 border-gold bg-gold-tint pb-3"
-      style={[FLOATING_SHADOW, { maxHeight: height * 0.74 }]}
+      className="shrink gap-2 rounded-card border-2 border-gold bg-gold-tint pb-3"
+      style={FLOATING_SHADOW}
     >
       <View className="flex-row items-center pl-3 pt-1">
         <Heading kind="compact" tone="gold-ink" className="flex-1">
@@ -35,12 +39,18 @@ export function UnlockCard({ unlocks, onOpen, onDismiss }: UnlockCardProps) {
       </View>
       <ScrollView tabIndex={0} persistentScrollbar>
         <View className="gap-3 px-3 pb-1">
-          {unlocks.map((unlock) => (
-            <AchievementLine key={unlock.id} achievement={unlock} caption={announcementOf(unlock, today)} />
-          ))}
+          {listed.map((achievement) =>
+            titlesOnly ? (
+              <AppText key={achievement.id} kind="label">
+                {titleOf(achievement)}
+              </AppText>
+            ) : (
+              <AchievementLine key={achievement.id} achievement={achievement} caption={announcementOf(achievement, today)} />
+            )
+          )}
         </View>
       </ScrollView>
-      <Button label="View" aria-label="View achievements" className="mx-3" onPress={onOpen} />
+      <Button label={only ? "View" : `View all ${achievements.length}`} className="mx-3" onPress={open} />
     </View>
   );
 }

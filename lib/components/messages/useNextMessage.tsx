@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useAnnouncement } from "@/hooks/achievements/useAnnouncement";
+import { dismissToast, removeOffer, useToastStore } from "@/stores/toastStore";
+import { UnlockCard } from "../achievements/UnlockCard";
+import { OfferToast } from "./OfferToast";
+import { TextToast } from "./TextToast";
+
+export interface Message {
+  key: string;
+  content: ReactNode;
+  dismiss: () => void;
+  /** After this long on screen it counts as read, so leaving the screen dismisses it. Before that, it comes back. */
+  readAfterMs: number;
+  goneAfterMs?: number;
+}
+
+const CARD_READ_MS = 2000;
+
+/** Forms, and the screen that a quick action passes through. */
+const BUSY_SCREEN = /^\/(record$|visit\/|quick\/)/;
+
+/** The most pressing of the messages that may show on this screen. */
+export function useNextMessage(pathname: string): Message | null {
+  const announcement = useAnnouncement();
+  const { toast, offers } = useToastStore();
+  const busy = BUSY_SCREEN.test(pathname);
+
+  const offer = offers.find(({ overForms }) => overForms || !busy);
+  if (offer) {
+    const dismiss = () => {
+      removeOffer(offer);
+      offer.onDecline?.();
+    };
+    return {
+      key: `${offers.length} ${offer.text}`,
+      content: <OfferToast offer={offer} onDismiss={dismiss} />,
+      dismiss,
+      readAfterMs: CARD_READ_MS,
+    };
+  }
+
+  if (announcement.achievements.length > 0 && !busy) {
+    const { achievements, dismiss } = announcement;
+    const content = <UnlockCard achievements={achievements} onDismiss={dismiss} />;
+    return { key: achievements.map(({ id }) => id).join(), content, dismiss, readAfterMs: CARD_READ_MS };
+  }
+
+  if (!toast) return null;
+  const dismiss = () => dismissToast(toast);
+  return {
+    key: toast,
+    content: <TextToast text={toast} onDismiss={dismiss} />,
+    dismiss,
+    readAfterMs: 0,
+    goneAfterMs: 4000 + 60 * toast.length,
+  };
+}
