@@ -33,8 +33,24 @@ describe("a failure at any statement changes nothing", () => {
   test("in a delete", async () => {
     await app.save({ id: "b", place: "t2" });
     expect(await failEveryStatement(() => app.deleteVisit("a"))).toBeGreaterThanOrEqual(6);
+    await app.sweepPhotos();
     expect(storedPhotos()).toEqual([]);
   });
+});
+
+test("undoing a delete returns the visit, its photo, its order within the day and its achievements' links", async () => {
+  await app.save({ id: "first", place: "t1" });
+  const visit = { id: "slip", place: "t2", photo: await pick("one") };
+  await app.save({ ...visit, ordinances: { baptism: 500 } });
+  await app.save({ ...visit, ordinances: { baptism: 5 } });
+  const before = [await app.visit("slip"), rowsOf("achievements")];
+
+  const deleted = await app.deleteVisit("slip");
+  await app.save({ id: "later", place: "t1" });
+  await app.undoDelete(deleted);
+  await app.sweepPhotos();
+  expect([await app.visit("slip"), rowsOf("achievements")]).toEqual(before);
+  expect([rowsOf("visits").map(([, id]) => id), storedPhotos()]).toEqual([["first", "slip", "later"], ["one"]]);
 });
 
 test("overlapping writes all land, and a read among them never sees one that fails", async () => {

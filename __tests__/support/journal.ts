@@ -65,7 +65,7 @@ export async function outcomeOf(app) {
 /** Plays one step of the cases' format. Returns what it newly unlocks. */
 export function play(app, step, places) {
   if (step.save ?? step.edit) return app.save(step.save ?? step.edit);
-  if (step.delete) return app.deleteVisit(step.delete);
+  if (step.delete) return app.deleteVisit(step.delete).then(() => []);
   if (!step.recategorise) throw new Error(`Unknown step: ${JSON.stringify(step)}`);
   places.find(({ id }) => id === step.recategorise.place).category = step.recategorise.category;
   return app.publish(places);

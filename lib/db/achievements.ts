@@ -56,3 +56,13 @@ export const storeAnnounced = (sql: Sql, achievementIds: string[]) =>
   sql.run("UPDATE achievements SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(achievementIds));
 
 export const eraseUnlock = (sql: Sql, achievementId: string) => sql.run("DELETE FROM achievements WHERE id = ?", achievementId);
+
+export const selectUnlocksOfVisit = async (sql: Sql, visitId: string) =>
+  (await sql.all<{ id: string }>("SELECT id FROM achievements WHERE visitId = ?", visitId)).map(({ id }) => id);
+
+export const relinkUnlocks = (sql: Sql, achievementIds: string[], visitId: string) =>
+  sql.run(
+    "UPDATE achievements SET visitId = ? WHERE visitId IS NULL AND id IN (SELECT value FROM json_each(?))",
+    visitId,
+    JSON.stringify(achievementIds)
+  );

@@ -1,9 +1,10 @@
+import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements";
 import { selectPlace } from "@/db/places";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
 import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/visits/visits";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
-import { ordinancesAt, problemWithDate, problemWithLength, visitSchema, type Visit } from "@/models/visits/visit";
+import { ordinancesAt, problemWithDate, problemWithLength, visitSchema, type StoredVisit, type Visit } from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
 import { discardPhotos } from "./photos";
@@ -37,12 +38,20 @@ export async function saveVisits(typed: Visit[]) {
   return unlocked;
 }
 
-export async function deleteVisit(id: string) {
-  const { unlocked, stored } = await commit("visits", async (sql) => {
-    const stored = await selectVisit(sql, id);
+/** Returns what `undoDelete` needs, or null if the visit was gone already. Its photo stays, as a stray, until it is discarded. */
+export const deleteVisit = (id: string) =>
+  commit("visits", async (sql) => {
+    const visit = await selectVisit(sql, id);
+    const achievementIds = await selectUnlocksOfVisit(sql, id);
     await eraseVisits(sql, [id]);
-    return { unlocked: await reevaluate(sql), stored };
+    await reevaluate(sql);
+    return visit && { visit, achievementIds };
   });
-  await discardPhotos([stored?.photo]);
-  return unlocked;
-}
+
+export const undoDelete = ({ visit, achievementIds }: { visit: StoredVisit; achievementIds: string[] }) =>
+  commit("visits", async (sql) => {
+    await storeVisits(sql, [visit]);
+    // Re-evaluation would find the supported ones again, but not the kept.
+    await relinkUnlocks(sql, achievementIds, visit.id);
+    await reevaluate(sql);
+  });

@@ -32,7 +32,7 @@ function VisitAchievements({ visitId }: { visitId: string }) {
 
 const DELETE_QUESTION = {
   title: "Delete this visit?",
-  message: "Its ordinances, notes and photo will be removed for good. Your achievements stay unlocked.",
+  message: "Its ordinances, notes and photo will be removed. Your achievements stay unlocked.",
   confirmLabel: "Delete",
   cancelLabel: "Keep visit",
 };
