@@ -4,6 +4,7 @@ import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { MessageHost } from "@/components/messages/MessageHost";
 import { sceneLayout } from "@/components/ui/Scene";
@@ -42,10 +43,12 @@ export default function AppShell() {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <QueryClientProvider client={appQueryClient}>
         <StatusBar style="auto" />
-        <View role="main" className="flex-1 overflow-hidden bg-ground">
-          <Screens />
-          <DoubleTapShield />
-        </View>
+        <KeyboardProvider>
+          <View role="main" className="flex-1 overflow-hidden bg-ground">
+            <Screens />
+            <DoubleTapShield />
+          </View>
+        </KeyboardProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>
   );

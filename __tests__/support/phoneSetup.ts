@@ -7,8 +7,12 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => false,
 }));
 jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default);
-// react-native-modal uses this, and React Native would warn of it in every test.
-jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default: () => undefined }));
+jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
+// react-native-modal uses InteractionManager, of which React Native would warn in every test.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  __esModule: true,
+  default: (key, message) => key !== "interaction-manager-deprecated" && console.warn(message),
+}));
 jest.mock("expo-image", () => ({ Image: "Image" }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("@expo/ui/swift-ui", () => ({}));

@@ -26,11 +26,16 @@ export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, ..
     confirmed.current = false;
   }
 
-  return (
-    <Sheet {...sheet} onGone={finish}>
-      <AppText>{message}</AppText>
+  const answers = (
+    <>
       <Button label={confirmLabel} look="danger" onPress={() => answer(true)} />
       <Button label={cancelLabel} onPress={() => answer(false)} />
+    </>
+  );
+
+  return (
+    <Sheet {...sheet} onGone={finish} footer={answers}>
+      <AppText>{message}</AppText>
     </Sheet>
   );
 }

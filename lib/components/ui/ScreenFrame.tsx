@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { createContext, use, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/routes";
-import { useFieldInView } from "@/hooks/useFieldInView";
 import { IconButton } from "./Button";
 import { Heading } from "./AppText";
 
@@ -18,10 +18,16 @@ interface Props {
   children: ReactNode;
 }
 
+/** The footer rides on the keyboard, so a focused field must clear both. */
+const FooterHeight = createContext(0);
+
+const FIELD_MARGIN = 24;
+
 export function ScreenFrame({ title, stacked, controls, toolbar, footer, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <View className="flex-1">
       <View className="bg-band" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <View className="w-full max-w-page gap-2 self-center px-4 py-3">
           <View className="min-h-12 flex-row items-center gap-2">
@@ -37,25 +43,35 @@ export function ScreenFrame({ title, stacked, controls, toolbar, footer, childre
         </View>
       </View>
       <View className="flex-1 bg-ground" style={{ paddingLeft: left, paddingRight: right, paddingBottom: stacked && !footer ? bottom : 0 }}>
-        {children}
+        <FooterHeight value={footerHeight}>{children}</FooterHeight>
       </View>
       {footer && (
-        <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-          <View className="w-full max-w-page gap-2 self-center px-4 py-3">{footer}</View>
-        </View>
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
+            <View
+              testID="footer"
+              className="w-full max-w-page gap-2 self-center px-4 py-3"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
+/** Scrolls, and keeps a focused field above the keyboard. */
+export const FormScrollView = ({ children }: { children: ReactNode }) => (
+  <KeyboardAwareScrollView testID="page" mode="layout" bottomOffset={use(FooterHeight) + FIELD_MARGIN} keyboardShouldPersistTaps="handled">
+    {children}
+  </KeyboardAwareScrollView>
+);
+
 /** A screen's scrolling column of cards. */
-export function Page({ children }: { children: ReactNode }) {
-  const { scroller, content, handlers } = useFieldInView();
-  return (
-    <ScrollView ref={scroller} testID="page" keyboardShouldPersistTaps="handled" {...handlers}>
-      <View ref={content} collapsable={false} className="w-full max-w-page gap-4 self-center p-4">
-        {children}
-      </View>
-    </ScrollView>
-  );
-}
+export const Page = ({ children }: { children: ReactNode }) => (
+  <FormScrollView>
+    <View className="w-full max-w-page gap-4 self-center p-4">{children}</View>
+  </FormScrollView>
+);

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SLIDE_MS, trackSheet } from "@/stores/sheetStore";
 import { IconButton } from "./Button";
 import { Heading } from "./AppText";
+import { FormScrollView } from "./ScreenFrame";
 import { DoubleTapShield, Tappable } from "./Tappable";
 
 export interface SheetControl {
@@ -17,12 +18,15 @@ interface Props extends SheetControl {
   title: string;
   /** Fills the screen's height and leaves scrolling to its content. */
   tall?: boolean;
+  scrollsItself?: boolean;
+  /** Stays whole, however long the content. */
+  footer?: ReactNode;
   /** Called once the sheet has left the screen. */
   onGone?: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ title, open, onClose, onGone, tall, children }: Props) {
+export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   // react-native-modal reads 0 as "use the default".
   const timing = useReducedMotion() ? 1 : SLIDE_MS;
@@ -45,10 +49,7 @@ export function Sheet({ title, open, onClose, onGone, tall, children }: Props) {
       customBackdrop={<Tappable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={onClose} />}
       style={{ margin: 0 }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, justifyContent: "flex-end", paddingTop: top + 12, pointerEvents: "box-none" }}
-      >
+      <View style={{ flex: 1, justifyContent: "flex-end", paddingTop: top + 12, pointerEvents: "box-none" }}>
         <View
           onAccessibilityEscape={onClose}
           className={`w-full max-w-page shrink self-center rounded-t-[24px] bg-card ${tall ? "flex-1" : ""}`}
@@ -60,15 +61,18 @@ export function Sheet({ title, open, onClose, onGone, tall, children }: Props) {
             </Heading>
             <IconButton label="Close" icon="close" look="bare" onPress={onClose} />
           </View>
-          {tall ? (
+          {tall || scrollsItself ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4 pb-5">{children}</View>
-            </ScrollView>
+            <FormScrollView>
+              <View tabIndex={footer ? 0 : undefined} className="gap-3 px-4 pb-5">
+                {children}
+              </View>
+            </FormScrollView>
           )}
+          {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
+      </View>
       <DoubleTapShield />
     </Modal>
   );
