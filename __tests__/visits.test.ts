@@ -181,7 +181,7 @@ test("the sweep erases a photo that was never saved, and spares a draft's and an
   await pick("abandoned");
   const inDraft = await pick("draft");
   storage.files.set("file:///documents/photos/unknown.jpg", "unknown");
-  await restart().sweepPhotos(inDraft);
+  await restart().sweepPhotos([inDraft]);
   expect(storedPhotos()).toEqual(["saved", "draft", "unknown"]);
 });
 

@@ -32,7 +32,7 @@ test("a page killed at any point of a save keeps the old journal or the new one,
     editDatabase(page, (database) => ({
       integrity: column(database, "PRAGMA integrity_check"),
       visits: column(database, "SELECT count(*) FROM visits")[0],
-      achievements: column(database, "SELECT achievementId FROM achievements ORDER BY 1"),
+      achievements: column(database, "SELECT id FROM achievements ORDER BY 1"),
     }));
 
   let kills = 0;
@@ -96,7 +96,7 @@ test("corrupt settings fall back one by one, and the journal is untouched", asyn
     localStorage.setItem("settings", JSON.stringify({ state: { units: "km", placePhotos: 7, reminderDelayMin: "soon" }, version: 0 }));
     localStorage.setItem("placeList", "{cut off");
     localStorage.setItem("map", JSON.stringify({ state: { camera: { lat: "north" } }, version: 0 }));
-    localStorage.setItem("parkedDraft", "null");
+    localStorage.setItem("drafts", "null");
   });
   await app.open("/settings");
   await expect(app.radio("Kilometers")).toBeChecked();

@@ -41,7 +41,7 @@ test("check 10: 15 minutes after leaving, a notification opens Record Visit for 
   expect(app.shows("Manti Utah Temple")).toBe(true);
   await app.press("Save");
   expect(app.router.getPathname()).toBe("/settings");
-  expect(await app.read(app.selectLastEntered)).toMatchObject({ placeId: MANTI.id, date: "2027-01-06" });
+  expect(await app.lastEntered()).toMatchObject({ placeId: MANTI.id, date: "2027-01-06" });
 });
 
 test("an entry outlives the process, and a tap next day cold-starts the form on the day of the visit, once", async () => {

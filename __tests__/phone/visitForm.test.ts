@@ -36,7 +36,7 @@ test("check 3: tomorrow disables Save; an old date saves, and its unlock is spok
   expect(jest.requireActual("react-native").AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringContaining(memory)
   );
-  expect(await app.read(app.selectLastEntered)).toMatchObject({ date: "2006-03-11", ordinances: { endowment: 1 } });
+  expect(await app.lastEntered()).toMatchObject({ date: "2006-03-11", ordinances: { endowment: 1 } });
 });
 
 test("a double tap on a visit opens one form, whose edit keeps the ordinances of a place that is no longer a temple", async () => {
@@ -76,10 +76,10 @@ test("a failed save keeps the form and says why, and can be tried again", async 
   };
   await app.press("Save");
   expect(app.shows(/The visit was not saved. This device’s storage is full/)).toBe(true);
-  expect(await app.read(app.selectLastEntered)).toBeNull();
+  expect(await app.lastEntered()).toBeNull();
   disk.beforeStatement = null;
   await app.press("Save");
-  expect(await app.read(app.selectLastEntered)).toMatchObject({ notes: "Not to be lost" });
+  expect(await app.lastEntered()).toMatchObject({ notes: "Not to be lost" });
 });
 
 test("if the app is destroyed behind the camera, Android gets its form and photo back", async () => {
@@ -93,7 +93,7 @@ test("if the app is destroyed behind the camera, Android gets its form and photo
   expect(app.router.getPathname()).toBe(Platform.OS === "android" ? "/record" : "/");
   if (Platform.OS === "ios") return;
   await app.press("Save");
-  expect(await app.read(app.selectLastEntered)).toMatchObject({ placeId: MANTI.id, notes: "Written before the camera" });
+  expect(await app.lastEntered()).toMatchObject({ placeId: MANTI.id, notes: "Written before the camera" });
   expect(storedPhotos()).toEqual(["800x600"]);
   expect((await launch()).router.getPathname()).toBe("/");
 });

@@ -33,6 +33,7 @@ export function restart() {
     save: (...visits) => app.saveVisits(visits.map((visit) => toVisit({ date: "2020-01-01", ...visit }))),
     publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed"),
     achievements: () => app.read(app.selectAchievements),
+    lastEntered: async () => (await app.read(app.selectRecentlyEntered))[0] ?? null,
     visit: (id) => app.read((sql) => app.selectVisit(sql, id)),
   };
 }

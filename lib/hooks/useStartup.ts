@@ -12,14 +12,14 @@ import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
 import { refreshAfter } from "@/query/topics";
 import { useCameraStore } from "@/stores/cameraStore";
-import { parkedDraftStore } from "@/stores/parkedDraftStore";
+import { useDraftStore } from "@/stores/draftStore";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 void SplashScreen.preventAutoHideAsync();
 
 const openEverything = () =>
-  Promise.all([openJournal(), useSettingsStore.load(), usePlaceListStore.load(), useCameraStore.load(), parkedDraftStore.load()]);
+  Promise.all([openJournal(), useSettingsStore.load(), usePlaceListStore.load(), useCameraStore.load(), useDraftStore.load()]);
 
 /** Holds the splash screen until the fonts, journal and settings are ready, or the journal has failed to open. */
 export function useStartup() {

@@ -24,8 +24,8 @@ export async function discardPhotos(names: (string | null | undefined)[]) {
   if (due.size > 0) await eraseStrays((name) => due.has(name));
 }
 
-/** Erases the strays that an earlier run of the app left, but for one that is still wanted. */
-export const sweepPhotos = (spared?: string | null) => eraseStrays((name) => name !== spared);
+/** Erases the strays that an earlier run of the app left, but for those that are still wanted. */
+export const sweepPhotos = (spared: (string | null)[] = []) => eraseStrays((name) => !spared.includes(name));
 
 /** Puts a photo in the store, as a stray until a visit names it. Returns its name. */
 export async function addPhoto({ bytes, extension }: EncodedPhoto) {

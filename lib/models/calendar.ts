@@ -33,3 +33,16 @@ export const formatDateWithWeekday = (date: VisitDate) =>
   isDay(date) ? `${WEEKDAYS[new Date(date).getUTCDay()]}, ${formatDate(date)}` : formatDate(date);
 
 export const formatMoment = (moment: Date) => `${formatDate(dayOf(moment))} at ${lightFormat(moment, "h:mm a")}`;
+
+export const DATE_PRECISIONS = ["Day", "Month", "Year"] as const;
+export type DatePrecision = (typeof DATE_PRECISIONS)[number];
+
+/** Also of a date that is half typed. */
+export const precisionOf = (date: string) => DATE_PRECISIONS[3 - date.split("-").length] ?? "Day";
+
+/** A month that is not known yet is left empty, to be chosen. */
+export function withPrecision(date: string, precision: DatePrecision, today: Day) {
+  const [year = "", month = ""] = date.split("-");
+  if (precision === "Day") return /^[12]\d{3}$/.test(year) ? firstDayOf(month ? date : year) : today;
+  return precision === "Year" ? year : `${year}-${month}`;
+}

@@ -25,6 +25,7 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
   const detail = (
     <>
       <AppText kind="caption" tone="muted">
+        {achievement.kept && "Kept · "}
         {caption ?? (unlocked ? whenAndWhere(achievement) : progressOf(achievement))}
       </AppText>
       {!unlocked && <ProgressBar value={achievement.progress} of={achievement.threshold} />}

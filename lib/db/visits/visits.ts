@@ -1,4 +1,5 @@
 import type { Day } from "@/models/calendar";
+import { RECENT_VISITS } from "@/models/visits/habits";
 import { byOrdinance, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import type { Sql } from "../sql";
 
@@ -33,8 +34,9 @@ export const toVisit = ({ baptism, confirmation, initiatory, endowment, sealing,
 export const selectVisit = async (sql: Sql, id: string) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE id = ?`, id)).map(toVisit)[0] ?? null;
 
-export const selectLastEntered = async (sql: Sql) =>
-  (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT 1`)).map(toVisit)[0] ?? null;
+/** The last entered first. */
+export const selectRecentlyEntered = async (sql: Sql) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT ${RECENT_VISITS}`)).map(toVisit);
 
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;

@@ -8,9 +8,9 @@ import { scalePhoto } from "./scalePhoto";
 export type PhotoOrigin = "camera" | "library";
 
 export class PhotoPermissionError extends UserFacingError {
-  constructor(source: PhotoOrigin) {
+  constructor(origin: PhotoOrigin) {
     super(
-      `This app is not allowed to use your ${source === "camera" ? "camera" : "photos"}. You can still save the visit without a photo.`
+      `This app is not allowed to use your ${origin === "camera" ? "camera" : "photos"}. You can still save the visit without a photo.`
     );
   }
 }
@@ -31,12 +31,12 @@ async function prepare({ assets }: ImagePicker.ImagePickerResult) {
 }
 
 /** The photo that the user picks, ready to store, or null if they cancel. */
-export async function pickPhoto(source: PhotoOrigin) {
+export async function pickPhoto(origin: PhotoOrigin) {
   // The system's library picker needs no permission, though a restricted phone can still refuse it.
-  if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new PhotoPermissionError(source);
-  const launch = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  if (origin === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new PhotoPermissionError(origin);
+  const launch = origin === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const result = await launch({ mediaTypes: ["images"] }).catch((error: unknown) => {
-    throw /permission/i.test(String(error)) ? new PhotoPermissionError(source) : error;
+    throw /permission/i.test(String(error)) ? new PhotoPermissionError(origin) : error;
   });
   return prepare(result);
 }

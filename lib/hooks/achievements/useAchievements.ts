@@ -1,9 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { selectAchievements } from "@/db/achievements";
 import { unannounced } from "@/models/achievements/status";
+import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";
 
 const achievementsQuery = sqlQueryOptions("achievements/all", selectAchievements);
+
+export const loadAchievements = () => appQueryClient.fetchQuery(achievementsQuery);
 
 export const useAchievements = () => useQuery(achievementsQuery).data;
 

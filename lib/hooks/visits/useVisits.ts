@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectNewestVisits } from "@/db/visits/list";
-import { selectLastEntered, selectVisit } from "@/db/visits/visits";
+import { selectRecentlyEntered, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import type { Period } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/topics";
@@ -33,7 +33,7 @@ export const useVisit = (id: string) => useQuery(sqlQueryOptions("visits/one", s
 /** Read once for each opening of the form, so that its own save or delete does not replace it. */
 export const useVisitToEdit = (id: string) => useQuery({ ...sqlQueryOptions("once/visitToEdit", selectVisit, id), gcTime: 0 }).data;
 
-export const useLastEntered = () => useQuery(sqlQueryOptions("visits/lastEntered", selectLastEntered)).data;
+export const useRecentlyEntered = () => useQuery(sqlQueryOptions("visits/recentlyEntered", selectRecentlyEntered)).data;
 
 /** Undefined while looking; null when the file is missing. */
 export const useStoredPhoto = (name: string) =>

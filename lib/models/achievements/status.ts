@@ -1,7 +1,8 @@
-import type { Unlock, Contributions } from "./crossings";
+import { inJournalOrder } from "../visits/visit";
+import type { StoredUnlock, Contributions } from "./crossings";
 import { highestThreshold, ACHIEVEMENT_RULES, type AchievementRule } from "./rules";
 
-export type NamedUnlock = Unlock & { placeName: string };
+export type NamedUnlock = StoredUnlock & { placeName: string };
 
 /** An achievement as the screens show it. */
 export interface AchievementStatus extends AchievementRule {
@@ -34,12 +35,21 @@ export function statusesOf(contributions: Contributions, unlocks: NamedUnlock[])
 
 export const isUnlocked = (achievement: AchievementStatus): achievement is UnlockedAchievement => achievement.unlock !== null;
 
-/** Oldest first; the table's order within a day. */
+/** In the order of their visits in the journal; the table's order within one visit. */
 export const timelineOf = (achievements: AchievementStatus[]) =>
-  achievements.filter(isUnlocked).sort((a, b) => Number(a.unlock.date > b.unlock.date) - Number(a.unlock.date < b.unlock.date));
+  achievements.filter(isUnlocked).sort(({ unlock: a }, { unlock: b }) => inJournalOrder(a.visit ?? a, b.visit ?? b));
 
+export const latestOf = (achievements: AchievementStatus[]) =>
+  timelineOf(achievements)
+    .filter(({ kept }) => !kept)
+    .pop();
+
+/** Leaves out kept ones, which the visit no longer reaches. */
 export const unlockedByVisit = (achievements: AchievementStatus[], visitId: string) =>
-  achievements.filter(isUnlocked).filter(({ unlock }) => unlock.visitId === visitId);
+  achievements.filter(isUnlocked).filter(({ unlock, kept }) => unlock.visitId === visitId && !kept);
+
+export const newlyKept = (before: AchievementStatus[], after: AchievementStatus[]) =>
+  after.filter(({ id, kept }) => kept && !before.some((earlier) => earlier.id === id && earlier.kept));
 
 export const unlockedAtPlace = (achievements: AchievementStatus[], placeId: string) =>
   timelineOf(achievements).filter(({ unlock }) => unlock.placeId === placeId);

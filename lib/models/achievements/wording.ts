@@ -1,7 +1,7 @@
 import { formatDate, type Day } from "../calendar";
 import type { Metric, AchievementRule } from "./rules";
 import { isUnlocked, type UnlockedAchievement, type AchievementStatus } from "./status";
-import { countOf, formatCount, ordinal } from "../wording";
+import { countOf, formatCount, listOf, ordinal } from "../wording";
 
 export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; counts: string }> = {
   visits: {
@@ -44,4 +44,12 @@ export function announcementOf({ metric, threshold, unlock }: UnlockedAchievemen
   const when = formatDate(unlock.date);
   if (unlock.date >= today) return `Reached today, ${when}, at ${unlock.placeName}.`;
   return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${METRIC_WORDS[metric].noun} was on ${when} at ${unlock.placeName}.`;
+}
+
+const MOST_NAMED = 3;
+
+export function resetOfferOf(kept: AchievementStatus[]) {
+  const named =
+    kept.length > MOST_NAMED ? `${kept.length} of your achievements` : listOf(kept.map((achievement) => `“${titleOf(achievement)}”`));
+  return `Your journal no longer reaches ${named}. Reset ${kept.length === 1 ? "it" : "them"}?`;
 }

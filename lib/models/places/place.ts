@@ -89,6 +89,9 @@ export const formatFloorArea = (sqFt: number) => `${formatCount(sqFt)} sq ft (${
 
 export const isInCatalogue = (place: Place): place is CataloguePlace & { retired: false } => !place.own && !place.retired;
 
+export const isUnbuilt = (place: Place): place is CataloguePlace & { status: "announced" | "construction" } =>
+  !place.own && (place.status === "announced" || place.status === "construction");
+
 /** Whether standing at the place's coordinates means being at the place. */
 export const canBeArrivedAt = (place: Place): place is CataloguePlace =>
   isInCatalogue(place) && !place.locationApproximate && place.status !== "announced";

@@ -67,6 +67,11 @@ export interface StoredVisit extends Visit {
   editedAt: string;
 }
 
+type JournalPosition = { date: VisitDate; seq?: number };
+
+export const inJournalOrder = (a: JournalPosition, b: JournalPosition) =>
+  Number(a.date > b.date) - Number(a.date < b.date) || (a.seq ?? 0) - (b.seq ?? 0);
+
 /** Everything optional about a visit, left out. */
 export const NO_DETAILS: Omit<Visit, "id" | "placeId" | "date"> = {
   title: "",

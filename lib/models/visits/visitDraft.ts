@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Day, VisitDate } from "../calendar";
 import { problemWith } from "../errors";
-import type { Place } from "../places/place";
+import { isUnbuilt, type Place } from "../places/place";
 import { readWholeNumber } from "../wording";
 import { readTimeServed, typeTimeServed } from "./timeServed";
 import {
@@ -46,7 +46,7 @@ export const blankDraft = (id: string, placeId: string | null, date: VisitDate):
 /** An emptied field means none. */
 export const readCount = (typed: string) => (typed.trim() === "" ? 0 : readWholeNumber(typed));
 
-const readDraft = (draft: VisitDraft) => ({
+export const readDraft = (draft: VisitDraft) => ({
   ...draft,
   ordinances: byOrdinance((type) => readCount(draft.ordinances[type])),
   minutesServed: readTimeServed(draft.minutesServed),
@@ -61,6 +61,13 @@ const FIELD_NAMES = {
   minutesServed: "hours served",
   ...byOrdinance((type) => `${type} count`),
 };
+
+function hintOnOrdinances(place: Place, entered: string, kept: boolean) {
+  if (!kept) return `This place is not a temple, so the visit’s ordinances (${entered}) will be cleared when you save.`;
+  if (place.category !== "temple") return `This place is not listed as a temple. The visit keeps its ${entered}.`;
+  if (isUnbuilt(place) && !place.dedicationDate)
+    return "This temple is not yet listed as dedicated. If it is the one you mean, save as usual.";
+}
 
 /** Checks a draft. `visit` is what a save would store, or null while a field has a problem or no place is chosen. */
 export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored: Visit | null, today: Day) {
@@ -77,7 +84,6 @@ export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored:
   const obstacle = place ? faulty && `Correct the ${FIELD_NAMES[faulty]} to save.` : "Choose a place to save.";
   const visit: Visit | null = place && !obstacle ? { ...typed, placeId: place.id, ordinances } : null;
   const [entered, kept] = [describeOrdinances(typed.ordinances), describeOrdinances(ordinances)];
-  return { problems, obstacle, visit, keptOrdinances: kept, clearedOrdinances: kept ? "" : entered };
+  const ordinanceHint = place && entered ? hintOnOrdinances(place, entered, kept !== "") : undefined;
+  return { problems, obstacle, visit, ordinanceHint, clearedOrdinances: kept ? "" : entered };
 }
-
-export type DraftReview = ReturnType<typeof reviewDraft>;

@@ -31,6 +31,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
       {unlocked ? (
         <View className="w-full">
           <AppText kind="label" tone="gold-ink" className="text-center">
+            {achievement.kept && "Kept · "}
             {formatDate(achievement.unlock.date)}
           </AppText>
           <AppText kind="caption" tone="muted" className="text-center">

@@ -1,28 +1,46 @@
+import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { PillToggle } from "@/components/ui/Choices";
 import { InlineError } from "@/components/ui/InlineError";
 import { useToday } from "@/hooks/useToday";
-import { useLastEntered } from "@/hooks/visits/useVisits";
-import { dayOf, formatDate, type Day } from "@/models/calendar";
+import { DATE_PRECISIONS, formatDate, precisionOf, withPrecision, type DatePrecision } from "@/models/calendar";
+import { dateToContinueFrom, extrasUsedBy } from "@/models/visits/habits";
+import type { StoredVisit } from "@/models/visits/visit";
 import { DayInput } from "./DayInput";
+import { RoughDateInput } from "./RoughDateInput";
+import type { FormProps } from "./useVisitForm";
 
-interface Props {
-  value: Day;
-  problem: string | undefined;
-  isNew: boolean;
-  onChange: (day: Day) => void;
-}
-
-export function DateCard({ value, problem, isNew, onChange }: Props) {
+export function DateCard({ form: { draft, stored, review, change }, recent }: FormProps & { recent: StoredVisit[] }) {
   const today = useToday();
-  const last = useLastEntered();
-  // Someone copying in an old diary carries on from the previous entry, not from today each time.
-  const carryOn = isNew && value === today && last && last.date < today && dayOf(new Date(last.createdAt)) === today;
+  const [precision, setPrecision] = useState(precisionOf(draft.date));
+  const [open, setOpen] = useState(precision !== "Day" || extrasUsedBy(recent).roughDate);
+  const previous = !stored && draft.date === today && dateToContinueFrom(recent, today);
+
+  function setDate(date: string, next: DatePrecision = precision) {
+    setPrecision(next);
+    change({ date });
+  }
+
   return (
-    <Card title="Date">
-      <DayInput value={value} onChange={onChange} />
-      <InlineError text={problem} />
-      {carryOn && <Button label={`Continue from ${formatDate(last.date)}`} look="tinted" onPress={() => onChange(last.date)} />}
+    <Card
+      title="Date"
+      aside={!open && <Button label="Not sure of the day?" look="bare" className="-mx-3 -my-3" onPress={() => setOpen(true)} />}
+    >
+      {open && (
+        <PillToggle
+          label="How much of the date you know"
+          options={DATE_PRECISIONS}
+          nameOf={String}
+          value={precision}
+          onChange={(next) => setDate(withPrecision(draft.date, next, today), next)}
+        />
+      )}
+      {precision === "Day" ? <DayInput value={draft.date} onChange={setDate} /> : <RoughDateInput value={draft.date} onChange={setDate} />}
+      <InlineError text={review.problems.date} />
+      {previous && (
+        <Button label={`Continue from ${formatDate(previous)}`} look="tinted" onPress={() => setDate(previous, precisionOf(previous))} />
+      )}
     </Card>
   );
 }

@@ -3,20 +3,15 @@ import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import { lengthOfText } from "@/models/visits/visit";
+import { lengthOfText, longestAllowed } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
+import type { FormProps } from "./useVisitForm";
 
-interface Props {
-  value: string;
-  longest: number;
-  problem: string | undefined;
-  onChange: (notes: string) => void;
-}
-
-export function NotesCard({ value, longest, problem, onChange }: Props) {
+export function NotesCard({ form: { draft, stored, review, change } }: FormProps) {
+  const problem = review.problems.notes;
   const count = (
     <AppText kind="caption" tone={problem ? "danger" : "muted"}>
-      {`${formatCount(lengthOfText(value))} / ${formatCount(longest)}`}
+      {`${formatCount(lengthOfText(draft.notes))} / ${formatCount(longestAllowed("notes", stored))}`}
     </AppText>
   );
   return (
@@ -27,9 +22,9 @@ export function NotesCard({ value, longest, problem, onChange }: Props) {
         multiline
         textAlignVertical="top"
         placeholder="Who was with you, and what you want to remember"
-        value={value}
+        value={draft.notes}
         invalid={problem !== undefined}
-        onChangeText={onChange}
+        onChangeText={(notes) => change({ notes })}
         className={useLargeText() ? "h-60" : "max-h-60 min-h-36"}
       />
       <InlineError text={problem} />

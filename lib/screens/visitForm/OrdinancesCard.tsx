@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -6,9 +5,9 @@ import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import type { Place } from "@/models/places/place";
 import { MOST_PER_ORDINANCE, ORDINANCE_NAMES, ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
-import { readCount, type DraftReview, type VisitDraft } from "@/models/visits/visitDraft";
+import { readCount } from "@/models/visits/visitDraft";
+import type { FormProps } from "./useVisitForm";
 
 type CountChange = (type: OrdinanceType, typed: string) => void;
 
@@ -19,7 +18,7 @@ interface StepperProps {
   onChange: CountChange;
 }
 
-const Stepper = memo(function Stepper({ type, typed, problem, onChange }: StepperProps) {
+function Stepper({ type, typed, problem, onChange }: StepperProps) {
   const name = ORDINANCE_NAMES[type].many;
   const count = readCount(typed) || 0;
   const step = (by: number) => onChange(type, String(Math.min(MOST_PER_ORDINANCE, count + by)));
@@ -52,34 +51,19 @@ const Stepper = memo(function Stepper({ type, typed, problem, onChange }: Steppe
       <InlineError text={problem} />
     </View>
   );
-});
-
-interface Props {
-  draft: VisitDraft;
-  place: Place;
-  review: DraftReview;
-  onChange: CountChange;
 }
 
-export function OrdinancesCard({ draft, place, review: { problems, keptOrdinances, clearedOrdinances }, onChange }: Props) {
-  if (place.category === "temple") {
-    return (
-      <Card title="Ordinances">
-        {ORDINANCE_TYPES.map((type) => (
-          <Stepper key={type} type={type} typed={draft.ordinances[type]} problem={problems[type]} onChange={onChange} />
-        ))}
-      </Card>
-    );
-  }
-
-  if (!keptOrdinances && !clearedOrdinances) return null;
+export function OrdinancesCard({ form: { draft, place, review, change } }: FormProps) {
+  const changeCount: CountChange = (type, typed) => change(({ ordinances }) => ({ ordinances: { ...ordinances, [type]: typed } }));
+  const atTemple = place?.category === "temple";
+  if (!atTemple && !review.ordinanceHint) return null;
   return (
     <Card title="Ordinances">
-      {keptOrdinances ? (
-        <AppText>{`This place is no longer listed as a temple. The visit keeps its ${keptOrdinances}.`}</AppText>
-      ) : (
-        <InlineError text={`This place is not a temple, so the visit’s ordinances (${clearedOrdinances}) will be cleared when you save.`} />
-      )}
+      {atTemple &&
+        ORDINANCE_TYPES.map((type) => (
+          <Stepper key={type} type={type} typed={draft.ordinances[type]} problem={review.problems[type]} onChange={changeCount} />
+        ))}
+      {review.ordinanceHint && <AppText tone="muted">{review.ordinanceHint}</AppText>}
     </Card>
   );
 }

@@ -5,38 +5,18 @@ import { InlineError } from "@/components/ui/InlineError";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
 import { VisitPhoto } from "@/components/visits/VisitPhoto";
 import { PhotoPermissionError, type PhotoOrigin } from "@/device/photos/photoPicker";
-import type { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
-import type { VisitDraft } from "@/models/visits/visitDraft";
+import type { FormProps } from "./useVisitForm";
 
-interface Props {
-  draft: VisitDraft;
-  picking: ReturnType<typeof usePickPhoto>;
-  onChange: (photo: string | null) => void;
-}
-
-export function PhotoCard({ draft, picking, onChange }: Props) {
-  const pick = (source: PhotoOrigin) => picking.mutate({ source, draft }, { onSuccess: (picked) => picked && onChange(picked) });
+export function PhotoCard({ form: { draft, picking, change } }: FormProps) {
+  const pick = (origin: PhotoOrigin) => picking.mutate(origin, { onSuccess: (photo) => photo && change({ photo }) });
+  const button = { look: "tinted", className: "grow", disabled: picking.isPending } as const;
   return (
     <Card title="Photo">
       {draft.photo && <VisitPhoto photo={draft.photo} />}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Take photo"
-          icon="camera-outline"
-          look="tinted"
-          className="grow"
-          disabled={picking.isPending}
-          onPress={() => pick("camera")}
-        />
-        <Button
-          label="Choose photo"
-          icon="images-outline"
-          look="tinted"
-          className="grow"
-          disabled={picking.isPending}
-          onPress={() => pick("library")}
-        />
-        {draft.photo && <Button label="Remove photo" look="bare" className="grow" onPress={() => onChange(null)} />}
+        <Button {...button} label="Take photo" icon="camera-outline" onPress={() => pick("camera")} />
+        <Button {...button} label="Choose photo" icon="images-outline" onPress={() => pick("library")} />
+        {draft.photo && <Button {...button} label="Remove photo" look="bare" onPress={() => change({ photo: null })} />}
       </View>
       <InlineError text={picking.problem} />
       {picking.error instanceof PhotoPermissionError && <SystemSettingsButton />}

@@ -6,14 +6,14 @@ import { Card } from "@/components/ui/Card";
 import { PlacePicture } from "@/components/places/PlacePicture";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import type { Place } from "@/models/places/place";
 import { PlacePicker } from "./PlacePicker";
+import type { FormProps } from "./useVisitForm";
 
-export function PlaceCard({ place, onChange }: { place: Place | undefined; onChange: (placeId: string) => void }) {
+export function PlaceCard({ form: { place, change } }: FormProps) {
   const [picking, setPicking] = useState(!place);
   const largeText = useLargeText();
   return (
-    <Card title="Place">
+    <Card>
       {place ? (
         <Tappable aria-label={`${place.name}. Change place`} onPress={() => setPicking(true)} className="flex-row items-center gap-3">
           {!largeText && <PlacePicture place={place} className="h-16 w-16 rounded-field" />}
@@ -27,7 +27,7 @@ export function PlaceCard({ place, onChange }: { place: Place | undefined; onCha
       ) : (
         <Button label="Choose a place" icon="search" look="tinted" onPress={() => setPicking(true)} />
       )}
-      <PlacePicker open={picking} onClose={() => setPicking(false)} onPick={onChange} />
+      <PlacePicker open={picking} onClose={() => setPicking(false)} onPick={(placeId) => change({ placeId })} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { blankDraft } from "@/models/visits/visitDraft";
 import { VisitForm } from "./VisitForm";
 
 export function RecordVisitScreen() {
-  const { place, date } = useLocalSearchParams<{ place?: string; date?: string }>();
+  const { place, date, draft } = useLocalSearchParams<{ place?: string; date?: string; draft?: string }>();
   const [initial] = useState(() => blankDraft(newId(), place ?? null, visitDateSchema.safeParse(date).data ?? today()));
-  return <VisitForm title="Record Visit" initial={initial} stored={null} />;
+  return <VisitForm key={draft} title="Record Visit" initial={initial} stored={null} />;
 }

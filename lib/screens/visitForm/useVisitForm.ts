@@ -1,77 +1,78 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useEffect, useRef, useState } from "react";
+import { useNavigation } from "expo-router";
+import { useEffect, useState } from "react";
 import { useDeleteVisit } from "@/hooks/mutations/visits/useDeleteVisit";
 import { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
-import { useSaveVisit } from "@/hooks/mutations/visits/useSaveVisit";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useSaveVisits } from "@/hooks/mutations/visits/useSaveVisits";
 import { usePlacesById } from "@/hooks/places/usePlaces";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useToday } from "@/hooks/useToday";
 import { formatDate } from "@/models/calendar";
-import type { OrdinanceType, Visit } from "@/models/visits/visit";
-import { draftsDiffer, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
+import type { Visit } from "@/models/visits/visit";
+import { reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
 import { showToast } from "@/stores/toastStore";
-import { parkDraft, parkedDraftStore } from "@/stores/parkedDraftStore";
+import { useDraft } from "./useDraft";
 
 export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
   const navigation = useNavigation();
-  const { resume } = useLocalSearchParams<{ resume?: string }>();
-  const [draft, setDraft] = useState(() => {
-    const parked = resume ? parkedDraftStore.getState().draft : null;
-    return parked && (!stored || parked.id === stored.id) ? parked : initial;
-  });
+  const picking = usePickPhoto();
+  const saving = useSaveVisits(stored !== null);
+  const deleting = useDeleteVisit();
+  const { draft, changed, change, close } = useDraft(initial, picking.isPending);
   const places = usePlacesById();
   const place = draft.placeId === null ? undefined : places?.get(draft.placeId);
   const review = reviewDraft(draft, place, stored, useToday());
-  const { problems, obstacle, visit: input } = review;
-  const picking = usePickPhoto();
-  const saving = useSaveVisit();
-  const deleting = useDeleteVisit();
-  const finished = saving.isSuccess || deleting.isSuccess;
-  const guard = useLeaveGuard(!finished && draftsDiffer(draft, initial));
-  // A second tap can land before the render that disables the button.
-  const inFlight = useRef(false);
-
-  useEffect(() => {
-    if (resume) void parkDraft(null);
-  }, [resume]);
+  const [finished, setFinished] = useState(false);
+  const guard = useLeaveGuard(changed && !finished);
 
   // After the render that lifts the guard.
   useEffect(() => {
     if (finished) navigation.goBack();
   }, [finished, navigation]);
 
+  function finish() {
+    close();
+    setFinished(true);
+  }
+
   function save() {
-    if (!input || inFlight.current) return;
-    inFlight.current = true;
+    if (!review.visit) return;
     deleting.reset();
-    saving.mutate([input], {
-      onError: () => (inFlight.current = false),
-      // An old visit lands far down the list, where nothing else would show that it was saved.
-      onSuccess: (unlocked) => unlocked.length === 0 && showToast(`Saved: ${place?.name}, ${formatDate(input.date)}`),
+    saving.mutate([review.visit], {
+      onSuccess(unlocked) {
+        // An old visit lands far down the list, where nothing else would show that it was saved.
+        if (unlocked.length === 0) showToast(`Saved: ${place?.name}, ${formatDate(draft.date)}`);
+        finish();
+      },
     });
   }
 
   function remove() {
     saving.reset();
-    deleting.mutate(draft.id);
+    deleting.mutate(draft.id, { onSuccess: finish });
+  }
+
+  function discard() {
+    close();
+    guard.leave();
   }
 
   return {
     draft,
+    stored,
     place,
     loaded: places !== undefined,
-    change: (patch: Partial<VisitDraft>) => setDraft((current) => ({ ...current, ...patch })),
-    changeCount: (type: OrdinanceType, typed: string) =>
-      setDraft((current) => ({ ...current, ordinances: { ...current.ordinances, [type]: typed } })),
     review,
-    problems,
-    obstacle,
     failure: saving.problem ?? deleting.problem,
     picking,
-    // A save waits for a photo that is still being prepared.
     busy: picking.isPending || saving.isPending || deleting.isPending || finished,
+    guard,
+    change,
     save,
     remove,
-    guard,
+    discard,
   };
+}
+
+export interface FormProps {
+  form: ReturnType<typeof useVisitForm>;
 }

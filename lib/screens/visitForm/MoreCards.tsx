@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { SwitchRow } from "@/components/ui/Choices";
+import { InlineError } from "@/components/ui/InlineError";
+import { TextField } from "@/components/ui/TextField";
+import { extrasUsedBy, SUGGESTED_TITLES } from "@/models/visits/habits";
+import { describeTimeServed, readTimeServed } from "@/models/visits/timeServed";
+import type { StoredVisit } from "@/models/visits/visit";
+import { readDraft } from "@/models/visits/visitDraft";
+import type { FormProps } from "./useVisitForm";
+
+const TitleCard = ({ form: { draft, review, change } }: FormProps) => (
+  <Card title="Title">
+    <TextField
+      aria-label="Title"
+      placeholder="The occasion"
+      value={draft.title}
+      invalid={review.problems.title !== undefined}
+      onChangeText={(title) => change({ title })}
+    />
+    <InlineError text={review.problems.title} />
+    {draft.title === "" && (
+      <View className="flex-row flex-wrap gap-2">
+        {SUGGESTED_TITLES.map((title) => (
+          <Button key={title} label={title} look="tinted" className="grow" onPress={() => change({ title })} />
+        ))}
+      </View>
+    )}
+    <SwitchRow label="Star this visit" on={draft.starred} onChange={(starred) => change({ starred })} />
+  </Card>
+);
+
+const TimeServedCard = ({ form: { draft, review, change } }: FormProps) => (
+  <Card title="Hours served">
+    {/* Not the decimal keypad, which has no colon. */}
+    <TextField
+      aria-label="Hours served"
+      keyboardType="numbers-and-punctuation"
+      placeholder="4.5 or 4:30"
+      value={draft.minutesServed}
+      invalid={review.problems.minutesServed !== undefined}
+      onChangeText={(minutesServed) => change({ minutesServed })}
+    />
+    <InlineError text={review.problems.minutesServed} />
+    {!review.problems.minutesServed && (
+      <AppText kind="caption" tone="muted">
+        {describeTimeServed(readTimeServed(draft.minutesServed)) || "For a shift as a temple worker or volunteer."}
+      </AppText>
+    )}
+  </Card>
+);
+
+/** The rare fields. They wait behind "More", but for those that this visit or a recent one uses. */
+export function MoreCards({ form, recent }: FormProps & { recent: StoredVisit[] }) {
+  const [open, setOpen] = useState(() => extrasUsedBy([readDraft(form.draft), ...recent]));
+  const hidden = [!open.title && "title, star", !open.timeServed && "hours served"].filter(Boolean);
+  return (
+    <>
+      {open.title && <TitleCard form={form} />}
+      {open.timeServed && <TimeServedCard form={form} />}
+      {hidden.length > 0 && (
+        <Button
+          label={`More: ${hidden.join(", ")}`}
+          icon="chevron-down"
+          look="tinted"
+          onPress={() => setOpen({ ...open, title: true, timeServed: true })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { PillToggle } from "@/components/ui/Choices";
+import { TextField } from "@/components/ui/TextField";
+import { MONTHS } from "@/models/calendar";
+
+const MONTH_NUMBERS = MONTHS.map((_, index) => String(index + 1).padStart(2, "0"));
+
+/** A year, and a month too if the value has a part for one. */
+export function RoughDateInput({ value, onChange }: { value: string; onChange: (date: string) => void }) {
+  const [year, month] = value.split("-");
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <AppText>In the year</AppText>
+        <TextField
+          aria-label="In the year"
+          inputMode="numeric"
+          selectTextOnFocus
+          value={year}
+          onChangeText={(typed) => onChange(typed.normalize("NFKC").replace(/\D/g, "") + (month === undefined ? "" : `-${month}`))}
+          className="min-w-28 flex-1"
+        />
+      </View>
+      {month !== undefined && (
+        <PillToggle
+          label="In the month"
+          options={MONTH_NUMBERS}
+          nameOf={(number) => MONTHS[Number(number) - 1] ?? ""}
+          value={month}
+          onChange={(next) => onChange(`${year}-${next}`)}
+        />
+      )}
+    </>
+  );
+}

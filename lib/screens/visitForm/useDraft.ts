@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { discardPhotos } from "@/journal/photos";
+import { draftsDiffer, type VisitDraft } from "@/models/visits/visitDraft";
+import { findDraft, forgetDraft, keepDraft } from "@/stores/draftStore";
+
+/**
+ * The form's fields. Once changed they are kept as they are typed, so that they outlive the app.
+ * With `atRisk` they are kept even if unchanged.
+ */
+export function useDraft(initial: VisitDraft, atRisk: boolean) {
+  const resumedId = useLocalSearchParams<{ draft?: string }>().draft;
+  const [baseline, setBaseline] = useState(initial);
+  const [draft, setDraft] = useState(() => findDraft(resumedId) ?? initial);
+  const changed = draftsDiffer(draft, baseline);
+
+  const wanted = changed || atRisk;
+  const forget = useEffectEvent(() => !wanted && void forgetDraft(draft.id));
+  useEffect(() => {
+    if (!wanted) return;
+    void keepDraft(draft);
+    return () => void forget();
+  }, [draft, wanted]);
+
+  return {
+    draft,
+    changed,
+    change(patch: Partial<VisitDraft> | ((current: VisitDraft) => Partial<VisitDraft>)) {
+      if ("photo" in patch) void discardPhotos([draft.photo]);
+      setDraft((current) => ({ ...current, ...(typeof patch === "function" ? patch(current) : patch) }));
+    },
+    /** Once the draft is saved or given up. The form carries on, unchanged, with `next`. */
+    close(next = draft) {
+      void forgetDraft(draft.id);
+      if (draft.photo !== baseline.photo) void discardPhotos([draft.photo]);
+      setBaseline(next);
+      setDraft(next);
+    },
+  };
+}
