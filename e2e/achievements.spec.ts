@@ -40,7 +40,7 @@ test("check 12: a delete lowers the counts and keeps the achievement, which can 
   await app.deleteOpenVisit();
   await expect(app.heading("No visits yet")).toBeVisible();
   await app.tab("summary");
-  await expect(app.figure("Temples: 0 / 385")).toBeVisible();
+  await expect(app.figure(`Temples: 0 / ${placesIn("temple").length}`)).toBeVisible();
   await expect(app.figure("Endowments: 0")).toBeVisible();
 
   await app.button(/Latest First temple visit 6 January 2027 · Manti Utah Temple/).click();

@@ -1,5 +1,5 @@
 import { editDatabase } from "../scripts/browserStorage";
-import { expect, MANTI, test, yearlyVisits } from "./support/app";
+import { catalogue, expect, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 
 const column = (database, query) => database.exec(query)[0]?.values.map(([value]) => value) ?? [];
 
@@ -102,7 +102,7 @@ test("corrupt settings fall back one by one, and the journal is untouched", asyn
   await expect(app.radio("Kilometers")).toBeChecked();
   await expect(page.getByRole("switch", { name: "Place photos" })).not.toBeChecked();
   await app.tab("places");
-  await expect(page.getByTestId("place-count")).toContainText("514 places");
+  await expect(page.getByTestId("place-count")).toContainText(`${catalogue.places.length} places`);
   await app.tab("map");
   await expect(app.button(/^Manti Utah Temple\./)).toBeInViewport();
   await app.tab("visits");
@@ -208,6 +208,6 @@ test("a screen that throws shows a way back, and the others still work", async (
     await app.open(path);
     await expect(app.heading("This screen could not be shown")).toBeVisible();
     await app.tap("Go to Summary");
-    await expect(app.figure("Temples: 0 / 385")).toBeVisible();
+    await expect(app.figure(`Temples: 0 / ${placesIn("temple").length}`)).toBeVisible();
   }
 });

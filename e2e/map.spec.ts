@@ -1,4 +1,4 @@
-import { expect, MANTI, test } from "./support/app";
+import { catalogue, expect, MANTI, test } from "./support/app";
 
 const pin = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}\\. `) });
 
@@ -37,7 +37,7 @@ test.describe("near Manti", () => {
     await app.open();
     expect(chunks).toEqual([]);
     await app.tab("map");
-    await expect(page.locator(".leaflet-marker-icon")).toHaveCount(514);
+    await expect(page.locator(".leaflet-marker-icon")).toHaveCount(catalogue.places.length);
     expect(chunks).toHaveLength(1);
 
     await app.tap("Show my location");

@@ -34,8 +34,8 @@ test("check 4: Historical sites and Not visited lists only unvisited historical 
     "/places"
   );
   await filter(app, page, ["Historical sites"], "Not visited");
-  await expect(page.getByTestId("place-count")).toHaveText("107 places · Historical sites · Not visited · Alphabetical");
-  expect((await allNames(app, 107)).sort()).toEqual(unvisited.map(({ name }) => name).sort());
+  await expect(page.getByTestId("place-count")).toHaveText(`${unvisited.length} places · Historical sites · Not visited · Alphabetical`);
+  expect((await allNames(app, unvisited.length)).sort()).toEqual(unvisited.map(({ name }) => name).sort());
 });
 
 test("check 5: Size is largest first with unknowns last, and only for Temples", async ({ app, page }) => {
@@ -65,7 +65,7 @@ test("check 5: Size is largest first with unknowns last, and only for Temples", 
 test("check 6: with location denied, Nearest is disabled with its hint, and quick actions fall back", async ({ app, page }) => {
   await denyLocation(page);
   await app.open("/quick/nearest");
-  await expect(page.getByTestId("place-count")).toHaveText("514 places · Alphabetical");
+  await expect(page.getByTestId("place-count")).toHaveText(`${catalogue.places.length} places · Alphabetical`);
   await app.tap("Sort");
   await expect(app.radio("Nearest")).toBeDisabled();
   await expect(app.text("Allow location to sort by distance")).toBeVisible();
@@ -141,7 +141,7 @@ test("an empty result offers to clear the search and filter", async ({ app, page
   await app.field("Search places").fill("zzz");
   await expect(app.heading("No places match")).toBeVisible();
   await app.tap("Clear search and filter");
-  await expect(page.getByTestId("place-count")).toHaveText("514 places · Alphabetical");
+  await expect(page.getByTestId("place-count")).toHaveText(`${catalogue.places.length} places · Alphabetical`);
 });
 
 test("the list keeps its place while a detail is open", async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { expect, LOGAN, MANTI, test, yearlyVisits } from "./support/app";
+import { expect, LOGAN, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 import { choosePhoto, storedPhotos } from "./support/photos";
 
 test("a first visit unlocks its achievement, and all of it survives a reload", async ({ app, page }) => {
@@ -32,7 +32,7 @@ test("check 2: a temple visit recorded from Place Details shows on Summary", asy
   await app.tap("Back");
   await expect(app.button(/^Manti Utah Temple.*Visited/)).toBeVisible();
   await app.tab("summary");
-  await expect(app.figure("Temples: 1 / 385")).toBeVisible();
+  await expect(app.figure(`Temples: 1 / ${placesIn("temple").length}`)).toBeVisible();
   await expect(app.figure("Endowments: 2")).toBeVisible();
 });
 

@@ -1,8 +1,12 @@
-import { expect, LOGAN, MANTI, test } from "./support/app";
+import { expect, LOGAN, MANTI, placesIn, test } from "./support/app";
 
 test("check 1: a fresh install shows nothing visited, the true totals, and no visits", async ({ app }) => {
   await app.open();
-  for (const label of ["Temples: 0 / 385", "Historical sites: 0 / 108", "Visitors’ centers: 0 / 21"])
+  for (const label of [
+    `Temples: 0 / ${placesIn("temple").length}`,
+    `Historical sites: 0 / ${placesIn("historic").length}`,
+    `Visitors’ centers: 0 / ${placesIn("visitors_center").length}`,
+  ])
     await expect(app.figure(label)).toBeVisible();
   await app.tab("visits");
   await expect(app.heading("No visits yet")).toBeVisible();
@@ -29,7 +33,7 @@ test("check 7: three visits toward a goal of 12 read 3/12 (25%)", async ({ app }
   await app.tab("summary");
   await expect(app.figure("Temple visits: 3/12 (25%)")).toBeVisible();
   await expect(app.text("3 visits in 2027")).toBeVisible();
-  await expect(app.figure("Temples: 2 / 385")).toBeVisible();
+  await expect(app.figure(`Temples: 2 / ${placesIn("temple").length}`)).toBeVisible();
 });
 
 test("goals are added once per type, changed, made primary and removed", async ({ app, page }) => {

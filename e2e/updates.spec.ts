@@ -32,15 +32,19 @@ test("check 11: with the network off, an update says so and changes nothing", as
   await expect(app.text(OFFLINE)).toBeVisible();
   await expect(app.text(/version first/)).toBeVisible();
   await app.tab("places");
-  await expect(page.getByTestId("place-count")).toContainText("514 places");
+  await expect(page.getByTestId("place-count")).toContainText(`${catalogue.places.length} places`);
   expect(feed.requests).toEqual(["/catalogue.json"]);
 });
 
-test("a failed launch check is told after the unlock card, and is tried again at the next launch", async ({ app, page }) => {
+test("a failed launch check is not repeated that day, and is told after the unlock card", async ({ app, page }) => {
   await app.open();
   await expect(app.text(OFFLINE)).toBeVisible();
+  await page.reload();
   await app.record("Manti Utah Temple");
   await expect(app.card).toBeVisible();
+  expect(feed.requests).toHaveLength(1);
+
+  await page.addInitScript(() => (globalThis.clockJump = 25 * 3600_000));
   await page.reload();
   await expect.poll(() => feed.requests.length).toBe(2);
   await expect(app.card).toBeVisible();
@@ -73,7 +77,7 @@ test("an update renames, retires and hides places on open screens, keeps the jou
     { ...logan, id: "odd id/100%?#&", name, lat: 20, lon: -100, website: "javascript:alert(1)", imageUrl: "https://example.org/x.jpg" },
   ]);
   await app.tap("Check for place updates");
-  await expect(app.text("Places were updated.")).toBeVisible();
+  await expect(app.text(`Places were updated: 1 added, 1 changed and ${catalogue.places.length - 1} removed.`)).toBeVisible();
   await app.tab("places");
   await expect
     .poll(async () => (await app.rowTexts("place-row")).join())

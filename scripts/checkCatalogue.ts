@@ -1,7 +1,11 @@
 import { readFileSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import { checkCatalogueSize, readCatalogue } from "@/catalogue/readCatalogue";
+import { changesBetween } from "@/models/places/catalogueChanges";
+import { parseCatalogue } from "@/models/places/catalogueSchema";
 import { CATEGORIES, CATEGORY_NAMES } from "@/models/places/place";
+import { countOf } from "@/models/wording";
+import bundled from "../assets/data/catalogue.json";
 
 const [file] = process.argv.slice(2);
 if (!file) {
@@ -18,6 +22,11 @@ try {
   for (const category of CATEGORIES)
     console.log(`${CATEGORY_NAMES[category].many}: ${places.filter((place) => place.category === category).length}`);
   console.log(`Total: ${places.length}`);
+  const { removed } = changesBetween(parseCatalogue(bundled).places, places);
+  if (removed.length > 0) {
+    console.warn(`Warning: the file lacks ${countOf(removed.length, "id")} that the app has. A place whose id changes counts twice.`);
+    console.warn(removed.map((id) => `  ${id}`).join("\n"));
+  }
 } catch (error) {
   console.error(`${file}: ${(error as Error).message}`);
   process.exitCode = 1;

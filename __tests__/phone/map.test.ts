@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 import { launch, travelTo, withFreshPhone } from "../support/phone";
 import { system } from "../support/phoneSystem";
-import { HOME, MANTI } from "../support/places";
+import { bundledPlaces, HOME, MANTI } from "../support/places";
 
 withFreshPhone();
 
@@ -29,7 +29,7 @@ test("without this platform's key, no map is mounted and the screen points to Pl
 test("every place is a pin on Google's map, hollow once visited, with a callout to its details", async () => {
   const app = await openMap();
   expect(mapOf(app).props.provider).toBe("google");
-  expect(pinsOf(app)).toHaveLength(514);
+  expect(pinsOf(app)).toHaveLength(bundledPlaces.length);
   expect(new Set(pinsOf(app).map(pictureOf)).size).toBe(3);
   await app.act(() => app.save({ id: "a", place: MANTI.id }));
   expect(pictureOf(pinOf(app, MANTI))).toMatch(/temple-visited\.png$/);

@@ -40,6 +40,7 @@ export function restart() {
 
 export async function eraseDevice(databaseBytes = undefined) {
   await replaceFile(databaseBytes);
+  globalThis.asyncItems?.clear();
   storage.files.clear();
   storage.folders.clear();
   Object.assign(storage, { full: false, document: "file:///documents" });

@@ -90,7 +90,6 @@ export const waitMinutes = (minutes) => jest.setSystemTime(Date.now() + minutes 
 export function withFreshPhone() {
   beforeEach(async () => {
     await eraseDevice();
-    globalThis.asyncItems?.clear();
     resetSystem();
     jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
   });

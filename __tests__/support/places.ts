@@ -1,6 +1,7 @@
 import catalogue from "../../assets/data/catalogue.json";
 
 export const bundledPlaces = catalogue.places;
+export const placesIn = (category) => bundledPlaces.filter((place) => place.category === category);
 export const placeNamed = (name) => bundledPlaces.find((place) => place.name === name);
 
 export const MANTI = placeNamed("Manti Utah Temple");

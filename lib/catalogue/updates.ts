@@ -1,10 +1,13 @@
 import { read } from "@/db/connection";
-import { selectCatalogueStamp } from "@/db/places";
+import { selectPlaces } from "@/db/places";
 import { applyCatalogue } from "@/journal/catalogue";
+import { DAY_MS } from "@/models/calendar";
 import { explain } from "@/models/errors";
+import { changesBetween, describeChanges } from "@/models/places/catalogueChanges";
+import { isInCatalogue } from "@/models/places/place";
+import { useSettingsStore } from "@/stores/settingsStore";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { fetchCatalogue, FeedUnreachableError } from "./fetchCatalogue";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface UpdateOutcome {
   succeeded: boolean;
@@ -12,12 +15,14 @@ interface UpdateOutcome {
 }
 
 async function update(url: string): Promise<UpdateOutcome> {
+  await useSettingsStore.load();
+  await runIgnoringErrors(() => useSettingsStore.save({ lastCheck: Date.now() }));
   try {
     const catalogue = await fetchCatalogue(url);
-    const before = await read(selectCatalogueStamp);
+    const before = (await read(selectPlaces)).filter(isInCatalogue);
     // Applied even under the same version, which its keeper may have forgotten to change.
     await applyCatalogue(catalogue, "feed");
-    return { succeeded: true, message: before?.version === catalogue.version ? "Places are up to date." : "Places were updated." };
+    return { succeeded: true, message: describeChanges(changesBetween(before, catalogue.places)) };
   } catch (error) {
     return {
       succeeded: false,
@@ -31,9 +36,9 @@ let running: Promise<UpdateOutcome> | undefined;
 /** Joins a check that is already under way, so that an older reply can never land after a newer one. */
 export const checkForUpdates = (url: string) => (running ??= update(url).finally(() => (running = undefined)));
 
-/** Checks unless a check succeeded within the last day. A check dated in the future means the clock was changed. */
+/** Checks unless the feed was asked within the last day, with or without success. A check dated in the future means the clock was changed. */
 export async function checkIfDue(url: string) {
-  const stamp = await read(selectCatalogueStamp);
-  const age = stamp?.origin === "feed" ? Date.now() - Date.parse(stamp.appliedAt) : Infinity;
+  await useSettingsStore.load();
+  const age = Date.now() - useSettingsStore.getState().lastCheck;
   return age >= 0 && age < DAY_MS ? null : checkForUpdates(url);
 }

@@ -28,10 +28,13 @@ interface CatalogueStamp {
   version: string;
   origin: CatalogueOrigin;
   appliedAt: string;
+  bundledVersion: string | null;
 }
 
 export const selectCatalogueStamp = async (sql: Sql) =>
-  (await sql.all<CatalogueStamp>("SELECT version, origin, appliedAt FROM catalogue"))[0] ?? null;
+  (await sql.all<CatalogueStamp>("SELECT version, origin, appliedAt, bundledVersion FROM catalogue"))[0] ?? null;
+
+export const storeBundledVersion = (sql: Sql, version: string) => sql.run("UPDATE catalogue SET bundledVersion = ?", version);
 
 const COLUMNS = Object.keys(entrySchema.shape);
 
@@ -48,7 +51,8 @@ export async function storeCatalogue(sql: Sql, { version, places }: Catalogue, o
   await sql.run("UPDATE places SET retired = 1 WHERE own = 0");
   await sql.run(UPSERT_ENTRIES, 0, JSON.stringify(places));
   await sql.run(
-    "REPLACE INTO catalogue (single, version, origin, appliedAt) VALUES (1, ?, ?, ?)",
+    `INSERT INTO catalogue (single, version, origin, appliedAt) VALUES (1, ?1, ?2, ?3)
+     ON CONFLICT DO UPDATE SET version = ?1, origin = ?2, appliedAt = ?3`,
     version,
     origin,
     new Date().toISOString()

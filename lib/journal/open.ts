@@ -1,20 +1,29 @@
 import { read, write } from "@/db/connection";
-import { selectCatalogueStamp } from "@/db/places";
+import { selectCatalogueStamp, selectPlaces, storeBundledVersion } from "@/db/places";
 import { selectQuotes, storeQuotes } from "@/db/quotes";
+import { isNewerThan } from "@/models/places/catalogueChanges";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
+import { isInCatalogue, type CatalogueOrigin } from "@/models/places/place";
 import bundledCatalogue from "../../assets/data/catalogue.json";
 import bundledQuotes from "../../assets/data/quotes.json";
 import { reevaluate } from "./achievements";
 import { applyCatalogue } from "./catalogue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
+/** Once for each build. Its catalogue replaces a feed's only if it is newer, since that feed may have died. */
+async function considerBundled(origin: CatalogueOrigin | undefined) {
+  const bundled = parseCatalogue(bundledCatalogue);
+  if (origin !== "feed" || isNewerThan(bundled.places, (await read(selectPlaces)).filter(isInCatalogue)))
+    await applyCatalogue(bundled, "bundled");
+  await write((sql) => storeBundledVersion(sql, bundled.version));
+}
+
 /** Opens the database and brings it up to this release: its catalogue, quotes and achievements. */
 export async function openJournal() {
   const stamp = await read(selectCatalogueStamp);
-  const applyBundled = () => applyCatalogue(parseCatalogue(bundledCatalogue), "bundled");
   // Only the first seeding is essential. The rest can wait for the next launch, so a full phone still opens its journal.
-  if (!stamp) await applyBundled();
-  else if (stamp.origin === "bundled" && stamp.version !== bundledCatalogue.version) await runIgnoringErrors(applyBundled);
+  if (!stamp) await considerBundled(undefined);
+  else if (stamp.bundledVersion !== bundledCatalogue.version) await runIgnoringErrors(() => considerBundled(stamp.origin));
   await runIgnoringErrors(() =>
     write(async (sql) => {
       if (JSON.stringify(await selectQuotes(sql)) !== JSON.stringify(bundledQuotes)) await storeQuotes(sql, bundledQuotes);

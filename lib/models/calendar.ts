@@ -9,6 +9,8 @@ export type VisitDate = string;
 /** A calendar year, or the whole journal. */
 export type Period = number | "overall";
 
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
 export const MONTHS = "January February March April May June July August September October November December".split(" ");
 const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 

@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   reminderDelayMin: z.literal(REMINDER_DELAYS).catch(30),
   /** Why reminders were last turned off for the user. */
   missingPermission: z.enum(REMINDER_PERMISSIONS).nullable().catch(null),
+  /** When the feed was last asked. */
+  lastCheck: z.number().catch(0),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

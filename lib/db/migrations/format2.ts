@@ -96,6 +96,9 @@ export const FORMAT_2 = [
   "DROP TABLE achievements",
   "ALTER TABLE newAchievements RENAME TO achievements",
 
+  // The version that came with the build that last opened the journal, whether or not it was applied.
+  "ALTER TABLE catalogue ADD COLUMN bundledVersion TEXT",
+
   "DROP INDEX oneMarkedGoalPerYear",
   "ALTER TABLE goals RENAME COLUMN marked TO isPrimary",
   "CREATE UNIQUE INDEX onePrimaryGoalPerYear ON goals (year) WHERE isPrimary = 1",

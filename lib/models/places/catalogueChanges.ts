@@ -1,0 +1,28 @@
+import { formatCount, listOf } from "../wording";
+import type { CatalogueEntry } from "./place";
+
+const latestUpdate = (places: CatalogueEntry[]) => places.reduce((latest, { updatedAt }) => Math.max(latest, Date.parse(updatedAt)), 0);
+
+export const isNewerThan = (places: CatalogueEntry[], others: CatalogueEntry[]) => latestUpdate(places) > latestUpdate(others);
+
+const differs = (before: CatalogueEntry, after: CatalogueEntry) =>
+  (Object.keys(after) as (keyof CatalogueEntry)[]).some((field) => field !== "updatedAt" && String(before[field]) !== String(after[field]));
+
+/** The ids that one catalogue adds to another, changes and removes. */
+export function changesBetween(before: CatalogueEntry[], after: CatalogueEntry[]) {
+  const left = new Map(before.map((place) => [place.id, place]));
+  const added: string[] = [];
+  const changed: string[] = [];
+  for (const place of after) {
+    const earlier = left.get(place.id);
+    if (!earlier) added.push(place.id);
+    else if (differs(earlier, place)) changed.push(place.id);
+    left.delete(place.id);
+  }
+  return { added, changed, removed: [...left.keys()] };
+}
+
+export function describeChanges(changes: ReturnType<typeof changesBetween>) {
+  const parts = Object.entries(changes).flatMap(([what, ids]) => (ids.length > 0 ? `${formatCount(ids.length)} ${what}` : []));
+  return parts.length > 0 ? `Places were updated: ${listOf(parts)}.` : "Places are up to date.";
+}
