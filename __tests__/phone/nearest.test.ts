@@ -44,3 +44,17 @@ test("a later Nearest sorts at once from the last position, and again when the f
   await settle(FIX_MS);
   expect(topRow(app)).toHaveTextContent(/^Logan Utah Temple/);
 });
+
+test("distances follow the user, on returning to Places and while it stays open", async () => {
+  await travelTo(HOME);
+  const app = await launch("/places");
+  await chooseNearest(app);
+  await app.tab("visits");
+  await travelTo(LOGAN);
+  await app.tab("places");
+  expect(topRow(app)).toHaveTextContent(/^Logan Utah Temple/);
+
+  await travelTo(HOME);
+  await settle(72_000);
+  expect(topRow(app)).toHaveTextContent(/^Manti Utah Temple/);
+});

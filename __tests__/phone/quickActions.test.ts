@@ -62,7 +62,7 @@ test("without location, Nearest Places is alphabetical and Nearest is disabled",
   expect(app.shows(/places · Alphabetical\sAllow location to sort by distance/)).toBe(true);
   await app.press(/Sort/);
   expect(app.screen.getByRole("radio", { name: /Nearest/ })).toBeDisabled();
-  expect(app.shows("Allow location to sort by distance")).toBe(true);
+  expect(app.shows("Open phone settings")).toBe(true);
 });
 
 test("an action never discards a changed form without asking", async () => {

@@ -8,6 +8,8 @@ export const QUICK_ACTIONS = [
   { id: "record", title: "Record Visit", symbol: "square.and.pencil" },
 ] as const;
 
+export type QuickAction = (typeof QUICK_ACTIONS)[number];
+
 const PRESET_WITHIN_KM = 1;
 
 /** `chance` is from 0 up to 1. */

@@ -13,7 +13,11 @@ export const usePlaceListStore = savedStore(
   })
 );
 
-export const usePlaceSearchStore = create(() => ({ typed: "" }));
+export const usePlaceSearchStore = create(() => ({
+  typed: "",
+  /** How often the list was started afresh, which also returns it to its top. */
+  resets: 0,
+}));
 
 /** An order that the resulting filter does not offer falls back to Alphabetical. */
 export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder }>) {
@@ -22,6 +26,6 @@ export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder 
 }
 
 export function showAllPlaces() {
-  usePlaceSearchStore.setState({ typed: "" });
+  usePlaceSearchStore.setState(({ resets }) => ({ typed: "", resets: resets + 1 }));
   arrangePlaces({ categories: [], visited: "all" });
 }

@@ -1,11 +1,20 @@
 import { queryOptions, useMutation, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { findLocationStatus } from "@/device/location";
 import type { LocationStatus } from "@/models/geo";
 import { appQueryClient } from "@/query/client";
 
+const REFRESH_MS = 60_000;
+
 const find = (ask: boolean) => findLocationStatus(ask).catch((): LocationStatus => ({ state: "no-fix" }));
 
-const locationQuery = queryOptions({ queryKey: ["location"], queryFn: () => find(false), staleTime: 0, refetchOnWindowFocus: true });
+const locationQuery = queryOptions({
+  queryKey: ["location"],
+  queryFn: () => find(false),
+  staleTime: 0,
+  refetchOnWindowFocus: true,
+  refetchInterval: REFRESH_MS,
+});
 
 /** Takes a fresh position, prompting for permission if the user has not been asked. */
 export async function askForLocation() {
@@ -15,9 +24,9 @@ export async function askForLocation() {
   return location;
 }
 
-/** Never prompts by itself; `ask` does. */
+/** Follows the user while the screen is in front. Never prompts by itself; `ask` does. */
 export function useLocationStatus() {
-  const { data } = useQuery(locationQuery);
+  const { data } = useQuery({ ...locationQuery, enabled: useIsFocused() });
   const { mutateAsync, isPending } = useMutation({ mutationFn: askForLocation });
   const here = data?.state === "known" ? data.point : null;
   return {

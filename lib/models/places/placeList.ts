@@ -20,6 +20,16 @@ export const ORDER_NAMES: Record<PlaceOrder, string> = {
   size: "Size",
 };
 
+const ALLOW_LOCATION = "Allow location to sort by distance";
+
+export const NEAREST_HINTS = {
+  known: undefined,
+  unasked: ALLOW_LOCATION,
+  denied: ALLOW_LOCATION,
+  searching: "Finding your location…",
+  "no-fix": "Your location could not be found. Check that location is turned on, then choose Nearest again.",
+};
+
 export interface PlaceFilter {
   /** None chosen means all. */
   categories: Category[];

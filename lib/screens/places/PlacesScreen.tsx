@@ -12,19 +12,19 @@ import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { CATEGORY_NAMES } from "@/models/places/place";
-import { filterPlaces, ORDER_NAMES, sortPlaces, VISITED_NAMES } from "@/models/places/placeList";
+import { filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces, VISITED_NAMES } from "@/models/places/placeList";
 import { searchIn } from "@/models/search";
 import { countOf } from "@/models/wording";
 import { showAllPlaces, usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
 import { CatalogueRow } from "./CatalogueRow";
 import { FilterSheet } from "./FilterSheet";
 import { PhotoOffer } from "./PhotoOffer";
-import { NEAREST_HINTS, SortSheet } from "./SortSheet";
+import { SortSheet } from "./SortSheet";
 
 export function PlacesScreen() {
   const listed = useListedPlaces();
   const { categories, visited, order: chosenOrder } = usePlaceListStore();
-  const typed = usePlaceSearchStore((state) => state.typed);
+  const { typed, resets } = usePlaceSearchStore();
   const search = useSettledSearch(typed);
   const location = useLocationStatus();
   const { here } = location;
@@ -69,7 +69,7 @@ export function PlacesScreen() {
     >
       {listed && places ? (
         <LongList
-          scrollResetKey={`${description} ${search}`}
+          scrollResetKey={`${description} ${search} ${resets}`}
           data={places}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <CatalogueRow place={item} visited={listed.visits.has(item.id)} here={here} order={order} />}

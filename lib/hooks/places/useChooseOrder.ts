@@ -1,0 +1,24 @@
+import { startTransition, useEffect, useRef } from "react";
+import type { PlaceOrder } from "@/models/places/placeList";
+import { arrangePlaces } from "@/stores/placeListStore";
+import type { useLocationStatus } from "./useLocationStatus";
+
+/** Applies an order and closes its menu. Nearest first needs a position; another choice, or closing the menu meanwhile, wins. */
+export function useChooseOrder({ here, ask }: ReturnType<typeof useLocationStatus>, menu: { open: boolean; onClose: () => void }) {
+  const wanted = useRef<PlaceOrder>(null);
+  useEffect(() => {
+    wanted.current = null;
+  }, [menu.open]);
+
+  return async (order: PlaceOrder) => {
+    wanted.current = order;
+    if (order === "nearest") {
+      const finding = ask();
+      // With a position already, sort at once and let the fresh one follow.
+      if (!here && ((await finding).state !== "known" || wanted.current !== order)) return;
+    }
+    arrangePlaces({ order });
+    // The new order is drawn before the menu starts to slide.
+    startTransition(menu.onClose);
+  };
+}
