@@ -90,3 +90,13 @@ test("an old crossing reads as a memory, and today's as news", () => {
   expect(announcementOf(unlocked, "2006-03-11")).toBe("Reached today, 11 March 2006, at Manti Utah Temple.");
   expect([2, 11, 13, 23, 101, 112, 1000].map(ordinal)).toEqual(["2nd", "11th", "13th", "23rd", "101st", "112th", "1,000th"]);
 });
+
+test("the latest achievement follows the order of entry within a day, and is never a kept one", async () => {
+  const app = await emptyJournal();
+  await app.save(...[1, 2, 3, 4, 5].map((n) => ({ id: `h${n}`, place: `h${n}` })), { id: "a", place: "t1" });
+  expect(app.latestOf(await app.achievements()).id).toBe("visits-1");
+  await app.save({ id: "a", place: "t1", ordinances: { endowment: 500 } });
+  await app.save({ id: "a", place: "t1", ordinances: { endowment: 5 } });
+  const achievements = await app.achievements();
+  expect([app.latestOf(achievements), ...app.unlockedByVisit(achievements, "a")].map(({ id }) => id)).toEqual(["visits-1", "visits-1"]);
+});

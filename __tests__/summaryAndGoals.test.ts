@@ -39,12 +39,16 @@ test("goals count the year's temple visits or one ordinance, and there is one pe
   await app.setGoal({ year: 2020, type: "endowment", target: 2 });
   await app.setGoal({ year: 2020, type: "visits", target: 3 });
   await app.setGoal({ year: 2021, type: "visits", target: 52 });
-  expect((await goals(2020)).map(goalReading)).toEqual(["2/3 (66%)", "3/2 (100%)"]);
-  expect((await goals(2021)).map(goalReading)).toEqual(["1/52 (1%)"]);
+  expect((await goals(2020)).map(goalReading)).toEqual(["2/3 (67%)", "3/2 (100%)"]);
+  expect((await goals(2021)).map(goalReading)).toEqual(["1/52 (2%)"]);
 });
 
-test("a percentage that is whole is not rounded below itself", () => {
-  expect([29, 57, 58].map((progress) => goalReading({ progress, target: 100 }))).toEqual(["29/100 (29%)", "57/100 (57%)", "58/100 (58%)"]);
+test.each([
+  [1, 6, "1/6 (17%)"],
+  [29, 100, "29/100 (29%)"],
+  [998, 999, "998/999 (99%)"],
+])("%i of %i reads %s", (progress, target, reading) => {
+  expect(goalReading({ progress, target })).toBe(reading);
 });
 
 test.each([0, 1000, 2.5, -3, NaN])("a target of %p is refused", async (target) => {

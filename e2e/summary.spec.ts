@@ -54,7 +54,7 @@ test("goals are added once per type, changed, made primary and removed", async (
   await expect(app.field("Target")).toHaveValue("52");
   await app.fill({ Target: 90 });
   await app.finishSheet(app.button("Save goal"));
-  await expect(app.figure("Sealings: 60/90 (66%)")).toBeVisible();
+  await expect(app.figure("Sealings: 60/90 (67%)")).toBeVisible();
   await app.tap("Add a goal");
   await expect(app.sheet.getByRole("radio")).toHaveText([/Baptisms/, /Confirmations/, /Initiatories/, /Endowments/]);
   await app.finishSheet(app.button("Close"));

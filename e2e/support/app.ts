@@ -70,7 +70,7 @@ function appOn(page) {
     /** Records a visit from the Visits tab. */
     async record(name, fields = {}) {
       await app.tab("visits");
-      await app.tap("Add a visit");
+      await app.tap(/^(Add a visit|Record Visit)$/);
       await app.pickPlace(name, name);
       await app.fill(fields);
       await app.save();

@@ -23,7 +23,7 @@ export async function tourEveryScreen(app, page, look) {
   await app.tab("visits");
   await at("empty visits", app.heading("No visits yet"));
 
-  await app.tap("Add a visit");
+  await app.tap("Record Visit");
   await at("picker", app.rows("place-choice"));
   await app.pickPlace("kinshasa", "Kinshasa Democratic Republic of the Congo Temple");
   await app.fill({ Confirmations: 120, Date: "2030-01-01", Notes: "A long drive and a quiet morning." });

@@ -39,11 +39,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <ScreenFrame title="Sorry">
       <Page>
-        <EmptyState
-          icon="alert-circle-outline"
-          title="This screen could not be shown"
-          message={`Your saved visits are safe.\n\n${explain(error)}`}
-        >
+        <EmptyState icon="alert-circle-outline" title="This screen could not be shown" message={explain(error)}>
           <Button label="Try again" onPress={() => void tryAgain()} />
           <Button label="Go to Summary" look="tinted" onPress={goToSummary} />
         </EmptyState>

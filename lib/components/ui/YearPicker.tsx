@@ -1,5 +1,5 @@
-import { memo, startTransition, useDeferredValue, useState } from "react";
-import { View } from "react-native";
+import { startTransition, useDeferredValue, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
 import type { Period } from "@/models/calendar";
 import { Tappable } from "./Tappable";
 import { ChoiceRow } from "./Choices";
@@ -7,19 +7,8 @@ import { Icon } from "./Icon";
 import { Sheet } from "./Sheet";
 import { AppText } from "./AppText";
 
-interface OptionProps<Value> {
-  period: Value;
-  label: string;
-  chosen: boolean;
-  onChoose: (period: Value) => void;
-}
-
-function PeriodOption<Value>({ period, onChoose, ...row }: OptionProps<Value>) {
-  return <ChoiceRow {...row} onPress={() => onChoose(period)} />;
-}
-
-// A lifetime has dozens of years, of which a choice changes two.
-const Option = memo(PeriodOption) as typeof PeriodOption;
+/** Leaves a row or two above the chosen one. */
+const ABOVE_CHOSEN = 96;
 
 interface Props<Value> {
   options: Value[];
@@ -31,6 +20,7 @@ interface Props<Value> {
 
 export function YearPicker<Value extends Period>({ options, value, onChange, onOpen, overallName = "Overall" }: Props<Value>) {
   const [open, setOpen] = useState(false);
+  const list = useRef<ScrollView>(null);
   const ticked = useDeferredValue(value);
   const nameOf = (period: Period) => (period === "overall" ? overallName : String(period));
 
@@ -57,12 +47,23 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
         </AppText>
         <Icon name="chevron-down" size={20} />
       </Tappable>
-      <Sheet title="Choose a year" open={open} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label="Year">
-          {options.map((period) => (
-            <Option key={period} period={period} label={nameOf(period)} chosen={period === ticked} onChoose={choose} />
-          ))}
-        </View>
+      <Sheet scrollsItself title="Choose a year" open={open} onClose={() => setOpen(false)}>
+        <ScrollView ref={list}>
+          <View role="radiogroup" aria-label="Year" className="px-4 pb-5">
+            {options.map((period) => (
+              <View
+                key={period}
+                onLayout={
+                  period === ticked
+                    ? ({ nativeEvent }) => list.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_CHOSEN), animated: false })
+                    : undefined
+                }
+              >
+                <ChoiceRow label={nameOf(period)} chosen={period === ticked} onPress={() => choose(period)} />
+              </View>
+            ))}
+          </View>
+        </ScrollView>
       </Sheet>
     </>
   );

@@ -21,7 +21,9 @@ export const goalTargetSchema = z.int(TARGET_RULE).min(1, TARGET_RULE).max(999, 
 
 export const goalName = (type: GoalType) => (type === "visits" ? "Temple visits" : ORDINANCE_NAMES[type].many);
 
-export const percentOf = ({ progress, target }: TrackedGoal) => Math.min(100, Math.floor((progress * 100) / target));
+/** Rounded, though never up to 100. */
+export const percentOf = ({ progress, target }: TrackedGoal) =>
+  Math.min(progress < target ? 99 : 100, Math.round((progress * 100) / target));
 
 export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}/${goal.target} (${percentOf(goal)}%)`;
 

@@ -1,6 +1,6 @@
-import { useMemo, useState } from "react";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { YearPicker } from "@/components/ui/YearPicker";
+import { useChosenPeriod } from "@/hooks/useChosenPeriod";
 import { readPeriodsAhead, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
 import type { Period } from "@/models/calendar";
@@ -12,22 +12,13 @@ import { QuoteCard } from "./QuoteCard";
 export function SummaryScreen() {
   const thisYear = useThisYear();
   const years = useJournalYears();
-  const options = useMemo((): Period[] => ["overall", ...years], [years]);
-  // Null follows the calendar into a new year.
-  const [chosen, setChosen] = useState<Period | null>(null);
-  const period = chosen !== null && options.includes(chosen) ? chosen : thisYear;
+  const options: Period[] = ["overall", ...years];
+  const [period, setPeriod] = useChosenPeriod(options, thisYear);
 
   return (
     <ScreenFrame
       title="Summary"
-      controls={
-        <YearPicker
-          options={options}
-          value={period}
-          onOpen={() => void readPeriodsAhead(options)}
-          onChange={(next) => setChosen(next === thisYear ? null : next)}
-        />
-      }
+      controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setPeriod} />}
     >
       <Page>
         <QuoteCard />

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
@@ -14,6 +13,7 @@ import { FLOATING_SHADOW } from "@/config/palette";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
+import { useChosenPeriod } from "@/hooks/useChosenPeriod";
 import { useNewestVisits, useVisitsPerYear } from "@/hooks/visits/useVisits";
 import { yearOf, type Period } from "@/models/calendar";
 import type { Visit } from "@/models/visits/visit";
@@ -39,11 +39,10 @@ export function VisitsScreen() {
   const years = useVisitsPerYear();
   const places = usePlacesById();
   const achievements = useAchievements();
-  const [chosen, setChosen] = useState<Period>("overall");
   const options: Period[] = ["overall", ...(years?.map(({ year }) => year) ?? [])];
-  const period = options.includes(chosen) ? chosen : "overall";
+  const [period, setChosen] = useChosenPeriod(options, "overall");
   const { visits, loadMore } = useNewestVisits(period);
-  const rows = useMemo(() => visits && withYears(visits), [visits]);
+  const rows = visits && withYears(visits);
   const loaded = rows && years && places && achievements;
 
   return (
@@ -78,14 +77,16 @@ export function VisitsScreen() {
           <Placeholder blocks={5} />
         </Page>
       )}
-      <Tappable
-        aria-label="Add a visit"
-        onPress={record}
-        className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-emphasis"
-        style={FLOATING_SHADOW}
-      >
-        <Icon name="add" tone="on-emphasis" size={36} />
-      </Tappable>
+      {!!years?.length && (
+        <Tappable
+          aria-label="Add a visit"
+          onPress={record}
+          className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-emphasis"
+          style={FLOATING_SHADOW}
+        >
+          <Icon name="add" tone="on-emphasis" size={36} />
+        </Tappable>
+      )}
     </ScreenFrame>
   );
 }
