@@ -2,4 +2,6 @@
 
 export const guardPage = (_onBack: () => void): (() => void) | undefined => undefined;
 
+export const askToKeepStorage = async () => true;
+
 export const reloadPage: (() => void) | null = null;

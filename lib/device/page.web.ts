@@ -18,3 +18,8 @@ export function guardPage(onBack: () => void) {
 
 /** expo-sqlite's worker cannot recover from a failed start, so trying again takes a new page. */
 export const reloadPage = () => window.location.reload();
+
+let asking: Promise<boolean> | undefined;
+
+/** Unless it agrees, a browser may clear the journal when space is short. It is asked once for each visit to the page. */
+export const askToKeepStorage = () => (asking ??= navigator.storage.persist());

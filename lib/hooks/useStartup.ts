@@ -7,7 +7,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { FONTS } from "@/config/palette";
 import { onForeground } from "@/device/lifecycle";
-import { reloadPage } from "@/device/page";
+import { askToKeepStorage, reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
 import { refreshAfter } from "@/query/topics";
@@ -28,6 +28,7 @@ export function useStartup() {
   const settled = !isPending && (fontsLoaded || fontError !== null);
 
   useEffect(() => onCommit(refreshAfter), []);
+  useEffect(() => onCommit((change) => (change === "visits" || change === "goals") && askToKeepStorage()), []);
   useEffect(() => onForeground(() => focusManager.onFocus()), []);
   useEffect(() => {
     if (settled) SplashScreen.hide();
