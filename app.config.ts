@@ -87,7 +87,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "Your location is used to show the nearest places and where you are on the map.",
         locationAlwaysAndWhenInUsePermission: REMINDER_LOCATION,
         locationAlwaysPermission: REMINDER_LOCATION,
-        motionUsagePermission: false,
+        // The app never asks, but expo-location links CoreMotion, and Apple refuses an upload without this text.
+        motionUsagePermission: "Motion is used to tell when you leave a temple or site. It stays on this phone.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,

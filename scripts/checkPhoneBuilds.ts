@@ -33,7 +33,7 @@ function checkIos(folder: string) {
   const info = plist.parse(text("TempleVisitTracker/Info.plist"));
   assert.deepEqual(info.UIBackgroundModes, ["location"]);
   assert.equal(info.GMSApiKey, KEYS.GOOGLE_MAPS_IOS_KEY);
-  const uses = ["Camera", "LocationAlwaysAndWhenInUse", "LocationAlways", "LocationWhenInUse", "PhotoLibrary"].map(
+  const uses = ["Camera", "LocationAlwaysAndWhenInUse", "LocationAlways", "LocationWhenInUse", "Motion", "PhotoLibrary"].map(
     (use) => `NS${use}UsageDescription`
   );
   assert.deepEqual(

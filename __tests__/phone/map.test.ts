@@ -28,7 +28,7 @@ test("without this platform's key, no map is mounted and the screen points to Pl
 
 test("every place is a pin on Google's map, hollow once visited, with a callout to its details", async () => {
   const app = await openMap();
-  expect(mapOf(app).props.provider).toBe("google");
+  expect(mapOf(app).props).toMatchObject({ provider: "google", userInterfaceStyle: "light" });
   expect(pinsOf(app)).toHaveLength(bundledPlaces.length);
   expect(new Set(pinsOf(app).map(pictureOf)).size).toBe(3);
   await app.act(() => app.save({ id: "a", place: MANTI.id }));

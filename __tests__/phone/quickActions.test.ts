@@ -6,9 +6,12 @@ import { HOME, MANTI } from "../support/places";
 withFreshPhone();
 
 const choose = (app, title) =>
-  app.act(() =>
-    system.process.actionListeners.forEach((listener) => listener(system.quickActions.find((action) => action.title === title)))
-  );
+  app.act(() => {
+    const action = system.quickActions.find((one) => one.title === title);
+    // Android records every new intent's action as well as sending it.
+    if (Platform.OS === "android") system.launchAction = action;
+    system.process.actionListeners.forEach((listener) => listener(action));
+  });
 
 test("a cold start by Record Visit presets the place within 1 km, once, and leaving lands in the app", async () => {
   await travelTo({ lat: MANTI.lat + 0.008, lon: MANTI.lon });
@@ -43,6 +46,25 @@ test("an action closes an open sheet before it opens its screen", async () => {
   await choose(app, "Random Place");
   await app.press("Back");
   expect([app.router.getPathname(), app.shows("Filter places")]).toEqual(["/places", false]);
+});
+
+test("an action that was handled is not replayed when the screens are mounted again", async () => {
+  const app = await launch();
+  await choose(app, "Random Place");
+  await app.router.unmountAsync();
+  await app.mount();
+  expect(app.router.getPathname()).toBe("/");
+});
+
+test("a start in the background holds the launch tasks until the app is opened", async () => {
+  system.appState = "background";
+  system.build = { feedUrl: "https://feed.example/catalogue.json" };
+  const fetch = jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("offline"));
+  const app = await launch();
+  expect([fetch.mock.calls.length, system.quickActions.length]).toEqual([0, 0]);
+  await app.foreground();
+  expect([fetch.mock.calls.length, system.quickActions.length]).toEqual([1, 3]);
+  fetch.mockRestore();
 });
 
 if (Platform.OS === "android") {

@@ -180,3 +180,13 @@ test("returning to the app registers again, and turns reminders off if a permiss
   await app.foreground();
   expect([isOn(app), app.shows(/notifications are not allowed/), waiting(), system.registeredTasks.size]).toEqual([false, true, [], 0]);
 });
+
+test("switching the phone's location off for a while leaves reminders on", async () => {
+  const app = await turnOn();
+  system.locationOn = false;
+  await app.foreground();
+  system.locationOn = true;
+  await app.foreground();
+  await visit(MANTI);
+  expect([isOn(app), waiting().length]).toEqual([true, 1]);
+});

@@ -33,6 +33,7 @@ export async function startHeadless() {
   await killApp();
   const journal = restart();
   const { AppRegistry, AppState, Linking, NativeModules } = jest.requireActual("react-native");
+  AppState.currentState = system.appState;
   AppState.addEventListener = (_, listener) => listen(system.process.appStateListeners, listener);
   Linking.openURL = async (url) => void system.openedLinks.push(url);
   Linking.openSettings = async () => void system.openedLinks.push("settings");

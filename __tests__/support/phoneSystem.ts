@@ -1,5 +1,7 @@
 // The operating system's side of the fakes in __mocks__. It outlives the app's process.
 const freshSystem = () => ({
+  platform: process.env.EXPO_OS,
+  appState: "active",
   build: {},
   position: null,
   fixMs: 0,
@@ -39,7 +41,8 @@ export const resetSystem = () => Object.assign(system, freshSystem());
 
 export function permission(name, ask) {
   if (ask) system.permissions[name] ??= system.answers[name];
-  const status = system.permissions[name] ?? "undetermined";
+  const switchedOff = system.platform === "ios" && !system.locationOn && ["location", "background"].includes(name);
+  const status = switchedOff ? "denied" : (system.permissions[name] ?? "undetermined");
   return { status, granted: status === "granted", canAskAgain: status === "undetermined", expires: "never" };
 }
 

@@ -5,3 +5,5 @@ export function onForeground(listener: () => void) {
   const subscription = AppState.addEventListener("change", (state) => state === "active" && listener());
   return () => subscription.remove();
 }
+
+export const isInBackground = () => AppState.currentState === "background";

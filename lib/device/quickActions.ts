@@ -20,6 +20,10 @@ function takeLaunchAction() {
 export function onQuickAction(listener: (id: string) => void) {
   const launchAction = takeLaunchAction();
   if (launchAction) listener(launchAction);
-  const subscription = QuickActions.addListener(({ id }) => listener(id));
+  const subscription = QuickActions.addListener(({ id }) => {
+    // Android also records it, in case the app was not yet listening.
+    takeLaunchAction();
+    listener(id);
+  });
   return () => subscription.remove();
 }

@@ -4,8 +4,8 @@ import { mayNotify } from "./notifications";
 
 /** The first permission that reminders lack, or null. With `ask`, prompts for each in the order that the systems require. */
 export async function findMissingPermission(ask: boolean): Promise<ReminderPermission | null> {
-  // Only when turning on, since people switch location off for a while. Android would accept the regions and watch none.
-  if (ask && !(await Location.hasServicesEnabledAsync())) return "location-services";
+  // First, since iOS then reports the permission as denied, and Android would accept the regions and watch none.
+  if (!(await Location.hasServicesEnabledAsync())) return "location-services";
   const foreground = await (ask ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync());
   if (!foreground.granted) return "location";
   if (foreground.ios?.accuracy === "reduced" || foreground.android?.accuracy === "coarse") return "precise-location";

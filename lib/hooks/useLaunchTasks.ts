@@ -1,9 +1,9 @@
 import { router, type Href } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { checkIfDue } from "@/catalogue/updates";
 import { buildSettings } from "@/config/build";
 import { offerQuickActions, onQuickAction } from "@/device/quickActions";
-import { onForeground } from "@/device/lifecycle";
+import { isInBackground, onForeground } from "@/device/lifecycle";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { attendReminders } from "@/reminders/control";
 import { showToast } from "@/stores/toastStore";
@@ -20,12 +20,19 @@ async function checkFeed() {
 
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
 
+function startLaunchTasks() {
+  for (const task of [offerDrafts, checkFeed, offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
+  const stops = [
+    onForeground(() => void runIgnoringErrors(refreshWidget)),
+    attendReminders((visit) => openFromOutside(recordRoute(visit))),
+    onQuickAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
 /** What follows a launch once screens can be opened. Nothing waits for any of it. */
 export function useLaunchTasks() {
-  useEffect(() => {
-    for (const task of [offerDrafts, checkFeed, offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
-  }, []);
-  useEffect(() => onForeground(() => void runIgnoringErrors(refreshWidget)), []);
-  useEffect(() => attendReminders((visit) => openFromOutside(recordRoute(visit))), []);
-  useEffect(() => onQuickAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })), []);
+  // iOS also starts the interface for a location event in the background, which is no launch to the user.
+  const [opened, setOpened] = useState(() => !isInBackground());
+  useEffect(() => (opened ? startLaunchTasks() : onForeground(() => setOpened(true))), [opened]);
 }

@@ -40,6 +40,8 @@ async function recheck() {
   if (!useSettingsStore.getState().reminderOn) return stopTracking();
   const missing = await findMissingPermission(false);
   if (!missing) return startTracking();
+  // People switch location off for a while.
+  if (missing === "location-services") return;
   showToast(MISSING_PERMISSION_WORDS[missing]);
   await turnOff(missing);
 }

@@ -2,4 +2,4 @@
 
 export const registerReminders = () => undefined;
 
-export const attendReminders = () => undefined;
+export const attendReminders = () => () => undefined;

@@ -68,6 +68,8 @@ export function MapCanvas({ ref, pins, here, initialCamera, onCameraChange, onOp
     <MapView
       ref={map}
       provider={PROVIDER_GOOGLE}
+      // The pins are drawn for a light map.
+      userInterfaceStyle="light"
       style={{ flex: 1 }}
       initialCamera={toNative(initialCamera)}
       onMapReady={() => (ready.current = true)}
