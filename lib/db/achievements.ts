@@ -66,3 +66,6 @@ export const relinkUnlocks = (sql: Sql, achievementIds: string[], visitId: strin
     visitId,
     JSON.stringify(achievementIds)
   );
+
+export const moveUnlocks = (sql: Sql, from: string, to: string) =>
+  sql.run("UPDATE achievements SET placeId = ? WHERE placeId = ?", to, from);

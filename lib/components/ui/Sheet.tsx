@@ -12,6 +12,8 @@ import { DoubleTapShield, Tappable } from "./Tappable";
 export interface SheetControl {
   open: boolean;
   onClose: () => void;
+  /** Called once the sheet has left the screen. */
+  onGone?: () => void;
 }
 
 interface Props extends SheetControl {
@@ -21,8 +23,6 @@ interface Props extends SheetControl {
   scrollsItself?: boolean;
   /** Stays whole, however long the content. */
   footer?: ReactNode;
-  /** Called once the sheet has left the screen. */
-  onGone?: () => void;
   children: ReactNode;
 }
 

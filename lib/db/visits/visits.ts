@@ -38,6 +38,9 @@ export const selectVisit = async (sql: Sql, id: string) =>
 export const selectRecentlyEntered = async (sql: Sql) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT ${RECENT_VISITS}`)).map(toVisit);
 
+export const selectVisitsAt = async (sql: Sql, placeId: string) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE placeId = ?`, placeId)).map(toVisit);
+
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
 

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { Day } from "../calendar";
 import type { Point } from "../geo";
 import { formatCount } from "../wording";
@@ -60,13 +61,21 @@ export interface CataloguePlace extends CatalogueEntry {
   retired: boolean;
 }
 
+const NAME_RULE = "A place’s name has 1 to 200 characters.";
+
 /** A place that the user named. It has no position, no feed touches it, and it is listed only while it has visits. */
-export interface OwnPlace {
-  own: true;
-  id: string;
-  name: string;
-  category: OwnCategory;
-}
+export const ownPlaceSchema = z.object({
+  own: z.literal(true),
+  id: z.string().min(1),
+  name: z
+    .string()
+    .overwrite((name) => name.replace(/[\s\0]+/g, " ").trim())
+    .min(1, NAME_RULE)
+    .max(200, NAME_RULE),
+  category: z.enum(OWN_CATEGORIES),
+});
+
+export type OwnPlace = z.infer<typeof ownPlaceSchema>;
 
 export type Place = CataloguePlace | OwnPlace;
 

@@ -18,6 +18,7 @@ import { countOf } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
+import { OwnPlaceCard } from "./OwnPlaceCard";
 
 function QuickLinks({ place }: { place: CataloguePlace }) {
   const links = [
@@ -101,6 +102,7 @@ export function PlaceDetailsScreen() {
               : "You have not recorded a visit here."}
           </AppText>
         </Card>
+        {place.own && <OwnPlaceCard place={place} visits={tally?.visits ?? 0} />}
         {achievements.length > 0 && (
           <Card title="Reached here">
             {achievements.map((achievement) => (

@@ -4,7 +4,7 @@ import { InlineError } from "@/components/ui/InlineError";
 import { useSpoken } from "@/hooks/useSpoken";
 import { AppText } from "@/components/ui/AppText";
 import { buildSettings } from "@/config/build";
-import { useCheckForUpdates } from "@/hooks/mutations/useCheckForUpdates";
+import { useCheckForUpdates } from "@/hooks/mutations/places/useCheckForUpdates";
 import { useCatalogueStamp } from "@/hooks/places/usePlaces";
 import { formatMoment } from "@/models/calendar";
 

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { PlacePicture } from "@/components/places/PlacePicture";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import { PlacePicker } from "./PlacePicker";
+import { PlacePicker } from "@/components/places/PlacePicker";
 import type { FormProps } from "./useVisitForm";
 
 export function PlaceCard({ form: { place, change } }: FormProps) {

@@ -1,11 +1,14 @@
 import { useMemo, useState } from "react";
 import { Keyboard, View } from "react-native";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { SearchField } from "@/components/ui/SearchField";
-import { LongList } from "@/components/ui/LongList";
-import { PlaceRow } from "@/components/places/PlaceRow";
-import { Sheet, type SheetControl } from "@/components/ui/Sheet";
-import { Heading } from "@/components/ui/AppText";
+import { EmptyState } from "../ui/EmptyState";
+import { SearchField } from "../ui/SearchField";
+import { LongList } from "../ui/LongList";
+import { Button } from "../ui/Button";
+import { Page } from "../ui/ScreenFrame";
+import { OwnPlaceForm } from "./OwnPlaceForm";
+import { PlaceRow } from "./PlaceRow";
+import { Sheet, type SheetControl } from "../ui/Sheet";
+import { Heading } from "../ui/AppText";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
 import { localityOf } from "@/models/places/place";
@@ -16,12 +19,20 @@ type Pick = (placeId: string) => void;
 function PlaceChoices({ onPick }: { onPick: Pick }) {
   const listed = useListedPlaces();
   const [typed, setTyped] = useState("");
+  const [naming, setNaming] = useState(false);
   const search = useSettledSearch(typed);
   const rows = useMemo(() => {
     if (!listed) return null;
     const { recent, others } = placesToPick(listed.places, search, listed.visits);
     return recent.length === 0 ? others : ["Recently visited", ...recent, ...(others.length > 0 ? ["Other places"] : []), ...others];
   }, [listed, search]);
+
+  if (naming)
+    return (
+      <Page>
+        <OwnPlaceForm place={{ name: typed.trim(), category: "other" }} onSaved={onPick} />
+      </Page>
+    );
 
   return (
     <>
@@ -46,6 +57,11 @@ function PlaceChoices({ onPick }: { onPick: Pick }) {
               )
             }
             ListEmptyComponent={<EmptyState icon="search" title="No places match" message="Try fewer words, or the city or country." />}
+            ListFooterComponent={
+              search === "" ? null : (
+                <Button label="Add a place of your own" icon="add" look="tinted" className="m-4" onPress={() => setNaming(true)} />
+              )
+            }
           />
         )}
       </View>

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useSaveOwnPlace } from "@/hooks/mutations/places/useSaveOwnPlace";
+import { CATEGORY_NAMES, OWN_CATEGORIES, type OwnPlace } from "@/models/places/place";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { PillToggle } from "../ui/Choices";
+import { InlineError } from "../ui/InlineError";
+import { TextField } from "../ui/TextField";
+
+interface Props {
+  /** Without an id, the place is new. */
+  place: Pick<OwnPlace, "name" | "category"> & { id?: string };
+  onSaved: (id: string) => void;
+}
+
+export function OwnPlaceForm({ place, onSaved }: Props) {
+  const [name, setName] = useState(place.name);
+  const [category, setCategory] = useState(place.category);
+  const saving = useSaveOwnPlace();
+  return (
+    <View className="gap-3">
+      <AppText kind="strong">Name</AppText>
+      <TextField aria-label="Name" autoCapitalize="words" value={name} invalid={saving.isError} onChangeText={setName} />
+      <AppText kind="strong">Counts as</AppText>
+      <PillToggle
+        label="Counts as"
+        options={OWN_CATEGORIES}
+        nameOf={(option) => CATEGORY_NAMES[option].one}
+        value={category}
+        onChange={setCategory}
+      />
+      <AppText kind="caption" tone="muted">
+        Visits to an “Other” place stay in your journal, and count toward no total, goal or achievement.
+      </AppText>
+      <InlineError text={saving.problem} />
+      <Button
+        label="Save place"
+        disabled={saving.isPending}
+        onPress={() => saving.mutate({ id: place.id, name, category }, { onSuccess: (id) => onSaved(id) })}
+      />
+    </View>
+  );
+}

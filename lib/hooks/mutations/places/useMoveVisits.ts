@@ -1,0 +1,4 @@
+import { moveVisits } from "@/journal/ownPlaces";
+import { useWrite } from "../useWrite";
+
+export const useMoveVisits = () => useWrite(moveVisits, "The visits were not moved.");

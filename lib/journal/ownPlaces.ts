@@ -1,0 +1,37 @@
+import { moveUnlocks } from "@/db/achievements";
+import { selectPlace, selectPlaces, storeOwnPlaces } from "@/db/places";
+import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
+import { newId } from "@/device/ids";
+import { parseOrRefuse, UserFacingError } from "@/models/errors";
+import { ownPlaceSchema, type OwnPlace } from "@/models/places/place";
+import { sortKeyOf } from "@/models/search";
+import { ordinancesAt } from "@/models/visits/visit";
+import { reevaluate } from "./achievements";
+import { commit } from "./commit";
+
+/** Renames or recategorises the place with that id, or adds one. Adding the same place again finds the first. Returns its id. */
+export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "category"> & { id?: string }) =>
+  commit("places", async (sql) => {
+    const twin = (await selectPlaces(sql)).find(
+      (other) => other.own && other.category === category && sortKeyOf(other.name) === sortKeyOf(name)
+    );
+    const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category });
+    await storeOwnPlaces(sql, [place]);
+    await reevaluate(sql);
+    return place.id;
+  });
+
+/** Moves every visit at one place to another, as editing each would. */
+export const moveVisits = ({ from, to }: { from: string; to: string }) =>
+  commit("visits", async (sql) => {
+    const place = await selectPlace(sql, to);
+    if (!place) throw new UserFacingError("That place is not in the catalogue. Choose another.");
+    const editedAt = new Date().toISOString();
+    const visits = await selectVisitsAt(sql, from);
+    await storeVisits(
+      sql,
+      visits.map((visit) => ({ ...visit, placeId: to, ordinances: ordinancesAt(place, visit.ordinances, visit), editedAt }))
+    );
+    await reevaluate(sql);
+    await moveUnlocks(sql, from, to);
+  });
