@@ -1,7 +1,7 @@
 const { storage } = require("./expo-file-system");
 
 /** The native objects that the app has not released. */
-const held = new Set();
+const held = (globalThis.heldImages ??= new Set());
 
 function native(object) {
   held.add(object);

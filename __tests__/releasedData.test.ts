@@ -1,11 +1,12 @@
 // The fixture was written by release 1.0.0 and never changes. Every later release must open it whole.
 import { readFileSync } from "node:fs";
 import settings from "./fixtures/release-1/settings.json";
-import { eraseDevice, outcomeOf, restart } from "./support/journal";
+import { eraseDevice, failEveryStatement, outcomeOf, restart, rowsOf } from "./support/journal";
 
 test("release 1's journal opens whole", async () => {
   await eraseDevice(readFileSync(`${__dirname}/fixtures/release-1/journal.db`));
   const app = restart();
+  expect(await app.read(app.selectCatalogueStamp)).toMatchObject({ version: "fixture", origin: "feed" });
   await app.openJournal();
   expect(await app.read((sql) => app.selectNewestVisits(sql, "overall", 10))).toMatchObject([
     { id: "second", placeId: "h1", date: "2006-03-11", notes: "", photo: null },
@@ -28,7 +29,14 @@ test("release 1's journal opens whole", async () => {
     { type: "sealing", target: 20, progress: 5, isPrimary: true },
   ]);
   expect(await app.read((sql) => app.selectPlace(sql, "h1"))).toMatchObject({ name: "Place h1", retired: true });
-  expect(await app.read(app.selectCatalogueStamp)).toMatchObject({ version: "fixture", origin: "feed" });
+});
+
+test("the migration keeps every link, and a failure at any of its statements leaves format 1 as it was", async () => {
+  await eraseDevice(readFileSync(`${__dirname}/fixtures/release-1/journal.db`));
+  const unlocks = rowsOf("achievements");
+  const app = restart();
+  expect(await failEveryStatement(() => app.read(async () => undefined))).toBeGreaterThan(app.FORMAT_2.length);
+  expect(rowsOf("achievements")).toEqual(unlocks);
 });
 
 test.each([

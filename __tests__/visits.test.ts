@@ -216,3 +216,27 @@ test("visits are listed newest first, the last entered first within a day, and k
     { year: 2019, visits: 1 },
   ]);
 });
+
+test.each([
+  ["4.5", 270],
+  [" 4,5 ", 270],
+  ["4:30", 270],
+  ["４：３０", 270],
+  ["4 hours", 240],
+  ["", 0],
+  ["4:75", NaN],
+  ["-1", NaN],
+  [".", NaN],
+])("hours typed as %p are %p minutes", (typed, minutes) => {
+  expect(jest.requireActual("@/models/visits/timeServed").readTimeServed(typed)).toBe(minutes);
+});
+
+test("no feed touches a place of one's own, and an “other” one counts toward nothing", async () => {
+  const temple = await app.saveOwnPlace({ name: " The  hill ", category: "temple" });
+  const other = await app.saveOwnPlace({ name: "The farm", category: "other" });
+  expect(await app.save({ id: "a", place: other })).toEqual([]);
+  expect(await app.save({ id: "b", place: temple })).toEqual(["visits-1"]);
+  await app.publish([entry("h1", { id: temple })]);
+  expect(await app.read((sql) => app.selectPlace(sql, temple))).toEqual({ own: true, id: temple, name: "The hill", category: "temple" });
+  expect(await app.saveOwnPlace({ name: "the hill", category: "temple" })).toBe(temple);
+});

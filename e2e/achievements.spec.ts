@@ -39,11 +39,14 @@ test("check 12: a delete lowers the counts and keeps the achievement, which can 
   await app.finishSheet(app.button("Keep visit"));
   await app.deleteOpenVisit();
   await expect(app.heading("No visits yet")).toBeVisible();
+  await app.button("Dismiss", app.offer).click();
   await app.tab("summary");
   await expect(app.figure(`Temples: 0 / ${placesIn("temple").length}`)).toBeVisible();
   await expect(app.figure("Endowments: 0")).toBeVisible();
 
-  await app.button(/Latest First temple visit 6 January 2027 · Manti Utah Temple/).click();
+  await expect(app.button(/^Latest/)).toHaveCount(0);
+  await app.tap("See all achievements");
+  await app.button(/First temple visit Kept · 6 January 2027 Manti Utah Temple/).click();
   await expect(app.heading("Kept for you")).toBeVisible();
   await expect(app.button("Open this visit")).toHaveCount(0);
   await app.expectAccessible();
@@ -80,13 +83,14 @@ test("an edit unlocks at the old visit where the total crosses, and reads as a m
   await expect(app.card).toHaveCount(0);
 });
 
-test("an unlock is shown again after a restart until it is dismissed or left", async ({ app, page }) => {
+test("an unlock is shown again after a restart until it is dismissed, or read and left", async ({ app, page }) => {
   await app.open();
   await app.record("Manti Utah Temple");
   await expect(app.card).toBeVisible();
   await page.reload();
   await expect(app.card).toContainText("First temple visit");
 
+  await page.waitForTimeout(2500);
   await app.tab("summary");
   await expect(app.card).toHaveCount(0);
   await app.record("Logan Utah Temple", { Baptisms: 100 });

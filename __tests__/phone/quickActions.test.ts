@@ -58,13 +58,12 @@ test("an action that was handled is not replayed when the screens are mounted ag
 
 test("a start in the background holds the launch tasks until the app is opened", async () => {
   system.appState = "background";
-  system.build = { feedUrl: "https://feed.example/catalogue.json" };
-  const fetch = jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("offline"));
+  // Refused before any request, with a message that shows whether the check ran.
+  system.build = { feedUrl: "file:///catalogue.json" };
   const app = await launch();
-  expect([fetch.mock.calls.length, system.quickActions.length]).toEqual([0, 0]);
+  expect([app.shows(/does not use HTTPS/), system.quickActions.length]).toEqual([false, 0]);
   await app.foreground();
-  expect([fetch.mock.calls.length, system.quickActions.length]).toEqual([1, 3]);
-  fetch.mockRestore();
+  expect([app.shows(/does not use HTTPS/), system.quickActions.length]).toEqual([true, 3]);
 });
 
 if (Platform.OS === "android") {

@@ -76,7 +76,7 @@ export function play(app, step, places) {
 export const rowsOf = (table) => disk.database.exec(`SELECT * FROM ${table} ORDER BY 1`)[0]?.values ?? [];
 
 export const everythingStored = () => ({
-  tables: ["places", "catalogue", "visits", "achievements", "goals"].map(rowsOf),
+  tables: ["sqlite_schema", "pragma_user_version", "places", "catalogue", "visits", "achievements", "goals"].map(rowsOf),
   files: [...storage.files.entries()].sort(),
 });
 

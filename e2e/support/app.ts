@@ -35,6 +35,7 @@ function appOn(page) {
     radio: (name) => page.getByRole("radio", { name, exact: true }),
     field: (name) => shown(page.getByLabel(name, { exact: true })),
     card: page.getByTestId("unlock-card"),
+    offer: page.getByTestId("offer"),
     sheet: page.getByRole("dialog"),
 
     tap: (name) => app.button(name).click(),
@@ -145,6 +146,7 @@ export const test = base.extend({
 
   app: async ({ page, now, textScale }, run) => {
     const errors = [];
+    page.on("dialog", (dialog) => dialog.accept());
     page.on("pageerror", (error) => errors.push(error.message));
     await page.context().addInitScript(
       (offset) => {
