@@ -1,7 +1,14 @@
 const ES_MODULES = "@zip.js|supercluster|kdbush|uuid";
 
+const plugins = ["dynamic-import-node"];
+
 const shared = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/lib/$1", "\\.css$": "<rootDir>/__mocks__/empty.js" },
+  moduleNameMapper: {
+    // Its entry points are declared for `import` only.
+    "^@zip.js/zip.js/(.*)$": "<rootDir>/node_modules/@zip.js/zip.js/$1",
+    "^@/(.*)$": "<rootDir>/lib/$1",
+    "\\.css$": "<rootDir>/__mocks__/empty.js",
+  },
   modulePathIgnorePatterns: ["<rootDir>/.build/"],
 };
 
@@ -13,7 +20,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/__tests__/support/phoneSetup.ts"],
   // As Metro compiles it for a phone, with the React Compiler.
   transform: {
-    "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
+    "\\.[jt]sx?$": ["babel-jest", { plugins, caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|nativewind|${ES_MODULES}))`],
 });
@@ -27,7 +34,7 @@ module.exports = {
       displayName: "logic",
       testEnvironment: "node",
       testMatch: ["<rootDir>/__tests__/*.test.ts"],
-      transform: { "\\.[jt]s$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }] },
+      transform: { "\\.[jt]s$": ["babel-jest", { plugins, configFile: false, presets: ["babel-preset-expo"] }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],
     },
     phone("ios"),

@@ -1,6 +1,8 @@
 // The part of expo-file-system that the app uses, in memory. Like the real one, it throws on a missing file or folder.
 const storage = (globalThis.fileStorage ??= { files: new Map(), folders: new Set(), document: "file:///documents", full: false });
 
+const CACHE = "file:///cache";
+
 class Entry {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
@@ -14,14 +16,46 @@ class File extends Entry {
   get exists() {
     return storage.files.has(this.uri);
   }
-  async bytes() {
+  get content() {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     return Buffer.from(storage.files.get(this.uri));
   }
+  get size() {
+    return this.content.length;
+  }
+  async bytes() {
+    return new Uint8Array(this.content);
+  }
+  async text() {
+    return this.content.toString();
+  }
   write(content) {
-    if (!storage.folders.has(this.uri.slice(0, -this.name.length - 1))) throw new Error("The destination folder does not exist");
-    if (storage.full) throw new Error("write failed: ENOSPC (No space left on device)");
+    if (!new Directory(this.uri.slice(0, -this.name.length - 1)).exists) throw new Error("The destination folder does not exist");
+    if (storage.full && content.length > 0) throw new Error("write failed: ENOSPC (No space left on device)");
     storage.files.set(this.uri, Buffer.from(content));
+  }
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error("The file already exists");
+    this.write("");
+  }
+  open() {
+    const handle = {
+      offset: 0,
+      readBytes: (length) => new Uint8Array(this.content.subarray(handle.offset, (handle.offset += length))),
+      writeBytes: (bytes) => this.write(Buffer.concat([this.content, bytes])),
+      close: () => undefined,
+    };
+    return handle;
+  }
+  async copy(destination, { overwrite } = {}) {
+    const target = destination instanceof Directory ? new File(destination, this.name) : destination;
+    if (target.exists && !overwrite) throw new Error("The destination already exists");
+    // Android copies nothing to or from a provider that streams its files.
+    target.write([this, target].some(({ uri }) => uri.startsWith("content://piped")) ? "" : this.content);
+  }
+  async move(destination, options) {
+    await this.copy(destination, options);
+    this.delete();
   }
   delete() {
     if (!storage.files.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
@@ -29,8 +63,13 @@ class File extends Entry {
 }
 
 class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!storage.pickedFolder) throw new Error("The file picker was cancelled by the user");
+    storage.folders.add(storage.pickedFolder);
+    return new Directory(storage.pickedFolder);
+  }
   get exists() {
-    return storage.folders.has(this.uri);
+    return [storage.document, CACHE].includes(this.uri) || storage.folders.has(this.uri);
   }
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error("The folder already exists");
@@ -40,12 +79,17 @@ class Directory extends Entry {
     if (!this.exists) throw new Error(`No such folder: ${this.uri}`);
     return [...storage.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
   }
+  delete() {
+    for (const file of this.list()) file.delete();
+    storage.folders.delete(this.uri);
+  }
 }
 
 const Paths = {
+  cache: new Directory(CACHE),
   get document() {
     return new Directory(storage.document);
   },
 };
 
-module.exports = { File, Directory, Paths, storage };
+module.exports = { File, FileMode: { ReadOnly: "r", WriteOnly: "w" }, Directory, Paths, storage };

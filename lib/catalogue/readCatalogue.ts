@@ -1,11 +1,10 @@
 import { parseCatalogue } from "@/models/places/catalogueSchema";
+import { refuseOver } from "@/models/files";
 import { UserFacingError } from "@/models/errors";
 
 const LARGEST_CATALOGUE_MB = 10;
 
-export function checkCatalogueSize(bytes: number) {
-  if (bytes > LARGEST_CATALOGUE_MB * 1e6) throw new UserFacingError(`The catalogue is larger than ${LARGEST_CATALOGUE_MB} MB.`);
-}
+export const checkCatalogueSize = (bytes: number) => refuseOver(LARGEST_CATALOGUE_MB, bytes, "The catalogue");
 
 function parseJson(bytes: Uint8Array): unknown {
   let text: string;

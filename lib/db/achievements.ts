@@ -1,6 +1,7 @@
 import type { StoredUnlock, CrossingUpdate, Contributions } from "@/models/achievements/crossings";
 import { highestThreshold, MEASURES, METRICS, type Metric } from "@/models/achievements/rules";
-import { statusesOf, type NamedUnlock } from "@/models/achievements/status";
+import { isUnlocked, statusesOf, type NamedUnlock } from "@/models/achievements/status";
+import type { Snapshot } from "@/models/backup/snapshot";
 import type { Sql } from "./sql";
 
 /** A metric's contributions in journal order. */
@@ -69,3 +70,17 @@ export const relinkUnlocks = (sql: Sql, achievementIds: string[], visitId: strin
 
 export const moveUnlocks = (sql: Sql, from: string, to: string) =>
   sql.run("UPDATE achievements SET placeId = ? WHERE placeId = ?", to, from);
+
+const MERGE_UNLOCKS = `
+  INSERT INTO achievements (id, visitId, date, placeId, announced)
+  SELECT value ->> 'id', (SELECT id FROM visits WHERE id = value ->> 'visitId'), value ->> 'date', value ->> 'placeId', value ->> 'announced'
+  FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET announced = announced OR excluded.announced`;
+
+/** Adds the unlocks that are not stored. One that was announced on either side stays announced. */
+export const mergeUnlocks = (sql: Sql, unlocks: Snapshot["achievements"]) => sql.run(MERGE_UNLOCKS, JSON.stringify(unlocks));
+
+export const selectUnlocks = async (sql: Sql): Promise<Snapshot["achievements"]> =>
+  (await selectAchievements(sql))
+    .filter(isUnlocked)
+    .map(({ id, kept, unlock: { visitId, date, placeId, announced } }) => ({ id, visitId, date, placeId, announced, kept }));

@@ -4,14 +4,17 @@ import { selectTally } from "./summary";
 
 type GoalRow = Omit<Goal, "isPrimary"> & { isPrimary: number };
 
+const SELECT_GOALS = "SELECT id, year, type, target, isPrimary FROM goals";
+
+const toGoal = (row: GoalRow): Goal => ({ ...row, isPrimary: row.isPrimary === 1 });
+
 /** One year's goals with their progress, in the order they were added. */
 export async function selectGoals(sql: Sql, year: number): Promise<TrackedGoal[]> {
-  const rows = await sql.all<GoalRow>("SELECT id, year, type, target, isPrimary FROM goals WHERE year = ? ORDER BY seq", year);
+  const rows = await sql.all<GoalRow>(`${SELECT_GOALS} WHERE year = ? ORDER BY seq`, year);
   if (rows.length === 0) return [];
   const { templeVisits, ordinances } = await selectTally(sql, year);
   return rows.map((row) => ({
-    ...row,
-    isPrimary: row.isPrimary === 1,
+    ...toGoal(row),
     progress: row.type === "visits" ? templeVisits : ordinances[row.type],
   }));
 }
@@ -34,3 +37,14 @@ export async function storePrimaryGoal(sql: Sql, id: string) {
 }
 
 export const eraseGoal = (sql: Sql, id: string) => sql.run("DELETE FROM goals WHERE id = ?", id);
+
+export const selectAllGoals = async (sql: Sql) => (await sql.all<GoalRow>(`${SELECT_GOALS} ORDER BY seq`)).map(toGoal);
+
+const INSERT_MISSING = `
+  INSERT OR IGNORE INTO goals (id, year, type, target, isPrimary)
+  SELECT value ->> 'id', value ->> 'year', value ->> 'type', value ->> 'target',
+    value ->> 'isPrimary' AND value ->> 'year' NOT IN (SELECT year FROM goals)
+  FROM json_each(?)`;
+
+/** Stored goals win: none changes, and a year that has any keeps its primary one. */
+export const storeMissingGoals = (sql: Sql, goals: Goal[]) => sql.run(INSERT_MISSING, JSON.stringify(goals));

@@ -41,6 +41,17 @@ export const selectRecentlyEntered = async (sql: Sql) =>
 export const selectVisitsAt = async (sql: Sql, placeId: string) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE placeId = ?`, placeId)).map(toVisit);
 
+/** The next page in the order of entry. */
+export const selectVisitsAfter = async (sql: Sql, seq: number) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE seq > ? ORDER BY seq LIMIT 500`, seq)).map(toVisit);
+
+export const selectVisitStamps = async (sql: Sql) =>
+  new Map(
+    (await sql.all<Pick<VisitRow, "id" | "editedAt" | "photo">>("SELECT id, editedAt, photo FROM visits")).map((row) => [row.id, row])
+  );
+
+export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM visits LIMIT 1")).length > 0;
+
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
 

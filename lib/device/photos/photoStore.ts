@@ -7,6 +7,14 @@ export async function writePhoto(name: string, bytes: Uint8Array<ArrayBuffer>) {
   new File(folder(), name).write(bytes);
 }
 
+/** Null when the file is missing. */
+export async function readPhoto(name: string) {
+  const file = new File(folder(), name);
+  return file.exists ? file.bytes() : null;
+}
+
+export const hasPhoto = async (name: string) => new File(folder(), name).exists;
+
 export async function erasePhoto(name: string) {
   const file = new File(folder(), name);
   if (file.exists) file.delete();

@@ -5,6 +5,13 @@ const addresses = new Map<string, string>();
 
 export const writePhoto = (name: string, bytes: Uint8Array<ArrayBuffer>) => set(name, new Blob([bytes]), photos);
 
+export async function readPhoto(name: string) {
+  const blob = await get<Blob>(name, photos);
+  return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+}
+
+export const hasPhoto = async (name: string) => (await get(name, photos)) !== undefined;
+
 export async function erasePhoto(name: string) {
   await del(name, photos);
   URL.revokeObjectURL(addresses.get(name) ?? "");

@@ -1,0 +1,63 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { eraseWorkFile, openWorkFile } from "@/device/files/workFiles";
+import { readPhoto } from "@/device/photos/photoStore";
+import { takeSnapshot } from "@/journal/snapshot";
+import { serializeSnapshot, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
+import { UserFacingError } from "@/models/errors";
+import type { ReadableFile } from "@/models/files";
+import { stageOf, type ReportProgress } from "@/utils/progress";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { checkEntry, JOURNAL_ENTRY, listZip, photoEntryOf, writeZip } from "./zip";
+
+/** A work file that is ready for the user to keep. */
+export interface MadeFile {
+  file: ReadableFile;
+  savedAt: string;
+  visits: number;
+  /** The visits whose photo is missing from the device. */
+  withoutPhoto: SnapshotVisit[];
+}
+
+/** To the second, since Android cannot safely write over a file in a chosen folder. */
+export const datedName = (extension: string) => `temple-visits-${lightFormat(Date.now(), "yyyy-MM-dd-HHmmss")}.${extension}`;
+
+async function pack(name: string, snapshot: Snapshot, report: ReportProgress) {
+  const withoutPhoto: SnapshotVisit[] = [];
+  await writeZip(name, async (add) => {
+    await add(JOURNAL_ENTRY, new TextEncoder().encode(serializeSnapshot(snapshot)));
+    for (const [index, visit] of snapshot.visits.entries()) {
+      if (!visit.photo) continue;
+      await report(index / snapshot.visits.length);
+      const bytes = await readPhoto(visit.photo).catch(() => null);
+      if (bytes) await add(photoEntryOf(visit.photo), bytes);
+      else withoutPhoto.push(visit);
+    }
+  });
+  return withoutPhoto;
+}
+
+function refuseUnreadable(): never {
+  throw new UserFacingError("The file did not read back as it was written. This device’s storage may be full or failing.");
+}
+
+async function readBack(file: ReadableFile, report: ReportProgress) {
+  const entries = await listZip(file).catch(refuseUnreadable);
+  for (const [index, entry] of entries.entries()) {
+    await report(index / entries.length);
+    await checkEntry(entry).catch(refuseUnreadable);
+  }
+}
+
+export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
+  const snapshot = await takeSnapshot();
+  const name = datedName("zip");
+  try {
+    const withoutPhoto = await pack(name, snapshot, stageOf(report, 0, 0.6));
+    const file = await openWorkFile(name);
+    await readBack(file, stageOf(report, 0.6, 1));
+    return { file, savedAt: snapshot.savedAt, visits: snapshot.visits.length, withoutPhoto };
+  } catch (error) {
+    await runIgnoringErrors(() => eraseWorkFile(name));
+    throw error;
+  }
+}

@@ -1,0 +1,47 @@
+import { NOT_OUR_BACKUP, parseSnapshot } from "@/models/backup/snapshot";
+import { UserFacingError } from "@/models/errors";
+import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
+import { formatCount } from "@/models/wording";
+import { JOURNAL_ENTRY, listZip, photoEntryOf, readEntry } from "./zip";
+
+const LARGEST_BACKUP_MB = 50_000;
+const LARGEST_JOURNAL_MB = 200;
+const LARGEST_PHOTO_MB = 50;
+const MOST_ENTRIES = 250_000;
+
+/** Excel, OpenDocument and Numbers files are zips too. */
+const WORKBOOK_ENTRY = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
+
+/** Reads a backup's journal, or refuses the file with the cause. */
+export async function openBackup(file: ReadableFile) {
+  refuseOver(LARGEST_BACKUP_MB, file.size, "This file");
+  const entries = await listZip(file).catch(() => {
+    throw new UserFacingError("This zip file is cut off or damaged. Copy or download it again.");
+  });
+  if (entries.length > MOST_ENTRIES) throw new UserFacingError(`This zip file holds more than ${formatCount(MOST_ENTRIES)} files.`);
+
+  // Zipped again by a computer, the backup lies in a folder.
+  const [journal, another] = entries.filter(({ filename }) => filename.split(/[\\/]/).at(-1) === JOURNAL_ENTRY);
+  if (!journal) {
+    const isWorkbook = entries.some(({ filename }) => WORKBOOK_ENTRY.test(filename));
+    throw new UserFacingError(isWorkbook ? `This file is a workbook. ${SAVE_AS_CSV}` : NOT_OUR_BACKUP);
+  }
+  if (another) throw new UserFacingError("This zip file holds several backups. Zip each folder by itself, and restore them in turn.");
+  if (journal.encrypted) throw new UserFacingError("This zip file has a password. Unzip it, and zip it again without one.");
+  refuseOver(LARGEST_JOURNAL_MB, journal.uncompressedSize, "The journal in this backup");
+  const bytes = await readEntry(journal).catch(() => {
+    throw new UserFacingError("The journal in this backup is damaged: it does not match its checksum. Try another copy of the file.");
+  });
+
+  const withSlashes = (name: string) => name.replaceAll("\\", "/");
+  const byName = new Map(entries.map((entry) => [withSlashes(entry.filename), entry]));
+  const folder = withSlashes(journal.filename).slice(0, -JOURNAL_ENTRY.length);
+
+  function findPhoto(photo: string) {
+    const entry = byName.get(folder + photoEntryOf(photo));
+    if (entry) refuseOver(LARGEST_PHOTO_MB, entry.uncompressedSize, "A photo in this backup");
+    return entry;
+  }
+
+  return { snapshot: parseSnapshot(new TextDecoder().decode(bytes)), findPhoto };
+}

@@ -1,0 +1,81 @@
+import { read } from "@/db/connection";
+import { selectUnlocks } from "@/db/achievements";
+import { selectAllGoals } from "@/db/goals";
+import { selectVisitStamps } from "@/db/visits/visits";
+import { newId } from "@/device/ids";
+import { hasPhoto, writePhoto } from "@/device/photos/photoStore";
+import { discardPhotos, expectPhotos } from "@/journal/photos";
+import { mergeSnapshot } from "@/journal/snapshot";
+import { compareVisits } from "@/models/backup/snapshot";
+import type { ReadableFile } from "@/models/files";
+import { useBackupStore } from "@/stores/backupStore";
+import type { ReportProgress } from "@/utils/progress";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { openBackup } from "./openBackup";
+import { checkEntry, readEntry, type ZipEntry } from "./zip";
+
+/** Works out what restoring this file would change, and checks every photo that it would take. Writes nothing. */
+export async function previewRestore(file: ReadableFile, report: ReportProgress) {
+  const { snapshot, findPhoto } = await openBackup(file);
+  const stored = await read(selectVisitStamps);
+  const visits = compareVisits(snapshot.visits, stored);
+  // A visit that is here without its photo, as after restoring a damaged copy, gets it back.
+  const lackingPhoto = [];
+  for (const visit of visits.same) {
+    const photo = stored.get(visit.id)?.photo;
+    if (photo && !(await hasPhoto(photo))) lackingPhoto.push(visit);
+  }
+
+  const wanted = [...visits.added, ...visits.newer, ...lackingPhoto];
+  /** By visit id. Each gets a new name, so that no name from the file is ever used as a path. */
+  const photos = new Map<string, { name: string; entry: ZipEntry | null }>();
+  for (const [index, { id, photo }] of wanted.entries()) {
+    if (!photo) continue;
+    await report(index / wanted.length);
+    const found = findPhoto(photo);
+    const entry = found
+      ? await checkEntry(found).then(
+          () => found,
+          () => null
+        )
+      : null;
+    photos.set(id, { name: `${newId()}.${photo.endsWith(".webp") ? "webp" : "jpg"}`, entry });
+  }
+
+  const [goals, unlocks] = [await read(selectAllGoals), await read(selectUnlocks)];
+  const intactPhotos = [...photos.values()].filter(({ entry }) => entry).length;
+  const counts = {
+    added: visits.added.length,
+    newer: visits.newer.length,
+    older: visits.older.length,
+    same: visits.same.length,
+    photos: intactPhotos,
+    damagedPhotos: photos.size - intactPhotos,
+    goals: snapshot.goals.filter(({ year, type }) => !goals.some((goal) => goal.year === year && goal.type === type)).length,
+    achievements: snapshot.achievements.filter(({ id }) => !unlocks.some((unlock) => unlock.id === id)).length,
+  };
+  return { snapshot, photos, counts, stored };
+}
+
+export type RestorePreview = Awaited<ReturnType<typeof previewRestore>>;
+
+/** All or nothing: the photos are strays until the one commit names them. */
+export async function restore({ snapshot, photos, stored }: RestorePreview, report: ReportProgress) {
+  const incoming = [...photos.values()];
+  const names = incoming.map(({ name }) => name);
+  await expectPhotos(names);
+  try {
+    for (const [index, { name, entry }] of incoming.entries()) {
+      await report(index / incoming.length);
+      if (entry) await writePhoto(name, await readEntry(entry));
+    }
+    await report(1);
+    const visits = snapshot.visits.map((visit) => ({ ...visit, photo: photos.get(visit.id)?.name ?? null }));
+    const merged = await mergeSnapshot({ ...snapshot, visits });
+    // On a new phone, this file is the backup of all that is here.
+    if (stored.size === 0) await runIgnoringErrors(() => useBackupStore.save({ lastBackupAt: snapshot.savedAt }));
+    return merged;
+  } finally {
+    await discardPhotos([...names, ...[...stored.values()].map(({ photo }) => photo)]);
+  }
+}

@@ -1,0 +1,39 @@
+// zip.js over the app's own files. A phone has no workers, and its Blob cannot hold bytes.
+import { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter, type FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
+import { writeWorkFile } from "@/device/files/workFiles";
+import { CHUNK_BYTES, type Bytes, type ReadableFile } from "@/models/files";
+
+configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
+
+export type ZipEntry = FileEntry;
+
+export const JOURNAL_ENTRY = "journal.json";
+export const photoEntryOf = (photo: string) => `photos/${photo}`;
+
+/** Entries are stored as they are, since photos are nearly all of a backup and do not compress. */
+export const writeZip = (name: string, fill: (add: (entry: string, bytes: Uint8Array) => Promise<unknown>) => Promise<void>) =>
+  writeWorkFile(name, async (append) => {
+    const zip = new ZipWriter(new WritableStream({ write: async (bytes) => void (await append(bytes)) }), { level: 0 });
+    await fill((entry, bytes) => zip.add(entry, new Uint8ArrayReader(bytes)));
+    await zip.close();
+  });
+
+export async function listZip(file: ReadableFile) {
+  const reader = Object.assign(new Reader(file), { size: file.size, readUint8Array: file.read });
+  return (await new ZipReader(reader).getEntries()).filter((entry) => !entry.directory);
+}
+
+/** Throws if the entry does not match its checksum. */
+export const checkEntry = (entry: ZipEntry, write?: (bytes: Bytes) => void) =>
+  entry.getData(new WritableStream({ write }), { checkCrc32: true });
+
+/** Also throws if the entry unpacks to more than it declares. */
+export async function readEntry(entry: ZipEntry) {
+  const bytes = new Uint8Array(entry.uncompressedSize);
+  let filled = 0;
+  await checkEntry(entry, (chunk) => {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  });
+  return bytes;
+}

@@ -1,0 +1,18 @@
+import { DAY_MS } from "../calendar";
+
+const MOST_VISITS = 10;
+const MOST_DAYS = 90;
+
+/** The visits added or edited since some moment. */
+export interface ChangedVisits {
+  count: number;
+  /** When the one that has waited longest was edited. */
+  earliest: string | null;
+}
+
+/** After "Not now", it takes as many visits again, or as long again. */
+export function isBackupDue(sinceBackup: ChangedVisits, sinceDismissal: ChangedVisits, dismissedAt: string, now: number) {
+  if (!sinceBackup.earliest) return false;
+  const waitingSince = Math.max(Date.parse(sinceBackup.earliest), Date.parse(dismissedAt) || 0);
+  return Math.min(sinceBackup.count, sinceDismissal.count) >= MOST_VISITS || now - waitingSince >= MOST_DAYS * DAY_MS;
+}

@@ -1,0 +1,19 @@
+import { UserFacingError } from "./errors";
+import { formatCount } from "./wording";
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A file of any size, read a piece at a time. */
+export interface ReadableFile {
+  name: string;
+  size: number;
+  read: (offset: number, length: number) => Promise<Bytes>;
+}
+
+export const CHUNK_BYTES = 1 << 20;
+
+export function refuseOver(megabytes: number, bytes: number, what: string) {
+  if (bytes > megabytes * 1e6) throw new UserFacingError(`${what} is larger than ${formatCount(megabytes)} MB.`);
+}
+
+export const SAVE_AS_CSV = "In your spreadsheet program, choose Save As or Export, then “CSV UTF-8”, and pick that file here.";
