@@ -1,5 +1,8 @@
 // expo-sqlite's async interface over sql.js, a real SQLite compiled to WebAssembly.
 const initSqlJs = require("sql.js");
+const { storage } = require("./expo-file-system");
+
+const fileUri = () => `${storage.document}/SQLite/journal.db`;
 
 // On globalThis, so that it outlives jest.resetModules() as a phone's storage outlives a restart.
 const disk = (globalThis.sqliteDisk ??= { engine: null, database: null, beforeStatement: null });
@@ -13,7 +16,7 @@ async function replaceFile(bytes) {
   await loadEngine();
   disk.database?.close();
   disk.database = new disk.engine.Database(bytes);
-  disk.beforeStatement = null;
+  Object.assign(disk, { beforeStatement: null, closed: false });
 }
 
 function prepare(database, source) {
@@ -40,14 +43,19 @@ function prepare(database, source) {
 }
 
 async function openDatabaseAsync() {
-  if (!disk.database) await replaceFile();
+  // The file is in the file system's fake only while it is closed, which is when the app may move it.
+  if (!disk.database || (disk.closed && !storage.files.delete(fileUri()))) await replaceFile();
+  disk.closed = false;
   return {
     prepareAsync: async (source) => prepare(disk.database, source),
     async execAsync(source) {
       disk.beforeStatement?.(source);
       disk.database.exec(source);
     },
-    closeAsync: async () => undefined,
+    async closeAsync() {
+      disk.closed = true;
+      storage.files.set(fileUri(), "database");
+    },
   };
 }
 

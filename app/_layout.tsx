@@ -12,7 +12,9 @@ import { DoubleTapShield } from "@/components/ui/Tappable";
 import { usePalette } from "@/hooks/useAppearance";
 import { useStartup } from "@/hooks/useStartup";
 import { appQueryClient } from "@/query/client";
+import { RescueScreen } from "@/screens/RescueScreen";
 import { CrashScreen, UnopenedScreen } from "@/screens/TroubleScreens";
+import { useTroubleStore } from "@/stores/troubleStore";
 
 // A screen opened by a link has the tabs beneath it, so leaving it lands in the app.
 export const unstable_settings = { anchor: "(tabs)" };
@@ -24,7 +26,9 @@ function Screens() {
   const { settled, error, retry } = useStartup();
   const contentStyle = { backgroundColor: usePalette().ground };
   const animation = useReducedMotion() ? "none" : "default";
+  const trouble = useTroubleStore((state) => state.trouble);
   if (!settled) return null;
+  if (trouble) return <RescueScreen trouble={trouble} />;
   if (error) return <UnopenedScreen error={error} onRetry={retry} />;
   return (
     <>

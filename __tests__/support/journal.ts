@@ -43,7 +43,7 @@ export async function eraseDevice(databaseBytes = undefined) {
   globalThis.asyncItems?.clear();
   storage.files.clear();
   storage.folders.clear();
-  Object.assign(storage, { full: false, document: "file:///documents" });
+  Object.assign(storage, { full: false, pickedFolder: null, document: "file:///documents" });
 }
 
 export async function emptyJournal(places = casePlaces()) {
@@ -77,7 +77,7 @@ export const rowsOf = (table) => disk.database.exec(`SELECT * FROM ${table} ORDE
 
 export const everythingStored = () => ({
   tables: ["sqlite_schema", "pragma_user_version", "places", "catalogue", "visits", "achievements", "goals"].map(rowsOf),
-  files: [...storage.files.entries()].sort(),
+  files: [...storage.files].filter(([uri]) => uri.includes("/photos/")).sort(),
 });
 
 /** Fails each statement of `action` in turn, up to `lastStatement`, checking that nothing changed, until it runs through. Returns how many it failed. */

@@ -15,7 +15,7 @@ export interface Sql {
  * Keeps each statement prepared. That saves two trips to SQLite's thread per call, and keeps a failure's cause, which
  * expo-sqlite's shorthand methods replace with an error about finalizing.
  */
-export function sqlOver(database: SQLiteDatabase): Sql {
+export function sqlOver(database: SQLiteDatabase): Sql & { close: () => Promise<void> } {
   const prepared = new Map<string, SQLiteStatement>();
 
   async function execute<Row, Result>(
@@ -39,6 +39,10 @@ export function sqlOver(database: SQLiteDatabase): Sql {
     all: <Row>(source: string, ...parameters: Parameter[]) => execute<Row, Row[]>(source, parameters, (cursor) => cursor.getAllAsync()),
     run: (source, ...parameters) => execute(source, parameters, async () => undefined),
     exec: (source) => database.execAsync(source),
+    async close() {
+      for (const statement of prepared.values()) await statement.finalizeAsync();
+      await database.closeAsync();
+    },
   };
 }
 

@@ -1,9 +1,13 @@
-import { AppState } from "react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
-/** Calls the listener each time the app returns to the foreground. Returns the function that unsubscribes it. */
-export function onForeground(listener: () => void) {
-  const subscription = AppState.addEventListener("change", (state) => state === "active" && listener());
+/** Each returns the function that unsubscribes its listener. */
+const onBecoming = (wanted: AppStateStatus) => (listener: () => void) => {
+  const subscription = AppState.addEventListener("change", (state) => state === wanted && listener());
   return () => subscription.remove();
-}
+};
+
+export const onForeground = onBecoming("active");
+
+export const onBackground = onBecoming("background");
 
 export const isInBackground = () => AppState.currentState === "background";

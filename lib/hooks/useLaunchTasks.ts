@@ -1,9 +1,11 @@
 import { router, type Href } from "expo-router";
 import { useEffect, useState } from "react";
+import { keepRescueCopy, updateRescueCopy } from "@/backup/rescueCopy";
 import { checkIfDue } from "@/catalogue/updates";
 import { buildSettings } from "@/config/build";
+import { eraseWorkFiles } from "@/device/files/workFiles";
 import { offerQuickActions, onQuickAction } from "@/device/quickActions";
-import { isInBackground, onForeground } from "@/device/lifecycle";
+import { isInBackground, onBackground, onForeground } from "@/device/lifecycle";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { attendReminders } from "@/reminders/control";
 import { showToast } from "@/stores/toastStore";
@@ -21,8 +23,10 @@ async function checkFeed() {
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
 
 function startLaunchTasks() {
-  for (const task of [offerDrafts, checkFeed, offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
+  for (const task of [offerDrafts, checkFeed, offerQuickActions, refreshWidget, eraseWorkFiles]) void runIgnoringErrors(task);
   const stops = [
+    keepRescueCopy(),
+    onBackground(() => void updateRescueCopy()),
     onForeground(() => void runIgnoringErrors(refreshWidget)),
     attendReminders((visit) => openFromOutside(recordRoute(visit))),
     onQuickAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })),

@@ -5,21 +5,32 @@ import { focusManager, useQuery } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
+import { isJournalLost } from "@/backup/rescueCopy";
 import { FONTS } from "@/config/palette";
+import { onDamage } from "@/db/connection";
 import { onForeground } from "@/device/lifecycle";
 import { askToKeepStorage, reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
 import { refreshAfter } from "@/query/topics";
+import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
 import { useDraftStore } from "@/stores/draftStore";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useSettingsStore } from "@/stores/settingsStore";
+import { useTroubleStore } from "@/stores/troubleStore";
 
 void SplashScreen.preventAutoHideAsync();
 
-const openEverything = () =>
-  Promise.all([openJournal(), useSettingsStore.load(), usePlaceListStore.load(), useCameraStore.load(), useDraftStore.load()]);
+onDamage(() => useTroubleStore.setState({ trouble: "damaged" }));
+
+const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore];
+
+async function openEverything() {
+  await Promise.all([openJournal(), ...STORES.map((store) => store.load())]);
+  if (await isJournalLost()) useTroubleStore.setState({ trouble: "lost" });
+  return true;
+}
 
 /** Holds the splash screen until the fonts, journal and settings are ready, or the journal has failed to open. */
 export function useStartup() {

@@ -3,12 +3,15 @@ import { selectCatalogueStamp, selectPlaces, storeBundledVersion } from "@/db/pl
 import { selectQuotes, storeQuotes } from "@/db/quotes";
 import { isNewerThan } from "@/models/places/catalogueChanges";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
-import { isInCatalogue, type CatalogueOrigin } from "@/models/places/place";
+import { isInCatalogue, type CatalogueOrigin, type CataloguePlace } from "@/models/places/place";
 import bundledCatalogue from "../../assets/data/catalogue.json";
 import bundledQuotes from "../../assets/data/quotes.json";
 import { reevaluate } from "./achievements";
 import { applyCatalogue } from "./catalogue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+
+export const bundledPlaces = () =>
+  parseCatalogue(bundledCatalogue).places.map((entry): CataloguePlace => ({ ...entry, own: false, retired: false }));
 
 /** Once for each build. Its catalogue replaces a feed's only if it is newer, since that feed may have died. */
 async function considerBundled(origin: CatalogueOrigin | undefined) {

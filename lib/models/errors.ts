@@ -13,9 +13,12 @@ export const problemWith = (schema: ZodType, input: unknown) => schema.safeParse
 
 const OUT_OF_SPACE = /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i;
 
+export const isDamage = (error: unknown) => /disk image is malformed|malformed database|not a database|SQLITE_CORRUPT/i.test(String(error));
+
 /** The cause of a failure, as a sentence. */
 export function explain(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
+  if (isDamage(error)) return "The journal’s file is damaged.";
   if (OUT_OF_SPACE.test(String(error))) return "This device’s storage is full. Free some space and try again.";
   const detail = (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, "");
   // A browser reports a full disk to SQLite as a plain file error.

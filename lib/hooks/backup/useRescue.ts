@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+import type { Snapshot } from "@/models/backup/snapshot";
+import { countOf } from "@/models/wording";
+import { appQueryClient } from "@/query/client";
+import { useBackupStore } from "@/stores/backupStore";
+import { showToast } from "@/stores/toastStore";
+import { useTroubleStore } from "@/stores/troubleStore";
+import { useWrite } from "../mutations/useWrite";
+
+const loadRescue = () => import("@/backup/rescue");
+
+async function rebuild(snapshot: Snapshot | null) {
+  await (await loadRescue()).rebuildJournal(snapshot);
+  useBackupStore.setState({ rescueCopyIsCurrent: false });
+  appQueryClient.removeQueries({ type: "inactive" });
+  appQueryClient.setQueryData(["startup"], true);
+  useTroubleStore.setState({ trouble: null });
+  if (snapshot) showToast(`Your journal was rebuilt, with ${countOf(snapshot.visits.length, "visit")}.`);
+}
+
+export function useRescue() {
+  const { data: found } = useQuery({ queryKey: ["rescue"], queryFn: async () => (await loadRescue()).findRescue(), gcTime: 0 });
+  return { found, rebuilding: useWrite(rebuild, "The journal was not rebuilt.") };
+}

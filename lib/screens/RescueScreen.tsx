@@ -1,0 +1,54 @@
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ConfirmButton } from "@/components/ui/ConfirmButton";
+import { InlineError } from "@/components/ui/InlineError";
+import { Placeholder } from "@/components/ui/Placeholder";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { useRescue } from "@/hooks/backup/useRescue";
+import { formatMoment } from "@/models/calendar";
+import { countOf } from "@/models/wording";
+import type { Trouble } from "@/stores/troubleStore";
+
+const TITLES: Record<Trouble, string> = { damaged: "Your journal’s file is damaged", lost: "Your journal’s file is missing or empty" };
+
+const BACKUP_QUESTION = {
+  title: "Start from a backup?",
+  message: "The app will open with an empty journal. Then choose “Restore or import”, and pick your backup.",
+  confirmLabel: "Start empty",
+  cancelLabel: "Go back",
+};
+
+export function RescueScreen({ trouble }: { trouble: Trouble }) {
+  const { found, rebuilding } = useRescue();
+  const visits = countOf(found?.snapshot.visits.length ?? 0, "visit");
+  return (
+    <ScreenFrame title="Temple Visit Tracker">
+      <Page>
+        <Card title={TITLES[trouble]}>
+          {found === undefined && <Placeholder blocks={1} />}
+          {found === null && <AppText>The app has no copy of its own to rebuild it from.</AppText>}
+          {found && (
+            <>
+              <AppText>
+                {found.fromCopy
+                  ? `The app kept its own copy, with ${visits}, on ${formatMoment(new Date(found.snapshot.savedAt))}.`
+                  : `Its ${visits} can still be read, and moved to a new file.`}
+              </AppText>
+              <Button label="Rebuild my journal" disabled={rebuilding.isPending} onPress={() => rebuilding.mutate(found.snapshot)} />
+            </>
+          )}
+          <ConfirmButton
+            label="Use a backup instead"
+            look="tinted"
+            disabled={found === undefined || rebuilding.isPending}
+            question={BACKUP_QUESTION}
+            onConfirm={() => rebuilding.mutate(null)}
+          />
+          <InlineError text={rebuilding.problem} />
+          <AppText tone="muted">Either way, the old file is set aside and your photos are kept.</AppText>
+        </Card>
+      </Page>
+    </ScreenFrame>
+  );
+}
