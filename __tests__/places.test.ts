@@ -2,7 +2,7 @@ import { formatDistance, haversineKm } from "@/models/geo";
 import { permittedPhoto, phoneLink, websiteLink } from "@/models/places/links";
 import { keyPlaces, sortPlaces } from "@/models/places/placeList";
 import { placeAt, randomPlace } from "@/models/quickActions";
-import { searchIn } from "@/models/search";
+import { searchPlaces } from "@/models/places/placeSearch";
 import { bundledPlaces, MANTI } from "./support/places";
 
 const places = keyPlaces(bundledPlaces);
@@ -24,8 +24,8 @@ test.each([
   ["martin's cove", "Martin's Cove"],
   ["abia nigeria", "Aba Nigeria Temple"],
 ])("“%s” finds %s, among few others", (typed, name) => {
-  expect(names(searchIn(places, typed))).toContainEqual(expect.stringContaining(name));
-  expect(searchIn(places, typed).length).toBeLessThan(12);
+  expect(names(searchPlaces(places, typed))).toContainEqual(expect.stringContaining(name));
+  expect(searchPlaces(places, typed).length).toBeLessThan(12);
 });
 
 test("orders ignore accents, settle ties by name, and put unknowns last", () => {

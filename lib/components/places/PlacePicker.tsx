@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { Keyboard, View } from "react-native";
 import { EmptyState } from "../ui/EmptyState";
 import { SearchField } from "../ui/SearchField";
@@ -21,11 +21,7 @@ function PlaceChoices({ onPick }: { onPick: Pick }) {
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
   const search = useSettledSearch(typed);
-  const rows = useMemo(() => {
-    if (!listed) return null;
-    const { recent, others } = placesToPick(listed.places, search, listed.visits);
-    return recent.length === 0 ? others : ["Recently visited", ...recent, ...(others.length > 0 ? ["Other places"] : []), ...others];
-  }, [listed, search]);
+  const rows = listed && placesToPick(listed.places, search, listed.visits);
 
   if (naming)
     return (

@@ -1,10 +1,10 @@
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
-import { isInCatalogue, type CataloguePlace, type Category, type Place } from "./place";
-import { searchIn, searchKeyOf, sortKeyOf } from "../search";
-import { STATE_CODES } from "./stateCodes";
+import { isInCatalogue, type Category, type Place } from "./place";
+import { sortKeyOf } from "../search";
+import { searchPlaces } from "./placeSearch";
 
-type KeyedPlace = Place & { nameKey: string; countryKey: string; searchKey: string };
+type KeyedPlace = Place & { nameKey: string; countryKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
 
 export const VISITED_STATES = ["all", "visited", "unvisited"] as const;
@@ -45,18 +45,13 @@ const by =
     return a === null || (b !== null && a > b) ? 1 : -1;
   };
 
-const stateKeyOf = ({ region }: CataloguePlace) => ` ${STATE_CODES.get(region ?? "")?.toLowerCase() ?? ""}`;
-
-/** Adds the keys that searching and sorting use, and puts the places in alphabetical order. */
+/** Adds the keys that sorting uses, and puts the places in alphabetical order. */
 export const keyPlaces = (places: Place[]): KeyedPlace[] =>
   places
     .map((place) => ({
       ...place,
       nameKey: sortKeyOf(place.name),
       countryKey: place.own ? "" : sortKeyOf(place.country),
-      searchKey: place.own
-        ? searchKeyOf(place.name)
-        : searchKeyOf(`${place.name} ${place.city} ${place.region ?? ""} ${place.country}`) + stateKeyOf(place),
     }))
     .sort(by(({ nameKey }) => nameKey));
 
@@ -83,7 +78,7 @@ const COMPARISONS = {
   size: by((place) => (place.own ? null : place.sizeSqFt && -place.sizeSqFt)),
 };
 
-/** Takes places in alphabetical order, which also settles ties and stands in for Nearest without a position. */
+/** Takes places in alphabetical order or by best match, which also settles ties and stands in for Nearest without a position. */
 export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point | null) {
   if (order === "nearest" && here)
     return [
@@ -98,12 +93,21 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
 
 const MOST_RECENT = 5;
 
-/** The matches for a search, split into the most recently visited and the rest. */
-export function placesToPick(places: KeyedPlace[], typed: string, visits: VisitsPerPlace) {
-  const matches = searchIn(places, typed);
-  const recent = matches
+const section = (heading: string, places: Place[]) => (places.length > 0 ? [heading, ...places] : []);
+
+/** The picker's rows, with headings as text: a search's matches, or else the recently visited and then the rest. */
+export function placesToPick(places: KeyedPlace[], typed: string, visits: VisitsPerPlace): (Place | string)[] {
+  if (typed.trim() !== "") return searchPlaces(places, typed);
+  const recent = places
     .filter(({ id }) => visits.has(id))
     .sort(by(({ id }) => -Date.parse(visits.get(id)?.lastDate ?? "")))
     .slice(0, MOST_RECENT);
-  return { recent, others: matches.filter((place) => !recent.includes(place)) };
+  if (recent.length === 0) return places;
+  return [
+    ...section("Recently visited", recent),
+    ...section(
+      "Other places",
+      places.filter((place) => !recent.includes(place))
+    ),
+  ];
 }

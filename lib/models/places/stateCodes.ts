@@ -1,4 +1,4 @@
-/** The postal codes of the US states, leaving out those that are simply the start of the name, which search finds anyway. */
+/** The postal codes of states and provinces, leaving out those that are simply the start of the name, which search finds anyway. */
 export const STATE_CODES = new Map(
   Object.entries({
     Alaska: "AK",
@@ -32,5 +32,13 @@ export const STATE_CODES = new Map(
     Vermont: "VT",
     Virginia: "VA",
     "West Virginia": "WV",
+    Alberta: "AB",
+    "British Columbia": "BC",
+    Manitoba: "MB",
+    "Nova Scotia": "NS",
+    Quebec: "QC",
+    Saskatchewan: "SK",
+    "New South Wales": "NSW",
+    Queensland: "QLD",
   })
 );

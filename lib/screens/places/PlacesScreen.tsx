@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,7 +13,7 @@ import { useSettledSearch } from "@/hooks/useSettledSearch";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { CATEGORY_NAMES } from "@/models/places/place";
 import { filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces, VISITED_NAMES } from "@/models/places/placeList";
-import { searchIn } from "@/models/search";
+import { searchPlaces } from "@/models/places/placeSearch";
 import { countOf } from "@/models/wording";
 import { showAllPlaces, usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
 import { CatalogueRow } from "./CatalogueRow";
@@ -31,11 +31,8 @@ export function PlacesScreen() {
   const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
   const BandButton = useLargeText() ? IconButton : Button;
 
-  const sorted = useMemo(
-    () => listed && sortPlaces(filterPlaces(listed.places, { categories, visited }, listed.visits), chosenOrder, here),
-    [listed, categories, visited, chosenOrder, here]
-  );
-  const places = useMemo(() => sorted && searchIn(sorted, search), [sorted, search]);
+  const found = listed && searchPlaces(filterPlaces(listed.places, { categories, visited }, listed.visits), search);
+  const places = found && sortPlaces(found, chosenOrder, here);
 
   const lacksPosition = chosenOrder === "nearest" && !here;
   const order = lacksPosition ? "alphabetical" : chosenOrder;
@@ -44,7 +41,7 @@ export function PlacesScreen() {
   const description = [
     ...categories.map((one) => CATEGORY_NAMES[one].many),
     visited !== "all" && VISITED_NAMES[visited],
-    ORDER_NAMES[order],
+    order === "alphabetical" && search.trim() !== "" ? "Best match first" : ORDER_NAMES[order],
   ]
     .filter(Boolean)
     .join(" · ");

@@ -1,0 +1,85 @@
+// How names and typed text become words. Place search and the import's matcher both stand on this.
+import { APOSTROPHES, sortKeyOf } from "../search";
+import { CATEGORY_NAMES, type Place } from "./place";
+import { STATE_CODES } from "./stateCodes";
+
+/** Each is read as its value, in names and typed text alike. */
+const USUAL_FORMS = new Map(
+  Object.entries({
+    st: "saint",
+    mt: "mount",
+    mtn: "mountain",
+    ft: "fort",
+    centre: "center",
+    visitor: "visitors",
+    vc: "visitors center",
+    temples: "temple",
+    templo: "temple",
+    tempel: "temple",
+    tempio: "temple",
+    slc: "salt lake",
+    sl: "salt lake",
+    nyc: "new york",
+    okc: "oklahoma city",
+    kc: "kansas city",
+    philly: "philadelphia",
+    abq: "albuquerque",
+    usa: "united states",
+    uk: "united kingdom",
+    nz: "new zealand",
+    brasil: "brazil",
+  })
+);
+
+const FILLER = new Set(["the", "in", "of", "at", "and", "near", "lds", "de", "do", "di"]);
+
+const INITIALS = /(?:^|[\s,])[a-z](?:\. ?[a-z](?![a-zÀ-ɏ]))+/gi;
+const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
+
+/** Without case, accents, punctuation, possessives or filler, unless filler is all there is. "D.C." is one word. */
+export function wordsOf(text: string) {
+  const plain = sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/\. ?/g, "")));
+  const words = plain === "" ? [] : plain.split(" ").flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word);
+  const telling = words.filter((word) => !FILLER.has(word));
+  return telling.length > 0 ? telling : words;
+}
+
+export const withoutTemple = (words: string[]) => words.filter((word) => word !== "temple");
+
+function withoutEnding(words: string[], ending: string[]) {
+  const start = words.length - ending.length;
+  return start > 0 && ending.every((word, index) => words[start + index] === word) ? words.slice(0, start) : words;
+}
+
+function describe(place: Place) {
+  const { city = "", region = null, country = "", formerNames = [], otherNames = [] } = place.own ? {} : place;
+  const names = [place.name, ...formerNames, ...otherNames].map(wordsOf);
+  const [cityWords, regionWords, countryWords] = [wordsOf(city), wordsOf(region ?? ""), wordsOf(country)];
+  const others = [STATE_CODES.get(region ?? "") ?? "", CATEGORY_NAMES[place.category].one];
+  return {
+    /** The current name first. */
+    names,
+    /** As people shorten them: "draper" for the Draper Utah Temple. */
+    shortNames: names.map((name) => [["temple"], countryWords, regionWords].reduce(withoutEnding, name)),
+    city: cityWords,
+    /** Every word that finds the place, each between spaces. */
+    key: ` ${[...names, cityWords, regionWords, countryWords, others].flat().join(" ").toLowerCase()} `,
+  };
+}
+
+const described = new WeakMap<Place, ReturnType<typeof describe>>();
+
+/** Worked out at a place's first search, so that a list that is only browsed never pays for it. */
+export function wordsOfPlace(place: Place) {
+  const words = described.get(place) ?? describe(place);
+  described.set(place, words);
+  return words;
+}
+
+/** The places in which each of these words starts some word, in any order. */
+export function placesWith<Kind extends Place>(places: Kind[], words: string[]) {
+  const starts = words.map((word) => ` ${word}`);
+  return places.filter((place) => starts.every((start) => wordsOfPlace(place).key.includes(start)));
+}
+
+export const includesAll = (words: string[], some: string[]) => some.length > 0 && some.every((word) => words.includes(word));
