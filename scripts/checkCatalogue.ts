@@ -1,11 +1,11 @@
 import { readFileSync, statSync } from "node:fs";
-import { resolve } from "node:path";
 import { checkCatalogueSize, readCatalogue } from "@/catalogue/readCatalogue";
 import { changesBetween } from "@/models/places/catalogueChanges";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
 import { CATEGORIES, CATEGORY_NAMES } from "@/models/places/place";
 import { countOf } from "@/models/wording";
 import bundled from "../assets/data/catalogue.json";
+import { pathOfArgument } from "./nodeFile";
 
 const [file] = process.argv.slice(2);
 if (!file) {
@@ -14,8 +14,7 @@ if (!file) {
 }
 
 try {
-  // pnpm runs scripts from the project's root, and INIT_CWD is where it was called.
-  const path = resolve(process.env.INIT_CWD ?? ".", file);
+  const path = pathOfArgument(file);
   checkCatalogueSize(statSync(path).size);
   const { version, places } = readCatalogue(readFileSync(path));
   console.log(`Version: ${version}`);

@@ -17,3 +17,5 @@ export function refuseOver(megabytes: number, bytes: number, what: string) {
 }
 
 export const SAVE_AS_CSV = "In your spreadsheet program, choose Save As or Export, then “CSV UTF-8”, and pick that file here.";
+
+export const isZip = async (file: ReadableFile) => ["80,75,3,4", "80,75,5,6"].includes(String(await file.read(0, 4)));

@@ -1,0 +1,36 @@
+// Holy Places' CSV is not quite CSV: a name's commas are never quoted, and older versions do not double the quotes in a note.
+import { UserFacingError } from "@/models/errors";
+
+const HEADER = /^\s*holyPlace,type,dateVisited,comments,/;
+const START = /^(.*?),([A-Z]|(?=,[^,\n]*,")),([^,\n]*),/;
+const AFTER_NOTE = /"((?:,(?:-?[\d.]*|true|false))*)\s*$/i;
+
+const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+
+/** The parts of a whole row, or null while its note is still open. */
+function partsOf(row: string) {
+  const [start = "", name = "", type, date] = START.exec(row) ?? [];
+  if (!start || row[start.length] !== '"') return { before: row, note: null, after: "" };
+  const rest = row.slice(start.length + 1);
+  const end = AFTER_NOTE.exec(rest);
+  // A temple's row always has its counts, so a note's line that merely ends in a quote does not close it.
+  if (!end || (type === "T" && end[1] === "")) return null;
+  return { before: `${/^".*"$/.test(name) ? name : quoted(name)},${type},${date},`, note: rest.slice(0, end.index), after: end[1] };
+}
+
+/** Turns that app's CSV into true CSV. Any other text comes back as it is. */
+export function mendHolyPlacesCsv(text: string) {
+  if (!HEADER.test(text)) return text;
+  const lines = text.split("\n");
+  const rows: NonNullable<ReturnType<typeof partsOf>>[] = [];
+  for (let first = 0, next = 1; next <= lines.length; next++) {
+    if (next < lines.length && !START.test(lines[next] ?? "")) continue;
+    const parts = partsOf(lines.slice(first, next).join("\n"));
+    if (!parts && next === lines.length) throw new UserFacingError(`This file is cut off, in row ${rows.length + 1}. Export it again.`);
+    if (!parts) continue;
+    rows.push(parts);
+    first = next;
+  }
+  const doubled = rows.every(({ note }) => !note?.replaceAll('""', "").includes('"'));
+  return rows.map(({ before, note, after }) => `${before}${note === null ? "" : doubled ? `"${note}"` : quoted(note)}${after}`).join("\n");
+}

@@ -1,0 +1,72 @@
+// Dates are read as text, never through a Date, so that a day is the same in every time zone.
+import { yearOf, type Day, type VisitDate } from "@/models/calendar";
+import { fold } from "@/models/search";
+import { visitDateSchema } from "@/models/visits/visit";
+import { monthsAmong } from "./monthNames";
+
+export const DATE_ORDERS = ["dmy", "mdy"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** A written date if the day comes first, and if the month does. Null where that gives no real date. */
+export type DateReadings = Record<DateOrder, VisitDate | null>;
+
+const TIME = /t?\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.? ?m\.?)?\s*(z\b|(utc|gmt)?[+-]\d\d:?\d\d|utc|gmt)?/;
+const WORD = /[^\s!-@[-`{-~\u2000-\u206f]+/g;
+const YEAR_SIGN = /[年년]/;
+/** Korea's short form, "26. 3. 7." */
+const KOREAN_SHORT = /^\d\d\. \d\d?\. \d\d?\.$/;
+const JOINING_WORDS = ["de", "del", "of", "di"];
+
+/** Thai phones count years from this much earlier. */
+const BUDDHIST_ERA = 543;
+/** A two-digit year up to this far ahead is a future date, not one of a century ago. */
+const YEARS_AHEAD = 10;
+
+function dateOf(today: Day, year = "", ...rest: (string | number | undefined)[]) {
+  let number = Number(year);
+  if (year.length === 2) number += 2000 + number <= yearOf(today) + YEARS_AHEAD ? 2000 : 1900;
+  else if (number > 2400 && number < 2700) number -= BUDDHIST_ERA;
+  return visitDateSchema.safeParse([number, ...rest.map((part) => String(part).padStart(2, "0"))].join("-")).data ?? null;
+}
+
+export function readDate(written: string, today: Day): DateReadings {
+  const text = fold(written)
+    .replace(TIME, " ")
+    .trim()
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
+  const numbers: string[] = text.match(/\d+/g) ?? [];
+  const words = (text.match(WORD) ?? []).filter((word) => !JOINING_WORDS.includes(word));
+  const [first = "", second = "", third = ""] = numbers;
+  const [month, anotherMonth] = monthsAmong(words);
+  const yearFirst = first.length === 4 || YEAR_SIGN.test(written) || KOREAN_SHORT.test(text);
+  const surely = (...parts: [string?, ...(string | number)[]]) => {
+    const date = dateOf(today, ...parts);
+    return { dmy: date, mdy: date };
+  };
+
+  if (month && !anotherMonth) {
+    if (numbers.length === 2) return yearFirst ? surely(first, month, second) : surely(second, month, first);
+    // "Jun-05" could lack its year instead of its day.
+    if (numbers.length === 1 && words.length === 1 && Number(first) > 31) return surely(first, month);
+  } else if (numbers.length === 3 && !month) {
+    return yearFirst
+      ? surely(first, second, third)
+      : { dmy: dateOf(today, third, second, first), mdy: dateOf(today, third, first, second) };
+  } else if (words.length === 0 || YEAR_SIGN.test(written)) {
+    // With any other word, these could be parts of a date whose month is in an unknown language.
+    if (numbers.length === 1 && first.length === 4) return surely(first);
+    if (numbers.length === 2 && yearFirst) return surely(first, second);
+    if (numbers.length === 2 && second.length === 4) return surely(second, first);
+  }
+  return surely();
+}
+
+export const isAmbiguous = ({ dmy, mdy }: DateReadings) => dmy !== null && mdy !== null && dmy !== mdy;
+
+/** The order that the file's other dates prove, or null if they prove none, or both. */
+export function settleOrder(dates: DateReadings[]): DateOrder | null {
+  const [proven, ...more] = DATE_ORDERS.filter((order) =>
+    dates.some((date) => date[order] !== null && (date.dmy === null || date.mdy === null))
+  );
+  return proven && more.length === 0 ? proven : null;
+}

@@ -1,0 +1,25 @@
+import { UserFacingError } from "@/models/errors";
+import { SAVE_AS_CSV, type ReadableFile } from "@/models/files";
+import type { ReportProgress } from "@/utils/progress";
+import { readTable } from "./readTable";
+import { readXml } from "./readXml";
+import { createDecoder, type Row } from "./rows";
+
+const HEAD_BYTES = 256;
+
+async function readRows(file: ReadableFile, report: ReportProgress) {
+  const head = createDecoder()(await file.read(0, HEAD_BYTES)).trim();
+  if (head === "" && file.size <= HEAD_BYTES) throw new UserFacingError("This file is empty.");
+  if (!head.startsWith("<")) return readTable(file);
+  if (!head.includes("<Document")) throw new UserFacingError(`This file is cut off, or is not a Holy Places export. ${SAVE_AS_CSV}`);
+  const rows: Row[] = [];
+  await readXml(file, report, (row) => rows.push(row));
+  return { rows, ignoredColumns: [] };
+}
+
+/** Reads Holy Places' XML or any table, by its content, or refuses it with the cause. */
+export async function readImportFile(file: ReadableFile, report: ReportProgress) {
+  const read = await readRows(file, report);
+  if (read.rows.length === 0) throw new UserFacingError("This file holds no visits.");
+  return read;
+}

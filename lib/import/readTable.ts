@@ -1,0 +1,55 @@
+import Papa from "papaparse";
+import { UserFacingError } from "@/models/errors";
+import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
+import { unguardCell } from "@/models/visits/spreadsheet";
+import { mendHolyPlacesCsv } from "./holyPlacesCsv";
+import { checkRowCount, createDecoder, fieldsUnder, type Row } from "./rows";
+
+const LARGEST_TABLE_MB = 100;
+const DELIMITERS = [",", ";", "\t", "|"];
+/** How far down the header may stand, under a title or empty rows. */
+const LAST_HEADER_ROW = 50;
+
+function findHeader(text: string) {
+  for (const delimiter of DELIMITERS) {
+    const { data } = Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: LAST_HEADER_ROW });
+    for (const [index, headings] of data.entries()) {
+      const fields = fieldsUnder(headings);
+      const found = [...fields.values()];
+      if (found.includes("date") && found.includes("place")) return { delimiter, index, headings, fields };
+    }
+  }
+  throw new UserFacingError(
+    `This is not a backup, a Holy Places export, or a table with headings such as “Date” and “Place”. ${SAVE_AS_CSV}`
+  );
+}
+
+/** Reads a CSV or tab-separated table. */
+export async function readTable(file: ReadableFile) {
+  refuseOver(LARGEST_TABLE_MB, file.size, "This file");
+  const text = mendHolyPlacesCsv(createDecoder()(await file.read(0, file.size)).replace(/\r\n?/g, "\n"));
+  const { delimiter, index: headerIndex, headings, fields } = findHeader(text);
+  const { data, errors } = Papa.parse<string[]>(`${text}\n`, { delimiter, newline: "\n" });
+  // A stray quote swallows the rows after it.
+  if (errors[0])
+    throw new UserFacingError(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed, or the file is cut off there.`);
+
+  const rows: Row[] = [];
+  const ignoredColumns = new Set<string>();
+  for (const [index, written] of data.entries()) {
+    if (index <= headerIndex || written.every((cell) => cell.trim() === "")) continue;
+    const cells: Row["cells"] = {};
+    for (const [column, cell] of written.entries()) {
+      const field = fields.get(column);
+      if (field) cells[field] = unguardCell(cell);
+      else if (cell.trim() === "") continue;
+      // Typed by hand, a last column of notes may have commas and no quotes.
+      else if (column >= headings.length && fields.get(headings.length - 1) === "notes") cells.notes += delimiter + cell;
+      else ignoredColumns.add(headings[column]?.trim() || `column ${column + 1}`);
+    }
+    // In Holy Places' short rows, the favorite stands under the hours.
+    if (/^(true|false)$/i.test(cells.minutesServed ?? "")) Object.assign(cells, { starred: cells.minutesServed, minutesServed: "" });
+    checkRowCount(rows.push({ number: index + 1, cells }));
+  }
+  return { rows, ignoredColumns: [...ignoredColumns] };
+}

@@ -1,0 +1,109 @@
+import type { Day } from "@/models/calendar";
+import { problemWith } from "@/models/errors";
+import { ownPlaceSchema, type OwnCategory, type Place } from "@/models/places/place";
+import { sortKeyOf } from "@/models/search";
+import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
+import { readTimeServed } from "@/models/visits/timeServed";
+import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType, type Visit } from "@/models/visits/visit";
+import { memoize } from "@/utils/memoize";
+import { matchPlace } from "./matchPlace";
+import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
+import type { Row } from "./rows";
+
+/** A place as the file writes it. The rows that write it alike share one of these. */
+export interface WrittenPlace {
+  name: string;
+  category: OwnCategory | null;
+  /** Null unless the name surely means one place. */
+  match: Place | null;
+  /** The file itself says that it is a place of one's own. */
+  own: boolean;
+}
+
+export interface ReadVisit {
+  row: Row;
+  place: WrittenPlace;
+  content: Omit<Visit, "id" | "placeId" | "photo">;
+}
+
+export interface RowProblem {
+  row: number;
+  reason: string;
+}
+
+const CATEGORY_WORDS = Object.entries({
+  temple: /^(t|c|a|temple)$/,
+  historic: /^(h$|historic)/,
+  visitors_center: /^(v$|visitor)/,
+  other: /^(o|other)$/,
+} satisfies Record<OwnCategory, RegExp>);
+
+const isYes = (cell = "") => /^(true|yes|y|x|1|s[ií]|sim|oui|ja|wahr|vrai|vero|verdadero|verdadeiro|[*★⭐✓✔✅]\uFE0F?)$/i.test(cell.trim());
+
+/** A tick counts as one. */
+function readCount(cell = "") {
+  const text = cell.normalize("NFKC").trim();
+  if (/^([-–—]?|no?|false|n\/a|none)$/i.test(text)) return 0;
+  return isYes(text) ? 1 : /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : NaN;
+}
+
+const contentSchema = visitSchema.omit({ id: true, placeId: true, photo: true });
+
+const shown = (cell = "") => `“${cell.trim().slice(0, 60)}”`;
+
+/** The row's content, or why it has none. */
+function contentOf({ cells }: Row, date: string | null, today: Day) {
+  if (!cells.date?.trim()) return "It has no date.";
+  if (!date) return `Its date, ${shown(cells.date)}, could not be read.`;
+  if (date > today) return `Its date, ${shown(cells.date)}, is in the future.`;
+  const { data, error } = contentSchema.safeParse({
+    date,
+    title: cells.title ?? "",
+    starred: isYes(cells.starred),
+    ordinances: byOrdinance((type) => readCount(cells[type])),
+    minutesServed: readCount(cells.minutesServed) === 0 ? 0 : readTimeServed(cells.minutesServed ?? ""),
+    notes: (cells.notes ?? "").replace(/\r\n?/g, "\n"),
+  } satisfies ReadVisit["content"]);
+  if (data) return data;
+  const type = error.issues[0]?.path[1] as OrdinanceType | undefined;
+  return type
+    ? `Its ${type} count, ${shown(cells[type])}, is not a whole number from 0 to ${MOST_PER_ORDINANCE}.`
+    : `Its hours, ${shown(cells.minutesServed)}, are not a time of up to 24 hours.`;
+}
+
+/** The place, or why the row has none. */
+function placeOf(places: Place[], written: string, type: string, id: string): WrittenPlace | string {
+  const name = ownPlaceSchema.shape.name.safeParse(written).data;
+  if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : "It has no place.";
+  const category = (CATEGORY_WORDS.find(([, words]) => words.test(sortKeyOf(type)))?.[0] ?? null) as OwnCategory | null;
+  const own = id === OWN_PLACE_MARK;
+  const named = places.find((place) =>
+    own ? place.own && place.name === name && place.category === category : place.id === id && place.name === name
+  );
+  return { name, category, own, match: named ?? (own ? null : matchPlace(places, name, category)) };
+}
+
+/**
+ * Accounts for every row: it is a visit, or is skipped for a reason. Without an `answer`, a file that does not settle
+ * whether day or month comes first gives only a `question`: a date that could be either.
+ */
+export function readVisits(rows: Row[], places: Place[], today: Day, answer?: DateOrder) {
+  const visits: ReadVisit[] = [];
+  const skipped: RowProblem[] = [];
+  const datesOf = memoize((written: string) => ({ written, ...readDate(written, today) }));
+  const dates = rows.map(({ cells }) => datesOf(cells.date ?? ""));
+  const order = settleOrder(dates) ?? answer;
+  const question: (DateReadings & { written: string }) | undefined = order ? undefined : dates.find(isAmbiguous);
+  if (question) return { question, visits, skipped };
+
+  const findPlace = memoize((written: string, type: string, id: string) => placeOf(places, written, type, id));
+  for (const row of rows) {
+    const readings = datesOf(row.cells.date ?? "");
+    const content = contentOf(row, (order && readings[order]) ?? readings.dmy ?? readings.mdy, today);
+    const place = findPlace(row.cells.place ?? "", row.cells.category ?? "", row.cells.placeId?.trim() ?? "");
+    if (typeof content === "string") skipped.push({ row: row.number, reason: content });
+    else if (typeof place === "string") skipped.push({ row: row.number, reason: place });
+    else visits.push({ row, place, content });
+  }
+  return { question, visits, skipped };
+}

@@ -1,0 +1,135 @@
+// Holy Places' XML. Some versions escape nothing, or leave a visit unclosed, so no XML parser can be given the whole file.
+// Each field is cut out at its own closing tag instead, and only then parsed.
+import sax from "sax";
+import { UserFacingError } from "@/models/errors";
+import { CHUNK_BYTES, refuseOver, type ReadableFile } from "@/models/files";
+import type { ReportProgress } from "@/utils/progress";
+import { checkRowCount, createDecoder, type Field, type Row } from "./rows";
+
+const LARGEST_FILE_MB = 20_000;
+const LARGEST_VISIT_MB = 100;
+
+const FIELDS = new Map<string, Field | "picture">(
+  Object.entries({
+    holyPlace: "place",
+    type: "category",
+    dateVisited: "date",
+    comments: "notes",
+    isFavorite: "starred",
+    hoursWorked: "minutesServed",
+    baptisms: "baptism",
+    confirmations: "confirmation",
+    initiatories: "initiatory",
+    endowments: "endowment",
+    sealings: "sealing",
+    picture: "picture",
+  } as const)
+);
+
+const [CDATA_START, CDATA_END] = ["<![CDATA[", "]]>"];
+
+/** Where the content is not well formed, its writer escaped nothing, so it is the text itself. */
+function textOf(content: string) {
+  const trimmed = content.trim();
+  const inCdata = trimmed.startsWith(CDATA_START) && trimmed.endsWith(CDATA_END);
+  const literal = inCdata ? trimmed.slice(CDATA_START.length, -CDATA_END.length) : content;
+  if (inCdata ? !literal.includes(CDATA_END) : !/[<&]/.test(content)) return literal;
+  let text = "";
+  let wellFormed = true;
+  let tags = 0;
+  const parser = sax.parser(true);
+  parser.onopentag = () => (wellFormed &&= ++tags === 1);
+  parser.oncdata = (piece) => (text += piece);
+  parser.ontext = (piece) => {
+    wellFormed &&= !(inCdata && piece.includes(CDATA_END));
+    text += piece;
+  };
+  try {
+    parser.write(`<field>${inCdata ? trimmed : content}</field>`).close();
+  } catch {
+    wellFormed = false;
+  }
+  return wellFormed ? text : literal;
+}
+
+/** How JPEG, PNG, GIF, WebP and HEIC files start, in base64. */
+const PICTURE_STARTS = Object.entries({ jpeg: /^\/9j\//, png: /^iVBOR/, gif: /^R0lGOD/, webp: /^UklGR/, heic: /^AAAA..Z0eXBoZW/ });
+
+const pictureTypeOf = (base64: string) => PICTURE_STARTS.find(([, start]) => start.test(base64))?.[0];
+
+export function sourceOfPicture(base64: string) {
+  const mimeType = `image/${pictureTypeOf(base64)}`;
+  return { mimeType, uri: `data:${mimeType};base64,${base64.replace(/\s+/g, "")}` };
+}
+
+const [LETTER_T, GREATER_THAN] = [0x74, 0x3e];
+
+/** Each piece ends at a "t>", as `Visit` and `Document` do. So a broken tail after the document is never decoded. */
+async function readPieces(file: ReadableFile, report: ReportProgress, isLast: (piece: string) => Promise<boolean>) {
+  const decode = createDecoder();
+  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
+    const bytes = await file.read(offset, CHUNK_BYTES);
+    for (let start = 0, end = 0; end < bytes.length;) {
+      end = bytes.indexOf(GREATER_THAN, end) + 1 || bytes.length;
+      if (end < bytes.length && (bytes[end - 2] ?? LETTER_T) !== LETTER_T) continue;
+      await report((offset + start) / file.size);
+      if (await isLast(decode(bytes.subarray(start, end)))) return;
+      start = end;
+    }
+  }
+  throw new UserFacingError("This file is cut off. Export it again, or copy it again.");
+}
+
+/** Where a field's content ends, or -1 if that has not arrived. Within CDATA, a closing tag is only text. */
+function endOfField(text: string, start: number, closingTag: string) {
+  const inCdata = text
+    .slice(start, start + 200)
+    .trimStart()
+    .startsWith(CDATA_START);
+  let end = text.indexOf(closingTag, start);
+  while (inCdata && end >= 0 && !/]]>(&#\w+;|\s)*$/.test(text.slice(Math.max(start, end - 200), end)))
+    end = text.indexOf(closingTag, end + 1);
+  return end;
+}
+
+/** Hands over one visit at a time, with its picture in base64, and keeps none. */
+export async function readXml(file: ReadableFile, report: ReportProgress, onVisit: (row: Row, picture: string) => unknown) {
+  refuseOver(LARGEST_FILE_MB, file.size, "This file");
+  const tag = /<(\/?\w+)>/g;
+  let text = "";
+  let number = 0;
+  let fields: Partial<Record<Field | "picture", string>> | null = null;
+
+  async function finishVisit() {
+    if (!fields) return;
+    const { picture: written = "", ...cells } = fields;
+    const picture = written.trim();
+    checkRowCount(++number);
+    const photo = picture === "" ? undefined : pictureTypeOf(picture) ? "readable" : "unreadable";
+    // Copied, since a piece of a string keeps the whole alive, picture and all.
+    await onVisit({ number, cells: JSON.parse(JSON.stringify(cells)), photo }, picture);
+  }
+
+  await readPieces(file, report, async (piece) => {
+    text += piece;
+    refuseOver(LARGEST_VISIT_MB, text.length, "One visit in this file");
+    let position = (tag.lastIndex = 0);
+    for (let match = tag.exec(text); match; match = tag.exec(text)) {
+      const name = match[1] ?? "";
+      const field = FIELDS.get(name);
+      if (field && fields) {
+        const end = endOfField(text, tag.lastIndex, `</${name}>`);
+        if (end < 0) break;
+        fields[field] = textOf(text.slice(tag.lastIndex, end));
+        tag.lastIndex = end;
+      } else if (["Visit", "/Visit", "/Document"].includes(name)) {
+        await finishVisit();
+        if (name === "/Document") return true;
+        fields = name === "Visit" ? {} : null;
+      }
+      position = tag.lastIndex;
+    }
+    text = text.slice(position);
+    return false;
+  });
+}

@@ -1,0 +1,70 @@
+import { UserFacingError } from "@/models/errors";
+import { SAVE_AS_CSV } from "@/models/files";
+import { sortKeyOf } from "@/models/search";
+import type { OrdinanceType, Visit } from "@/models/visits/visit";
+import { formatCount } from "@/models/wording";
+
+export type Field = Exclude<keyof Visit, "id" | "ordinances" | "photo"> | OrdinanceType | "place" | "category";
+
+/** One visit as a file writes it. */
+export interface Row {
+  /** As a spreadsheet program shows it. In XML, the visit's place in the file. */
+  number: number;
+  cells: Partial<Record<Field, string>>;
+  photo?: "readable" | "unreadable";
+}
+
+/** A field's usual names, the surest first. A final "s" makes no difference. */
+const HEADINGS: Record<Field, string> = {
+  date: "datevisited visitdate dateofvisit dateattended date fecha data datum 日付 日期 날짜 when visited visitedon day year",
+  place:
+    "holyplace place placename temple templename templevisited templeattended templo tempel tempio lugar lieu ort luogo local 神殿 圣殿 聖殿 성전 場所 地点 장소 site sitename location where name",
+  placeId: "placeid",
+  category: "category placetype type",
+  title: "title occasion event titulo titre titel titolo",
+  starred: "starred star isfavorite favorite favourite favorito favori favorit",
+  minutesServed: "hoursserved hoursworked timeserved shifthours hours hrs horas heures stunden ore",
+  notes:
+    "notes comments remarks journal memo description thoughts notas comentarios observaciones observacoes remarques commentaires notizen notiz bemerkungen commenti メモ 备注 메모",
+  baptism: "baptisms bautismos batismos baptemes taufen battesimi",
+  confirmation: "confirmations confirmaciones confirmacoes konfirmierungen konfirmationen confermazioni",
+  initiatory: "initiatories initiatory iniciatorias preliminares preparatoires vorverordnungen iniziatorie",
+  endowment: "endowments investiduras dotations investiture",
+  sealing: "sealings sellamientos selamentos scellements siegelungen suggellamenti",
+};
+
+const keyOf = (heading: string) =>
+  sortKeyOf(heading.replace(/\(.*\)/, ""))
+    .replace(/^(number |no )?of |^total | count$/g, "")
+    .replace(/ |s$/g, "");
+
+const FIELD_KEYS = Object.entries(HEADINGS).map(([field, names]) => [field as Field, names.split(" ").map(keyOf)] as const);
+
+/** The field under each heading, by its position. Where two headings could be one field, the surer takes it. */
+export function fieldsUnder(headings: string[]) {
+  const keys = headings.map(keyOf);
+  const fields = new Map<number, Field>();
+  for (const [field, names] of FIELD_KEYS) {
+    const name = names.find((one) => keys.includes(one));
+    if (name) fields.set(keys.indexOf(name), field);
+  }
+  return fields;
+}
+
+const MOST_ROWS = 200_000;
+
+export function checkRowCount(count: number) {
+  if (count > MOST_ROWS) throw new UserFacingError(`This file has more than ${formatCount(MOST_ROWS)} visits.`);
+}
+
+/** Returns a function that turns a file's pieces, in order, into text. */
+export function createDecoder() {
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  return (bytes: Uint8Array) => {
+    try {
+      return decoder.decode(bytes, { stream: true });
+    } catch {
+      throw new UserFacingError(`This file is not UTF-8 text. ${SAVE_AS_CSV}`);
+    }
+  };
+}
