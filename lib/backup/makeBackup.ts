@@ -1,10 +1,11 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { eraseWorkFile, openWorkFile } from "@/device/files/workFiles";
+import { eraseWorkFile, openWorkFile, writeWorkFile } from "@/device/files/workFiles";
 import { readPhoto } from "@/device/photos/photoStore";
 import { takeSnapshot } from "@/journal/snapshot";
 import { serializeSnapshot, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
+import { spreadsheetOf } from "@/models/visits/spreadsheet";
 import { stageOf, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { checkEntry, JOURNAL_ENTRY, listZip, photoEntryOf, writeZip } from "./zip";
@@ -19,12 +20,13 @@ export interface MadeFile {
 }
 
 /** To the second, since Android cannot safely write over a file in a chosen folder. */
-export const datedName = (extension: string) => `temple-visits-${lightFormat(Date.now(), "yyyy-MM-dd-HHmmss")}.${extension}`;
+const datedName = (extension: string) => `temple-visits-${lightFormat(Date.now(), "yyyy-MM-dd-HHmmss")}.${extension}`;
 
 async function pack(name: string, snapshot: Snapshot, report: ReportProgress) {
   const withoutPhoto: SnapshotVisit[] = [];
   await writeZip(name, async (add) => {
     await add(JOURNAL_ENTRY, new TextEncoder().encode(serializeSnapshot(snapshot)));
+    await add("visits.csv", spreadsheetOf(snapshot));
     for (const [index, visit] of snapshot.visits.entries()) {
       if (!visit.photo) continue;
       await report(index / snapshot.visits.length);
@@ -60,4 +62,11 @@ export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
     await runIgnoringErrors(() => eraseWorkFile(name));
     throw error;
   }
+}
+
+export async function makeSpreadsheet(): Promise<MadeFile> {
+  const snapshot = await takeSnapshot();
+  const name = datedName("csv");
+  await writeWorkFile(name, async (append) => append(spreadsheetOf(snapshot)));
+  return { file: await openWorkFile(name), savedAt: snapshot.savedAt, visits: snapshot.visits.length, withoutPhoto: [] };
 }

@@ -11,7 +11,8 @@ export function parseOrRefuse<Value>(schema: ZodType<Value>, input: unknown): Va
 
 export const problemWith = (schema: ZodType, input: unknown) => schema.safeParse(input).error?.issues[0]?.message;
 
-const OUT_OF_SPACE = /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i;
+export const isOutOfSpace = (error: unknown) =>
+  /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i.test(String(error));
 
 export const isDamage = (error: unknown) => /disk image is malformed|malformed database|not a database|SQLITE_CORRUPT/i.test(String(error));
 
@@ -19,7 +20,7 @@ export const isDamage = (error: unknown) => /disk image is malformed|malformed d
 export function explain(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (isDamage(error)) return "The journal’s file is damaged.";
-  if (OUT_OF_SPACE.test(String(error))) return "This device’s storage is full. Free some space and try again.";
+  if (isOutOfSpace(error)) return "This device’s storage is full. Free some space and try again.";
   const detail = (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, "");
   // A browser reports a full disk to SQLite as a plain file error.
   if (/disk I\/O error|unable to open database file/i.test(detail))

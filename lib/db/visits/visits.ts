@@ -82,4 +82,4 @@ export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
 }
 
 export const eraseVisits = (sql: Sql, ids: string[]) =>
-  sql.run("DELETE FROM visits WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(ids));
+  sql.all<Pick<VisitRow, "photo">>("DELETE FROM visits WHERE id IN (SELECT value FROM json_each(?)) RETURNING photo", JSON.stringify(ids));
