@@ -11,7 +11,9 @@ function native(object) {
 /** A fake picture starts with its size, such as "4000x3000". */
 function sizeOf(source) {
   if (typeof source !== "string") return source;
-  const content = source.startsWith("data:") ? Buffer.from(source.slice(0, 200).split(",")[1], "base64") : storage.files.get(source);
+  // An imported one stands for a camera's, unless it is too short to be any picture.
+  if (source.startsWith("data:")) return source.length > 80 && { width: 4000, height: 3000 };
+  const content = storage.files.get(source);
   const [, width, height] = /^(\d+)x(\d+)/.exec(Buffer.from(content?.slice(0, 20) ?? "").toString()) ?? [];
   return width && { width: Number(width), height: Number(height) };
 }

@@ -22,6 +22,8 @@ const freshSystem = () => ({
   widgetBroken: false,
   pickerResult: null,
   pendingPick: null,
+  pickedFile: null,
+  shared: [],
   openedLinks: [],
   /** Lost when the process ends. */
   process: freshProcess(),

@@ -39,7 +39,9 @@ export async function previewRestore(file: ReadableFile, report: ReportProgress)
           () => null
         )
       : null;
-    photos.set(id, { name: `${newId()}.${photo.endsWith(".webp") ? "webp" : "jpg"}`, entry });
+    // A damaged photo never replaces one that is here.
+    const kept = entry ? null : stored.get(id)?.photo;
+    photos.set(id, { name: kept ?? `${newId()}.${photo.endsWith(".webp") ? "webp" : "jpg"}`, entry });
   }
 
   const [goals, unlocks] = [await read(selectAllGoals), await read(selectUnlocks)];

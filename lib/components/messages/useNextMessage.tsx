@@ -17,7 +17,7 @@ export interface Message {
 const CARD_READ_MS = 2000;
 
 /** Forms, and the screen that a quick action passes through. */
-const BUSY_SCREEN = /^\/(record$|visit\/|quick\/)/;
+const BUSY_SCREEN = /^\/(record$|restore$|visit\/|quick\/)/;
 
 /** The most pressing of the messages that may show on this screen. */
 export function useNextMessage(pathname: string): Message | null {

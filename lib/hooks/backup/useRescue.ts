@@ -6,11 +6,10 @@ import { useBackupStore } from "@/stores/backupStore";
 import { showToast } from "@/stores/toastStore";
 import { useTroubleStore } from "@/stores/troubleStore";
 import { useWrite } from "../mutations/useWrite";
-
-const loadRescue = () => import("@/backup/rescue");
+import { loadFileTools } from "./loadFileTools";
 
 async function rebuild(snapshot: Snapshot | null) {
-  await (await loadRescue()).rebuildJournal(snapshot);
+  await (await loadFileTools()).rebuildJournal(snapshot);
   useBackupStore.setState({ rescueCopyIsCurrent: false });
   appQueryClient.removeQueries({ type: "inactive" });
   appQueryClient.setQueryData(["startup"], true);
@@ -19,6 +18,6 @@ async function rebuild(snapshot: Snapshot | null) {
 }
 
 export function useRescue() {
-  const { data: found } = useQuery({ queryKey: ["rescue"], queryFn: async () => (await loadRescue()).findRescue(), gcTime: 0 });
+  const { data: found } = useQuery({ queryKey: ["rescue"], queryFn: async () => (await loadFileTools()).findRescue(), gcTime: 0 });
   return { found, rebuilding: useWrite(rebuild, "The journal was not rebuilt.") };
 }

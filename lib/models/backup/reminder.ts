@@ -1,4 +1,4 @@
-import { DAY_MS } from "../calendar";
+import { DAY_MS, dayOf, type Day } from "../calendar";
 
 const MOST_VISITS = 10;
 const MOST_DAYS = 90;
@@ -11,8 +11,8 @@ export interface ChangedVisits {
 }
 
 /** After "Not now", it takes as many visits again, or as long again. */
-export function isBackupDue(sinceBackup: ChangedVisits, sinceDismissal: ChangedVisits, dismissedAt: string, now: number) {
+export function isBackupDue(sinceBackup: ChangedVisits, sinceDismissal: ChangedVisits, dismissedAt: string, today: Day) {
   if (!sinceBackup.earliest) return false;
   const waitingSince = Math.max(Date.parse(sinceBackup.earliest), Date.parse(dismissedAt) || 0);
-  return Math.min(sinceBackup.count, sinceDismissal.count) >= MOST_VISITS || now - waitingSince >= MOST_DAYS * DAY_MS;
+  return Math.min(sinceBackup.count, sinceDismissal.count) >= MOST_VISITS || dayOf(waitingSince + MOST_DAYS * DAY_MS) <= today;
 }

@@ -6,6 +6,7 @@ import { changeSettings } from "@/hooks/mutations/changeSettings";
 import { CHURCH_SITE } from "@/models/places/links";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { AboutCard } from "./AboutCard";
+import { BackupCard } from "./BackupCard";
 import { RemindersCard } from "./RemindersCard";
 import { UpdatesCard } from "./UpdatesCard";
 
@@ -17,6 +18,7 @@ export function SettingsScreen() {
   return (
     <ScreenFrame title="Settings">
       <Page>
+        <BackupCard />
         <RemindersCard />
         <Card title="Units">
           <PillToggle

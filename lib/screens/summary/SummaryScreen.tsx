@@ -5,6 +5,7 @@ import { readPeriodsAhead, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
 import type { Period } from "@/models/calendar";
 import { AchievementsCard } from "./AchievementsCard";
+import { BackupReminder } from "./BackupReminder";
 import { CountCards } from "./CountCards";
 import { GoalsCard } from "./GoalsCard";
 import { QuoteCard } from "./QuoteCard";
@@ -22,6 +23,7 @@ export function SummaryScreen() {
     >
       <Page>
         <QuoteCard />
+        <BackupReminder />
         <AchievementsCard />
         <CountCards period={period} />
         <GoalsCard year={period === "overall" ? thisYear : period} />

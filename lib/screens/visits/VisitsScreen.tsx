@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { RestoreButton } from "@/components/backup/RestoreButton";
 import { Button } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -68,6 +69,7 @@ export function VisitsScreen() {
           ListEmptyComponent={
             <EmptyState icon="book-outline" title="No visits yet" message="Record today’s visit, or one from years ago.">
               <Button label="Record Visit" onPress={record} />
+              <RestoreButton />
             </EmptyState>
           }
           ListFooterComponent={<View className="h-24" />}

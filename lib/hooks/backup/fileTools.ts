@@ -1,0 +1,5 @@
+// Everything that reads or writes the user's files. It is loaded as one piece, when first used: see `loadFileTools`.
+export { makeBackup, makeSpreadsheet } from "@/backup/makeBackup";
+export { findRescue, rebuildJournal } from "@/backup/rescue";
+export { previewRestore, restore } from "@/backup/restore";
+export { importVisits, openImport } from "@/import/importVisits";

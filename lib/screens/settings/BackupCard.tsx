@@ -1,0 +1,50 @@
+import { RestoreButton } from "@/components/backup/RestoreButton";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { InlineError } from "@/components/ui/InlineError";
+import { WorkInProgress } from "@/components/ui/WorkInProgress";
+import { useBackupStatus } from "@/hooks/backup/useBackupStatus";
+import { useMakeFile } from "@/hooks/backup/useMakeFile";
+import { useLinkRequest } from "@/hooks/useLinkRequest";
+import { formatMoment } from "@/models/calendar";
+import { countOf } from "@/models/wording";
+import { MadeFileNote } from "./MadeFileNote";
+import { UndoImportButton } from "./UndoImportButton";
+
+export function BackupCard() {
+  const status = useBackupStatus();
+  const maker = useMakeFile();
+  const { start, making } = maker;
+
+  // Summary's reminder leads here.
+  useLinkRequest("backup", () => making.isPending || start("backup"));
+
+  return (
+    <Card title="Backup">
+      {making.isPending ? (
+        <WorkInProgress label={`Making the ${making.variables}`} work={making} />
+      ) : (
+        <Button label="Back up now" icon="archive-outline" onPress={() => start("backup")} />
+      )}
+      <MadeFileNote {...maker} />
+      <InlineError text={maker.problem} />
+      {status && (
+        <AppText tone="muted">
+          {status.lastBackupAt
+            ? `Last backup: ${formatMoment(new Date(status.lastBackupAt))}. ${countOf(status.changed, "visit")} added or changed since.`
+            : "No backup yet. A backup is one file with your whole journal and its photos, which you keep wherever you choose."}
+        </AppText>
+      )}
+      <RestoreButton />
+      <Button
+        label="Export as a spreadsheet"
+        icon="grid-outline"
+        look="tinted"
+        disabled={making.isPending}
+        onPress={() => start("spreadsheet")}
+      />
+      <UndoImportButton />
+    </Card>
+  );
+}

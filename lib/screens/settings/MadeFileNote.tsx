@@ -1,0 +1,45 @@
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import type { useMakeFile } from "@/hooks/backup/useMakeFile";
+import { useSpoken } from "@/hooks/useSpoken";
+import { formatDate } from "@/models/calendar";
+import { countOf, listOf } from "@/models/wording";
+
+const MOST_DATES = 5;
+
+/** What became of the file that was just made, and on a phone, where it can go. */
+export function MadeFileNote({ making: { data: made }, saving, sharing }: ReturnType<typeof useMakeFile>) {
+  const heading = made && `Your ${made.kind} of ${countOf(made.visits, "visit")} is ${saving.data ? "saved" : "ready to save"}.`;
+  useSpoken(heading);
+  if (!made) return null;
+  const dates = made.withoutPhoto.map(({ date }) => formatDate(date));
+  const named = dates.length > MOST_DATES ? [...dates.slice(0, MOST_DATES), "others"] : dates;
+
+  return (
+    <View role="status" className="gap-2 rounded-field bg-tint p-3">
+      <AppText kind="strong">{heading}</AppText>
+      <AppText kind="caption">{`${made.file.name} is not encrypted: anyone who has it can read it. Keep a copy away from this device.`}</AppText>
+      {dates.length > 0 && (
+        <AppText kind="label">{`It lacks ${countOf(dates.length, "photo")} that this device no longer has, from ${listOf(named)}.`}</AppText>
+      )}
+      {sharing && (
+        <>
+          {!saving.data && (
+            <Button
+              label={saving.isPending ? "Saving…" : "Save to a folder"}
+              disabled={saving.isPending}
+              onPress={() => saving.mutate(made)}
+            />
+          )}
+          <Button label="Share" icon="share-outline" look="raised" onPress={() => sharing.mutate(made)} />
+          {sharing.isSuccess && !saving.data && made.kind === "backup" && (
+            <AppText kind="caption">
+              The app cannot tell whether a shared file arrived, so only one saved to a folder counts as your last backup.
+            </AppText>
+          )}
+        </>
+      )}
+    </View>
+  );
+}
