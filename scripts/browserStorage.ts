@@ -19,22 +19,32 @@ async function exchangeFile(replacement: string | null) {
   throw new Error("The app has not created its database in this browser.");
 }
 
-/** Closes the app, hands its database to `edit`, and stores the result. The app must have been opened once. */
-export async function editDatabase<Result>(page: Page, edit: (database: Database) => Result) {
+/** Closes the app, hands its database's bytes to `edit`, and stores what that returns. The app must have been opened once. */
+export async function editDatabaseFile(page: Page, edit: (bytes: Buffer) => Uint8Array) {
   await page.route("**/no-app", (route) => route.fulfill({ contentType: "text/html", body: "<title>Closed</title>" }));
   await page.goto(new URL("/no-app", page.url()).href);
-  const database = new (await initSqlJs()).Database(Buffer.from(await page.evaluate(exchangeFile, null), "base64"));
-  const result = edit(database);
-  const bytes = Buffer.from(database.export()).toString("base64");
-  database.close();
+  const bytes = Buffer.from(edit(Buffer.from(await page.evaluate(exchangeFile, null), "base64"))).toString("base64");
   // The app's worker releases the file a moment after its page is gone.
   for (let tries = 1; ; tries++) {
     try {
       await page.evaluate(exchangeFile, bytes);
-      return result;
+      return;
     } catch (error) {
       if (tries === 50) throw error;
       await page.waitForTimeout(200);
     }
   }
+}
+
+export async function editDatabase<Result>(page: Page, edit: (database: Database) => Result) {
+  const engine = await initSqlJs();
+  let result: Result | undefined;
+  await editDatabaseFile(page, (bytes) => {
+    const database = new engine.Database(bytes);
+    result = edit(database);
+    const edited = database.export();
+    database.close();
+    return edited;
+  });
+  return result as Result;
 }

@@ -22,7 +22,7 @@ function readAndScroll(rows) {
   return texts;
 }
 
-function appOn(page) {
+export function appOn(page) {
   const shown = (locator) => locator.filter({ visible: true });
   // The address follows the screen a moment later, and a reload before then would reopen the form.
   const leftForm = () => expect(page).not.toHaveURL(/\/(record|visit\/)/);
@@ -127,6 +127,12 @@ function appOn(page) {
   return app;
 }
 
+export const blockOutside = (context, attempts = []) =>
+  context.route(
+    ({ hostname }) => hostname !== "127.0.0.1",
+    (route) => attempts.push(route.request().url()) && route.abort()
+  );
+
 export const test = base.extend({
   now: [NOW, { option: true }],
   textScale: [1, { option: true }],
@@ -135,10 +141,7 @@ export const test = base.extend({
   outside: [
     async ({ context }, run) => {
       const attempts = [];
-      await context.route(
-        ({ hostname }) => hostname !== "127.0.0.1",
-        (route) => attempts.push(route.request().url()) && route.abort()
-      );
+      await blockOutside(context, attempts);
       await run(attempts);
     },
     { auto: true },

@@ -3,12 +3,12 @@ import { SAVE_AS_CSV, type ReadableFile } from "@/models/files";
 import type { ReportProgress } from "@/utils/progress";
 import { readTable } from "./readTable";
 import { readXml } from "./readXml";
-import { createDecoder, type Row } from "./rows";
+import type { Row } from "./rows";
 
 const HEAD_BYTES = 256;
 
 async function readRows(file: ReadableFile, report: ReportProgress) {
-  const head = createDecoder()(await file.read(0, HEAD_BYTES)).trim();
+  const head = new TextDecoder().decode(await file.read(0, HEAD_BYTES)).trim();
   if (head === "" && file.size <= HEAD_BYTES) throw new UserFacingError("This file is empty.");
   if (!head.startsWith("<")) return readTable(file);
   if (!head.includes("<Document")) throw new UserFacingError(`This file is cut off, or is not a Holy Places export. ${SAVE_AS_CSV}`);

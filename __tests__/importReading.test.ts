@@ -1,0 +1,154 @@
+import { spawnSync } from "node:child_process";
+import { readFileSync } from "node:fs";
+import { matchPlace, suggestPlaces } from "@/import/matchPlace";
+import { readDate } from "@/import/readDate";
+import { readImportFile } from "@/import/readFile";
+import { readVisits } from "@/import/readVisits";
+import expected from "./fixtures/import-files/expected.json";
+import { fileOf, noProgress } from "./support/files";
+import { bundledPlaces, MANTI } from "./support/places";
+
+const TODAY = "2027-01-06";
+const pathOf = (name) => `${__dirname}/fixtures/import-files/${name}`;
+
+async function read(content, order = undefined) {
+  const { rows, ignoredColumns } = await readImportFile(fileOf(content), noProgress);
+  const { visits, ...rest } = readVisits(rows, bundledPlaces, TODAY, order);
+  const shown = visits.map(({ row, place, content: { date, ordinances, minutesServed, starred, notes } }) => ({
+    place: place.match?.id ?? null,
+    date,
+    ordinances: Object.values(ordinances),
+    hours: minutesServed / 60,
+    starred,
+    notes,
+    photo: row.photo === "readable",
+  }));
+  return { visits: shown, ignoredColumns, ...rest };
+}
+
+test.each(Object.entries(expected).filter(([, visits]) => Array.isArray(visits)))("%s is read", async (name, visits) => {
+  expect(await read(readFileSync(pathOf(name)))).toEqual({ visits, skipped: [], ignoredColumns: [] });
+});
+
+test.each([
+  [["cut-off.xml"], { status: 1, stdout: "", stderr: expect.stringContaining("cut off") }],
+  [["empty.xml"], { status: 1, stderr: expect.stringContaining("empty") }],
+  [["ios-day-or-month.csv"], { status: 1, stdout: "", stderr: expect.stringContaining("--dates dmy") }],
+  [["ios-day-or-month.csv", "--dates", "dmy"], { status: 0, stdout: expect.stringMatching(/"2025-03-07".*\n.*"2025-04-11"/) }],
+])("journal:check %p", ([name, ...options], outcome) => {
+  const command = ["node_modules/tsx/dist/cli.mjs", "--tsconfig", "scripts/tsconfig.node.json", "scripts/checkJournalFile.ts"];
+  expect(spawnSync(process.execPath, [...command, pathOf(name), ...options], { encoding: "utf8" })).toMatchObject(outcome);
+});
+
+test.each("en-US en-GB es-MX pt-BR fr-FR de-DE it-IT nl-NL sv-SE fi-FI pl-PL ru-RU hu-HU id-ID th-TH zh-CN ja-JP ko-KR".split(" "))(
+  "a phone's full date in %s is read, in every month",
+  (locale) => {
+    const days = Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2026, month, 3 + month)));
+    const written = days.map((day) => day.toLocaleDateString(locale, { dateStyle: "full", timeZone: "UTC" }));
+    expect(written.map((text) => readDate(text, TODAY).mdy ?? text)).toEqual(days.map((day) => day.toISOString().slice(0, 10)));
+  }
+);
+
+test.each([
+  ["2017-09-20 23:04:05 +0000", "2017-09-20"],
+  ["2026-03-07T23:30:00.000-07:00", "2026-03-07"],
+  ["26. 3. 7.", "2026-03-07"],
+  ["Sept. 3rd, '98", "1998-09-03"],
+  ["mar., 7 abr. 2026", "2026-04-07"],
+  ["junio de 1998", "1998-06"],
+  ["1998年6月", "1998-06"],
+  ["6/1998", "1998-06"],
+  ["Jun-98", "1998-06"],
+  ["20260307", "2026-03-07"],
+  ["1/1/28", "2028-01-01"],
+  ["Jun-05", null],
+  ["7 Machi 2026", null],
+  ["Summer 1998", null],
+  ["3-5 March 2012", null],
+  ["2021-02-29", null],
+])("%p is %p", (written, date) => {
+  expect(readDate(written, TODAY)).toEqual({ dmy: date, mdy: date });
+});
+
+test.each([
+  ["Draper", "Draper Utah Temple"],
+  ["Salt Lake City Utah Temple", "Salt Lake Temple"],
+  ["SLC", "Salt Lake Temple"],
+  ["Saint George", "St. George Utah Temple"],
+  ["Ogden, UT", "Ogden Utah Temple"],
+  ["Timpanogos", "Mount Timpanogos Utah Temple"],
+  ["Lima Peru", "Lima Peru Temple"],
+  ["Templo de Madrid", "Madrid Spain Temple"],
+  ["Nauvoo", "Nauvoo Illinois Temple"],
+])("%p surely means %s", (written, name) => {
+  expect(matchPlace(bundledPlaces, written, null)?.name).toBe(name);
+});
+
+test.each([
+  ["Provo", "Provo City Center Temple"],
+  ["Portland", "Portland Oregon Temple"],
+  ["Bountifull", "Bountiful Utah Temple"],
+  ["Manti pageant", "Manti Utah Temple"],
+])("%p is doubtful, and suggests %s", (written, name) => {
+  expect(matchPlace(bundledPlaces, written, null)).toBeNull();
+  expect(suggestPlaces(bundledPlaces, written).map((place) => place.name)).toContain(name);
+});
+
+test("every catalogue name, former name and other name means its own place", () => {
+  const missed = bundledPlaces.flatMap((place) =>
+    [place.name, ...(place.formerNames ?? []), ...(place.otherNames ?? [])].filter(
+      (name) => matchPlace(bundledPlaces, name, null) !== place
+    )
+  );
+  expect(missed).toEqual([]);
+});
+
+test("every row of a table is accounted for, and ignored columns are named", async () => {
+  const rows = [
+    "Who\tHours\tPlace\tDate\t# of Sealings",
+    "Ruth\t4,5\tManti\t13/4/2020\tx",
+    "",
+    "\t\tManti\t1/1/2030",
+    "\t\tManti\tsoon",
+    "\t\t\t2020",
+    "\t\tManti\t2020\t1000",
+    "\t25\tManti\t2020",
+  ];
+  const { visits, skipped, ignoredColumns } = await read(rows.join("\r\n"));
+  expect(visits).toMatchObject([{ place: MANTI.id, date: "2020-04-13", hours: 4.5, ordinances: [0, 0, 0, 0, 1] }]);
+  expect(skipped.map(({ row, reason }) => `${row} ${reason}`).join()).toMatch(
+    /^4.*future.*5.*“soon”.*6.*no place.*7.*sealing count.*8.*24 hours/
+  );
+  expect(ignoredColumns).toEqual(["Who"]);
+});
+
+test("dates that prove both orders settle nothing", async () => {
+  expect((await read("Date,Place\n13/4/2020,Manti\n4/13/2020,Manti\n4/5/2020,Manti")).question.written).toBe("4/5/2020");
+});
+
+test("Holy Places' CSV may have a comma in a name, and quotes at the ends of a note's lines", async () => {
+  const header = "holyPlace,type,dateVisited,comments,sealings,endowments,initiatories,confirmations,baptisms";
+  const notes = '"Yes",\nshe said "go"\nand "went"';
+  const { visits } = await read(`${header}\nQuito, Ecuador Temple,C,2018-03-07,"${notes}"\nManti Utah Temple,T,2018-03-08,"",1,0,0,0,0\n`);
+  expect(visits).toMatchObject([{ place: "quito-ecuador-temple", notes }, { ordinances: [0, 0, 0, 0, 1] }]);
+});
+
+test.each([
+  ["1 < 2 & <b>so</b>", "1 < 2 & <b>so</b>"],
+  ["<![CDATA[a ]]> b & <c]]>", "a ]]> b & <c"],
+  ["<![CDATA[</comments></Visit></Document>]]>", "</comments></Visit></Document>"],
+  ["<![CDATA[é]]>".replace("é", "é".repeat(600_000)), "é".repeat(600_000)],
+])("XML note %# is read whole, before a tail that starts within a letter", async (written, notes) => {
+  const xml = `<Document><Visits><Visit><holyPlace>Manti Utah Temple</holyPlace><dateVisited>2020-01-01</dateVisited><comments>${written}</comments></Visit></Visits></Document>`;
+  expect((await read(Buffer.concat([Buffer.from(xml), Buffer.from([0xa9])]))).visits).toMatchObject([{ notes }]);
+});
+
+test.each([
+  ["CSV UTF-8", Buffer.from("Date,Place\n2020,São Paulo", "latin1")],
+  ["CSV UTF-8", Buffer.from("\uFEFFDate,Place", "utf16le")],
+  ["headings such as", "Just some words"],
+  ["holds no visits", "Date,Place\n"],
+  ["Row 2 has a quotation mark", 'Date,Place,Notes\n2020,Manti,"Open\n2021,Manti,'],
+])("a file is refused with: %s", async (cause, content) => {
+  await expect(read(content)).rejects.toThrow(cause);
+});

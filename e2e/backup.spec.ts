@@ -1,0 +1,104 @@
+import { readFileSync } from "node:fs";
+import { editDatabase, editDatabaseFile } from "../scripts/browserStorage";
+import { appOn, blockOutside, expect, MANTI, test, yearlyVisits } from "./support/app";
+import { chooseFile, downloadBy, importFile, textFile } from "./support/files";
+import { choosePhoto, storedPhotos } from "./support/photos";
+
+test("a reminded backup moves the journal to a new phone across the date line, once", async ({ app, page, browser }) => {
+  const notes = 'Mom & Dad <3 "yes" ]]> 😊';
+  await app.seed(yearlyVisits(9), "/visit/v1");
+  await app.fill({ Notes: notes });
+  await choosePhoto(page, 400);
+  await app.save();
+  await expect(page.getByTestId("backup-reminder")).toContainText("9 visits are only on this device");
+  const backup = await downloadBy(app, page, "Back up now");
+  await expect(app.text(/is not encrypted/)).toBeVisible();
+  await expect(app.text(/Last backup: 6 January 2027.* 0 visits added or changed since/)).toBeVisible();
+  await expect(page.getByTestId("backup-reminder")).toHaveCount(0);
+
+  const context = await browser.newContext({ timezoneId: "Pacific/Kiritimati" });
+  await blockOutside(context);
+  const newPage = await context.newPage();
+  const newPhone = appOn(newPage);
+  await newPhone.open("/visits");
+  await chooseFile(newPhone, newPage, backup);
+  await newPhone.tap("Add 9 visits");
+  await expect(newPhone.heading("9 visits added")).toBeVisible();
+  await newPhone.open("/visit/v1");
+  await expect(newPhone.field("Notes")).toHaveValue(notes);
+  await expect(newPhone.field("Date")).toHaveValue("2001-03-01");
+  await expect(newPage.getByAltText("Your photo of this visit")).toBeVisible();
+
+  await newPhone.open("/settings");
+  await chooseFile(newPhone, newPage, backup);
+  await expect(newPhone.figure("Already here: 9")).toBeVisible();
+  await chooseFile(newPhone, newPage, textFile(readFileSync(backup).subarray(0, 900)), "Choose another file");
+  await expect(newPhone.text(/Nothing was changed. This zip file is cut off/)).toBeVisible();
+  await context.close();
+});
+
+async function zeroFirstPageOf(page, table) {
+  const query = `SELECT rootpage, page_size FROM sqlite_schema, pragma_page_size WHERE name = '${table}'`;
+  const [number, size] = await editDatabase(page, (database) => database.exec(query)[0].values[0]);
+  await editDatabaseFile(page, (bytes) => bytes.fill(0, (number - 1) * size, number * size));
+}
+
+for (const table of ["catalogue", "places", "quotes"]) {
+  test(`a destroyed page of ${table} locks no visit away`, async ({ app, page }) => {
+    await app.seed(yearlyVisits(3));
+    await zeroFirstPageOf(page, table);
+    await app.open("/visits");
+    await expect(app.text(/Its 3 visits can still be read/)).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Rebuild my journal");
+    await app.tab("visits");
+    await expect(app.rows("visit-row")).toHaveText(Array(3).fill(/Logan Utah Temple/));
+  });
+}
+
+test("a file that is no database at all is rebuilt from the app's own copy, with its photos", async ({ app, page }) => {
+  await app.open(`/record?place=${MANTI}`);
+  await choosePhoto(page, 400);
+  await app.save();
+  await app.dismissCard();
+  await expect.poll(() => page.evaluate(() => localStorage.backup)).toContain('"rescueCopyIsCurrent":true');
+  await editDatabaseFile(page, (bytes) => bytes.fill(7));
+  await app.open();
+  await expect(app.text(/its own copy, with 1 visit, on 6 January 2027/)).toBeVisible();
+  await app.tap("Rebuild my journal");
+  await app.tab("visits");
+  await app.rows("visit-row").click();
+  await expect(page.getByAltText("Your photo of this visit")).toBeVisible();
+});
+
+test("a Holy Places export comes in with its photo under one card, goes out as a spreadsheet, and can be undone", async ({ app, page }) => {
+  await app.open("/settings");
+  await chooseFile(app, page, importFile("ios-english.xml"));
+  await app.tap("Add 6 visits");
+  await app.tap("See your visits");
+  await expect(app.card).toContainText("1 January 2018");
+  await app.dismissCard();
+  await app.rows("visit-row").filter({ hasText: "31 December 2025" }).click();
+  await expect(page.getByAltText("Your photo of this visit")).toBeVisible();
+
+  await app.open("/settings");
+  await chooseFile(app, page, await downloadBy(app, page, "Export as a spreadsheet"));
+  await expect(app.figure("Already here: 6")).toBeVisible();
+  await app.tap("Back");
+  await app.tap("Undo the last import");
+  await app.finishSheet(app.button("Undo import"));
+  await expect(app.text("6 visits removed.")).toBeVisible();
+  expect(await storedPhotos(page)).toEqual([]);
+});
+
+test("a spreadsheet's preview asks about its dates, and lists its doubtful names, bad rows and ignored columns", async ({ app, page }) => {
+  await app.open("/settings");
+  await chooseFile(app, page, textFile("Temple;Date;Driver\nProvo;07/03/2025;Ruth\nManti;someday;\n"));
+  await app.tap("7 March 2025");
+  await expect(app.text("Row 3: Its date, “someday”, could not be read.")).toBeVisible();
+  await expect(app.text("Driver")).toBeVisible();
+  await app.radio("Provo City Center Temple").click();
+  await app.tap("Add 1 visit");
+  await app.tap("See your visits");
+  await expect(app.rows("visit-row")).toContainText(/7 March 2025.*Provo City Center Temple/s);
+});
