@@ -5,6 +5,7 @@ import type { Day } from "@/models/calendar";
 export const placeRoute = (id: string) => ({ pathname: "/place/[id]", params: { id } }) satisfies Href;
 export const visitRoute = (id: string) => ({ pathname: "/visit/[id]", params: { id } }) satisfies Href;
 export const achievementRoute = (id: string) => ({ pathname: "/achievement/[id]", params: { id } }) satisfies Href;
-export const recordRoute = (params: { place?: string; date?: Day } = {}) => ({ pathname: "/record", params }) satisfies Href;
+export const recordRoute = (params: { place?: string; date?: Day; again?: string } = {}) =>
+  ({ pathname: "/record", params }) satisfies Href;
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));

@@ -5,13 +5,14 @@ const KINDS = {
   title: "font-strong text-title web:text-[length:min(1.5rem,30px)] web:leading-tight",
   compact: "font-strong text-heading web:text-[length:min(1.25rem,28px)] web:leading-tight",
   heading: "font-strong text-heading web:text-[length:min(1.25rem,36px)] web:leading-tight",
+  control: "font-strong text-body web:text-[length:min(1.0625rem,25.5px)] web:leading-tight",
   strong: "font-strong text-body",
   body: "font-regular text-body",
   caption: "font-regular text-caption",
   label: "font-strong text-caption",
 };
 
-const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = { title: 1.25, compact: 1.4, heading: 1.8 };
+const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = { title: 1.25, compact: 1.4, heading: 1.8, control: 1.5 };
 
 const TONES = {
   ink: "text-ink",

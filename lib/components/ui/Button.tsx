@@ -16,9 +16,11 @@ interface Props extends Omit<TappableProps, "children"> {
   label: string;
   icon?: IconName;
   look?: keyof typeof LOOKS;
+  /** Its text stops growing at 150%, so that two fit side by side in a footer. */
+  compact?: boolean;
 }
 
-export function Button({ label, icon, look = "filled", className = "", ...rest }: Props) {
+export function Button({ label, icon, look = "filled", compact, className = "", ...rest }: Props) {
   const { box, tone } = LOOKS[look];
   const largeText = useLargeText();
   return (
@@ -27,7 +29,7 @@ export function Button({ label, icon, look = "filled", className = "", ...rest }
       {...rest}
     >
       {icon && !largeText && <Icon name={icon} tone={tone} size={20} />}
-      <AppText kind="strong" tone={tone} className="shrink text-center">
+      <AppText kind={compact ? "control" : "strong"} tone={tone} className="shrink text-center">
         {label}
       </AppText>
     </Tappable>

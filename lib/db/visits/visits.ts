@@ -1,5 +1,5 @@
 import type { Day } from "@/models/calendar";
-import { RECENT_VISITS } from "@/models/visits/habits";
+import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import type { Sql } from "../sql";
 
@@ -37,6 +37,11 @@ export const selectVisit = async (sql: Sql, id: string) =>
 /** The last entered first. */
 export const selectRecentlyEntered = async (sql: Sql) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT ${RECENT_VISITS}`)).map(toVisit);
+
+export async function selectUsualVisit(sql: Sql) {
+  const source = `${SELECT_VISITS} WHERE category = 'temple' ORDER BY date DESC, seq DESC LIMIT ${RECENT_VISITS}`;
+  return usualVisitAmong((await sql.all<VisitRow>(source)).map(toVisit));
+}
 
 export const selectVisitsAt = async (sql: Sql, placeId: string) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE placeId = ?`, placeId)).map(toVisit);

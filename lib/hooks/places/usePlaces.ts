@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
-import { selectCatalogueStamp, selectPlaces } from "@/db/places";
+import { selectCatalogueStamp, selectPlace, selectPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerPlace } from "@/db/visits/counts";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
@@ -20,13 +19,16 @@ export const loadPlaces = async () => (await appQueryClient.fetchQuery(placesQue
 /** Every place ever listed, retired ones too. */
 export const usePlacesById = () => useQuery(placesQuery).data?.byId;
 
+/** For a screen that has no need of the whole catalogue. */
+export const usePlace = (id: string) => useQuery(sqlQueryOptions("places/one", selectPlace, id)).data;
+
 export const useVisitsPerPlace = () => useQuery(visitsPerPlaceQuery).data;
 
 /** The places that lists and the map show, alphabetically, with the user's visits to them. */
 export function useListedPlaces() {
   const all = useQuery(placesQuery).data?.all;
   const visits = useVisitsPerPlace();
-  return useMemo(() => all && visits && { places: listedAmong(all, visits), visits }, [all, visits]);
+  return all && visits && { places: listedAmong(all, visits), visits };
 }
 
 export const useCatalogueStamp = () => useQuery(sqlQueryOptions("places/stamp", selectCatalogueStamp)).data;

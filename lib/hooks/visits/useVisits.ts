@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectNewestVisits } from "@/db/visits/list";
-import { selectRecentlyEntered, selectVisit } from "@/db/visits/visits";
+import { selectRecentlyEntered, selectUsualVisit, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import type { Period } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/topics";
@@ -34,6 +34,8 @@ export const useVisit = (id: string) => useQuery(sqlQueryOptions("visits/one", s
 export const useVisitToEdit = (id: string) => useQuery({ ...sqlQueryOptions("once/visitToEdit", selectVisit, id), gcTime: 0 }).data;
 
 export const useRecentlyEntered = () => useQuery(sqlQueryOptions("visits/recentlyEntered", selectRecentlyEntered)).data;
+
+export const useUsualVisit = () => useQuery(sqlQueryOptions("summary/usual", selectUsualVisit)).data;
 
 /** Undefined while looking; null when the file is missing. */
 export const useStoredPhoto = (name: string) =>

@@ -90,6 +90,13 @@ const joinKnown = (parts: (string | null)[]) => parts.filter((part, index) => pa
 
 export const localityOf = (place: Place) => (place.own ? "Your own place" : joinKnown([place.city, place.country]));
 
+/** "Bountiful" for the Bountiful Utah Temple. */
+export const shortNameOf = (place: Place) =>
+  (place.own ? [] : ["Temple", place.country, place.region]).reduce<string>(
+    (name, ending) => (ending && name.endsWith(` ${ending}`) ? name.slice(0, -ending.length - 1) : name),
+    place.name
+  );
+
 export const addressOf = (place: CataloguePlace) => joinKnown([place.address, place.city, place.region, place.country]);
 
 const SQUARE_METRES_PER_SQUARE_FOOT = 0.09290304;

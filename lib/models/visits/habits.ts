@@ -1,6 +1,6 @@
 // What a person's latest entries say about the next one.
 import { dayOf, isDay, type Day } from "../calendar";
-import type { StoredVisit, Visit } from "./visit";
+import { describeWork, type StoredVisit, type Visit } from "./visit";
 
 export const RECENT_VISITS = 10;
 
@@ -14,5 +14,18 @@ export const extrasUsedBy = (visits: Pick<Visit, "date" | "title" | "starred" | 
   title: visits.some(({ title, starred }) => title !== "" || starred),
   timeServed: visits.some(({ minutesServed }) => minutesServed !== 0),
 });
+
+/** The visits that share the commonest key. A tie goes to the earliest in the list. */
+function commonest(visits: Visit[], keyOf: (visit: Visit) => string) {
+  const groups = visits.map((visit) => visits.filter((other) => keyOf(other) === keyOf(visit)));
+  return groups.reduce((largest, group) => (group.length > largest.length ? group : largest), []);
+}
+
+/** Among the newest temple visits, newest first: the commonest work at the commonest temple. */
+export const usualVisitAmong = (newest: Visit[]): Visit | null =>
+  commonest(
+    commonest(newest, ({ placeId }) => placeId),
+    describeWork
+  )[0] ?? null;
 
 export const SUGGESTED_TITLES = ["My endowment", "Our sealing", "Family wedding", "Open house"];

@@ -3,6 +3,7 @@ import { firstDayOf, yearOf, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Place } from "../places/place";
 import { countOf, formatCount } from "../wording";
+import { describeTimeServed } from "./timeServed";
 
 export const ORDINANCE_TYPES = ["baptism", "confirmation", "initiatory", "endowment", "sealing"] as const;
 export type OrdinanceType = (typeof ORDINANCE_TYPES)[number];
@@ -113,3 +114,7 @@ export const describeOrdinances = (ordinances: Ordinances) =>
   ORDINANCE_TYPES.filter((type) => ordinances[type] > 0)
     .map((type) => `${ordinances[type]} ${ORDINANCE_NAMES[type][ordinances[type] === 1 ? "one" : "many"].toLowerCase()}`)
     .join(", ");
+
+/** The ordinances and the time served, or nothing. */
+export const describeWork = ({ ordinances, minutesServed }: Visit) =>
+  [describeOrdinances(ordinances), describeTimeServed(minutesServed)].filter(Boolean).join(", ");

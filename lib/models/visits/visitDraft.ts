@@ -17,23 +17,29 @@ import {
 } from "./visit";
 
 /** The visit form's fields, as typed. */
-export const visitDraftSchema = z.object({
-  id: z.string(),
-  placeId: z.string().nullable(),
-  date: z.string(),
-  title: z.string(),
-  starred: z.boolean(),
-  ordinances: z.object(byOrdinance(() => z.string())),
-  minutesServed: z.string(),
-  notes: z.string(),
-  photo: z.string().nullable(),
-} satisfies Record<keyof Visit, z.ZodType>);
+export const visitDraftSchema = z
+  .object({
+    id: z.string(),
+    placeId: z.string().nullable(),
+    date: z.string(),
+    title: z.string(),
+    starred: z.boolean(),
+    ordinances: z.object(byOrdinance(() => z.string())),
+    minutesServed: z.string(),
+    notes: z.string(),
+    photo: z.string().nullable(),
+  } satisfies Record<keyof Visit, z.ZodType>)
+  .extend({
+    /** More places seen on the same date. Each gets a visit with nothing but that date. */
+    alsoAt: z.array(z.object({ id: z.string(), placeId: z.string() })),
+  });
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
 
 export const draftOf = (visit: Visit): VisitDraft =>
   visitDraftSchema.parse({
     ...visit,
+    alsoAt: [],
     ordinances: byOrdinance((type) => String(visit.ordinances[type])),
     minutesServed: typeTimeServed(visit.minutesServed),
   } satisfies VisitDraft);
@@ -42,6 +48,10 @@ export const blankDraft = (id: string, placeId: string | null, date: VisitDate):
   ...draftOf({ ...NO_DETAILS, id, placeId: "", date }),
   placeId,
 });
+
+/** The same place, ordinances and hours, on another day. */
+export const draftRepeating = ({ placeId, ordinances, minutesServed }: Visit, id: string, date: Day) =>
+  draftOf({ ...NO_DETAILS, id, placeId, date, ordinances, minutesServed });
 
 /** An emptied field means none. */
 export const readCount = (typed: string) => (typed.trim() === "" ? 0 : readWholeNumber(typed));
@@ -69,9 +79,9 @@ function hintOnOrdinances(place: Place, entered: string, kept: boolean) {
     return "This temple is not yet listed as dedicated. If it is the one you mean, save as usual.";
 }
 
-/** Checks a draft. `visit` is what a save would store, or null while a field has a problem or no place is chosen. */
+/** Checks a draft. `visits` is what a save would store, or null while a field has a problem or no place is chosen. */
 export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored: Visit | null, today: Day) {
-  const typed = readDraft(draft);
+  const { alsoAt, ...typed } = readDraft(draft);
   const ordinances = place ? ordinancesAt(place, typed.ordinances, stored) : typed.ordinances;
   const problems: Record<keyof typeof FIELD_NAMES, string | undefined> = {
     date: problemWithDate(draft.date, today, stored),
@@ -82,8 +92,9 @@ export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored:
   };
   const faulty = (Object.keys(problems) as (keyof typeof problems)[]).find((field) => problems[field]);
   const obstacle = place ? faulty && `Correct the ${FIELD_NAMES[faulty]} to save.` : "Choose a place to save.";
-  const visit: Visit | null = place && !obstacle ? { ...typed, placeId: place.id, ordinances } : null;
+  const others = alsoAt.map((other) => ({ ...NO_DETAILS, ...other, date: draft.date }));
+  const visits: Visit[] | null = place && !obstacle ? [{ ...typed, placeId: place.id, ordinances }, ...others] : null;
   const [entered, kept] = [describeOrdinances(typed.ordinances), describeOrdinances(ordinances)];
   const ordinanceHint = place && entered ? hintOnOrdinances(place, entered, kept !== "") : undefined;
-  return { problems, obstacle, visit, ordinanceHint, clearedOrdinances: kept ? "" : entered };
+  return { problems, obstacle, visits, ordinanceHint, clearedOrdinances: kept ? "" : entered };
 }

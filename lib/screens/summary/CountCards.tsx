@@ -1,10 +1,7 @@
-import { router } from "expo-router";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { StatRow } from "@/components/ui/StatRow";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { AppText } from "@/components/ui/AppText";
-import { recordRoute } from "@/hooks/routes";
 import { useSummary } from "@/hooks/useSummary";
 import type { Period } from "@/models/calendar";
 import { CATEGORY_NAMES } from "@/models/places/place";
@@ -29,7 +26,6 @@ export function CountCards({ period }: { period: Period }) {
             bar={{ value: visited, of: total }}
           />
         ))}
-        {visits === 0 && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
       </Card>
       <Card title="Ordinances" aside={<AppText tone="muted">{`${formatCount(total)} ${when}`}</AppText>}>
         {ORDINANCE_TYPES.map((type) => (

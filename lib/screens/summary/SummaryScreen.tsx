@@ -9,6 +9,7 @@ import { BackupReminder } from "./BackupReminder";
 import { CountCards } from "./CountCards";
 import { GoalsCard } from "./GoalsCard";
 import { QuoteCard } from "./QuoteCard";
+import { RecordButtons } from "./RecordButtons";
 
 export function SummaryScreen() {
   const thisYear = useThisYear();
@@ -22,6 +23,7 @@ export function SummaryScreen() {
       controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setPeriod} />}
     >
       <Page>
+        <RecordButtons />
         <QuoteCard />
         <BackupReminder />
         <AchievementsCard />

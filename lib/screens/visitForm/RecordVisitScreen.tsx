@@ -1,13 +1,23 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { newId } from "@/device/ids";
+import { useVisitToEdit } from "@/hooks/visits/useVisits";
 import { today } from "@/models/calendar";
 import { visitDateSchema } from "@/models/visits/visit";
-import { blankDraft } from "@/models/visits/visitDraft";
+import { blankDraft, draftRepeating, type VisitDraft } from "@/models/visits/visitDraft";
+import { WaitingScreen } from "../WaitingScreen";
 import { VisitForm } from "./VisitForm";
 
+const TITLE = "Record Visit";
+
+function RepeatVisit({ id, blank }: { id: string; blank: VisitDraft }) {
+  const visit = useVisitToEdit(id);
+  if (visit === undefined) return <WaitingScreen title={TITLE} />;
+  return <VisitForm title={TITLE} initial={visit ? draftRepeating(visit, blank.id, blank.date) : blank} stored={null} />;
+}
+
 export function RecordVisitScreen() {
-  const { place, date, draft } = useLocalSearchParams<{ place?: string; date?: string; draft?: string }>();
-  const [initial] = useState(() => blankDraft(newId(), place ?? null, visitDateSchema.safeParse(date).data ?? today()));
-  return <VisitForm key={draft} title="Record Visit" initial={initial} stored={null} />;
+  const { place, date, draft, again } = useLocalSearchParams<{ place?: string; date?: string; draft?: string; again?: string }>();
+  const [blank] = useState(() => blankDraft(newId(), place ?? null, visitDateSchema.safeParse(date).data ?? today()));
+  return again ? <RepeatVisit id={again} blank={blank} /> : <VisitForm key={draft} title={TITLE} initial={blank} stored={null} />;
 }

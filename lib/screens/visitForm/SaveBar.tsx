@@ -1,13 +1,24 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { InlineError } from "@/components/ui/InlineError";
 import type { FormProps } from "./useVisitForm";
 
-export function SaveBar({ form: { place, review, failure, picking, busy, save } }: FormProps) {
+export function SaveBar({ form }: FormProps) {
+  const { place, stored, review, failure, picking, busy, justSaved, changed, save, finish } = form;
   const [asking, setAsking] = useState(false);
+  const [addAnother, setAddAnother] = useState(false);
   const status = picking.isPending ? "Preparing the photo…" : review.obstacle;
+  const disabled = busy || !review.visits;
+
+  function ask(another: boolean) {
+    setAddAnother(another);
+    if (review.clearedOrdinances) setAsking(true);
+    else save(another);
+  }
+
   return (
     <>
       <InlineError text={failure} />
@@ -16,7 +27,17 @@ export function SaveBar({ form: { place, review, failure, picking, busy, save } 
           {status}
         </AppText>
       )}
-      <Button label="Save" disabled={busy || !review.visit} onPress={() => (review.clearedOrdinances ? setAsking(true) : save())} />
+      <View className="flex-row gap-2">
+        {!stored && (
+          <Button compact label="Save and add another" look="tinted" className="shrink" disabled={disabled} onPress={() => ask(true)} />
+        )}
+        {/* An untouched form after a save is the end of the run, not one more visit. */}
+        {justSaved && !changed ? (
+          <Button compact label="Done" className="grow" disabled={busy} onPress={finish} />
+        ) : (
+          <Button compact={!stored} label="Save" className="grow" disabled={disabled} onPress={() => ask(false)} />
+        )}
+      </View>
       <ConfirmSheet
         open={asking}
         onClose={() => setAsking(false)}
@@ -24,7 +45,7 @@ export function SaveBar({ form: { place, review, failure, picking, busy, save } 
         message={`${review.clearedOrdinances} will be cleared, since ${place?.name} is not a temple.`}
         confirmLabel="Clear and save"
         cancelLabel="Keep editing"
-        onConfirm={save}
+        onConfirm={() => save(addAnother)}
       />
     </>
   );

@@ -1,9 +1,11 @@
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { AchievementLine } from "@/components/achievements/AchievementRow";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
+import { useSpoken } from "@/hooks/useSpoken";
 import { useRecentlyEntered } from "@/hooks/visits/useVisits";
 import { unlockedByVisit } from "@/models/achievements/status";
 import { longestAllowed, type Visit } from "@/models/visits/visit";
@@ -30,6 +32,15 @@ function VisitAchievements({ visitId }: { visitId: string }) {
   );
 }
 
+function JustSaved({ text }: { text: string }) {
+  useSpoken(text);
+  return (
+    <AppText role="status" kind="label" tone="emphasis" className="-my-1 px-1">
+      {text}
+    </AppText>
+  );
+}
+
 const DELETE_QUESTION = {
   title: "Delete this visit?",
   message: "Its ordinances, notes and photo will be removed. Your achievements stay unlocked.",
@@ -52,6 +63,7 @@ export function VisitForm({ title, initial, stored }: Props) {
   return (
     <ScreenFrame stacked title={title} footer={<SaveBar form={form} />}>
       <Page key={form.draft.id}>
+        {form.justSaved && <JustSaved text={form.justSaved} />}
         <PlaceCard form={form} />
         <DateCard form={form} recent={recent} />
         <NotesCard form={form} />

@@ -1,5 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
+import { newId } from "@/device/ids";
 import { useDeleteVisit } from "@/hooks/mutations/visits/useDeleteVisit";
 import { usePickPhoto } from "@/hooks/mutations/visits/usePickPhoto";
 import { useSaveVisits } from "@/hooks/mutations/visits/useSaveVisits";
@@ -8,7 +9,8 @@ import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useToday } from "@/hooks/useToday";
 import { formatDate } from "@/models/calendar";
 import type { Visit } from "@/models/visits/visit";
-import { reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
+import { blankDraft, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
+import { countOf } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
 import { useDraft } from "./useDraft";
 
@@ -22,6 +24,7 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
   const place = draft.placeId === null ? undefined : places?.get(draft.placeId);
   const review = reviewDraft(draft, place, stored, useToday());
   const [finished, setFinished] = useState(false);
+  const [justSaved, setJustSaved] = useState<string>();
   const guard = useLeaveGuard(changed && !finished);
 
   // After the render that lifts the guard.
@@ -34,13 +37,20 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     setFinished(true);
   }
 
-  function save() {
-    if (!review.visit) return;
+  /** With `addAnother`, the form stays, emptied but for its place and date. */
+  function save(addAnother: boolean) {
+    const { visits } = review;
+    if (!visits) return;
     deleting.reset();
-    saving.mutate([review.visit], {
+    saving.mutate(visits, {
       onSuccess(unlocked) {
+        const saved = `Saved: ${visits.length > 1 ? countOf(visits.length, "visit") : place?.name}, ${formatDate(draft.date)}`;
+        if (addAnother) {
+          setJustSaved(saved);
+          return close(blankDraft(newId(), draft.placeId, draft.date));
+        }
         // An old visit lands far down the list, where nothing else would show that it was saved.
-        if (unlocked.length === 0) showToast(`Saved: ${place?.name}, ${formatDate(draft.date)}`);
+        if (unlocked.length === 0) showToast(saved);
         finish();
       },
     });
@@ -62,12 +72,15 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     place,
     loaded: places !== undefined,
     review,
+    justSaved,
+    changed,
     failure: saving.problem ?? deleting.problem,
     picking,
     busy: picking.isPending || saving.isPending || deleting.isPending || finished,
     guard,
     change,
     save,
+    finish,
     remove,
     discard,
   };

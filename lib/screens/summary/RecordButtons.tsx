@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import { Button } from "@/components/ui/Button";
+import { usePlace } from "@/hooks/places/usePlaces";
+import { recordRoute } from "@/hooks/routes";
+import { useUsualVisit } from "@/hooks/visits/useVisits";
+import { shortNameOf } from "@/models/places/place";
+import { describeWork, type Visit } from "@/models/visits/visit";
+
+function AgainButton({ visit }: { visit: Visit }) {
+  const place = usePlace(visit.placeId);
+  if (!place) return null;
+  const label = [`${shortNameOf(place)} again`, describeWork(visit)].filter(Boolean).join(": ");
+  return <Button label={label} icon="repeat" look="tinted" onPress={() => router.navigate(recordRoute({ again: visit.id }))} />;
+}
+
+export function RecordButtons() {
+  const usual = useUsualVisit();
+  return (
+    <>
+      <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />
+      {usual && <AgainButton visit={usual} />}
+    </>
+  );
+}
