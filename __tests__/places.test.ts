@@ -1,7 +1,8 @@
 import { formatDistance, haversineKm } from "@/models/geo";
 import { permittedPhoto, phoneLink, websiteLink } from "@/models/places/links";
 import { keyPlaces, sortPlaces } from "@/models/places/placeList";
-import { placeAt, randomPlace } from "@/models/quickActions";
+import { placeAt } from "@/models/places/nearby";
+import { randomPlace } from "@/models/quickActions";
 import { searchPlaces } from "@/models/places/placeSearch";
 import { bundledPlaces, MANTI } from "./support/places";
 

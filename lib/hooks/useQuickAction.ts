@@ -4,7 +4,8 @@ import { goBack, placeRoute, recordRoute } from "./routes";
 import { loadPlaces } from "./places/usePlaces";
 import { askForLocation } from "./places/useLocationStatus";
 import { explain } from "@/models/errors";
-import { placeAt, randomPlace, type QuickAction } from "@/models/quickActions";
+import { placeAt } from "@/models/places/nearby";
+import { randomPlace, type QuickAction } from "@/models/quickActions";
 import { showToast } from "@/stores/toastStore";
 import { arrangePlaces, showAllPlaces } from "@/stores/placeListStore";
 

@@ -1,5 +1,4 @@
-import { haversineKm, nearestFirst, type Point } from "./geo";
-import { canBeArrivedAt, isInCatalogue, type Place } from "./places/place";
+import { isInCatalogue, type Place } from "./places/place";
 
 /** Each is handled at the link `/quick/<id>`. The symbols are Apple's; Android uses the app's icon. */
 export const QUICK_ACTIONS = [
@@ -10,15 +9,8 @@ export const QUICK_ACTIONS = [
 
 export type QuickAction = (typeof QUICK_ACTIONS)[number];
 
-const PRESET_WITHIN_KM = 1;
-
 /** `chance` is from 0 up to 1. */
 export function randomPlace(places: Place[], chance: number) {
   const current = places.filter(isInCatalogue);
   return current[Math.floor(chance * current.length)];
-}
-
-export function placeAt(places: Place[], here: Point) {
-  const [nearest] = nearestFirst(places.filter(canBeArrivedAt), here);
-  return nearest && haversineKm(here, nearest) <= PRESET_WITHIN_KM ? nearest : undefined;
 }

@@ -1,34 +1,78 @@
 import { useState } from "react";
 import { Keyboard, View } from "react-native";
-import { EmptyState } from "../ui/EmptyState";
-import { SearchField } from "../ui/SearchField";
-import { LongList } from "../ui/LongList";
-import { Button } from "../ui/Button";
-import { Page } from "../ui/ScreenFrame";
-import { OwnPlaceForm } from "./OwnPlaceForm";
-import { PlaceRow } from "./PlaceRow";
-import { Sheet, type SheetControl } from "../ui/Sheet";
-import { Heading } from "../ui/AppText";
+import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
-import { localityOf } from "@/models/places/place";
-import { placesToPick } from "@/models/places/placeList";
+import { pickerRowsOf } from "@/models/places/pickerRows";
+import type { Place } from "@/models/places/place";
+import { countOf } from "@/models/wording";
+import { Heading } from "../ui/AppText";
+import { Button, IconButton } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { LongList } from "../ui/LongList";
+import { Page } from "../ui/ScreenFrame";
+import { SearchField } from "../ui/SearchField";
+import { Sheet, type SheetControl } from "../ui/Sheet";
+import { OwnPlaceForm } from "./OwnPlaceForm";
+import { PlaceRow } from "./PlaceRow";
 
-type Pick = (placeId: string) => void;
+interface Props {
+  onPick: (placeId: string, ...morePlaceIds: string[]) => void;
+  /** Lets several nearby places be ticked. */
+  several?: boolean;
+  /** Lists only the places that have visits. */
+  visitedOnly?: boolean;
+}
 
-function PlaceChoices({ onPick }: { onPick: Pick }) {
+function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   const listed = useListedPlaces();
+  const { here } = useLocationStatus();
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
+  const [ticked, setTicked] = useState<Place[]>([]);
   const search = useSettledSearch(typed);
-  const rows = listed && placesToPick(listed.places, search, listed.visits);
-
-  if (naming)
+  if (!listed) return null;
+  if (naming) {
     return (
       <Page>
         <OwnPlaceForm place={{ name: typed.trim(), category: "other" }} onSaved={onPick} />
       </Page>
     );
+  }
+
+  const places = visitedOnly ? listed.places.filter(({ id }) => listed.visits.has(id)) : listed.places;
+  const { rows, near } = pickerRowsOf(places, search, listed.visits, visitedOnly ? null : here);
+  // A temple leads, since the first place gets the ordinances.
+  const first = ticked.find(({ category }) => category === "temple") ?? ticked[0];
+
+  function renderPlace(place: Place) {
+    const isTicked = ticked.includes(place);
+    const toggle = () => setTicked(isTicked ? ticked.filter((other) => other !== place) : [...ticked, place]);
+    const tick = several && (first || (near.size > 1 && near.has(place))) && (
+      <IconButton
+        role="checkbox"
+        aria-checked={isTicked}
+        label={place.name}
+        icon={isTicked ? "checkbox" : "square-outline"}
+        look="bare"
+        className="-ml-3 mr-1"
+        onPress={toggle}
+      />
+    );
+    return (
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <PlaceRow
+            testID="place-choice"
+            place={place}
+            from={near.has(place) ? here : null}
+            onPress={first ? toggle : () => onPick(place.id)}
+          />
+        </View>
+        {tick}
+      </View>
+    );
+  }
 
   return (
     <>
@@ -36,45 +80,50 @@ function PlaceChoices({ onPick }: { onPick: Pick }) {
         <SearchField label="Search places" placeholder="Name, city or country" value={typed} onChange={setTyped} />
       </View>
       <View className="flex-1 bg-ground">
-        {rows && (
-          <LongList
-            scrollResetKey={search}
-            data={rows}
-            keyExtractor={(row) => (typeof row === "string" ? `heading ${row}` : row.id)}
-            getItemType={(row) => typeof row}
-            contentContainerStyle={{ paddingVertical: 8 }}
-            renderItem={({ item }) =>
-              typeof item === "string" ? (
-                <Heading kind="label" tone="muted" className="px-5 pb-1 pt-2">
-                  {item}
-                </Heading>
-              ) : (
-                <PlaceRow testID="place-choice" place={item} lines={[localityOf(item)]} onPress={() => onPick(item.id)} />
-              )
-            }
-            ListEmptyComponent={<EmptyState icon="search" title="No places match" message="Try fewer words, or the city or country." />}
-            ListFooterComponent={
-              search === "" ? null : (
-                <Button label="Add a place of your own" icon="add" look="tinted" className="m-4" onPress={() => setNaming(true)} />
-              )
-            }
-          />
-        )}
+        <LongList
+          scrollResetKey={search}
+          data={rows}
+          keyExtractor={(row) => (typeof row === "string" ? `heading ${row}` : row.id)}
+          getItemType={(row) => typeof row}
+          contentContainerStyle={{ paddingVertical: 8 }}
+          renderItem={({ item }) =>
+            typeof item === "string" ? (
+              <Heading kind="label" tone="muted" className="px-5 pb-1 pt-2">
+                {item}
+              </Heading>
+            ) : (
+              renderPlace(item)
+            )
+          }
+          ListEmptyComponent={<EmptyState icon="search" title="No places match" message="Try fewer words, or the city or country." />}
+          ListFooterComponent={
+            search === "" || visitedOnly ? null : (
+              <Button label="Add a place of your own" icon="add" look="tinted" className="m-4" onPress={() => setNaming(true)} />
+            )
+          }
+        />
       </View>
+      {first && (
+        <Button
+          label={`Continue with ${countOf(ticked.length, "place")}`}
+          className="mx-4 my-3"
+          onPress={() => onPick(first.id, ...ticked.flatMap((place) => (place === first ? [] : place.id)))}
+        />
+      )}
     </>
   );
 }
 
-export function PlacePicker({ onPick, ...sheet }: SheetControl & { onPick: Pick }) {
-  function pick(placeId: string) {
+export function PlacePicker({ onPick, several, visitedOnly, ...sheet }: SheetControl & Props) {
+  const pick: Props["onPick"] = (...placeIds) => {
     Keyboard.dismiss();
-    onPick(placeId);
+    onPick(...placeIds);
     sheet.onClose();
-  }
+  };
 
   return (
     <Sheet tall title="Choose a place" {...sheet}>
-      <PlaceChoices onPick={pick} />
+      <PlaceChoices onPick={pick} several={several} visitedOnly={visitedOnly} />
     </Sheet>
   );
 }

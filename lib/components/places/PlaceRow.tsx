@@ -2,25 +2,30 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CARD_SHADOW } from "@/config/palette";
 import { useLargeText } from "@/hooks/useAppearance";
-import type { Place } from "@/models/places/place";
+import { formatDistance, haversineKm, type Point } from "@/models/geo";
+import { conditionOf, localityOf, type Place } from "@/models/places/place";
+import { useSettingsStore } from "@/stores/settingsStore";
 import { Tappable } from "../ui/Tappable";
 import { PlacePicture } from "./PlacePicture";
 import { AppText } from "../ui/AppText";
 
 interface Props {
   place: Place;
-  /** Lines under the name. Empty ones are left out. */
-  lines: (string | null | false)[];
+  /** Shows the distance from this point. */
+  from?: Point | null;
+  fact?: string | null | false;
   /** Under the lines. */
   children?: ReactNode;
   testID: string;
   onPress: () => void;
 }
 
-/** A list row about a place, or about a visit to one. Large text gets the whole width, under the picture. */
-export function PlaceRow({ place, lines, children, testID, onPress }: Props) {
+/** A list row about a place. Large text gets the whole width, under the picture. */
+export function PlaceRow({ place, from, fact, children, testID, onPress }: Props) {
   const largeText = useLargeText();
-  const caption = [...lines, !place.own && place.retired && "Retired"].filter(Boolean).join("\n");
+  const units = useSettingsStore((settings) => settings.units);
+  const facts = [from && !place.own && formatDistance(haversineKm(from, place), units), fact, conditionOf(place)];
+  const caption = [localityOf(place), facts.filter(Boolean).join(" · ")].filter(Boolean).join("\n");
   return (
     <Tappable
       testID={testID}

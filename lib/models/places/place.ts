@@ -108,6 +108,13 @@ export const isInCatalogue = (place: Place): place is CataloguePlace & { retired
 export const isUnbuilt = (place: Place): place is CataloguePlace & { status: "announced" | "construction" } =>
   !place.own && (place.status === "announced" || place.status === "construction");
 
+/** What a traveller must know before setting out, if anything. */
+export function conditionOf(place: Place) {
+  if (place.own) return null;
+  if (place.retired) return "Retired";
+  return place.closed ? "Temporarily closed" : isUnbuilt(place) ? STATUS_NAMES[place.status] : null;
+}
+
 /** Whether standing at the place's coordinates means being at the place. */
 export const canBeArrivedAt = (place: Place): place is CataloguePlace =>
   isInCatalogue(place) && !place.locationApproximate && place.status !== "announced";

@@ -2,7 +2,6 @@ import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
 import { isInCatalogue, type Category, type Place } from "./place";
 import { sortKeyOf } from "../search";
-import { searchPlaces } from "./placeSearch";
 
 type KeyedPlace = Place & { nameKey: string; countryKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
@@ -89,25 +88,4 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
       ...places.filter(({ own }) => own),
     ];
   return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
-}
-
-const MOST_RECENT = 5;
-
-const section = (heading: string, places: Place[]) => (places.length > 0 ? [heading, ...places] : []);
-
-/** The picker's rows, with headings as text: a search's matches, or else the recently visited and then the rest. */
-export function placesToPick(places: KeyedPlace[], typed: string, visits: VisitsPerPlace): (Place | string)[] {
-  if (typed.trim() !== "") return searchPlaces(places, typed);
-  const recent = places
-    .filter(({ id }) => visits.has(id))
-    .sort(by(({ id }) => -Date.parse(visits.get(id)?.lastDate ?? "")))
-    .slice(0, MOST_RECENT);
-  if (recent.length === 0) return places;
-  return [
-    ...section("Recently visited", recent),
-    ...section(
-      "Other places",
-      places.filter((place) => !recent.includes(place))
-    ),
-  ];
 }

@@ -1,15 +1,13 @@
 import { router } from "expo-router";
-import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { PlaceRow } from "@/components/places/PlaceRow";
 import { AppText } from "@/components/ui/AppText";
 import { placeRoute } from "@/hooks/routes";
 import { formatDate } from "@/models/calendar";
-import { formatDistance, haversineKm, type Point } from "@/models/geo";
-import { formatFloorArea, localityOf, STATUS_NAMES, type CataloguePlace, type Place } from "@/models/places/place";
+import type { Point } from "@/models/geo";
+import { formatFloorArea, type CataloguePlace, type Place } from "@/models/places/place";
 import type { PlaceOrder } from "@/models/places/placeList";
-import { useSettingsStore } from "@/stores/settingsStore";
 
 interface Props {
   place: Place;
@@ -24,20 +22,13 @@ function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order: PlaceOr
   return order === "dedication" && dedicationDate && `Dedicated ${formatDate(dedicationDate)}`;
 }
 
-export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, order }: Props) {
-  const units = useSettingsStore((settings) => settings.units);
-  const facts = place.own
-    ? []
-    : [
-        here && formatDistance(haversineKm(here, place), units),
-        sortedFact(place, order),
-        (place.status === "announced" || place.status === "construction") && STATUS_NAMES[place.status],
-      ];
+export function CatalogueRow({ place, visited, here, order }: Props) {
   return (
     <PlaceRow
       testID="place-row"
       place={place}
-      lines={[localityOf(place), facts.filter(Boolean).join(" · ")]}
+      from={here}
+      fact={!place.own && sortedFact(place, order)}
       onPress={() => router.navigate(placeRoute(place.id))}
     >
       {visited && (
@@ -50,4 +41,4 @@ export const CatalogueRow = memo(function CatalogueRow({ place, visited, here, o
       )}
     </PlaceRow>
   );
-});
+}

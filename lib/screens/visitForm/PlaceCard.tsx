@@ -5,13 +5,22 @@ import { Tappable } from "@/components/ui/Tappable";
 import { Card } from "@/components/ui/Card";
 import { PlacePicture } from "@/components/places/PlacePicture";
 import { AppText } from "@/components/ui/AppText";
+import { newId } from "@/device/ids";
+import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useLargeText } from "@/hooks/useAppearance";
+import { templeBeside } from "@/models/places/nearby";
+import { listOf } from "@/models/wording";
 import { PlacePicker } from "@/components/places/PlacePicker";
 import type { FormProps } from "./useVisitForm";
 
-export function PlaceCard({ form: { place, change } }: FormProps) {
+export function PlaceCard({ form: { draft, stored, place, change } }: FormProps) {
   const [picking, setPicking] = useState(!place);
   const largeText = useLargeText();
+  const places = usePlacesById();
+  const others = draft.alsoAt.flatMap(({ placeId }) => places?.get(placeId)?.name ?? []);
+  const temple = !stored && others.length === 0 && place && places && templeBeside(place, [...places.values()]);
+  const pick = (placeId: string, ...more: string[]) => change({ placeId, alsoAt: more.map((other) => ({ id: newId(), placeId: other })) });
+
   return (
     <Card>
       {place ? (
@@ -27,7 +36,11 @@ export function PlaceCard({ form: { place, change } }: FormProps) {
       ) : (
         <Button label="Choose a place" icon="search" look="tinted" onPress={() => setPicking(true)} />
       )}
-      <PlacePicker open={picking} onClose={() => setPicking(false)} onPick={(placeId) => change({ placeId })} />
+      {temple && <Button label={`At the ${temple.name} instead`} look="tinted" onPress={() => pick(temple.id)} />}
+      {others.length > 0 && (
+        <AppText tone="muted">{`Also a visit each to ${listOf(others)}. Notes and the rest go with the place above.`}</AppText>
+      )}
+      <PlacePicker several={!stored} open={picking} onClose={() => setPicking(false)} onPick={pick} />
     </Card>
   );
 }

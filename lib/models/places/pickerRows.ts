@@ -1,0 +1,25 @@
+import type { Point } from "../geo";
+import { placesNear } from "./nearby";
+import type { Place } from "./place";
+import type { VisitsPerPlace } from "./placeList";
+import { searchPlaces } from "./placeSearch";
+
+const MOST_RECENT = 5;
+
+/** A search's matches, or else the places near the user, the recently visited, and the rest. Among the rows, headings are text. */
+export function pickerRowsOf(places: Place[], typed: string, visits: VisitsPerPlace, here: Point | null) {
+  const near = new Set<Place>(here ? placesNear(places, here) : []);
+  if (typed.trim() !== "") return { near, rows: searchPlaces(places, typed) };
+
+  const lastVisitTo = ({ id }: Place) => Date.parse(visits.get(id)?.lastDate ?? "");
+  const recent = places
+    .filter((place) => visits.has(place.id) && !near.has(place))
+    .sort((a, b) => lastVisitTo(b) - lastVisitTo(a))
+    .slice(0, MOST_RECENT);
+  const others = places.filter((place) => !near.has(place) && !recent.includes(place));
+  const sections = Object.entries({ "Near you": [...near], "Recently visited": recent, "Other places": others });
+  return {
+    near,
+    rows: others.length === places.length ? places : sections.flatMap(([heading, some]) => (some.length > 0 ? [heading, ...some] : [])),
+  };
+}
