@@ -23,6 +23,7 @@ export default {
     fontSize: {
       caption: ["0.9375rem", "1.3125rem"],
       body: ["1.0625rem", "1.5rem"],
+      reading: ["1.125rem", "1.8125rem"],
       heading: ["1.25rem", "1.625rem"],
       title: ["1.5rem", "1.875rem"],
     },

@@ -8,7 +8,7 @@ test("release 1's journal opens whole", async () => {
   const app = restart();
   expect(await app.read(app.selectCatalogueStamp)).toMatchObject({ version: "fixture", origin: "feed" });
   await app.openJournal();
-  expect(await app.read((sql) => app.selectNewestVisits(sql, "overall", 10))).toMatchObject([
+  expect(await app.newest("overall", 10)).toMatchObject([
     { id: "second", placeId: "h1", date: "2006-03-11", notes: "", photo: null },
     {
       id: "first",

@@ -206,7 +206,7 @@ test("a listener that throws or rejects neither fails the save nor silences the 
 test("visits are listed newest first, the last entered first within a day, and keep to their year", async () => {
   const dates = ["2020-01-01", "2021-12-31", "2020-01-01", "2019-12-31", "2020-01-01", "2020-12-31"];
   for (const [index, date] of dates.entries()) await app.save({ id: `v${index}`, place: "t1", date });
-  const idsIn = async (period, count = 10) => (await app.read((sql) => app.selectNewestVisits(sql, period, count))).map(({ id }) => id);
+  const idsIn = async (period, count = 10) => (await app.newest(period, count)).map(({ id }) => id);
   expect(await idsIn("overall")).toEqual(["v1", "v5", "v4", "v2", "v0", "v3"]);
   expect(await idsIn("overall", 4)).toEqual(["v1", "v5", "v4", "v2"]);
   expect(await idsIn(2020)).toEqual(["v5", "v4", "v2", "v0"]);

@@ -26,7 +26,9 @@ export function restart() {
   jest.resetModules();
   const modulesIn = (folder) =>
     readdirSync(`lib/${folder}`, { recursive: true }).flatMap((file) => (/^[^.]+\.ts$/.test(file) ? `@/${folder}/${file}` : []));
-  const models = ["places/catalogueSchema", "errors", "achievements/status", "visits/visit"].map((name) => `@/models/${name}`);
+  const models = ["places/catalogueSchema", "errors", "achievements/status", "visits/visit", "visits/visitList"].map(
+    (name) => `@/models/${name}`
+  );
   const app = Object.assign({}, ...[...modulesIn("journal"), ...modulesIn("db"), ...models].map((name) => jest.requireActual(name)));
   return {
     ...app,
@@ -34,6 +36,7 @@ export function restart() {
     publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed"),
     achievements: () => app.read(app.selectAchievements),
     lastEntered: async () => (await app.read(app.selectRecentlyEntered))[0] ?? null,
+    newest: (period, count) => app.read((sql) => app.selectVisitRange(sql, { ...app.WHOLE_JOURNAL, period }, 0, count)),
     visit: (id) => app.read((sql) => app.selectVisit(sql, id)),
   };
 }

@@ -1,6 +1,7 @@
 import { read, write } from "@/db/connection";
 import { selectCatalogueStamp, selectPlaces, storeBundledVersion } from "@/db/places";
 import { selectQuotes, storeQuotes } from "@/db/quotes";
+import { fillSearchText } from "@/db/visits/visits";
 import { isNewerThan } from "@/models/places/catalogueChanges";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
 import { isInCatalogue, type CatalogueOrigin, type CataloguePlace } from "@/models/places/place";
@@ -30,6 +31,7 @@ export async function openJournal() {
   await runIgnoringErrors(() =>
     write(async (sql) => {
       if (JSON.stringify(await selectQuotes(sql)) !== JSON.stringify(bundledQuotes)) await storeQuotes(sql, bundledQuotes);
+      await fillSearchText(sql);
       await reevaluate(sql);
     })
   );

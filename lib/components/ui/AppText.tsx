@@ -7,6 +7,7 @@ const KINDS = {
   heading: "font-strong text-heading web:text-[length:min(1.25rem,36px)] web:leading-tight",
   control: "font-strong text-body web:text-[length:min(1.0625rem,25.5px)] web:leading-tight",
   strong: "font-strong text-body",
+  reading: "font-regular text-reading",
   body: "font-regular text-body",
   caption: "font-regular text-caption",
   label: "font-strong text-caption",

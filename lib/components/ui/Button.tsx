@@ -44,3 +44,9 @@ export function IconButton({ label, icon, look = "tinted", className = "", ...re
     </Tappable>
   );
 }
+
+/** For a screen's band. At large text only its icon fits. */
+export function BandButton(props: Props & { icon: IconName }) {
+  const Fitting = useLargeText() ? IconButton : Button;
+  return <Fitting look="raised" {...props} />;
+}

@@ -26,12 +26,17 @@ interface Props extends SheetControl {
   children: ReactNode;
 }
 
+/** Counts a modal among the open sheets, for which messages and links wait. */
+export function useTrackedSheet({ open, onClose }: SheetControl) {
+  const close = useEffectEvent(onClose);
+  useEffect(() => (open ? trackSheet(() => close()) : undefined), [open]);
+}
+
 export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   // react-native-modal reads 0 as "use the default".
   const timing = useReducedMotion() ? 1 : SLIDE_MS;
-  const close = useEffectEvent(onClose);
-  useEffect(() => (open ? trackSheet(() => close()) : undefined), [open]);
+  useTrackedSheet({ open, onClose });
 
   return (
     <Modal

@@ -42,7 +42,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
         onPress={show}
         className="min-h-12 flex-row items-center gap-1 rounded-full bg-card pl-4 pr-3"
       >
-        <AppText kind="strong" tone="emphasis">
+        <AppText kind="control" tone="emphasis">
           {nameOf(value)}
         </AppText>
         <Icon name="chevron-down" size={20} />

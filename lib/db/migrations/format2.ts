@@ -50,6 +50,7 @@ export const FORMAT_2 = [
   // seq is the order of entry. It is never reused, so that Undo can give a deleted visit its own back.
   // Every index ends with it, so (date) already means (date, seq): the journal's order.
   // category repeats the place's, so that the earliest temple visits are one index range whatever else is stored.
+  // searchText is the title and notes without case or accents, which SQLite cannot remove. Opening the journal fills in any that is null.
   `CREATE TABLE newVisits (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
@@ -68,6 +69,7 @@ export const FORMAT_2 = [
     createdAt TEXT NOT NULL,
     editedAt TEXT NOT NULL,
     title TEXT NOT NULL DEFAULT '',
+    searchText TEXT,
     notes TEXT NOT NULL
   ) STRICT`,
   `INSERT INTO newVisits (${OLD_VISIT_COLUMNS}, editedAt) SELECT ${OLD_VISIT_COLUMNS}, createdAt FROM visits`,
@@ -79,6 +81,7 @@ export const FORMAT_2 = [
     ON visits (category, date, seq, placeId, baptism, confirmation, initiatory, endowment, sealing, minutesServed)`,
   "CREATE INDEX visitsByPlace ON visits (placeId, date)",
   "CREATE INDEX visitsByEdit ON visits (editedAt)",
+  "CREATE INDEX unsearchableVisits ON visits (seq) WHERE searchText IS NULL",
   "CREATE INDEX starredVisits ON visits (date) WHERE starred = 1",
   "CREATE UNIQUE INDEX visitsByPhoto ON visits (photo) WHERE photo IS NOT NULL",
   ...["ordinances", "baptism", "confirmation", "initiatory", "endowment", "sealing", "minutesServed"].map(

@@ -1,5 +1,6 @@
 import type { ChangedVisits } from "@/models/backup/reminder";
 import type { VisitDate } from "@/models/calendar";
+import type { YearCount } from "@/models/visits/visitList";
 import type { Sql } from "../sql";
 
 // Hops from year to year along the date index.
@@ -14,7 +15,7 @@ const VISITS_PER_YEAR = `
   FROM years WHERE year IS NOT NULL`;
 
 /** Newest first. */
-export const selectVisitsPerYear = (sql: Sql) => sql.all<{ year: number; visits: number }>(VISITS_PER_YEAR);
+export const selectVisitsPerYear = (sql: Sql) => sql.all<YearCount>(VISITS_PER_YEAR);
 
 export async function selectVisitsPerPlace(sql: Sql) {
   const source = "SELECT placeId, count(*) AS visits, max(date) AS lastDate FROM visits GROUP BY placeId";

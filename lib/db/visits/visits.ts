@@ -1,6 +1,7 @@
 import type { Day } from "@/models/calendar";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, type Ordinances, type StoredVisit } from "@/models/visits/visit";
+import { searchTextOf } from "@/models/visits/visitSearch";
 import type { Sql } from "../sql";
 
 export type VisitRow = Omit<StoredVisit, "ordinances" | "starred"> & Ordinances & { starred: number };
@@ -64,10 +65,10 @@ const valueOf = (column: keyof VisitRow) => `value ->> ${COLUMNS.indexOf(column)
 
 // "WHERE true" tells SQLite's parser that the ON belongs to the upsert, not to a join.
 const UPSERT_VISITS = `
-  INSERT INTO visits (category, ${COLUMNS.join(", ")})
-  SELECT (SELECT category FROM places WHERE places.id = ${valueOf("placeId")}), ${COLUMNS.map(valueOf).join(", ")}
+  INSERT INTO visits (searchText, category, ${COLUMNS.join(", ")})
+  SELECT value ->> ${COLUMNS.length}, (SELECT category FROM places WHERE places.id = ${valueOf("placeId")}), ${COLUMNS.map(valueOf).join(", ")}
   FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET category = excluded.category,
+  ON CONFLICT (id) DO UPDATE SET searchText = excluded.searchText, category = excluded.category,
     ${COLUMNS.flatMap((column) => (CHANGES_ON_EDIT[column] ? `${column} = excluded.${column}` : [])).join(", ")}`;
 
 const VISITS_PER_STATEMENT = 1000;
@@ -80,11 +81,14 @@ export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
   for (let start = 0; start < visits.length; start += VISITS_PER_STATEMENT) {
     const rows = visits.slice(start, start + VISITS_PER_STATEMENT).map((visit) => {
       const row = { ...visit, ...visit.ordinances };
-      return COLUMNS.map((column) => row[column]);
+      return [...COLUMNS.map((column) => row[column]), searchTextOf(visit)];
     });
     await sql.run(UPSERT_VISITS, JSON.stringify(rows));
   }
 }
+
+export const fillSearchText = async (sql: Sql) =>
+  storeVisits(sql, (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE searchText IS NULL`)).map(toVisit));
 
 export const eraseVisits = (sql: Sql, ids: string[]) =>
   sql.all<Pick<VisitRow, "photo">>("DELETE FROM visits WHERE id IN (SELECT value FROM json_each(?)) RETURNING photo", JSON.stringify(ids));

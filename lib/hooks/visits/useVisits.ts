@@ -1,30 +1,11 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useQuery } from "@tanstack/react-query";
 import { selectVisitsPerYear } from "@/db/visits/counts";
-import { selectNewestVisits } from "@/db/visits/list";
+import { selectOnThisDay } from "@/db/visits/list";
 import { selectRecentlyEntered, selectUsualVisit, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
-import type { Period } from "@/models/calendar";
+import { locateThumbnail } from "@/device/photos/thumbnails";
+import type { Day } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/topics";
-
-const FIRST_COUNT = 60;
-
-/** One read that doubles as the user scrolls. Separate pages would each be read again, in turn, after every save. */
-export function useNewestVisits(period: Period) {
-  const [reach, setReach] = useState({ period, count: FIRST_COUNT });
-  const count = reach.period === period ? reach.count : FIRST_COUNT;
-  const { data } = useQuery({
-    ...sqlQueryOptions("visitList/newest", selectNewestVisits, period, count),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-
-  function loadMore() {
-    if (data?.length === count) setReach({ period, count: 2 * count });
-  }
-
-  return { visits: data, loadMore };
-}
 
 export const useVisitsPerYear = () => useQuery(sqlQueryOptions("visits/perYear", selectVisitsPerYear)).data;
 
@@ -37,6 +18,11 @@ export const useRecentlyEntered = () => useQuery(sqlQueryOptions("visits/recentl
 
 export const useUsualVisit = () => useQuery(sqlQueryOptions("summary/usual", selectUsualVisit)).data;
 
+export const useOnThisDay = (today: Day) => useQuery(sqlQueryOptions("summary/onThisDay", selectOnThisDay, today)).data;
+
 /** Undefined while looking; null when the file is missing. */
 export const useStoredPhoto = (name: string) =>
   useQuery({ queryKey: ["photo", name], queryFn: () => locatePhoto(name).catch(() => null), gcTime: 0 }).data;
+
+export const useThumbnail = (name: string) =>
+  useQuery({ queryKey: ["thumbnail", name], queryFn: ({ signal }) => locateThumbnail(name, signal).catch(() => null), gcTime: 0 }).data;

@@ -3,21 +3,22 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { VisitPhoto } from "@/components/visits/VisitPhoto";
 import { AppText } from "@/components/ui/AppText";
-import { placeRoute, visitRoute } from "@/hooks/routes";
+import { placeRoute, readRoute } from "@/hooks/routes";
 import { useVisit } from "@/hooks/visits/useVisits";
 import type { Unlock } from "@/models/achievements/crossings";
-import { describeOrdinances } from "@/models/visits/visit";
+import { describeWork } from "@/models/visits/visit";
 
 function CrossingVisit({ id }: { id: string }) {
   const visit = useVisit(id);
   if (!visit) return null;
-  const ordinances = describeOrdinances(visit.ordinances);
+  const work = describeWork(visit);
   return (
     <>
+      {visit.title !== "" && <AppText kind="strong">{visit.title}</AppText>}
       {visit.photo !== null && <VisitPhoto photo={visit.photo} />}
-      {ordinances !== "" && <AppText tone="muted">{ordinances}</AppText>}
+      {work !== "" && <AppText tone="muted">{work}</AppText>}
       {visit.notes.trim() !== "" && <AppText numberOfLines={4}>{visit.notes.trim()}</AppText>}
-      <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.navigate(visitRoute(id))} />
+      <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.navigate(readRoute(id))} />
     </>
   );
 }

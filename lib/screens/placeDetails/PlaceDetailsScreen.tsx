@@ -16,6 +16,7 @@ import { addressOf, CATEGORY_NAMES, formatFloorArea, STATUS_NAMES, type Catalogu
 import { unlockedAtPlace } from "@/models/achievements/status";
 import { countOf } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
+import { showOnlyVisits } from "@/stores/visitListStore";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { OwnPlaceCard } from "./OwnPlaceCard";
@@ -69,6 +70,11 @@ function Facts({ place }: { place: CataloguePlace }) {
   );
 }
 
+function showVisitsAt(placeId: string) {
+  showOnlyVisits({ placeId });
+  router.dismissTo("/visits");
+}
+
 export function PlaceDetailsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const places = usePlacesById();
@@ -101,6 +107,7 @@ export function PlaceDetailsScreen() {
               ? `${countOf(tally.visits, "visit")}, most recently on ${formatDate(tally.lastDate)}`
               : "You have not recorded a visit here."}
           </AppText>
+          {tally && <Button label="See your visits here" icon="book-outline" look="tinted" onPress={() => showVisitsAt(id)} />}
         </Card>
         {place.own && <OwnPlaceCard place={place} visits={tally?.visits ?? 0} />}
         {achievements.length > 0 && (

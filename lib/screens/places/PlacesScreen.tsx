@@ -1,13 +1,12 @@
 import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
-import { Button, IconButton } from "@/components/ui/Button";
+import { BandButton, Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SearchField } from "@/components/ui/SearchField";
 import { LongList } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { AppText } from "@/components/ui/AppText";
-import { useLargeText } from "@/hooks/useAppearance";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
@@ -29,7 +28,6 @@ export function PlacesScreen() {
   const location = useLocationStatus();
   const { here } = location;
   const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
-  const BandButton = useLargeText() ? IconButton : Button;
 
   const found = listed && searchPlaces(filterPlaces(listed.places, { categories, visited }, listed.visits), search);
   const places = found && sortPlaces(found, chosenOrder, here);
@@ -51,8 +49,8 @@ export function PlacesScreen() {
       title="Places"
       controls={
         <View className="flex-row gap-2">
-          <BandButton label="Filter" icon="funnel-outline" look="raised" onPress={() => setSheet("filter")} />
-          <BandButton label="Sort" icon="swap-vertical" look="raised" onPress={() => setSheet("sort")} />
+          <BandButton label="Filter" icon="funnel-outline" onPress={() => setSheet("filter")} />
+          <BandButton label="Sort" icon="swap-vertical" onPress={() => setSheet("sort")} />
         </View>
       }
       toolbar={

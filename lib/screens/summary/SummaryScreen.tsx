@@ -8,6 +8,7 @@ import { AchievementsCard } from "./AchievementsCard";
 import { BackupReminder } from "./BackupReminder";
 import { CountCards } from "./CountCards";
 import { GoalsCard } from "./GoalsCard";
+import { OnThisDayCard } from "./OnThisDayCard";
 import { QuoteCard } from "./QuoteCard";
 import { RecordButtons } from "./RecordButtons";
 
@@ -25,6 +26,7 @@ export function SummaryScreen() {
       <Page>
         <RecordButtons />
         <QuoteCard />
+        <OnThisDayCard />
         <BackupReminder />
         <AchievementsCard />
         <CountCards period={period} />

@@ -2,7 +2,6 @@ import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
-import { useLargeText } from "@/hooks/useAppearance";
 import { lengthOfText, longestAllowed } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
 import type { FormProps } from "./useVisitForm";
@@ -25,7 +24,8 @@ export function NotesCard({ form: { draft, stored, review, change } }: FormProps
         value={draft.notes}
         invalid={problem !== undefined}
         onChangeText={(notes) => change({ notes })}
-        className={useLargeText() ? "h-60" : "max-h-60 min-h-36"}
+        scrollEnabled={false}
+        className="min-h-24 web:[field-sizing:content]"
       />
       <InlineError text={problem} />
     </Card>

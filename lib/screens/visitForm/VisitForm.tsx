@@ -1,13 +1,13 @@
+import { router } from "expo-router";
+import { VisitAchievements } from "@/components/achievements/VisitAchievements";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
+import { Button } from "@/components/ui/Button";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { AchievementLine } from "@/components/achievements/AchievementRow";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { useAchievements } from "@/hooks/achievements/useAchievements";
+import { recordRoute } from "@/hooks/routes";
 import { useSpoken } from "@/hooks/useSpoken";
 import { useRecentlyEntered } from "@/hooks/visits/useVisits";
-import { unlockedByVisit } from "@/models/achievements/status";
 import { longestAllowed, type Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 import { WaitingScreen } from "../WaitingScreen";
@@ -19,18 +19,6 @@ import { PhotoCard } from "./PhotoCard";
 import { PlaceCard } from "./PlaceCard";
 import { SaveBar } from "./SaveBar";
 import { useVisitForm } from "./useVisitForm";
-
-function VisitAchievements({ visitId }: { visitId: string }) {
-  const achievements = unlockedByVisit(useAchievements() ?? [], visitId);
-  if (achievements.length === 0) return null;
-  return (
-    <Card title="Reached with this visit">
-      {achievements.map((achievement) => (
-        <AchievementLine key={achievement.id} achievement={achievement} />
-      ))}
-    </Card>
-  );
-}
 
 function JustSaved({ text }: { text: string }) {
   useSpoken(text);
@@ -71,6 +59,14 @@ export function VisitForm({ title, initial, stored }: Props) {
         <PhotoCard form={form} />
         <MoreCards form={form} recent={recent} />
         {stored && <VisitAchievements visitId={stored.id} />}
+        {stored && (
+          <Button
+            label="Repeat this visit today"
+            icon="repeat"
+            look="tinted"
+            onPress={() => router.replace(recordRoute({ again: stored.id }))}
+          />
+        )}
         {stored && (
           <ConfirmButton
             label="Delete visit"

@@ -1,0 +1,16 @@
+import { View } from "react-native";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+
+export const VisitDateLine = ({ text, starred }: { text: string; starred: boolean }) => (
+  <View className="flex-row items-center gap-1.5">
+    <AppText kind="label" tone="emphasis" className="shrink">
+      {text}
+    </AppText>
+    {starred && (
+      <View accessible role="img" aria-label="Starred">
+        <Icon name="star" size={18} />
+      </View>
+    )}
+  </View>
+);

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLargeText } from "@/hooks/useAppearance";
+import { formatDate } from "@/models/calendar";
+import { describeWork, type Visit } from "@/models/visits/visit";
+import { excerptOf } from "@/models/visits/visitSearch";
+import { AppText } from "../ui/AppText";
+import { Thumbnail } from "./Thumbnail";
+import { VisitDateLine } from "./VisitDateLine";
+
+/** More than two lines hold on the widest page. */
+const OPENING_LENGTH = 240;
+
+function NoteExcerpt({ notes, words }: { notes: string; words: string[] }) {
+  const pieces = excerptOf(notes, words);
+  if (pieces.length === 0) return <AppText numberOfLines={2}>{notes.trim().slice(0, OPENING_LENGTH).replace(/\s+/g, " ")}</AppText>;
+  return (
+    <AppText>
+      {pieces.map(({ text, found }, index) =>
+        found ? (
+          <AppText key={index} kind="strong" className="bg-tint">
+            {text}
+          </AppText>
+        ) : (
+          text
+        )
+      )}
+    </AppText>
+  );
+}
+
+interface Props {
+  visit: Visit;
+  placeName: string | undefined;
+  /** A search's words, to show where the notes hold them. */
+  words?: string[];
+  children?: ReactNode;
+}
+
+/** A visit in a few lines: its date, its title or place, the user's words and their photo. */
+export function VisitPreview({ visit, placeName, words = [], children }: Props) {
+  const largeText = useLargeText();
+  const facts = [visit.title && placeName, describeWork(visit)].filter(Boolean).join(" · ");
+  return (
+    <View className={`gap-3 ${largeText ? "" : "flex-row"}`}>
+      <View className={`gap-0.5 ${largeText ? "" : "flex-1"}`}>
+        <VisitDateLine text={formatDate(visit.date)} starred={visit.starred} />
+        <AppText kind="strong">{visit.title || placeName}</AppText>
+        {visit.notes.trim() !== "" && <NoteExcerpt notes={visit.notes} words={words} />}
+        {facts !== "" && (
+          <AppText kind="caption" tone="muted">
+            {facts}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {visit.photo && (
+        <View
+          accessible
+          role="img"
+          aria-label="With a photo"
+          className={`overflow-hidden rounded-field bg-tint ${largeText ? "h-28 w-40" : "h-[88px] w-[88px]"}`}
+        >
+          <Thumbnail photo={visit.photo} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { selectReadingPage, selectVisitWindow } from "@/db/visits/list";
+import type { Period } from "@/models/calendar";
+import type { VisitSelection } from "@/models/visits/visitList";
+import { searchTermsOf } from "@/models/visits/visitSearch";
+import { sqlQueryOptions } from "@/query/topics";
+import { useVisitListStore } from "@/stores/visitListStore";
+import { usePlacesById } from "../places/usePlaces";
+import { useSettledSearch } from "../useSettledSearch";
+
+/** What the Visits tab's search and filter select within a period. */
+export function useVisitSelection(period: Period): VisitSelection {
+  const search = useSettledSearch(useVisitListStore(({ typed }) => typed));
+  const filter = useVisitListStore((state) => state.filter);
+  const places = usePlacesById();
+  return { ...filter, period, terms: searchTermsOf(search, [...(places?.values() ?? [])]) };
+}
+
+const SHORT_LIVED = { placeholderData: keepPreviousData, gcTime: 0 };
+
+/** The window moves by this many visits, and holds three times as many. */
+const STEP = 30;
+
+/** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */
+export function useVisitWindow(selection: VisitSelection) {
+  const key = JSON.stringify(selection);
+  const [window, setWindow] = useState({ key, start: 0 });
+  if (window.key !== key) setWindow({ key, start: 0 });
+  const { data } = useQuery({
+    ...sqlQueryOptions("visitList/window", selectVisitWindow, selection, window.start, 3 * STEP),
+    ...SHORT_LIVED,
+  });
+
+  function moveTo(position: number) {
+    const start = Math.max(0, Math.floor(position / STEP) - 1) * STEP;
+    if (start !== window.start) setWindow({ key, start });
+  }
+
+  return { key, window: data, moveTo };
+}
+
+export const useReadingPage = (selection: VisitSelection, wanted: { id?: string; position: number }) =>
+  useQuery({ ...sqlQueryOptions("visitList/page", selectReadingPage, selection, wanted), ...SHORT_LIVED }).data;

@@ -1,0 +1,66 @@
+import type { Place } from "../places/place";
+import { placesWith, wordsOf } from "../places/placeWords";
+import { APOSTROPHES, fold, sortKeyOf } from "../search";
+import type { Visit } from "./visit";
+
+const MOST_WORDS = 12;
+
+export const searchTextOf = ({ title, notes }: Visit) => sortKeyOf(`${title} ${notes}`);
+
+/** A visit matches if, for every term, its text holds the word or its place is among these. */
+export interface SearchTerm {
+  word: string;
+  placeIds: string[];
+}
+
+export const searchTermsOf = (typed: string, places: Place[]): SearchTerm[] =>
+  typed
+    .split(/\s+/)
+    .flatMap((written) => {
+      const words = sortKeyOf(written).split(" ").filter(Boolean);
+      return words.map((word) => ({ word, placeIds: placesWith(places, wordsOf(written)).map(({ id }) => id) }));
+    })
+    .slice(0, MOST_WORDS);
+
+/** Where each word first stands in the text, in order, ignoring case and accents. */
+function findWords(text: string, words: string[]) {
+  let folded = "";
+  const origins: number[] = [];
+  for (const { 0: piece, index } of text.matchAll(/[a-z\d ]+|[^]/gi)) {
+    const plain = fold(piece.replace(APOSTROPHES, ""));
+    for (let at = 0; at < plain.length; at++) origins.push(index + Math.min(at, piece.length - 1));
+    folded += plain;
+  }
+  return words
+    .flatMap((word) => {
+      const at = folded.indexOf(word);
+      return at < 0 ? [] : { start: origins[at] ?? 0, end: origins[at + word.length] ?? text.length };
+    })
+    .sort((a, b) => a.start - b.start);
+}
+
+const CONTEXT = 40;
+
+// Cut at a space where there is one, and never within an emoji.
+const headOf = (text: string) => text.slice(0, CONTEXT).replace(/ \S*$|[\ud800-\udbff]$/, "");
+const tailOf = (text: string) => text.slice(-CONTEXT).replace(/^\S* |^[\udc00-\udfff]/, "");
+
+/** The words that a search found in a note, with a little of what surrounds each. Empty if it found none there. */
+export function excerptOf(notes: string, words: string[]) {
+  if (words.length === 0) return [];
+  const text = notes.trim().replace(/\s+/g, " ");
+  const pieces: { text: string; found: boolean }[] = [];
+  let position = 0;
+  for (const { start, end } of findWords(text, words)) {
+    if (end <= position) continue;
+    const gap = text.slice(position, start);
+    const shortened = `${position > 0 ? `${headOf(gap)} ` : ""}… ${tailOf(gap)}`;
+    pieces.push(
+      { text: gap.length > 2 * CONTEXT ? shortened : gap, found: false },
+      { text: text.slice(Math.max(position, start), end), found: true }
+    );
+    position = end;
+  }
+  const rest = text.slice(position);
+  return position > 0 ? [...pieces, { text: rest.length > CONTEXT ? `${headOf(rest)} …` : rest, found: false }] : [];
+}

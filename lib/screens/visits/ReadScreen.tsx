@@ -1,0 +1,75 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { BandButton } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { visitRoute } from "@/hooks/routes";
+import { useReadingPage, useVisitSelection } from "@/hooks/visits/useVisitList";
+import { WHOLE_JOURNAL } from "@/models/visits/visitList";
+import { formatCount } from "@/models/wording";
+import { NotFoundScreen } from "../NotFoundScreen";
+import { WaitingScreen } from "../WaitingScreen";
+import { VisitPage } from "./VisitPage";
+
+/** Opens at a `visit` within the whole journal, or at a `position` within what the Visits tab selects. */
+export function ReadScreen() {
+  const params = useLocalSearchParams<{ visit?: string; period?: string; position?: string }>();
+  const listed = useVisitSelection(Number(params.period) || "overall");
+  const [opening] = useState({ id: params.visit, position: parseInt(params.position ?? "", 10) || 0 });
+  const [wanted, setWanted] = useState<{ id?: string; position: number }>(opening);
+  const page = useReadingPage(params.visit ? WHOLE_JOURNAL : listed, wanted);
+  if (page === undefined) return <WaitingScreen title="Journal" />;
+  if (wanted === opening && opening.id && page?.visit.id !== opening.id) return <NotFoundScreen what="Visit" />;
+  if (!page) {
+    return (
+      <ScreenFrame stacked title="Journal">
+        <EmptyState icon="book-outline" title="No visits to read" message="Go back, and record a visit or clear the search and filter." />
+      </ScreenFrame>
+    );
+  }
+
+  const { visit, position, total } = page;
+  const turn = { look: "tinted", repeatable: true } as const;
+
+  function edit() {
+    // So that the page follows the visit, should the edit move it.
+    setWanted({ id: visit.id, position });
+    router.navigate(visitRoute(visit.id));
+  }
+
+  const footer = (
+    <View className="flex-row items-center gap-1">
+      <BandButton
+        {...turn}
+        label="Previous"
+        icon="chevron-back"
+        disabled={position === 0}
+        onPress={() => setWanted({ position: position - 1 })}
+      />
+      <AppText
+        kind="caption"
+        tone="muted"
+        aria-live="polite"
+        className="flex-1 text-center"
+      >{`${formatCount(position + 1)} of ${formatCount(total)}`}</AppText>
+      <BandButton
+        {...turn}
+        label="Next"
+        icon="chevron-forward"
+        className="!flex-row-reverse"
+        disabled={position === total - 1}
+        onPress={() => setWanted({ position: position + 1 })}
+      />
+    </View>
+  );
+
+  return (
+    <ScreenFrame stacked title="Journal" controls={<BandButton label="Edit" icon="create-outline" onPress={edit} />} footer={footer}>
+      <Page key={visit.id}>
+        <VisitPage visit={visit} />
+      </Page>
+    </ScreenFrame>
+  );
+}

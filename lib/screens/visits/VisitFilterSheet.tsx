@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { PlacePicker } from "@/components/places/PlacePicker";
+import { Heading } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Pill, PillToggle } from "@/components/ui/Choices";
+import { Sheet, type SheetControl } from "@/components/ui/Sheet";
+import { usePlacesById } from "@/hooks/places/usePlaces";
+import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visits/visit";
+import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
+
+const ORDINANCE_OPTIONS = ["any", ...ORDINANCE_TYPES] as const;
+
+export function VisitFilterSheet(sheet: SheetControl) {
+  const { placeId, ordinance, starred, withPhoto } = useVisitListStore(({ filter }) => filter);
+  const place = usePlacesById()?.get(placeId ?? "");
+  // iOS shows one sheet at a time, so the picker waits for this one to go.
+  const [picker, setPicker] = useState<"closed" | "wanted" | "open">("closed");
+
+  function choosePlace() {
+    setPicker("wanted");
+    sheet.onClose();
+  }
+
+  return (
+    <>
+      <Sheet
+        title="Filter visits"
+        {...sheet}
+        onGone={() => picker === "wanted" && setPicker("open")}
+        footer={<Button label="Show visits" onPress={sheet.onClose} />}
+      >
+        <View className="flex-row flex-wrap gap-2">
+          <Pill role="checkbox" label="Starred" chosen={starred} onPress={() => filterVisits({ starred: !starred })} />
+          <Pill role="checkbox" label="With a photo" chosen={withPhoto} onPress={() => filterVisits({ withPhoto: !withPhoto })} />
+        </View>
+        <Heading kind="strong">Place</Heading>
+        {place ? (
+          <Pill role="checkbox" label={place.name} chosen onPress={() => filterVisits({ placeId: null })} />
+        ) : (
+          <Button label="Choose a place" icon="search" look="tinted" onPress={choosePlace} />
+        )}
+        <Heading kind="strong">Ordinance</Heading>
+        <PillToggle
+          label="Ordinance"
+          options={ORDINANCE_OPTIONS}
+          nameOf={(type) => (type === "any" ? "Any" : ORDINANCE_NAMES[type].many)}
+          value={ordinance ?? "any"}
+          onChange={(type) => filterVisits({ ordinance: type === "any" ? null : type })}
+        />
+      </Sheet>
+      <PlacePicker
+        visitedOnly
+        open={picker === "open"}
+        onClose={() => setPicker("closed")}
+        onPick={(id) => filterVisits({ placeId: id })}
+      />
+    </>
+  );
+}
