@@ -1,7 +1,7 @@
 import { disk } from "expo-sqlite";
 import { announcementOf, remainderOf, titleOf } from "@/models/achievements/wording";
 import { ordinal } from "@/models/wording";
-import { emptyJournal, freezeClock, outcomeOf, restart } from "./support/journal";
+import { emptyJournal, freezeClock, outcomeOf, play, restart } from "./support/journal";
 
 const waiting = async (app) => app.unannounced(await app.achievements()).map(({ id }) => id);
 const achievement = async (app, achievementId) => (await app.achievements()).find(({ id }) => id === achievementId);
@@ -10,12 +10,12 @@ afterEach(() => jest.useRealTimers());
 
 test("an unlock waits across restarts until it is acknowledged, then never returns", async () => {
   let app = await emptyJournal();
-  await app.save({ id: "a", place: "t1", ordinances: { baptism: 100 } });
+  await app.save({ id: "a", place: "t1", ordinances: { baptism: 10 } });
   app = restart();
-  expect(await waiting(app)).toEqual(["visits-1", "ordinances-100"]);
+  expect(await waiting(app)).toEqual(["visits-1", "baptisms-10"]);
   await app.acknowledgeUnlocks(["visits-1"]);
   await app.save({ id: "earlier", place: "t2", date: "2001-01-01" });
-  expect(await waiting(restart())).toEqual(["ordinances-100"]);
+  expect(await waiting(restart())).toEqual(["baptisms-10"]);
 });
 
 test("a release that adds an achievement unlocks it at launch, at its old crossing visit", async () => {
@@ -24,7 +24,7 @@ test("a release that adds an achievement unlocks it at launch, at its old crossi
   await old.acknowledgeUnlocks(["visits-1"]);
 
   const app = restart();
-  jest.requireActual("@/models/achievements/rules").ACHIEVEMENT_RULES.push({ id: "visits-2", metric: "visits", threshold: 2, tier: 6 });
+  jest.requireActual("@/models/achievements/metrics").METRICS.visits.thresholds.splice(1, 0, 2);
   await app.openJournal();
   expect(await waiting(app)).toEqual(["visits-2"]);
   expect((await outcomeOf(app)).unlocked["visits-2"]).toEqual({ date: "2020-01-02", place: "t2", visit: "v2" });
@@ -32,15 +32,15 @@ test("a release that adds an achievement unlocks it at launch, at its old crossi
 
 test("only a kept achievement can be reset, and it is then as if never earned", async () => {
   const app = await emptyJournal();
-  await app.acknowledgeUnlocks(await app.save({ id: "slip", place: "t1", ordinances: { baptism: 100 } }));
-  await expect(app.resetAchievements(["ordinances-100"])).rejects.toThrow("cannot be reset");
-  expect(await achievement(app, "ordinances-100")).toMatchObject({ kept: false, unlock: { visitId: "slip" } });
+  await app.acknowledgeUnlocks(await app.save({ id: "slip", place: "t1", ordinances: { baptism: 10 } }));
+  await expect(app.resetAchievements(["baptisms-10"])).rejects.toThrow("cannot be reset");
+  expect(await achievement(app, "baptisms-10")).toMatchObject({ kept: false, unlock: { visitId: "slip" } });
 
-  await app.save({ id: "slip", place: "t1", ordinances: { baptism: 10 } });
-  expect(await achievement(app, "ordinances-100")).toMatchObject({ kept: true });
-  await app.resetAchievements(["ordinances-100"]);
-  expect(await achievement(app, "ordinances-100")).toMatchObject({ unlock: null, kept: false, next: true, progress: 10 });
-  expect(await app.save({ id: "real", place: "t2", ordinances: { sealing: 90 } })).toEqual(["ordinances-100"]);
+  await app.save({ id: "slip", place: "t1", ordinances: { baptism: 1 } });
+  expect(await achievement(app, "baptisms-10")).toMatchObject({ kept: true });
+  await app.resetAchievements(["baptisms-10"]);
+  expect(await achievement(app, "baptisms-10")).toMatchObject({ unlock: null, kept: false, next: true, progress: 1 });
+  expect(await app.save({ id: "real", place: "t2", ordinances: { baptism: 9 } })).toEqual(["baptisms-10"]);
 });
 
 test("visits on one date keep their order of entry when the clock goes back and the last one is deleted", async () => {
@@ -54,10 +54,17 @@ test("visits on one date keep their order of entry when the clock goes back and 
   expect((await outcomeOf(app)).unlocked["visits-1"].visit).toBe("z");
 });
 
-test("500 visits of one ordinance each cross at the 500th, the last that the bounded run holds", async () => {
+test("5,000 single ordinances cross at the last visit of the first read, and half-hour shifts far beyond it", async () => {
   const app = await emptyJournal();
-  for (let n = 1; n <= 502; n++) await app.save({ id: `v${n}`, place: "t1", ordinances: { endowment: 1 } });
-  expect((await outcomeOf(app)).unlocked["ordinances-500"].visit).toBe("v500");
+  const visits = Array.from({ length: 10_002 }, (_, index) => ({
+    id: `v${index + 1}`,
+    place: "t1",
+    date: "2020",
+    ordinances: { endowment: 1 },
+    minutes: 30,
+  }));
+  await play(app, { import: visits });
+  expect((await outcomeOf(app)).unlocked).toMatchObject({ "ordinances-5000": { visit: "v5000" }, "hours-5000": { visit: "v10000" } });
 });
 
 test("no statement of a save or delete scans the visits", async () => {
@@ -67,10 +74,9 @@ test("no statement of a save or delete scans the visits", async () => {
   await app.save({ id: "a", place: "t1" });
   await app.deleteVisit("a");
   const plans = [...sources].flatMap((source) => disk.database.exec(`EXPLAIN QUERY PLAN ${source}`)[0]?.values.map((row) => row[3]) ?? []);
-  // That index holds only the visits with ordinances, in order, and the query stops at its limit.
-  expect(plans.filter((plan) => /^SCAN (v|visits)\b/.test(plan))).toEqual(["SCAN visits USING INDEX visitsWith_ordinances"]);
-  // The two counts of different places each sort one row per place.
-  expect(plans.filter((plan) => plan.includes("TEMP B-TREE"))).toHaveLength(2);
+  // Each of those indexes holds only the visits with that amount, in order, and its query stops at a limit.
+  const scans = plans.filter((plan) => /^SCAN (v|visits)\b/.test(plan));
+  expect(scans).toEqual(Array(7).fill(expect.stringContaining("INDEX visitsWith_")));
 });
 
 test("the nearest next achievement is the one with the largest share done, and the latest goes by date", async () => {

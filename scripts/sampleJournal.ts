@@ -1,5 +1,7 @@
 // Made-up journals for benchmarks, browser flows and screenshots. Nothing here ships in the app.
 import type { Database } from "sql.js";
+import { DAY_MS } from "../lib/models/calendar";
+import { SUGGESTED_TITLES } from "../lib/models/visits/habits";
 import { NO_DETAILS, ORDINANCE_TYPES, type Ordinances, type Visit } from "../lib/models/visits/visit";
 
 export interface SampleVisit extends Partial<Omit<Visit, "placeId" | "ordinances">> {
@@ -39,21 +41,34 @@ export function seededRandom(seed: number) {
   return (below: number) => Math.floor(((state = (state * 48271) % 2147483647) / 2147483647) * below);
 }
 
-const DAY_MS = 86_400_000;
-
 /** A day in the twenty years before 2026. */
 export const randomDay = (random: ReturnType<typeof seededRandom>) =>
   new Date(Date.UTC(2006, 0, 1) + random(7305) * DAY_MS).toISOString().slice(0, 10);
 
 const NOTES = ["", "", "Went with the family.", "Early session, then breakfast together. Took names from Grandmother’s line."];
 
-/** Visits in no order of date, spread over the given places. A temple visit gets 1 to `mostOrdinances` ordinances. */
-export function lifetimeOf(count: number, places: { id: string; category: string }[], mostOrdinances: number, seed = 1830): SampleVisit[] {
+const LONG_NOTE = `${"We drove through the night, and talked about the old farm all the way. ".repeat(27)}Renée brought peaches.`;
+
+export interface JournalShape {
+  places: { id: string; category: string }[];
+  /** A temple visit gets from 1 up to this many. */
+  mostOrdinances: number;
+  mostHours?: number;
+}
+
+/** Visits in no order of date. One in 20 has a note of nearly 2,000 characters, and one in 100 a title and a star. */
+export function lifetimeOf(count: number, { places, mostOrdinances, mostHours = 0 }: JournalShape, seed = 1830): SampleVisit[] {
   const random = seededRandom(seed);
   const any = <Item>(items: readonly Item[]) => items[random(items.length)] as Item;
   return Array.from({ length: count }, () => {
     const { id, category } = any(places);
-    const ordinances = category === "temple" && mostOrdinances > 0 ? { [any(ORDINANCE_TYPES)]: 1 + random(mostOrdinances) } : {};
-    return { place: id, date: randomDay(random), ordinances, notes: any(NOTES) };
+    return {
+      place: id,
+      date: randomDay(random),
+      ordinances: category === "temple" && mostOrdinances > 0 ? { [any(ORDINANCE_TYPES)]: 1 + random(mostOrdinances) } : {},
+      minutesServed: 30 * random(2 * mostHours + 1),
+      notes: random(20) === 0 ? LONG_NOTE : any(NOTES),
+      ...(random(100) === 0 && { title: any(SUGGESTED_TITLES), starred: true }),
+    };
   });
 }

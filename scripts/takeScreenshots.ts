@@ -10,7 +10,10 @@ const SETTLE_MS = 1500;
 
 const inUtah = catalogue.places.filter(({ region }) => region === "Utah");
 const oldTemples = inUtah.filter(({ category, dedicationDate }) => category === "temple" && dedicationDate && dedicationDate < "2006");
-const journal = lifetimeOf(44, [...oldTemples.slice(0, 7), ...inUtah.filter(({ category }) => category === "historic").slice(0, 2)], 4);
+const journal = lifetimeOf(44, {
+  places: [...oldTemples.slice(0, 7), ...inUtah.filter(({ category }) => category === "historic").slice(0, 2)],
+  mostOrdinances: 4,
+});
 
 async function main() {
   const server = serveBuild("plain");

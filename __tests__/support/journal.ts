@@ -19,7 +19,11 @@ export const entry = (id, overrides = {}) => ({
 const numbered = (letter, count) => Array.from({ length: count }, (_, index) => entry(`${letter}${index + 1}`));
 
 /** The places of the achievement cases. */
-export const casePlaces = () => [...numbered("t", 30), ...numbered("h", 30), ...numbered("c", 3)];
+export const casePlaces = () => [
+  ...numbered("t", 200).map((temple, index) => (index < 30 ? temple : { ...temple, country: `Country ${Math.floor(index / 5)}` })),
+  ...numbered("h", 100),
+  ...numbered("c", 20),
+];
 
 /** The app's own modules as a new process would load them, over whatever is on the disk. */
 export function restart() {
@@ -63,13 +67,16 @@ export async function outcomeOf(app) {
     unlocked: Object.fromEntries(
       achievements.filter(app.isUnlocked).map(({ id, unlock }) => [id, { date: unlock.date, place: unlock.placeId, visit: unlock.visitId }])
     ),
-    progress: Object.fromEntries(achievements.map(({ metric, progress }) => [metric, progress])),
+    progress: Object.fromEntries(achievements.filter(({ progress }) => progress > 0).map(({ metric, progress }) => [metric, progress])),
   };
 }
 
+const fromCase = ({ minutes = 0, ...visit }) => ({ ...visit, minutesServed: minutes });
+
 /** Plays one step of the cases' format. Returns what it newly unlocks. */
 export function play(app, step, places) {
-  if (step.save ?? step.edit) return app.save(step.save ?? step.edit);
+  if (step.save ?? step.edit) return app.save(fromCase(step.save ?? step.edit));
+  if (step.import) return app.commitImport(step.import.map(fromCase).map(toVisit), []);
   if (step.delete) return app.deleteVisit(step.delete).then(() => []);
   if (!step.recategorise) throw new Error(`Unknown step: ${JSON.stringify(step)}`);
   places.find(({ id }) => id === step.recategorise.place).category = step.recategorise.category;

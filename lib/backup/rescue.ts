@@ -1,4 +1,4 @@
-import { selectUnlocks } from "@/db/achievements";
+import { selectUnlocks } from "@/db/achievements/unlocks";
 import { read, setDatabaseAside } from "@/db/connection";
 import { selectAllGoals } from "@/db/goals";
 import { selectPlaces } from "@/db/places";

@@ -1,5 +1,5 @@
 import { read } from "@/db/connection";
-import { selectUnlocks } from "@/db/achievements";
+import { selectUnlocks } from "@/db/achievements/unlocks";
 import { selectAllGoals } from "@/db/goals";
 import { selectVisitStamps } from "@/db/visits/visits";
 import { newId } from "@/device/ids";

@@ -1,25 +1,18 @@
 import { PALETTES, PIN_COLOURS } from "./palette";
 
-const ring = (x: number) => `M${x} 5.4a6.6 6.6 0 1 0 .01 0zM${x} 7.6a4.4 4.4 0 1 0 .01 0z`;
+export const disc = (x: number, y: number, radius: number) => `M${x} ${y - radius}a${radius} ${radius} 0 1 0 .01 0z`;
 
 /** Shapes on a 24 by 24 grid. Each path is filled by the even-odd rule. */
-export const GLYPHS = {
+const GLYPHS = {
   temple: [
     "M12 .5l1.3 7h.9V11H16v2h5v7.5h1.5V22h-21v-1.5H3V13h5v-2h1.8V7.5h.9z" +
       "M10.6 20.5v-3.6a1.4 1.4 0 0 1 2.8 0v3.6zM5.4 18.7v-2.6a.9.9 0 0 1 1.8 0v2.6zM16.8 18.7v-2.6a.9.9 0 0 1 1.8 0v2.6z",
   ],
-  spires: [
-    "M12 .5l1.8 8v2H15v9H9v-9h1.2v-2z",
-    "M4.8 6l1.5 6.5V14h1v5.5h-5V14h1v-1.5z",
-    "M19.2 6l1.5 6.5V14h1v5.5h-5V14h1v-1.5z",
-    "M1 20.5h22V22H1z",
-  ],
-  rings: [ring(7.9), ring(16.1)],
   historic: ["M12 3L1 12h3v9.5h16V12h3l-4-3.3V4h-2.5v2.7zM7 21.5V14h4v7.5zM13.5 14h4v3.5h-4z"],
   visitors_center: ["M12 2a2.6 2.6 0 1 0 .01 0z", "M8.5 9.5H14V19h2v2.5H8V19h2v-7H8.5z"],
 };
 
-export type Glyph = keyof typeof GLYPHS;
+type Glyph = keyof typeof GLYPHS;
 
 export const glyphMarkup = (glyph: Glyph, fill: string) =>
   GLYPHS[glyph].map((path) => `<path d="${path}" fill="${fill}" fill-rule="evenodd"/>`).join("");

@@ -1,4 +1,5 @@
-import { eraseUnlock, selectEvidence, selectAchievements, storeAnnounced, storeCrossing } from "@/db/achievements";
+import { selectContributions } from "@/db/achievements/contributions";
+import { eraseUnlock, selectAchievements, selectCrossings, storeAnnounced, storeCrossings } from "@/db/achievements/unlocks";
 import type { Sql } from "@/db/sql";
 import { evaluateAchievements } from "@/models/achievements/crossings";
 import { UserFacingError } from "@/models/errors";
@@ -6,9 +7,8 @@ import { commit } from "./commit";
 
 /** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */
 export async function reevaluate(sql: Sql) {
-  const { contributions, unlocks } = await selectEvidence(sql);
-  const { changed, unlocked } = evaluateAchievements(contributions, unlocks);
-  for (const link of changed) await storeCrossing(sql, link);
+  const { updates, unlocked } = evaluateAchievements(await selectContributions(sql), await selectCrossings(sql));
+  await storeCrossings(sql, updates);
   return unlocked;
 }
 

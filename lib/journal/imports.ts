@@ -1,4 +1,4 @@
-import { eraseUnlock, mergeUnlocks, selectAchievements, selectUnlocks } from "@/db/achievements";
+import { eraseUnlock, mergeUnlocks, selectAchievements, selectUnlocks } from "@/db/achievements/unlocks";
 import { storeLastImport, takeLastImport } from "@/db/lastImport";
 import { storeOwnPlaces } from "@/db/places";
 import { eraseVisits, storeVisits } from "@/db/visits/visits";

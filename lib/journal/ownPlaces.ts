@@ -1,4 +1,4 @@
-import { moveUnlocks } from "@/db/achievements";
+import { moveUnlocks } from "@/db/achievements/unlocks";
 import { selectPlace, selectPlaces, storeOwnPlaces } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";

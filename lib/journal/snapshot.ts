@@ -1,4 +1,4 @@
-import { mergeUnlocks, selectUnlocks } from "@/db/achievements";
+import { mergeUnlocks, selectUnlocks } from "@/db/achievements/unlocks";
 import { read } from "@/db/connection";
 import { selectAllGoals, storeMissingGoals } from "@/db/goals";
 import { selectPlaces, storeMissingPlaces, storeOwnPlaces } from "@/db/places";

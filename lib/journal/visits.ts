@@ -1,4 +1,4 @@
-import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements";
+import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements/unlocks";
 import { selectPlace } from "@/db/places";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
 import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/visits/visits";

@@ -31,6 +31,9 @@ export const spanOf = (period: Period): [first: VisitDate, last: Day] =>
 export const formatDate = (date: VisitDate) =>
   [Number(date.slice(8)), MONTHS[Number(date.slice(5, 7)) - 1], yearOf(date)].filter(Boolean).join(" ");
 
+/** "on 7 March 2026", or "in 1974". */
+export const onDate = (date: VisitDate) => `${isDay(date) ? "on" : "in"} ${formatDate(date)}`;
+
 export const formatDateWithWeekday = (date: VisitDate) =>
   isDay(date) ? `${WEEKDAYS[new Date(date).getUTCDay()]}, ${formatDate(date)}` : formatDate(date);
 

@@ -8,7 +8,7 @@ import { isUnlocked, type AchievementStatus } from "@/models/achievements/status
 import { Tappable } from "../ui/Tappable";
 import { Emblem } from "./Emblem";
 import { Icon } from "../ui/Icon";
-import { ProgressBar } from "../ui/ProgressBar";
+import { AchievementProgress } from "./AchievementProgress";
 import { AppText } from "../ui/AppText";
 
 interface Props {
@@ -28,7 +28,7 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
         {achievement.kept && "Kept · "}
         {caption ?? (unlocked ? whenAndWhere(achievement) : progressOf(achievement))}
       </AppText>
-      {!unlocked && <ProgressBar value={achievement.progress} of={achievement.threshold} />}
+      <AchievementProgress achievement={achievement} />
     </>
   );
   return (

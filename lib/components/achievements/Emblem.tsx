@@ -1,55 +1,52 @@
-import { memo } from "react";
+import { useId } from "react";
 import { View } from "react-native";
-import Svg, { Circle, G, Path, Polygon, Rect, Text } from "react-native-svg";
-import { GLYPHS, type Glyph } from "@/config/drawings";
+import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text } from "react-native-svg";
+import { BEADS, EMBLEM_GLYPHS, ENGRAVING, laurelOf, STAR } from "@/config/emblemDrawings";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
-import type { Metric, AchievementRule } from "@/models/achievements/rules";
+import { METRICS } from "@/models/achievements/metrics";
+import { gradeOf, type AchievementRule } from "@/models/achievements/rules";
 
-const GLYPH_OF: Record<Metric, Glyph> = {
-  visits: "temple",
-  temples_distinct: "spires",
-  ordinances: "rings",
-  historic_distinct: "historic",
-};
+const [HALF_LAUREL, FULL_LAUREL] = [laurelOf(7), laurelOf(12)];
 
-/** A star around (32, 31) that gains four rays with each tier. */
-function raysOf(tier: number) {
-  const corners = 2 * (4 + 4 * tier);
-  return Array.from({ length: corners }, (_, corner) => {
-    const radius = corner % 2 ? 25.5 : 30.5;
-    const angle = (2 * Math.PI * corner) / corners;
-    return `${(32 + radius * Math.sin(angle)).toFixed(2)},${(31 - radius * Math.cos(angle)).toFixed(2)}`;
-  }).join(" ");
-}
-
-interface Props {
-  achievement: AchievementRule;
-  unlocked: boolean;
-  size: number;
-}
-
-export const Emblem = memo(function Emblem({ achievement: { metric, tier, threshold }, unlocked, size }: Props) {
+/** A medallion of gold and enamel. Grade by grade it gains beads, laurel, engraving and a star. */
+export function Emblem({ achievement, unlocked, size }: { achievement: AchievementRule; unlocked: boolean; size: number }) {
   const palette = usePalette();
-  const [rim, face, mark, plaque, figure] = unlocked
-    ? [palette["gold-deep"], palette.gold, palette["on-gold"], palette["on-gold"], palette.gold]
-    : [palette.line, palette.tint, palette.edge, palette.muted, palette.card];
+  const sheen = useId();
+  const grade = gradeOf(achievement);
+  const [metal, face, mark] = unlocked
+    ? [`url(#${sheen})`, palette.enamel, palette["gold-light"]]
+    : [palette.line, palette.tint, palette.muted];
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 64 64">
-        <Polygon points={raysOf(tier)} fill={rim} />
-        <Circle cx={32} cy={31} r={23} fill={face} />
-        <Circle cx={32} cy={31} r={20.5} fill="none" stroke={rim} strokeWidth={0.75} />
-        <G transform="translate(18.2 15) scale(1.15)">
-          {GLYPHS[GLYPH_OF[metric]].map((path) => (
-            <Path key={path} d={path} fill={mark} fillRule="evenodd" />
-          ))}
-        </G>
-        <Rect x={17} y={47} width={30} height={16} rx={8} fill={plaque} />
-        <Text x={32} y={59.2} fontSize={11.5} fontFamily={FONTS.strong} textAnchor="middle" fill={figure}>
-          {threshold}
+      <Svg width={size} height={size} viewBox={grade >= 3 ? "-51 -51 102 102" : "-44 -44 88 88"}>
+        {unlocked && (
+          <Defs>
+            <LinearGradient id={sheen} x1="0" y1="0" x2="1" y2="1">
+              <Stop offset="0" stopColor={palette["gold-light"]} />
+              <Stop offset="0.35" stopColor={palette.gold} />
+              <Stop offset="1" stopColor={palette["gold-deep"]} />
+            </LinearGradient>
+          </Defs>
+        )}
+        {grade >= 3 && <Path d={grade === 3 ? HALF_LAUREL : FULL_LAUREL} fill={metal} />}
+        <Circle r={36.5} fill={face} stroke={metal} strokeWidth={3.5} />
+        {grade >= 2 && <Path d={BEADS} stroke={unlocked ? palette.gold : palette.edge} strokeWidth={1.6} strokeLinecap="round" />}
+        {grade >= 4 && <Path d={ENGRAVING} stroke={palette.pane} strokeWidth={0.5} strokeOpacity={0.35} />}
+        {grade >= 5 && <Path d={STAR} transform="translate(0 -44)" fill={metal} />}
+        <Path
+          d={EMBLEM_GLYPHS[METRICS[achievement.metric].glyph]}
+          transform="translate(-16.2 -26) scale(1.35)"
+          fill="none"
+          stroke={mark}
+          strokeWidth={1.35}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        <Text y={21.5} fontSize={15} fontFamily={`${FONTS.strong}, sans-serif`} textAnchor="middle" fill={mark}>
+          {achievement.year ?? achievement.threshold}
         </Text>
       </Svg>
     </View>
   );
-});
+}

@@ -5,7 +5,7 @@ import { achievementRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
 import { useSpoken } from "@/hooks/useSpoken";
 import { useToday } from "@/hooks/useToday";
-import type { UnlockedAchievement } from "@/models/achievements/status";
+import { toAnnounce, type UnlockedAchievement } from "@/models/achievements/status";
 import { announcementOf, titleOf } from "@/models/achievements/wording";
 import { AppText, Heading } from "../ui/AppText";
 import { Button, IconButton } from "../ui/Button";
@@ -16,7 +16,7 @@ export function UnlockCard({ achievements, onDismiss }: { achievements: Unlocked
   const only = achievements.length === 1 ? achievements[0] : undefined;
   const titlesOnly = useLargeText() && !only;
   const heading = only ? "Achievement reached" : `${achievements.length}\u00a0achievements`;
-  const listed = achievements;
+  const listed = toAnnounce(achievements);
   useSpoken([`${heading}.`, ...listed.map((achievement) => `${titleOf(achievement)}. ${announcementOf(achievement, today)}`)].join(" "));
 
   function open() {

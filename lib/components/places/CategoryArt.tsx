@@ -1,5 +1,6 @@
 import { memo } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
+import { disc } from "@/config/drawings";
 import type { Tone } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import type { OwnCategory } from "@/models/places/place";
@@ -8,7 +9,6 @@ type Shape = [Tone, path: string];
 
 const arch = (x: number, bottom: number, height: number, width = 4) =>
   `M${x} ${bottom}v${-height}a${width / 2} ${width / 2} 0 0 1 ${width} 0v${height}z`;
-const disc = (x: number, y: number, radius: number) => `M${x} ${y - radius}a${radius} ${radius} 0 1 0 .01 0z`;
 const fir = (x: number, height: number) => `M${x} ${86 - height}l${height / 4} ${height}h${-height / 2}z`;
 
 // On a 200 by 100 grid. Each building fits the middle square, which is all that a thumbnail shows.

@@ -44,6 +44,9 @@ export async function selectUsualVisit(sql: Sql) {
   return usualVisitAmong((await sql.all<VisitRow>(source)).map(toVisit));
 }
 
+export const selectStarredVisits = async (sql: Sql) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE starred = 1 ORDER BY date`)).map(toVisit);
+
 export const selectVisitsAt = async (sql: Sql, placeId: string) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE placeId = ?`, placeId)).map(toVisit);
 

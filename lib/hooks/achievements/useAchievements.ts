@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { selectAchievements } from "@/db/achievements";
+import { selectAchievements } from "@/db/achievements/unlocks";
 import { unannounced } from "@/models/achievements/status";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
-import { selectRecentlyEntered, selectUsualVisit, selectVisit } from "@/db/visits/visits";
+import { selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import { locateThumbnail } from "@/device/photos/thumbnails";
 import type { Day } from "@/models/calendar";
@@ -15,6 +15,8 @@ export const useVisit = (id: string) => useQuery(sqlQueryOptions("visits/one", s
 export const useVisitToEdit = (id: string) => useQuery({ ...sqlQueryOptions("once/visitToEdit", selectVisit, id), gcTime: 0 }).data;
 
 export const useRecentlyEntered = () => useQuery(sqlQueryOptions("visits/recentlyEntered", selectRecentlyEntered)).data;
+
+export const useStarredVisits = () => useQuery(sqlQueryOptions("visits/starred", selectStarredVisits)).data;
 
 export const useUsualVisit = () => useQuery(sqlQueryOptions("summary/usual", selectUsualVisit)).data;
 

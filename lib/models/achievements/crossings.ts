@@ -1,26 +1,24 @@
-import type { Day } from "../calendar";
-import { MEASURES, ACHIEVEMENT_RULES, type Metric } from "./rules";
-import type { Category } from "../places/place";
+import type { VisitDate } from "../calendar";
+import type { OwnCategory } from "../places/place";
+import { METRICS } from "./metrics";
+import { applyRules, type AchievementRule, type Contributions } from "./rules";
 
-/** A visit, by its order of entry, and what it adds to a metric (at least 1). */
-type Contribution = [seq: number, amount: number];
-
-/** Each metric's contributions in journal order, as far as its highest threshold needs them. */
-export type Contributions = Record<Metric, Contribution[]>;
-
-/** An unlocked achievement. */
+/** The stored record of an unlocked achievement. */
 export interface Unlock {
-  achievementId: string;
   /** Null once the crossing visit was deleted or stopped counting. */
   visitId: string | null;
-  date: Day;
+  date: VisitDate;
   placeId: string;
+  placeName: string;
   announced: boolean;
+  /** Of the linked visit. */
+  seq: number | null;
 }
 
-/** A stored unlock beside the present state of the visit that it links to. */
-export interface StoredUnlock extends Unlock {
-  visit: { seq: number; date: Day; placeId: string; category: Category; ordinances: number } | null;
+/** Where an unlock stands, beside the present state of the visit that it links to. */
+export interface StoredCrossing extends Pick<Unlock, "date" | "placeId"> {
+  /** `amount` is what the visit adds, if the unlock's metric is a sum. */
+  visit: { seq: number; date: VisitDate; placeId: string; category: OwnCategory; amount: number } | null;
 }
 
 /** Tells an achievement to take that visit's date and place or, with null, to drop its link and keep those it has. */
@@ -29,30 +27,25 @@ export interface CrossingUpdate {
   seq: number | null;
 }
 
-function crossingOf(run: Contribution[], threshold: number) {
-  let total = 0;
-  return run.find((contribution) => (total += contribution[1]) >= threshold)?.[0];
+function stillCounts(visit: NonNullable<StoredCrossing["visit"]>, { metric, year }: AchievementRule) {
+  const { measure } = METRICS[metric];
+  if (measure.kind === "sum") return visit.amount > 0;
+  return visit.category === measure.category && (!year || visit.date.startsWith(`${year}-`));
 }
 
-function stillCounts(visit: NonNullable<StoredUnlock["visit"]>, metric: Metric) {
-  const measure = MEASURES[metric];
-  return measure.of === "ordinances" ? visit.ordinances > 0 : visit.category === measure.category;
-}
-
-const isLinkedTo = ({ visit, date, placeId }: StoredUnlock, seq: number | null) =>
+const isLinkedTo = ({ visit, date, placeId }: StoredCrossing, seq: number | null) =>
   visit ? visit.seq === seq && visit.date === date && visit.placeId === placeId : seq === null;
 
-/** Decides every achievement. Returns the links to store, and the ids of those newly unlocked, both in the table's order. */
-export function evaluateAchievements(contributions: Contributions, stored: StoredUnlock[]) {
-  const changed: CrossingUpdate[] = [];
+/** Decides every achievement. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */
+export function evaluateAchievements(contributions: Contributions, storedById: Map<string, StoredCrossing>) {
+  const updates: CrossingUpdate[] = [];
   const unlocked: string[] = [];
-  for (const { id, metric, threshold } of ACHIEVEMENT_RULES) {
-    const held = stored.find(({ achievementId }) => achievementId === id);
-    const keptVisit = held?.visit && stillCounts(held.visit, metric) ? held.visit.seq : null;
-    const seq = crossingOf(contributions[metric], threshold) ?? keptVisit;
-    if (held ? isLinkedTo(held, seq) : seq === null) continue;
-    changed.push({ achievementId: id, seq });
-    if (!held) unlocked.push(id);
+  for (const rule of applyRules(contributions, [...storedById.keys()])) {
+    const stored = storedById.get(rule.id);
+    const seq = rule.crossingSeq ?? (stored?.visit && stillCounts(stored.visit, rule) ? stored.visit.seq : null);
+    if (stored ? isLinkedTo(stored, seq) : seq === null) continue;
+    updates.push({ achievementId: rule.id, seq });
+    if (!stored) unlocked.push(rule.id);
   }
-  return { changed, unlocked };
+  return { updates, unlocked };
 }

@@ -1,43 +1,37 @@
-import { inJournalOrder } from "../visits/visit";
-import type { StoredUnlock, Contributions } from "./crossings";
-import { highestThreshold, ACHIEVEMENT_RULES, type AchievementRule } from "./rules";
-
-export type NamedUnlock = StoredUnlock & { placeName: string };
+import { yearOf } from "../calendar";
+import { inJournalOrder, type StoredVisit } from "../visits/visit";
+import type { Unlock } from "./crossings";
+import { isYearly, METRIC_IDS, METRICS } from "./metrics";
+import { applyRules, gradeOf, type AchievementRule, type Contributions } from "./rules";
 
 /** An achievement as the screens show it. */
 export interface AchievementStatus extends AchievementRule {
   /** The metric's value, capped at its highest threshold. */
   progress: number;
-  unlock: NamedUnlock | null;
+  unlock: Unlock | null;
   /** Unlocked, though the journal no longer meets the threshold. */
   kept: boolean;
   /** The lowest locked achievement of its metric. */
   next: boolean;
 }
 
-export type UnlockedAchievement = AchievementStatus & { unlock: NamedUnlock };
+export type UnlockedAchievement = AchievementStatus & { unlock: Unlock };
 
-export function statusesOf(contributions: Contributions, unlocks: NamedUnlock[]): AchievementStatus[] {
-  const unlockOf = ({ id }: AchievementRule) => unlocks.find(({ achievementId }) => achievementId === id) ?? null;
-  return ACHIEVEMENT_RULES.map((achievement) => {
-    const { metric, threshold } = achievement;
-    const total = contributions[metric].reduce((sum, [, amount]) => sum + amount, 0);
-    const unlock = unlockOf(achievement);
-    return {
-      ...achievement,
-      progress: Math.min(total, highestThreshold(metric)),
-      unlock,
-      kept: unlock !== null && total < threshold,
-      next: achievement === ACHIEVEMENT_RULES.find((other) => other.metric === metric && !unlockOf(other)),
-    };
-  });
+export function statusesOf(contributions: Contributions, unlocks: Map<string, Unlock>): AchievementStatus[] {
+  const rules = applyRules(contributions, [...unlocks.keys()]);
+  return rules.map(({ crossingSeq, ...rule }) => ({
+    ...rule,
+    unlock: unlocks.get(rule.id) ?? null,
+    kept: unlocks.has(rule.id) && crossingSeq === undefined,
+    next: rule.id === rules.find(({ id, metric }) => metric === rule.metric && !unlocks.has(id))?.id,
+  }));
 }
 
 export const isUnlocked = (achievement: AchievementStatus): achievement is UnlockedAchievement => achievement.unlock !== null;
 
 /** In the order of their visits in the journal; the table's order within one visit. */
 export const timelineOf = (achievements: AchievementStatus[]) =>
-  achievements.filter(isUnlocked).sort(({ unlock: a }, { unlock: b }) => inJournalOrder(a.visit ?? a, b.visit ?? b));
+  achievements.filter(isUnlocked).sort(({ unlock: a }, { unlock: b }) => inJournalOrder(a, b));
 
 export const latestOf = (achievements: AchievementStatus[]) =>
   timelineOf(achievements)
@@ -58,4 +52,39 @@ export const unannounced = (achievements: AchievementStatus[]) => achievements.f
 
 /** The locked achievement with the largest share done. */
 export const nearestNext = (achievements: AchievementStatus[]): AchievementStatus | undefined =>
-  achievements.filter(({ next }) => next).sort((a, b) => b.progress / b.threshold - a.progress / a.threshold)[0];
+  achievements
+    .filter(({ next, metric }) => next && !isYearly(metric))
+    .sort((a, b) => b.progress / b.threshold - a.progress / a.threshold)[0];
+
+const MOST_ANNOUNCED = 6;
+const GREATEST_FEW = 3;
+
+/** What one card lists: all of them, or past six, the greatest of a few metrics. */
+export function toAnnounce(unlocked: UnlockedAchievement[]) {
+  if (unlocked.length <= MOST_ANNOUNCED) return unlocked;
+  const greatestOfEach = new Map(unlocked.map((achievement) => [achievement.metric, achievement]));
+  return [...greatestOfEach.values()].sort((a, b) => gradeOf(b) - gradeOf(a)).slice(0, GREATEST_FEW);
+}
+
+/** Each metric with its achievements. One that this person has not begun is `folded`. */
+export const groupByMetric = (all: AchievementStatus[]) =>
+  METRIC_IDS.map((metric) => {
+    const achievements = all.filter((achievement) => achievement.metric === metric);
+    return {
+      metric,
+      achievements,
+      folded: !METRICS[metric].alwaysShown && !achievements.some(({ unlock, progress }) => unlock || progress > 0),
+    };
+  });
+
+/** Achievements and starred visits in journal order, each visit before what it reached, and each year before its first entry. */
+export function lifeStoryOf(achievements: AchievementStatus[], starred: StoredVisit[]) {
+  const entries = [
+    ...starred.map((visit) => ({ at: visit, visit })),
+    ...timelineOf(achievements).map((achievement) => ({ at: achievement.unlock, achievement })),
+  ];
+  let year: number | undefined;
+  return entries
+    .sort((a, b) => inJournalOrder(a.at, b.at))
+    .flatMap((entry) => (yearOf(entry.at.date) === year ? [entry] : [(year = yearOf(entry.at.date)), entry]));
+}

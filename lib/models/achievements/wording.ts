@@ -1,49 +1,31 @@
-import { formatDate, type Day } from "../calendar";
-import type { Metric, AchievementRule } from "./rules";
-import { isUnlocked, type UnlockedAchievement, type AchievementStatus } from "./status";
-import { countOf, formatCount, listOf, ordinal } from "../wording";
+import { formatDate, onDate, type Day } from "../calendar";
+import { formatCount, listOf, ordinal } from "../wording";
+import { isYearly, METRICS, type Metric } from "./metrics";
+import type { AchievementRule } from "./rules";
+import type { AchievementStatus, UnlockedAchievement } from "./status";
 
-export const METRIC_WORDS: Record<Metric, { heading: string; noun: string; counts: string }> = {
-  visits: {
-    heading: "Temple visits",
-    noun: "temple visit",
-    counts: "Every visit to a temple counts, with or without ordinances. Two visits on one day count as two.",
-  },
-  temples_distinct: {
-    heading: "Different temples",
-    noun: "different temple",
-    counts: "Each temple counts once, on the day you first visited it.",
-  },
-  ordinances: {
-    heading: "Ordinances",
-    noun: "ordinance",
-    counts: "Baptisms, confirmations, initiatories, endowments and sealings all count, added up over all your visits.",
-  },
-  historic_distinct: {
-    heading: "Historical sites",
-    noun: "historical site",
-    counts: "Each historical site counts once, on the day you first visited it. Visitors’ centers do not count.",
-  },
-};
+const nounFor = (metric: Metric, count: number) => METRICS[metric].nouns[count === 1 ? 0 : 1];
 
-export const titleOf = ({ metric, threshold }: AchievementRule) =>
-  threshold === 1 ? `First ${METRIC_WORDS[metric].noun}` : countOf(threshold, METRIC_WORDS[metric].noun);
+export function titleOf({ metric, threshold, year }: AchievementRule) {
+  if (isYearly(metric)) return `Every month of ${year ?? "a year"}`;
+  return `${threshold === 1 ? "First" : formatCount(threshold)} ${nounFor(metric, threshold)}`;
+}
 
-export const reachedOf = (achievements: AchievementStatus[]) =>
-  `${achievements.filter(isUnlocked).length} of ${achievements.length} reached`;
+export const progressOf = ({ metric, progress, threshold }: AchievementStatus) =>
+  isYearly(metric) ? "Any year counts" : `${formatCount(progress)} of ${formatCount(threshold)}`;
 
-export const progressOf = ({ progress, threshold }: AchievementStatus) => `${formatCount(progress)} of ${formatCount(threshold)}`;
-
-export const remainderOf = ({ metric, progress, threshold }: AchievementStatus) =>
-  `${countOf(threshold - progress, `${progress > 0 ? "more " : ""}${METRIC_WORDS[metric].noun}`)} to go`;
+export function remainderOf({ metric, progress, threshold }: AchievementStatus) {
+  const left = threshold - progress;
+  return isYearly(metric) ? "Past years too" : `${formatCount(left)} ${progress > 0 ? "more " : ""}${nounFor(metric, left)} to go`;
+}
 
 export const whenAndWhere = ({ unlock }: UnlockedAchievement) => `${formatDate(unlock.date)} · ${unlock.placeName}`;
 
 /** An unlock as it is announced: news when it happened today, otherwise a memory. */
-export function announcementOf({ metric, threshold, unlock }: UnlockedAchievement, today: Day) {
-  const when = formatDate(unlock.date);
-  if (unlock.date >= today) return `Reached today, ${when}, at ${unlock.placeName}.`;
-  return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${METRIC_WORDS[metric].noun} was on ${when} at ${unlock.placeName}.`;
+export function announcementOf({ metric, threshold, year, unlock }: UnlockedAchievement, today: Day) {
+  if (unlock.date >= today) return `Reached today, ${formatDate(unlock.date)}, at ${unlock.placeName}.`;
+  if (year) return `Completed ${onDate(unlock.date)} at ${unlock.placeName}.`;
+  return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${nounFor(metric, 1)} was ${onDate(unlock.date)} at ${unlock.placeName}.`;
 }
 
 const MOST_NAMED = 3;

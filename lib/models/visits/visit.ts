@@ -68,7 +68,7 @@ export interface StoredVisit extends Visit {
   editedAt: string;
 }
 
-type JournalPosition = { date: VisitDate; seq?: number };
+type JournalPosition = { date: VisitDate; seq?: number | null };
 
 export const inJournalOrder = (a: JournalPosition, b: JournalPosition) =>
   Number(a.date > b.date) - Number(a.date < b.date) || (a.seq ?? 0) - (b.seq ?? 0);

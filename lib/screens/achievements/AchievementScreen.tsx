@@ -3,13 +3,14 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Emblem } from "@/components/achievements/Emblem";
-import { ProgressBar } from "@/components/ui/ProgressBar";
+import { AchievementProgress } from "@/components/achievements/AchievementProgress";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { Heading, AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
+import { METRICS } from "@/models/achievements/metrics";
 import { formatDateWithWeekday } from "@/models/calendar";
-import { METRIC_WORDS, progressOf, remainderOf, titleOf } from "@/models/achievements/wording";
+import { progressOf, remainderOf, titleOf } from "@/models/achievements/wording";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { CrossingCard } from "./CrossingCard";
@@ -34,7 +35,7 @@ export function AchievementScreen() {
           <AppText kind="strong" tone={unlock ? "gold-ink" : "emphasis"} className="text-center">
             {unlock ? formatDateWithWeekday(unlock.date) : progressOf(achievement)}
           </AppText>
-          {!unlock && <ProgressBar value={achievement.progress} of={achievement.threshold} />}
+          <AchievementProgress achievement={achievement} />
           <AppText tone="muted" className="text-center">
             {unlock ? unlock.placeName : remainderOf(achievement)}
           </AppText>
@@ -42,7 +43,7 @@ export function AchievementScreen() {
         {achievement.kept && <KeptCard achievement={achievement} />}
         {unlock && <CrossingCard unlock={unlock} />}
         <Card title="What counts">
-          <AppText>{METRIC_WORDS[achievement.metric].counts}</AppText>
+          <AppText>{METRICS[achievement.metric].explanation}</AppText>
           {!unlock && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
         </Card>
       </Page>

@@ -1,54 +1,72 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PillToggle } from "@/components/ui/Choices";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { AppText } from "@/components/ui/AppText";
-import { recordRoute } from "@/hooks/routes";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { METRICS } from "@/models/achievements/rules";
-import { reachedOf } from "@/models/achievements/wording";
-import { timelineOf } from "@/models/achievements/status";
+import { recordRoute } from "@/hooks/routes";
+import { useStarredVisits } from "@/hooks/visits/useVisits";
+import { groupByMetric, isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 import { WaitingScreen } from "../WaitingScreen";
 import { MetricGrid } from "./MetricGrid";
 import { Timeline } from "./Timeline";
 
 const VIEWS = ["Grid", "Timeline"] as const;
 
+function Grid({ achievements }: { achievements: AchievementStatus[] }) {
+  const [unfolded, setUnfolded] = useState(false);
+  // A lifetime has dozens of emblems. The first metric's are drawn at once, and the rest just after.
+  const drawsAll = useDeferredValue(true, false);
+  const groups = groupByMetric(achievements);
+  const folded = groups.filter((group) => group.folded);
+  const shown = [...groups.filter((group) => !group.folded), ...(unfolded ? folded : [])];
+  return (
+    <>
+      {shown.slice(0, drawsAll ? undefined : 1).map((group) => (
+        <MetricGrid key={group.metric} metric={group.metric} achievements={group.achievements} />
+      ))}
+      {drawsAll && !unfolded && folded.length > 0 && (
+        <Button label="Show other achievements" icon="chevron-down" look="tinted" onPress={() => setUnfolded(true)} />
+      )}
+    </>
+  );
+}
+
 export function AchievementsScreen() {
   const achievements = useAchievements();
+  const starred = useStarredVisits() ?? [];
   const [view, setView] = useState<(typeof VIEWS)[number]>("Grid");
   if (!achievements) return <WaitingScreen title="Achievements" />;
-  const unlocked = timelineOf(achievements);
+  const reached = achievements.filter(isUnlocked).length;
+  const hasStory = reached + starred.length > 0;
+
+  const header = (
+    <Card title={reached > 0 ? `${reached} reached` : "Begin with one visit"}>
+      {hasStory ? (
+        <PillToggle label="Show as" options={VIEWS} nameOf={String} value={view} onChange={setView} />
+      ) : (
+        <>
+          <AppText tone="muted">
+            Your first temple visit is the first achievement. Visits from years ago count too, each on its own date.
+          </AppText>
+          <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />
+        </>
+      )}
+    </Card>
+  );
 
   return (
     <ScreenFrame stacked title="Achievements">
-      <Page>
-        <Card title={reachedOf(achievements)}>
-          {unlocked.length > 0 ? (
-            <>
-              <ProgressBar value={unlocked.length} of={achievements.length} />
-              <PillToggle label="Show as" options={VIEWS} nameOf={String} value={view} onChange={setView} />
-            </>
-          ) : (
-            <>
-              <AppText tone="muted">
-                Your first temple visit is the first achievement. Visits from years ago count too, each on its own date.
-              </AppText>
-              <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />
-            </>
-          )}
-        </Card>
-        {view === "Timeline" && unlocked.length > 0 ? (
-          <Timeline unlocked={unlocked} />
-        ) : (
-          METRICS.map((metric) => (
-            <MetricGrid key={metric} metric={metric} achievements={achievements.filter((one) => one.metric === metric)} />
-          ))
-        )}
-      </Page>
+      {view === "Timeline" && hasStory ? (
+        <Timeline header={header} achievements={achievements} starred={starred} />
+      ) : (
+        <Page>
+          {header}
+          <Grid achievements={achievements} />
+        </Page>
+      )}
     </ScreenFrame>
   );
 }

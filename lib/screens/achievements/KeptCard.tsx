@@ -3,14 +3,16 @@ import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { InlineError } from "@/components/ui/InlineError";
 import { AppText } from "@/components/ui/AppText";
 import { useResetAchievements } from "@/hooks/mutations/achievements/useResetAchievements";
-import { progressOf } from "@/models/achievements/wording";
 import type { AchievementStatus } from "@/models/achievements/status";
 
 export function KeptCard({ achievement }: { achievement: AchievementStatus }) {
   const reset = useResetAchievements();
   return (
     <Card title="Kept for you">
-      <AppText>{`Your journal now shows ${progressOf(achievement)}, and this achievement was kept. If it came from a slip or a trial visit, you can reset it.`}</AppText>
+      <AppText>
+        Your journal has changed since you reached this achievement, and it was kept. If it came from a slip or a trial visit, you can reset
+        it.
+      </AppText>
       <InlineError text={reset.problem} />
       <ConfirmButton
         label="Reset achievement"

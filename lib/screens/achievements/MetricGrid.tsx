@@ -1,14 +1,16 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { Button } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
 import { Emblem } from "@/components/achievements/Emblem";
-import { ProgressBar } from "@/components/ui/ProgressBar";
+import { AchievementProgress } from "@/components/achievements/AchievementProgress";
 import { Heading, AppText } from "@/components/ui/AppText";
 import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
 import { formatDate } from "@/models/calendar";
-import type { Metric } from "@/models/achievements/rules";
-import { METRIC_WORDS, progressOf, titleOf } from "@/models/achievements/wording";
+import { METRICS, type Metric } from "@/models/achievements/metrics";
+import { progressOf, titleOf } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 
 const NARROWEST_TILE = 140;
@@ -22,9 +24,9 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
     <Tappable
       testID={`tile-${achievement.id}`}
       onPress={() => router.navigate(achievementRoute(achievement.id))}
-      className={`grow items-center gap-1 rounded-card border-2 px-2.5 py-3 ${frame}`}
+      className={`grow items-center gap-1 rounded-card border px-2.5 py-3 ${frame}`}
     >
-      <Emblem achievement={achievement} unlocked={unlocked} size={84} />
+      <Emblem achievement={achievement} unlocked={unlocked} size={96} />
       <AppText kind="strong" tone={unlocked || achievement.next ? "ink" : "muted"} className="max-w-full text-center">
         {titleOf(achievement)}
       </AppText>
@@ -43,7 +45,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
           <AppText kind={achievement.next ? "label" : "caption"} tone={achievement.next ? "emphasis" : "muted"} className="text-center">
             {`${achievement.next ? "Next · " : ""}${progressOf(achievement)}`}
           </AppText>
-          <ProgressBar value={achievement.progress} of={achievement.threshold} />
+          <AchievementProgress achievement={achievement} />
         </View>
       )}
     </Tappable>
@@ -53,12 +55,29 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
 export function MetricGrid({ metric, achievements }: { metric: Metric; achievements: AchievementStatus[] }) {
   const fitting = Math.floor((useWindowDimensions().width - PAGE_MARGINS) / (NARROWEST_TILE * useTextScale()));
   const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
+  const [showsAll, setShowsAll] = useState(false);
+  const current = achievements.filter(({ unlock, next }) => unlock || next);
+  const ahead = achievements.length - current.length;
+  const label = showsAll ? "Show fewer" : `${ahead} more`;
+  const { heading } = METRICS[metric];
   return (
     <View className="gap-2">
-      <Heading>{METRIC_WORDS[metric].heading}</Heading>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
+        <Heading className="shrink">{heading}</Heading>
+        {ahead > 0 && (
+          <Button
+            label={label}
+            aria-label={`${heading}: ${label}`}
+            aria-expanded={showsAll}
+            look="bare"
+            className="-my-2"
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+      </View>
       <View className="-m-1 flex-row flex-wrap">
-        {achievements.map((achievement) => (
-          <View key={achievement.id} className="grow p-1" style={{ width: `${Math.floor(1e4 / columns) / 100}%` }}>
+        {(showsAll ? achievements : current).map((achievement) => (
+          <View key={achievement.id} className="p-1" style={{ width: `${Math.floor(1e4 / columns) / 100}%` }}>
             <Tile achievement={achievement} />
           </View>
         ))}

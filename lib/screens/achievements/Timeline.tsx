@@ -1,25 +1,38 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card } from "@/components/ui/Card";
 import { AchievementRow } from "@/components/achievements/AchievementRow";
-import { yearOf } from "@/models/calendar";
-import type { UnlockedAchievement } from "@/models/achievements/status";
+import { Heading } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { LongList } from "@/components/ui/LongList";
+import { VisitLink } from "@/components/visits/VisitLink";
+import { lifeStoryOf, type AchievementStatus } from "@/models/achievements/status";
+import type { StoredVisit } from "@/models/visits/visit";
 
-export function Timeline({ unlocked }: { unlocked: UnlockedAchievement[] }) {
-  const years = [...new Set(unlocked.map(({ unlock }) => yearOf(unlock.date)))];
-  return (
-    <View testID="timeline">
-      {years.map((year, index) => (
-        <View key={year}>
-          {index > 0 && <View className="ml-[42px] h-6 w-1 bg-gold" />}
-          <Card title={String(year)}>
-            {unlocked
-              .filter(({ unlock }) => yearOf(unlock.date) === year)
-              .map((achievement) => (
-                <AchievementRow key={achievement.id} achievement={achievement} />
-              ))}
+interface Props {
+  header: ReactNode;
+  achievements: AchievementStatus[];
+  starred: StoredVisit[];
+}
+
+export const Timeline = ({ header, achievements, starred }: Props) => (
+  <LongList
+    testID="timeline"
+    scrollResetKey=""
+    data={lifeStoryOf(achievements, starred)}
+    getItemType={(entry) => (typeof entry === "number" ? "year" : "visit" in entry ? "visit" : "achievement")}
+    contentContainerStyle={{ paddingBottom: 16 }}
+    ListHeaderComponent={<View className="px-4 pt-4">{header}</View>}
+    renderItem={({ item }) =>
+      typeof item === "number" ? (
+        <Heading className="px-8 pt-4">{item}</Heading>
+      ) : (
+        <View className="px-4">
+          <View className="ml-[42px] h-3 w-1 bg-band" />
+          <Card className="py-3">
+            {"visit" in item ? <VisitLink visit={item.visit} /> : <AchievementRow achievement={item.achievement} />}
           </Card>
         </View>
-      ))}
-    </View>
-  );
-}
+      )
+    }
+  />
+);

@@ -10,7 +10,7 @@ import { openLink } from "@/device/links";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { formatDate } from "@/models/calendar";
+import { formatDate, onDate } from "@/models/calendar";
 import { mapsLink, phoneLink, websiteLink } from "@/models/places/links";
 import { addressOf, CATEGORY_NAMES, formatFloorArea, STATUS_NAMES, type CataloguePlace } from "@/models/places/place";
 import { unlockedAtPlace } from "@/models/achievements/status";
@@ -103,9 +103,7 @@ export function PlaceDetailsScreen() {
         </Card>
         <Card title="Your visits">
           <AppText>
-            {tally
-              ? `${countOf(tally.visits, "visit")}, most recently on ${formatDate(tally.lastDate)}`
-              : "You have not recorded a visit here."}
+            {tally ? `${countOf(tally.visits, "visit")}, most recently ${onDate(tally.lastDate)}` : "You have not recorded a visit here."}
           </AppText>
           {tally && <Button label="See your visits here" icon="book-outline" look="tinted" onPress={() => showVisitsAt(id)} />}
         </Card>

@@ -1,0 +1,91 @@
+import type { CrossingUpdate, StoredCrossing, Unlock } from "@/models/achievements/crossings";
+import { METRICS } from "@/models/achievements/metrics";
+import { isUnlocked, statusesOf } from "@/models/achievements/status";
+import type { Snapshot } from "@/models/backup/snapshot";
+import type { OwnCategory } from "@/models/places/place";
+import type { Sql } from "../sql";
+import { selectContributions } from "./contributions";
+
+/** The rows as one cell of JSON, which costs far less than a conversion for each of theirs. */
+async function selectTuples<Tuple>(sql: Sql, columns: string, from: string): Promise<Tuple[]> {
+  const [row] = await sql.all<{ tuples: string }>(`SELECT json_group_array(json_array(${columns})) AS tuples FROM ${from}`);
+  return JSON.parse(row?.tuples ?? "[]");
+}
+
+const WITH_VISITS = "achievements a LEFT JOIN visits v ON v.id = a.visitId";
+
+const AMOUNT = `CASE substr(a.id, 1, instr(a.id, '-') - 1)
+  ${Object.entries(METRICS)
+    .map(([metric, { measure }]) => (measure.kind === "sum" ? `WHEN '${metric}' THEN v.${measure.of} ` : ""))
+    .join("")} END`;
+
+export async function selectCrossings(sql: Sql) {
+  type Tuple = [string, string, string, number | null, string, string, OwnCategory, number];
+  const tuples = await selectTuples<Tuple>(sql, `a.id, a.date, a.placeId, v.seq, v.date, v.placeId, v.category, ${AMOUNT}`, WITH_VISITS);
+  return new Map<string, StoredCrossing>(
+    tuples.map(([id, storedDate, storedPlaceId, seq, date, placeId, category, amount]) => [
+      id,
+      { date: storedDate, placeId: storedPlaceId, visit: seq === null ? null : { seq, date, placeId, category, amount } },
+    ])
+  );
+}
+
+export async function selectAchievements(sql: Sql) {
+  type Tuple = [string, string | null, string, string, string, number, number | null];
+  const tuples = await selectTuples<Tuple>(
+    sql,
+    "a.id, a.visitId, a.date, a.placeId, p.name, a.announced, v.seq",
+    `${WITH_VISITS} JOIN places p ON p.id = a.placeId`
+  );
+  const unlocks = new Map<string, Unlock>(
+    tuples.map(([id, visitId, date, placeId, placeName, announced, seq]) => [
+      id,
+      { visitId, date, placeId, placeName, announced: announced === 1, seq },
+    ])
+  );
+  return statusesOf(await selectContributions(sql), unlocks);
+}
+
+const UPSERT_UNLOCKS = `
+  INSERT INTO achievements (id, visitId, date, placeId, announced)
+  SELECT key, visits.id, date, placeId, 0 FROM json_each(?) CROSS JOIN visits WHERE seq = value
+  ON CONFLICT (id) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
+
+export async function storeCrossings(sql: Sql, updates: CrossingUpdate[]) {
+  if (updates.length === 0) return;
+  await sql.run(UPSERT_UNLOCKS, JSON.stringify(Object.fromEntries(updates.map(({ achievementId, seq }) => [achievementId, seq]))));
+  for (const { achievementId, seq } of updates)
+    if (seq === null) await sql.run("UPDATE achievements SET visitId = NULL WHERE id = ?", achievementId);
+}
+
+export const storeAnnounced = (sql: Sql, achievementIds: string[]) =>
+  sql.run("UPDATE achievements SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(achievementIds));
+
+export const eraseUnlock = (sql: Sql, achievementId: string) => sql.run("DELETE FROM achievements WHERE id = ?", achievementId);
+
+export const selectUnlocksOfVisit = async (sql: Sql, visitId: string) =>
+  (await sql.all<{ id: string }>("SELECT id FROM achievements WHERE visitId = ?", visitId)).map(({ id }) => id);
+
+export const relinkUnlocks = (sql: Sql, achievementIds: string[], visitId: string) =>
+  sql.run(
+    "UPDATE achievements SET visitId = ? WHERE visitId IS NULL AND id IN (SELECT value FROM json_each(?))",
+    visitId,
+    JSON.stringify(achievementIds)
+  );
+
+export const moveUnlocks = (sql: Sql, from: string, to: string) =>
+  sql.run("UPDATE achievements SET placeId = ? WHERE placeId = ?", to, from);
+
+const MERGE_UNLOCKS = `
+  INSERT INTO achievements (id, visitId, date, placeId, announced)
+  SELECT value ->> 'id', (SELECT id FROM visits WHERE id = value ->> 'visitId'), value ->> 'date', value ->> 'placeId', value ->> 'announced'
+  FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET announced = announced OR excluded.announced`;
+
+/** Adds the unlocks that are not stored. One that was announced on either side stays announced. */
+export const mergeUnlocks = (sql: Sql, unlocks: Snapshot["achievements"]) => sql.run(MERGE_UNLOCKS, JSON.stringify(unlocks));
+
+export const selectUnlocks = async (sql: Sql): Promise<Snapshot["achievements"]> =>
+  (await selectAchievements(sql))
+    .filter(isUnlocked)
+    .map(({ id, kept, unlock: { visitId, date, placeId, announced } }) => ({ id, visitId, date, placeId, announced, kept }));
