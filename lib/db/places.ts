@@ -24,6 +24,9 @@ export const selectPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT
 export const selectPlace = async (sql: Sql, id: string) =>
   (await sql.all<PlaceRow>("SELECT * FROM places WHERE id = ?", id)).map(toPlace)[0] ?? null;
 
+export const selectCategory = async (sql: Sql, id: string) =>
+  (await sql.all<Pick<Place, "category">>("SELECT category FROM places WHERE id = ?", id))[0]?.category;
+
 interface CatalogueStamp {
   version: string;
   origin: CatalogueOrigin;

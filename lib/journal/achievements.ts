@@ -1,13 +1,13 @@
 import { selectContributions } from "@/db/achievements/contributions";
 import { eraseUnlock, selectAchievements, selectCrossings, storeAnnounced, storeCrossings } from "@/db/achievements/unlocks";
 import type { Sql } from "@/db/sql";
-import { evaluateAchievements } from "@/models/achievements/crossings";
+import { evaluateAchievements, type Scope } from "@/models/achievements/crossings";
 import { UserFacingError } from "@/models/errors";
 import { commit } from "./commit";
 
 /** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */
-export async function reevaluate(sql: Sql) {
-  const { updates, unlocked } = evaluateAchievements(await selectContributions(sql), await selectCrossings(sql));
+export async function reevaluate(sql: Sql, scope?: Scope) {
+  const { updates, unlocked } = evaluateAchievements(await selectContributions(sql, scope), await selectCrossings(sql, scope), scope);
   await storeCrossings(sql, updates);
   return unlocked;
 }

@@ -1,7 +1,9 @@
 import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements/unlocks";
-import { selectPlace } from "@/db/places";
+import { selectCategory } from "@/db/places";
+import type { Sql } from "@/db/sql";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
 import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/visits/visits";
+import { scopeOf } from "@/models/achievements/crossings";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import { ordinancesAt, problemWithDate, problemWithLength, visitSchema, type StoredVisit, type Visit } from "@/models/visits/visit";
@@ -9,17 +11,25 @@ import { reevaluate } from "./achievements";
 import { commit } from "./commit";
 import { discardPhotos } from "./photos";
 
+/** `changed` holds each changed visit as it was and as it is. */
+async function reevaluateFor(sql: Sql, changed: (Visit | null)[]) {
+  const visits = changed.filter((visit) => visit !== null);
+  const categories = [];
+  for (const placeId of new Set(visits.map((visit) => visit.placeId))) categories.push(await selectCategory(sql, placeId));
+  return reevaluate(sql, scopeOf(visits, categories));
+}
+
 /** Records typed visits, or replaces those with their ids, in one commit. Returns the ids of the achievements that this newly unlocks. */
 export async function saveVisits(typed: Visit[]) {
   const visits = typed.map((visit) => parseOrRefuse(visitSchema, visit));
-  const replacedPhotos: (string | null | undefined)[] = [];
+  const replaced: (Visit | null)[] = [];
   const unlocked = await commit("visits", async (sql) => {
     const now = new Date().toISOString();
     const checked: VisitToStore[] = [];
     for (const visit of visits) {
       const stored = await selectVisit(sql, visit.id);
-      const place = await selectPlace(sql, visit.placeId);
-      if (!place) throw new UserFacingError("That place is not in the catalogue. Choose another.");
+      const category = await selectCategory(sql, visit.placeId);
+      if (!category) throw new UserFacingError("That place is not in the catalogue. Choose another.");
       const problem =
         problemWithDate(visit.date, today(), stored) ??
         problemWithLength("notes", visit.notes, stored) ??
@@ -28,13 +38,19 @@ export async function saveVisits(typed: Visit[]) {
       // A form that is older than its visit may name a photo that has since been replaced. Then the stored one stays.
       const isGone = visit.photo !== null && visit.photo !== stored?.photo && !(await selectStrayPhotos(sql)).includes(visit.photo);
       const photo = isGone ? (stored?.photo ?? null) : visit.photo;
-      if (photo !== stored?.photo) replacedPhotos.push(stored?.photo);
-      checked.push({ ...visit, photo, ordinances: ordinancesAt(place, visit.ordinances, stored), createdAt: now, editedAt: now });
+      replaced.push(stored);
+      checked.push({
+        ...visit,
+        photo,
+        ordinances: ordinancesAt({ id: visit.placeId, category }, visit.ordinances, stored),
+        createdAt: now,
+        editedAt: now,
+      });
     }
     await storeVisits(sql, checked);
-    return reevaluate(sql);
+    return reevaluateFor(sql, [...replaced, ...checked]);
   });
-  await discardPhotos(replacedPhotos);
+  await discardPhotos(replaced.map((visit) => visit?.photo));
   return unlocked;
 }
 
@@ -44,7 +60,7 @@ export const deleteVisit = (id: string) =>
     const visit = await selectVisit(sql, id);
     const achievementIds = await selectUnlocksOfVisit(sql, id);
     await eraseVisits(sql, [id]);
-    await reevaluate(sql);
+    await reevaluateFor(sql, [visit]);
     return visit && { visit, achievementIds };
   });
 

@@ -1,4 +1,4 @@
-import type { CrossingUpdate, StoredCrossing, Unlock } from "@/models/achievements/crossings";
+import { EVERYTHING, type CrossingUpdate, type Scope, type StoredCrossing, type Unlock } from "@/models/achievements/crossings";
 import { METRICS } from "@/models/achievements/metrics";
 import { isUnlocked, statusesOf } from "@/models/achievements/status";
 import type { Snapshot } from "@/models/backup/snapshot";
@@ -7,21 +7,28 @@ import type { Sql } from "../sql";
 import { selectContributions } from "./contributions";
 
 /** The rows as one cell of JSON, which costs far less than a conversion for each of theirs. */
-async function selectTuples<Tuple>(sql: Sql, columns: string, from: string): Promise<Tuple[]> {
-  const [row] = await sql.all<{ tuples: string }>(`SELECT json_group_array(json_array(${columns})) AS tuples FROM ${from}`);
+async function selectTuples<Tuple>(sql: Sql, columns: string, from: string, ...parameters: string[]): Promise<Tuple[]> {
+  const [row] = await sql.all<{ tuples: string }>(`SELECT json_group_array(json_array(${columns})) AS tuples FROM ${from}`, ...parameters);
   return JSON.parse(row?.tuples ?? "[]");
 }
 
 const WITH_VISITS = "achievements a LEFT JOIN visits v ON v.id = a.visitId";
 
-const AMOUNT = `CASE substr(a.id, 1, instr(a.id, '-') - 1)
+const METRIC = "substr(a.id, 1, instr(a.id, '-') - 1)";
+
+const AMOUNT = `CASE ${METRIC}
   ${Object.entries(METRICS)
     .map(([metric, { measure }]) => (measure.kind === "sum" ? `WHEN '${metric}' THEN v.${measure.of} ` : ""))
     .join("")} END`;
 
-export async function selectCrossings(sql: Sql) {
+export async function selectCrossings(sql: Sql, { metrics }: Scope = EVERYTHING) {
   type Tuple = [string, string, string, number | null, string, string, OwnCategory, number];
-  const tuples = await selectTuples<Tuple>(sql, `a.id, a.date, a.placeId, v.seq, v.date, v.placeId, v.category, ${AMOUNT}`, WITH_VISITS);
+  const tuples = await selectTuples<Tuple>(
+    sql,
+    `a.id, a.date, a.placeId, v.seq, v.date, v.placeId, v.category, ${AMOUNT}`,
+    `${WITH_VISITS} WHERE instr(?, ${METRIC})`,
+    metrics.join()
+  );
   return new Map<string, StoredCrossing>(
     tuples.map(([id, storedDate, storedPlaceId, seq, date, placeId, category, amount]) => [
       id,

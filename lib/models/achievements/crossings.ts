@@ -1,6 +1,7 @@
-import type { VisitDate } from "../calendar";
+import { yearOf, type VisitDate } from "../calendar";
 import type { OwnCategory } from "../places/place";
-import { METRICS } from "./metrics";
+import type { Visit } from "../visits/visit";
+import { METRIC_IDS, METRICS, type Amount, type Metric } from "./metrics";
 import { applyRules, type AchievementRule, type Contributions } from "./rules";
 
 /** The stored record of an unlocked achievement. */
@@ -36,11 +37,35 @@ function stillCounts(visit: NonNullable<StoredCrossing["visit"]>, { metric, year
 const isLinkedTo = ({ visit, date, placeId }: StoredCrossing, seq: number | null) =>
   visit ? visit.seq === seq && visit.date === date && visit.placeId === placeId : seq === null;
 
-/** Decides every achievement. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */
-export function evaluateAchievements(contributions: Contributions, storedById: Map<string, StoredCrossing>) {
+const adds = ({ ordinances, minutesServed }: Visit, amount: Amount) =>
+  amount === "ordinances" ? Object.values(ordinances).some(Boolean) : { ...ordinances, minutesServed }[amount] > 0;
+
+/** What a re-evaluation must look at. No years means all. */
+export interface Scope {
+  metrics: Metric[];
+  years: number[];
+}
+
+export const EVERYTHING: Scope = { metrics: METRIC_IDS, years: [] };
+
+/** What adding or removing these visits, at places of these categories, can move. */
+export const scopeOf = (visits: Visit[], categories: (OwnCategory | undefined)[]): Scope => ({
+  metrics: METRIC_IDS.filter((metric) => {
+    const { measure } = METRICS[metric];
+    return measure.kind === "sum" ? visits.some((visit) => adds(visit, measure.of)) : categories.includes(measure.category);
+  }),
+  years: visits.map(({ date }) => yearOf(date)),
+});
+
+/** Decides the achievements in scope. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */
+export function evaluateAchievements(
+  contributions: Contributions,
+  storedById: Map<string, StoredCrossing>,
+  { metrics }: Scope = EVERYTHING
+) {
   const updates: CrossingUpdate[] = [];
   const unlocked: string[] = [];
-  for (const rule of applyRules(contributions, [...storedById.keys()])) {
+  for (const rule of applyRules(contributions, [...storedById.keys()], metrics)) {
     const stored = storedById.get(rule.id);
     const seq = rule.crossingSeq ?? (stored?.visit && stillCounts(stored.visit, rule) ? stored.visit.seq : null);
     if (stored ? isLinkedTo(stored, seq) : seq === null) continue;

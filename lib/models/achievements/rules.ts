@@ -23,9 +23,22 @@ interface AppliedRule extends AchievementRule {
   crossingSeq: number | undefined;
 }
 
-export function applyThresholds(metric: Metric, contributions: number[]): AppliedRule[] {
-  const { measure, thresholds } = METRICS[metric];
-  const unit = measure.kind === "sum" ? measure.unit : 1;
+function unitOf(metric: Metric) {
+  const { measure } = METRICS[metric];
+  return measure.kind === "sum" ? measure.unit : 1;
+}
+
+/** How many of these it takes to reach the metric's highest threshold, or 0 if they do not. */
+export function countNeeded(metric: Metric, contributions: number[]) {
+  let left = highestThreshold(metric) * unitOf(metric);
+  let count = 0;
+  while (left > 0 && count < contributions.length) left -= contributions[count++]! % SEQ_FACTOR;
+  return left > 0 ? 0 : count;
+}
+
+function applyThresholds(metric: Metric, contributions: number[]): AppliedRule[] {
+  const { thresholds } = METRICS[metric];
+  const unit = unitOf(metric);
   let total = 0;
   let taken = 0;
   const crossings = thresholds.map((threshold) => {
@@ -52,8 +65,8 @@ function applyYears(metric: Metric, contributions: number[], unlockedIds: string
 }
 
 /** Every rule against the journal, in the table's order. */
-export const applyRules = (contributions: Contributions, unlockedIds: string[]) =>
-  METRIC_IDS.flatMap((metric) =>
+export const applyRules = (contributions: Contributions, unlockedIds: string[], metrics = METRIC_IDS) =>
+  metrics.flatMap((metric) =>
     isYearly(metric) ? applyYears(metric, contributions[metric], unlockedIds) : applyThresholds(metric, contributions[metric])
   );
 
