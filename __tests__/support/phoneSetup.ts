@@ -13,6 +13,9 @@ jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
   __esModule: true,
   default: (key, message) => key !== "interaction-manager-deprecated" && console.warn(message),
 }));
+jest.mock("react-native-view-shot", () => ({
+  captureRef: async () => `${globalThis.phoneSystem.platform === "ios" ? "" : "file://"}/cache/picture.png`,
+}));
 jest.mock("expo-image", () => ({ Image: "Image" }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("@expo/ui/swift-ui", () => ({}));

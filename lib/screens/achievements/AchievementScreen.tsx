@@ -15,6 +15,7 @@ import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { CrossingCard } from "./CrossingCard";
 import { KeptCard } from "./KeptCard";
+import { ShareButton } from "./ShareButton";
 
 export function AchievementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -25,11 +26,11 @@ export function AchievementScreen() {
   const { unlock } = achievement;
 
   return (
-    <ScreenFrame stacked title="Achievement">
+    <ScreenFrame stacked title="Achievement" controls={unlock && <ShareButton achievement={{ ...achievement, unlock }} />}>
       <Page>
         <View className={`gap-2 rounded-card border-2 px-4 py-6 ${unlock ? "border-gold bg-gold-tint" : "border-line bg-card"}`}>
           <View className="items-center">
-            <Emblem achievement={achievement} unlocked={unlock !== null} size={144} />
+            <Emblem achievement={achievement} unlocked={unlock !== null} size={176} />
           </View>
           <Heading className="text-center">{titleOf(achievement)}</Heading>
           <AppText kind="strong" tone={unlock ? "gold-ink" : "emphasis"} className="text-center">

@@ -1,0 +1,47 @@
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import { Emblem } from "@/components/achievements/Emblem";
+import { AppText } from "@/components/ui/AppText";
+import { BandButton, Button } from "@/components/ui/Button";
+import { InlineError } from "@/components/ui/InlineError";
+import { Sheet } from "@/components/ui/Sheet";
+import { SHARE_PICTURE_LABEL, sharePicture } from "@/device/files/sharePicture";
+import { useWrite } from "@/hooks/mutations/useWrite";
+import type { UnlockedAchievement } from "@/models/achievements/status";
+import { titleOf } from "@/models/achievements/wording";
+import { formatDate } from "@/models/calendar";
+
+/** Shows the picture first. It holds the emblem, title, date and place, and nothing that the user wrote about the visit. */
+export function ShareButton({ achievement }: { achievement: UnlockedAchievement }) {
+  const [open, setOpen] = useState(false);
+  const picture = useRef<View>(null);
+  const sharing = useWrite((view: View) => sharePicture(view, achievement.id), "The picture was not made.");
+  const footer = (
+    <>
+      <InlineError text={sharing.problem} />
+      <Button label={SHARE_PICTURE_LABEL} disabled={sharing.isPending} onPress={() => picture.current && sharing.mutate(picture.current)} />
+    </>
+  );
+
+  return (
+    <>
+      <BandButton label="Share" icon="share-outline" onPress={() => setOpen(true)} />
+      <Sheet title="Share as a picture" open={open} onClose={() => setOpen(false)} footer={footer}>
+        <View ref={picture} collapsable={false} testID="picture" className="bg-gold-tint p-3">
+          <View className="items-center gap-1 border border-gold px-2 py-6">
+            <Emblem achievement={achievement} unlocked size={190} />
+            <AppText kind="title" className="text-center">
+              {titleOf(achievement)}
+            </AppText>
+            <AppText kind="control" tone="gold-ink" className="text-center">
+              {formatDate(achievement.unlock.date)}
+            </AppText>
+            <AppText kind="control" tone="muted" className="text-center">
+              {achievement.unlock.placeName}
+            </AppText>
+          </View>
+        </View>
+      </Sheet>
+    </>
+  );
+}
