@@ -25,6 +25,7 @@ export default {
       body: ["1.0625rem", "1.5rem"],
       reading: ["1.125rem", "1.8125rem"],
       heading: ["1.25rem", "1.625rem"],
+      figure: ["3.5rem", "4.25rem"],
       title: ["1.5rem", "1.875rem"],
     },
     extend: {

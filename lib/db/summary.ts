@@ -1,15 +1,18 @@
-import { spanOf, type Period } from "@/models/calendar";
+import { MONTH_NUMBERS, spanOf, yearOf, type Period, type VisitDate } from "@/models/calendar";
 import { CATEGORIES, type Category } from "@/models/places/place";
 import { byOrdinance, ORDINANCE_TYPES, type Ordinances } from "@/models/visits/visit";
 import type { Sql } from "./sql";
 
-type TallyRow = Ordinances & { category: Category; visits: number; visited: number };
+type TallyRow = Ordinances & { category: Category; visits: number; visited: number; minutesServed: number };
+
+// A place of one's own in the category "other" counts toward nothing.
+const COUNTED = `category IN (${CATEGORIES.map((category) => `'${category}'`).join(", ")})`;
 
 // One index range per category, so nothing is sorted for the grouping.
 const TALLY = `
-  SELECT category, count(*) AS visits, count(DISTINCT placeId) AS visited,
+  SELECT category, count(*) AS visits, count(DISTINCT placeId) AS visited, sum(minutesServed) AS minutesServed,
     ${ORDINANCE_TYPES.map((type) => `sum(${type}) AS ${type}`).join(", ")}
-  FROM visits WHERE category IN (${CATEGORIES.map((category) => `'${category}'`).join(", ")}) AND date BETWEEN ? AND ?
+  FROM visits WHERE ${COUNTED} AND date BETWEEN ? AND ?
   GROUP BY category`;
 
 export async function selectTally(sql: Sql, period: Period) {
@@ -18,6 +21,7 @@ export async function selectTally(sql: Sql, period: Period) {
     rows.reduce((sum, row) => sum + (!category || row.category === category ? row[column] : 0), 0);
   return {
     visits: sumOf("visits"),
+    minutesServed: sumOf("minutesServed"),
     templeVisits: sumOf("visits", "temple"),
     visitedIn: (category: Category) => sumOf("visited", category),
     ordinances: byOrdinance((type) => sumOf(type)),
@@ -28,13 +32,36 @@ const LISTED_PER_CATEGORY = `
   SELECT category, count(*) AS total FROM places
   WHERE (retired = 0 AND own = 0) OR EXISTS (SELECT 1 FROM visits WHERE placeId = places.id) GROUP BY category`;
 
+const MOST_VISITED = `
+  SELECT id, name, visits FROM (
+    SELECT placeId, count(*) AS visits FROM visits WHERE ${COUNTED} AND date BETWEEN ? AND ? GROUP BY +placeId
+  ) JOIN places ON id = placeId ORDER BY visits DESC, name LIMIT 3`;
+
+const VISITS_WITHIN = `
+  SELECT value AS date, (SELECT count(*) FROM visits WHERE ${COUNTED} AND date BETWEEN value AND value || '~') AS visits FROM json_each(?)`;
+
+/** A year's months, or the journal's years from its first to its last. */
+async function partsOf(sql: Sql, period: Period) {
+  if (period !== "overall") return MONTH_NUMBERS.map((month) => `${period}-${month}`);
+  const [span] = await sql.all<{ first: string | null; last: string }>(
+    "SELECT (SELECT min(date) FROM visits) AS first, (SELECT max(date) FROM visits) AS last"
+  );
+  if (!span?.first) return [];
+  const first = yearOf(span.first);
+  return Array.from({ length: yearOf(span.last) - first + 1 }, (_, index) => String(first + index));
+}
+
 export async function selectSummary(sql: Sql, period: Period) {
-  const { visits, visitedIn, ordinances } = await selectTally(sql, period);
+  const { visitedIn, ...tally } = await selectTally(sql, period);
   const totals = await sql.all<{ category: Category; total: number }>(LISTED_PER_CATEGORY);
   const places = CATEGORIES.map((category) => ({
     category,
     visited: visitedIn(category),
     total: totals.find((row) => row.category === category)?.total ?? 0,
   }));
-  return { period, visits, places, ordinances };
+  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(MOST_VISITED, ...spanOf(period));
+  const overTime = await sql.all<{ date: VisitDate; visits: number }>(VISITS_WITHIN, JSON.stringify(await partsOf(sql, period)));
+  return { period, ...tally, places, mostVisited, overTime };
 }
+
+export type Summary = Awaited<ReturnType<typeof selectSummary>>;

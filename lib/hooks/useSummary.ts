@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
 import { selectSummary } from "@/db/summary";
@@ -14,6 +13,8 @@ const goalsQuery = (year: number) => sqlQueryOptions("goals/ofYear", selectGoals
 
 export const useSummary = (period: Period) => useQuery({ ...summaryQuery(period), placeholderData: keepPreviousData }).data;
 
+export const loadGoals = (year: number) => appQueryClient.fetchQuery(goalsQuery(year));
+
 export const useGoals = (year: number) => useQuery(goalsQuery(year)).data;
 
 /** Reads the periods while the user chooses among them. One at a time, so that no other read or write waits for them all. */
@@ -26,13 +27,11 @@ export async function readPeriodsAhead(periods: Period[]) {
 
 export const useQuotes = () => useQuery(sqlQueryOptions("once/quotes", selectQuotes)).data;
 
-/** This year, every year with a visit or a goal, and any others given, newest first. */
+/** This year and last, every year with a visit or a goal, and any others given, newest first. */
 export function useJournalYears(others?: number[]) {
   const thisYear = useThisYear();
   const withVisits = useVisitsPerYear();
   const withGoals = useQuery(sqlQueryOptions("goals/years", selectGoalYears)).data;
-  return useMemo(() => {
-    const years = [thisYear, withVisits?.map(({ year }) => year), withGoals, others].flatMap((some) => some ?? []);
-    return [...new Set(years)].sort((a, b) => b - a);
-  }, [thisYear, others, withVisits, withGoals]);
+  const years = [thisYear, thisYear - 1, withVisits?.map(({ year }) => year), withGoals, others].flatMap((some) => some ?? []);
+  return [...new Set(years)].sort((a, b) => b - a);
 }

@@ -12,6 +12,7 @@ export type Period = number | "overall";
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const MONTHS = "January February March April May June July August September October November December".split(" ");
+export const MONTH_NUMBERS = MONTHS.map((_, index) => String(index + 1).padStart(2, "0"));
 const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 
 export const dayOf = (moment: Date | number): Day => lightFormat(moment, "yyyy-MM-dd");
@@ -36,6 +37,8 @@ export const onDate = (date: VisitDate) => `${isDay(date) ? "on" : "in"} ${forma
 
 export const formatDateWithWeekday = (date: VisitDate) =>
   isDay(date) ? `${WEEKDAYS[new Date(date).getUTCDay()]}, ${formatDate(date)}` : formatDate(date);
+
+export const duringPeriod = (period: Period) => (period === "overall" ? "overall" : `in ${period}`);
 
 export const formatMoment = (moment: Date) => `${formatDate(dayOf(moment))} at ${lightFormat(moment, "h:mm a")}`;
 

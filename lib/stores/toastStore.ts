@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { Goal } from "@/models/goals/goal";
 
 /** A message with buttons. It has no time limit: it stays until it is answered, dismissed, or read and left behind. */
 export interface Offer {
@@ -15,11 +16,16 @@ export const useToastStore = create(() => ({
   toast: null as string | null,
   /** Newest first. */
   offers: [] as Offer[],
+  metGoals: [] as Goal[],
 }));
 
 export const showToast = (toast: string) => useToastStore.setState({ toast });
 
 export const dismissToast = (text: string) => useToastStore.setState(({ toast }) => ({ toast: toast === text ? null : toast }));
+
+export const showMetGoals = (goals: Goal[]) => useToastStore.setState(({ metGoals }) => ({ metGoals: [...metGoals, ...goals] }));
+
+export const dismissMetGoals = () => useToastStore.setState({ metGoals: [] });
 
 export const showOffer = (offer: Offer) => useToastStore.setState(({ offers }) => ({ offers: [offer, ...offers] }));
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useAnnouncement } from "@/hooks/achievements/useAnnouncement";
-import { dismissToast, removeOffer, useToastStore } from "@/stores/toastStore";
+import { dismissMetGoals, dismissToast, removeOffer, useToastStore } from "@/stores/toastStore";
 import { UnlockCard } from "../achievements/UnlockCard";
+import { GoalMetCard } from "../goals/GoalMetCard";
 import { OfferToast } from "./OfferToast";
 import { TextToast } from "./TextToast";
 
@@ -22,7 +23,7 @@ const BUSY_SCREEN = /^\/(record$|restore$|visit\/|quick\/)/;
 /** The most pressing of the messages that may show on this screen. */
 export function useNextMessage(pathname: string): Message | null {
   const announcement = useAnnouncement();
-  const { toast, offers } = useToastStore();
+  const { toast, offers, metGoals } = useToastStore();
   const busy = BUSY_SCREEN.test(pathname);
 
   const offer = offers.find(({ overForms }) => overForms || !busy);
@@ -43,6 +44,11 @@ export function useNextMessage(pathname: string): Message | null {
     const { achievements, dismiss } = announcement;
     const content = <UnlockCard achievements={achievements} onDismiss={dismiss} />;
     return { key: achievements.map(({ id }) => id).join(), content, dismiss, readAfterMs: CARD_READ_MS };
+  }
+
+  if (metGoals.length > 0 && !busy) {
+    const content = <GoalMetCard goals={metGoals} onDismiss={dismissMetGoals} />;
+    return { key: "goals", content, dismiss: dismissMetGoals, readAfterMs: CARD_READ_MS };
   }
 
   if (!toast) return null;

@@ -2,6 +2,7 @@ import { Text, type TextProps } from "react-native";
 
 const KINDS = {
   // The browser has no maxFontSizeMultiplier, so the same limit is repeated in CSS.
+  figure: "font-strong text-figure web:text-[length:56px] web:leading-tight",
   title: "font-strong text-title web:text-[length:min(1.5rem,30px)] web:leading-tight",
   compact: "font-strong text-heading web:text-[length:min(1.25rem,28px)] web:leading-tight",
   heading: "font-strong text-heading web:text-[length:min(1.25rem,36px)] web:leading-tight",
@@ -13,7 +14,7 @@ const KINDS = {
   label: "font-strong text-caption",
 };
 
-const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = { title: 1.25, compact: 1.4, heading: 1.8, control: 1.5 };
+const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = { figure: 1, title: 1.25, compact: 1.4, heading: 1.8, control: 1.5 };
 
 const TONES = {
   ink: "text-ink",

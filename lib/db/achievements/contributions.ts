@@ -2,6 +2,7 @@
 import { EVERYTHING, type Scope } from "@/models/achievements/crossings";
 import { byMetric, highestThreshold, isYearly, METRIC_IDS, METRICS, type Measure, type Metric } from "@/models/achievements/metrics";
 import { countNeeded, SEQ_FACTOR, type Contributions } from "@/models/achievements/rules";
+import { MONTH_NUMBERS } from "@/models/calendar";
 import { CATEGORIES } from "@/models/places/place";
 import type { Sql } from "../sql";
 
@@ -12,8 +13,6 @@ const firstVisitsTo = (category: string) => `
 
 const ONE_AT_POSITION = `substr(position, -12) * ${SEQ_FACTOR} + 1 AS contribution`;
 
-const MONTHS_BEFORE_DECEMBER = Array.from({ length: 11 }, (_, index) => String(index + 1).padStart(2, "0"));
-
 function completeYears(category: string) {
   const visits = `FROM visits WHERE category = '${category}'`;
   const inMonth = (month: string) => `${visits} AND date BETWEEN year || '-${month}' AND year || '-${month}-31'`;
@@ -23,10 +22,10 @@ function completeYears(category: string) {
       UNION ALL SELECT (SELECT substr(min(date), 1, 4) ${visits} AND date > year || '-13') FROM years WHERE year IS NOT NULL
     )
     SELECT (SELECT seq ${inMonth("12")} ORDER BY date, seq LIMIT 1) * ${SEQ_FACTOR} + year AS contribution
-    FROM years WHERE (?1 = '' OR instr(?1, year)) AND ${MONTHS_BEFORE_DECEMBER.map((month) => `(SELECT 1 ${inMonth(month)})`).join(" AND ")}`;
+    FROM years WHERE (?1 = '' OR instr(?1, year)) AND ${MONTH_NUMBERS.map((month) => `(SELECT 1 ${inMonth(month)})`).join(" AND ")}`;
 }
 
-/** In journal order. Nulls are skipped. */
+/** In journal order. */
 function contributionsTo(measure: Measure): string {
   switch (measure.kind) {
     case "visits":

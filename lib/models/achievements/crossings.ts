@@ -1,6 +1,6 @@
 import { yearOf, type VisitDate } from "../calendar";
 import type { OwnCategory } from "../places/place";
-import type { Visit } from "../visits/visit";
+import { sumOfOrdinances, type Visit } from "../visits/visit";
 import { METRIC_IDS, METRICS, type Amount, type Metric } from "./metrics";
 import { applyRules, type AchievementRule, type Contributions } from "./rules";
 
@@ -38,7 +38,7 @@ const isLinkedTo = ({ visit, date, placeId }: StoredCrossing, seq: number | null
   visit ? visit.seq === seq && visit.date === date && visit.placeId === placeId : seq === null;
 
 const adds = ({ ordinances, minutesServed }: Visit, amount: Amount) =>
-  amount === "ordinances" ? Object.values(ordinances).some(Boolean) : { ...ordinances, minutesServed }[amount] > 0;
+  ({ ...ordinances, ordinances: sumOfOrdinances(ordinances), minutesServed })[amount] > 0;
 
 /** What a re-evaluation must look at. No years means all. */
 export interface Scope {

@@ -19,7 +19,12 @@ export type TrackedGoal = Goal & { progress: number };
 const TARGET_RULE = "A target is a whole number from 1 to 999.";
 export const goalTargetSchema = z.int(TARGET_RULE).min(1, TARGET_RULE).max(999, TARGET_RULE);
 
-export const goalName = (type: GoalType) => (type === "visits" ? "Temple visits" : ORDINANCE_NAMES[type].many);
+const GOAL_NAMES = { visits: { one: "Temple visit", many: "Temple visits" }, ...ORDINANCE_NAMES };
+
+export const goalName = (type: GoalType) => GOAL_NAMES[type].many;
+
+export const describeTarget = ({ type, target, year }: Goal) =>
+  `${target} ${GOAL_NAMES[type][target === 1 ? "one" : "many"].toLowerCase()} in ${year}`;
 
 /** Rounded, though never up to 100. */
 export const percentOf = ({ progress, target }: TrackedGoal) =>
@@ -30,3 +35,8 @@ export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}
 /** Among one year's goals, in the order they were added. */
 export const primaryOf = <Kind extends Goal>(goals: Kind[]): Kind | undefined =>
   goals.find(({ isPrimary }) => isPrimary) ?? goals.find(({ type }) => type === "visits") ?? goals[0];
+
+export const isMet = ({ progress, target }: TrackedGoal) => progress >= target;
+
+export const newlyMet = (before: TrackedGoal[], after: TrackedGoal[]) =>
+  after.filter((goal) => isMet(goal) && before.some((earlier) => earlier.id === goal.id && !isMet(earlier)));

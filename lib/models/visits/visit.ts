@@ -110,6 +110,8 @@ export const problemWithDate = (date: VisitDate, today: Day, stored: Visit | nul
 export const ordinancesAt = (place: Pick<Place, "id" | "category">, ordinances: Ordinances, stored: Pick<Visit, "placeId"> | null) =>
   place.category === "temple" || place.id === stored?.placeId ? ordinances : NO_ORDINANCES;
 
+export const sumOfOrdinances = (ordinances: Ordinances) => ORDINANCE_TYPES.reduce((sum, type) => sum + ordinances[type], 0);
+
 export const describeOrdinances = (ordinances: Ordinances) =>
   ORDINANCE_TYPES.filter((type) => ordinances[type] > 0)
     .map((type) => `${ordinances[type]} ${ORDINANCE_NAMES[type][ordinances[type] === 1 ? "one" : "many"].toLowerCase()}`)

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { RepeatGoalsButton } from "@/components/goals/RepeatGoalsButton";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Placeholder } from "@/components/ui/Placeholder";
@@ -41,7 +42,9 @@ export function GoalsScreen() {
             icon="flag-outline"
             title={`No goals for ${year}`}
             message="Add a goal for temple visits, or for one kind of ordinance."
-          />
+          >
+            <RepeatGoalsButton year={year} />
+          </EmptyState>
         )}
         {goals?.map((goal) => (
           <GoalRow key={goal.id} goal={goal} primary={goal === primaryOf(goals)} onEdit={() => edit(goal)} />

@@ -1,37 +1,49 @@
+import { router } from "expo-router";
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { StatRow } from "@/components/ui/StatRow";
-import { Placeholder } from "@/components/ui/Placeholder";
-import { AppText } from "@/components/ui/AppText";
-import { useSummary } from "@/hooks/useSummary";
-import type { Period } from "@/models/calendar";
+import { Tappable } from "@/components/ui/Tappable";
+import type { Summary } from "@/db/summary";
+import { placeRoute } from "@/hooks/routes";
+import { duringPeriod } from "@/models/calendar";
 import { CATEGORY_NAMES } from "@/models/places/place";
-import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visits/visit";
+import { ORDINANCE_NAMES, ORDINANCE_TYPES, sumOfOrdinances } from "@/models/visits/visit";
 import { countOf, formatCount } from "@/models/wording";
 
-export function CountCards({ period }: { period: Period }) {
-  const summary = useSummary(period);
-  if (!summary) return <Placeholder blocks={4} />;
-  const { visits, places, ordinances } = summary;
-  const total = ORDINANCE_TYPES.reduce((sum, type) => sum + ordinances[type], 0);
-  const when = summary.period === "overall" ? "overall" : `in ${summary.period}`;
+export const PlacesCard = ({ places, visits, period }: Summary) => (
+  <Card title="Places visited" aside={<AppText tone="muted">{`${countOf(visits, "visit")} ${duringPeriod(period)}`}</AppText>}>
+    {places.map(({ category, visited, total }) => (
+      <StatRow key={category} name={CATEGORY_NAMES[category].many} reading={`${formatCount(visited)} / ${formatCount(total)}`} />
+    ))}
+  </Card>
+);
 
+export const MostVisitedCard = ({ mostVisited }: Summary) =>
+  mostVisited.length > 0 && (
+    <Card title="Most visited" className="!gap-1">
+      {mostVisited.map(({ id, name, visits }, rank) => (
+        <Tappable key={rank} onPress={() => router.navigate(placeRoute(id))} className="min-h-12 justify-center py-1">
+          <StatRow name={name} reading={formatCount(visits)} bar={{ value: visits, of: mostVisited[0]?.visits ?? 0 }} />
+        </Tappable>
+      ))}
+    </Card>
+  );
+
+export function OrdinanceCountsCard({ ordinances, period }: Summary) {
+  const unused = ORDINANCE_TYPES.filter((type) => ordinances[type] === 0);
   return (
-    <>
-      <Card title="Places visited" aside={<AppText tone="muted">{`${countOf(visits, "visit")} ${when}`}</AppText>}>
-        {places.map(({ category, visited, total }) => (
-          <StatRow
-            key={category}
-            name={CATEGORY_NAMES[category].many}
-            reading={`${formatCount(visited)} / ${formatCount(total)}`}
-            bar={{ value: visited, of: total }}
-          />
-        ))}
-      </Card>
-      <Card title="Ordinances" aside={<AppText tone="muted">{`${formatCount(total)} ${when}`}</AppText>}>
-        {ORDINANCE_TYPES.map((type) => (
-          <StatRow key={type} name={ORDINANCE_NAMES[type].many} reading={formatCount(ordinances[type])} />
-        ))}
-      </Card>
-    </>
+    <Card
+      title="Ordinances"
+      aside={<AppText tone="muted">{`${formatCount(sumOfOrdinances(ordinances))} ${duringPeriod(period)}`}</AppText>}
+    >
+      {ORDINANCE_TYPES.map(
+        (type) => ordinances[type] > 0 && <StatRow key={type} name={ORDINANCE_NAMES[type].many} reading={formatCount(ordinances[type])} />
+      )}
+      {unused.length > 0 && (
+        <AppText kind="caption" tone="muted">
+          {unused.map((type) => `0\u00a0${ORDINANCE_NAMES[type].many.toLowerCase()}`).join(", ")}
+        </AppText>
+      )}
+    </Card>
   );
 }

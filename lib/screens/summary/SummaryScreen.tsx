@@ -1,22 +1,25 @@
+import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { useChosenPeriod } from "@/hooks/useChosenPeriod";
-import { readPeriodsAhead, useJournalYears } from "@/hooks/useSummary";
+import { readPeriodsAhead, useJournalYears, useSummary } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
 import type { Period } from "@/models/calendar";
 import { AchievementsCard } from "./AchievementsCard";
 import { BackupReminder } from "./BackupReminder";
-import { CountCards } from "./CountCards";
+import { MostVisitedCard, OrdinanceCountsCard, PlacesCard } from "./CountCards";
 import { GoalsCard } from "./GoalsCard";
 import { OnThisDayCard } from "./OnThisDayCard";
 import { QuoteCard } from "./QuoteCard";
-import { RecordButtons } from "./RecordButtons";
+import { VisitsChart } from "./VisitsChart";
+import { YearCard } from "./YearCard";
 
 export function SummaryScreen() {
   const thisYear = useThisYear();
   const years = useJournalYears();
   const options: Period[] = ["overall", ...years];
   const [period, setPeriod] = useChosenPeriod(options, thisYear);
+  const summary = useSummary(period);
 
   return (
     <ScreenFrame
@@ -24,13 +27,20 @@ export function SummaryScreen() {
       controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setPeriod} />}
     >
       <Page>
-        <RecordButtons />
+        {summary ? <YearCard {...summary} /> : <Placeholder blocks={2} />}
+        <GoalsCard year={period === "overall" ? thisYear : period} />
         <QuoteCard />
         <OnThisDayCard />
         <BackupReminder />
         <AchievementsCard />
-        <CountCards period={period} />
-        <GoalsCard year={period === "overall" ? thisYear : period} />
+        {summary && (
+          <>
+            <VisitsChart {...summary} />
+            <OrdinanceCountsCard {...summary} />
+            <MostVisitedCard {...summary} />
+            <PlacesCard {...summary} />
+          </>
+        )}
       </Page>
     </ScreenFrame>
   );

@@ -2,9 +2,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { PillToggle } from "@/components/ui/Choices";
 import { TextField } from "@/components/ui/TextField";
-import { MONTHS } from "@/models/calendar";
-
-const MONTH_NUMBERS = MONTHS.map((_, index) => String(index + 1).padStart(2, "0"));
+import { MONTH_NUMBERS, MONTHS } from "@/models/calendar";
 
 /** A year, and a month too if the value has a part for one. */
 export function RoughDateInput({ value, onChange }: { value: string; onChange: (date: string) => void }) {

@@ -17,7 +17,7 @@ import { useDraft } from "./useDraft";
 export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
   const navigation = useNavigation();
   const picking = usePickPhoto();
-  const saving = useSaveVisits(stored !== null);
+  const saving = useSaveVisits();
   const deleting = useDeleteVisit();
   const { draft, changed, change, close } = useDraft(initial, picking.isPending);
   const places = usePlacesById();

@@ -1,30 +1,39 @@
 import { resetAchievements } from "@/journal/achievements";
 import { saveVisits } from "@/journal/visits";
-import { newlyKept } from "@/models/achievements/status";
+import { newlyKept, type AchievementStatus } from "@/models/achievements/status";
 import { resetOfferOf } from "@/models/achievements/wording";
+import { yearOf } from "@/models/calendar";
+import { newlyMet } from "@/models/goals/goal";
 import type { Visit } from "@/models/visits/visit";
-import { showOffer } from "@/stores/toastStore";
+import { showMetGoals, showOffer } from "@/stores/toastStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { loadAchievements } from "../../achievements/useAchievements";
+import { loadGoals } from "../../useSummary";
 import { useWrite } from "../useWrite";
 
 /** An edit that takes the journal below an achievement usually corrects the slip that unlocked it. */
-async function saveAndOfferReset(visits: Visit[]) {
-  const before = await loadAchievements();
+function offerReset(kept: AchievementStatus[]) {
+  if (kept.length === 0) return;
+  const reset = () => resetAchievements(kept.map(({ id }) => id));
+  showOffer({
+    text: resetOfferOf(kept),
+    choices: [
+      { label: "Reset", run: reset },
+      { label: "Keep", run: () => undefined },
+    ],
+  });
+}
+
+async function saveAndCompare(visits: Visit[]) {
+  const load = () => Promise.all([loadAchievements(), loadGoals(yearOf(visits[0]?.date ?? ""))]);
+  const [achievementsBefore, goalsBefore] = await load();
   const unlocked = await saveVisits(visits);
   void runIgnoringErrors(async () => {
-    const kept = newlyKept(before, await loadAchievements());
-    const reset = () => resetAchievements(kept.map(({ id }) => id));
-    if (kept.length > 0)
-      showOffer({
-        text: resetOfferOf(kept),
-        choices: [
-          { label: "Reset", run: reset },
-          { label: "Keep", run: () => undefined },
-        ],
-      });
+    const [achievements, goals] = await load();
+    offerReset(newlyKept(achievementsBefore, achievements));
+    showMetGoals(newlyMet(goalsBefore, goals));
   });
   return unlocked;
 }
 
-export const useSaveVisits = (isEdit: boolean) => useWrite(isEdit ? saveAndOfferReset : saveVisits, "The visit was not saved.");
+export const useSaveVisits = () => useWrite(saveAndCompare, "The visit was not saved.");
