@@ -27,6 +27,10 @@ const light = {
   timber: "#A9744F",
   roof: "#5D6F8F",
   pane: "#7FADE1",
+  brick: "#AE6A55",
+  haze: "#DFE5ED",
+  heath: "#A2B3A6",
+  granite: "#8F99A8",
 };
 
 export type Tone = keyof typeof light;
@@ -60,6 +64,10 @@ const dark: Record<Tone, string> = {
   timber: "#8A6045",
   roof: "#55678A",
   pane: "#6F9BD1",
+  brick: "#8A5344",
+  haze: "#222E44",
+  heath: "#2E403F",
+  granite: "#8792A5",
 };
 
 export const PALETTES = { light, dark };

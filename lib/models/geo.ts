@@ -12,6 +12,7 @@ export type LocationStatus = { state: "unasked" | "denied" | "no-fix" } | { stat
 
 const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_MILE = 1.609344;
+const FEET_PER_MILE = 5280;
 const RADIANS = Math.PI / 180;
 
 export function haversineKm(from: Point, to: Point) {
@@ -28,5 +29,7 @@ export const nearestFirst = <Item extends Point>(items: readonly Item[], from: P
 
 export function formatDistance(km: number, units: Units) {
   const distance = units === "km" ? km : km / KM_PER_MILE;
+  if (units === "km" && km < 0.995) return `${Math.round(km * 100) * 10} m`;
+  if (units === "mi" && distance < 0.19) return `${formatCount(Math.round((distance * FEET_PER_MILE) / 10) * 10)} ft`;
   return `${distance < 9.95 ? distance.toFixed(1) : formatCount(distance)} ${units}`;
 }

@@ -64,6 +64,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
         <View className="flex-1">
           <PlaceRow
             testID="place-choice"
+            ownPhoto={listed?.visits.get(place.id)?.photo}
             place={place}
             from={near.has(place) ? here : null}
             onPress={first ? toggle : () => onPick(place.id)}

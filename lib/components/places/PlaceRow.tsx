@@ -13,6 +13,7 @@ interface Props {
   place: Place;
   /** Shows the distance from this point. */
   from?: Point | null;
+  ownPhoto?: string;
   fact?: string | null | false;
   /** Under the lines. */
   children?: ReactNode;
@@ -21,7 +22,7 @@ interface Props {
 }
 
 /** A list row about a place. Large text gets the whole width, under the picture. */
-export function PlaceRow({ place, from, fact, children, testID, onPress }: Props) {
+export function PlaceRow({ place, from, ownPhoto, fact, children, testID, onPress }: Props) {
   const largeText = useLargeText();
   const units = useSettingsStore((settings) => settings.units);
   const facts = [from && !place.own && formatDistance(haversineKm(from, place), units), fact, conditionOf(place)];
@@ -33,7 +34,7 @@ export function PlaceRow({ place, from, fact, children, testID, onPress }: Props
       className={`mx-4 my-1 gap-3 rounded-card bg-card p-3 ${largeText ? "" : "flex-row items-center"}`}
       style={CARD_SHADOW}
     >
-      <PlacePicture place={place} className="h-16 w-16 rounded-field" />
+      <PlacePicture place={place} ownPhoto={ownPhoto} className="h-16 w-16 rounded-field" />
       <View className={largeText ? "" : "flex-1"}>
         <AppText kind="strong">{place.name}</AppText>
         {caption !== "" && (

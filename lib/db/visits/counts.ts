@@ -20,7 +20,8 @@ export const selectVisitsPerYear = (sql: Sql) => sql.all<YearCount>(VISITS_PER_Y
 export async function selectVisitsPerPlace(sql: Sql) {
   const source = "SELECT placeId, count(*) AS visits, max(date) AS lastDate FROM visits GROUP BY placeId";
   const rows = await sql.all<{ placeId: string; visits: number; lastDate: VisitDate }>(source);
-  return new Map(rows.map((row) => [row.placeId, row]));
+  const photos = await selectPhotoPerPlace(sql);
+  return new Map(rows.map((row) => [row.placeId, { ...row, photo: photos.get(row.placeId) }]));
 }
 
 const LAST_TEMPLE = `
@@ -31,3 +32,9 @@ export const selectLastTemple = async (sql: Sql) => (await sql.all<{ name: strin
 
 export const selectChangedSince = async (sql: Sql, moment: string) =>
   (await sql.all("SELECT count(*) AS count, min(editedAt) AS earliest FROM visits WHERE editedAt > ?", moment))[0] as ChangedVisits;
+
+/** By place, the photo of the latest visit that has one. */
+async function selectPhotoPerPlace(sql: Sql) {
+  const source = "SELECT placeId, photo, max(date) FROM visits INDEXED BY visitsByPhoto WHERE photo IS NOT NULL GROUP BY placeId";
+  return new Map((await sql.all<{ placeId: string; photo: string }>(source)).map(({ placeId, photo }) => [placeId, photo]));
+}

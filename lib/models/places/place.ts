@@ -20,7 +20,14 @@ export const CATEGORY_NAMES: Record<OwnCategory, { one: string; many: string }> 
   other: { one: "Other", many: "Other places" },
 };
 
-export const STATUS_NAMES: Record<Status, string> = {
+/** As users see them: being closed takes the place of the catalogue's status. */
+export const SHOWN_STATUSES = ["operating", "closed", "construction", "announced", "historic"] as const;
+export type ShownStatus = (typeof SHOWN_STATUSES)[number];
+
+export const statusOf = ({ closed, status }: CatalogueEntry): ShownStatus => (closed ? "closed" : status);
+
+export const STATUS_NAMES: Record<ShownStatus, string> = {
+  closed: "Temporarily closed",
   announced: "Announced",
   construction: "Under construction",
   operating: "Operating",
@@ -88,7 +95,16 @@ export type CatalogueOrigin = "bundled" | "feed";
 
 const joinKnown = (parts: (string | null)[]) => parts.filter((part, index) => part && part !== parts[index - 1]).join(", ");
 
-export const localityOf = (place: Place) => (place.own ? "Your own place" : joinKnown([place.city, place.country]));
+const COUNTRIES_OF_STATES = ["United States", "Canada", "Australia"];
+
+export const localityOf = (place: Place) =>
+  place.own
+    ? "Your own place"
+    : joinKnown([
+        place.city,
+        ...(COUNTRIES_OF_STATES.includes(place.country) ? [place.region] : []),
+        place.country.replace("United States", "USA"),
+      ]);
 
 /** "Bountiful" for the Bountiful Utah Temple. */
 export const shortNameOf = (place: Place) =>
@@ -112,7 +128,19 @@ export const isUnbuilt = (place: Place): place is CataloguePlace & { status: "an
 export function conditionOf(place: Place) {
   if (place.own) return null;
   if (place.retired) return "Retired";
-  return place.closed ? "Temporarily closed" : isUnbuilt(place) ? STATUS_NAMES[place.status] : null;
+  return place.closed || isUnbuilt(place) ? STATUS_NAMES[statusOf(place)] : null;
+}
+
+export function drawingSubjectOf(place: Place) {
+  if (place.category === "temple") return isUnbuilt(place) ? place.status : "temple";
+  const kind = place.own ? null : place.kind;
+  return place.category === "visitors_center" && (kind ?? "museum") === "museum" ? place.category : (kind ?? "landscape");
+}
+
+/** "Temple · Operating". A historical site is not also called historical. */
+export function describeKind(place: Place) {
+  const status = place.own ? "Your own place" : place.status === place.category && !place.closed ? null : STATUS_NAMES[statusOf(place)];
+  return [CATEGORY_NAMES[place.category].one, status].filter(Boolean).join(" · ");
 }
 
 /** Whether standing at the place's coordinates means being at the place. */

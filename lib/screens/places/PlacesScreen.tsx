@@ -15,8 +15,8 @@ import { filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces, VISITED_NAMES } f
 import { searchPlaces } from "@/models/places/placeSearch";
 import { countOf } from "@/models/wording";
 import { showAllPlaces, usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
-import { CatalogueRow } from "./CatalogueRow";
-import { FilterSheet } from "./FilterSheet";
+import { CatalogueRow } from "@/components/places/CatalogueRow";
+import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
 import { PhotoOffer } from "./PhotoOffer";
 import { SortSheet } from "./SortSheet";
 
@@ -67,7 +67,7 @@ export function PlacesScreen() {
           scrollResetKey={`${description} ${search} ${resets}`}
           data={places}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CatalogueRow place={item} visited={listed.visits.has(item.id)} here={here} order={order} />}
+          renderItem={({ item }) => <CatalogueRow place={item} visited={listed.visits.get(item.id)} here={here} order={order} />}
           contentContainerStyle={{ paddingBottom: 12 }}
           ListHeaderComponent={
             <View className="gap-2 px-4 pb-1 pt-3">
@@ -88,7 +88,7 @@ export function PlacesScreen() {
           <Placeholder blocks={6} />
         </Page>
       )}
-      <FilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={places?.length ?? 0} />
+      <PlaceFilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={places?.length ?? 0} />
       <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} order={tickedOrder} location={location} />
     </ScreenFrame>
   );

@@ -1,14 +1,14 @@
 import { View } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { Pill, PillToggle } from "@/components/ui/Choices";
-import { Sheet, type SheetControl } from "@/components/ui/Sheet";
-import { Heading } from "@/components/ui/AppText";
+import { Button } from "../ui/Button";
+import { Pill, PillToggle } from "../ui/Choices";
+import { Sheet, type SheetControl } from "../ui/Sheet";
+import { Heading } from "../ui/AppText";
 import { CATEGORIES, CATEGORY_NAMES, type Category } from "@/models/places/place";
 import { VISITED_NAMES, VISITED_STATES } from "@/models/places/placeList";
 import { countOf } from "@/models/wording";
 import { arrangePlaces, usePlaceListStore } from "@/stores/placeListStore";
 
-export function FilterSheet({ matches, ...sheet }: SheetControl & { matches: number }) {
+export function PlaceFilterSheet({ matches, ...sheet }: SheetControl & { matches: number }) {
   const { categories, visited } = usePlaceListStore();
   const toggle = (category: Category) =>
     arrangePlaces({ categories: CATEGORIES.filter((one) => categories.includes(one) !== (one === category)) });

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { View } from "react-native";
-import { Icon } from "@/components/ui/Icon";
-import { PlaceRow } from "@/components/places/PlaceRow";
-import { AppText } from "@/components/ui/AppText";
+import { Icon } from "../ui/Icon";
+import { PlaceRow } from "./PlaceRow";
+import { AppText } from "../ui/AppText";
 import { placeRoute } from "@/hooks/routes";
 import { formatDate } from "@/models/calendar";
 import type { Point } from "@/models/geo";
@@ -11,13 +11,14 @@ import type { PlaceOrder } from "@/models/places/placeList";
 
 interface Props {
   place: Place;
-  visited: boolean;
+  /** The user's visits there, if any. */
+  visited: { photo?: string } | undefined;
   here: Point | null;
-  order: PlaceOrder;
+  order?: PlaceOrder;
 }
 
 /** The figure that the list is sorted by, where the row would not otherwise show it. */
-function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order: PlaceOrder) {
+function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order?: PlaceOrder) {
   if (order === "size") return sizeSqFt === null ? "Size not known" : formatFloorArea(sizeSqFt);
   return order === "dedication" && dedicationDate && `Dedicated ${formatDate(dedicationDate)}`;
 }
@@ -28,8 +29,9 @@ export function CatalogueRow({ place, visited, here, order }: Props) {
       testID="place-row"
       place={place}
       from={here}
+      ownPhoto={visited?.photo}
       fact={!place.own && sortedFact(place, order)}
-      onPress={() => router.navigate(placeRoute(place.id))}
+      onPress={() => router.push(placeRoute(place.id))}
     >
       {visited && (
         <View className="flex-row items-center gap-1">
