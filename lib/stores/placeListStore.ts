@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
-import { CATEGORIES } from "@/models/places/place";
+import { CATEGORIES, SHOWN_STATUSES } from "@/models/places/place";
 import { ordersFor, PLACE_ORDERS, VISITED_STATES, type PlaceFilter, type PlaceOrder } from "@/models/places/placeList";
 import { savedStore } from "./savedStore";
 
@@ -8,6 +8,7 @@ export const usePlaceListStore = savedStore(
   "placeList",
   z.object({
     categories: z.array(z.enum(CATEGORIES)).catch([]),
+    statuses: z.array(z.enum(SHOWN_STATUSES)).catch([]),
     visited: z.enum(VISITED_STATES).catch("all"),
     order: z.enum(PLACE_ORDERS).catch("alphabetical"),
   })
@@ -27,5 +28,5 @@ export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder 
 
 export function showAllPlaces() {
   usePlaceSearchStore.setState(({ resets }) => ({ typed: "", resets: resets + 1 }));
-  arrangePlaces({ categories: [], visited: "all" });
+  arrangePlaces({ categories: [], statuses: [], visited: "all" });
 }

@@ -1,31 +1,24 @@
-import { View } from "react-native";
 import { Button } from "../ui/Button";
-import { Pill, PillToggle } from "../ui/Choices";
+import { PillChecks, PillToggle } from "../ui/Choices";
 import { Sheet, type SheetControl } from "../ui/Sheet";
 import { Heading } from "../ui/AppText";
-import { CATEGORIES, CATEGORY_NAMES, type Category } from "@/models/places/place";
+import { CATEGORIES, CATEGORY_NAMES, SHOWN_STATUSES, STATUS_NAMES } from "@/models/places/place";
 import { VISITED_NAMES, VISITED_STATES } from "@/models/places/placeList";
 import { countOf } from "@/models/wording";
 import { arrangePlaces, usePlaceListStore } from "@/stores/placeListStore";
 
 export function PlaceFilterSheet({ matches, ...sheet }: SheetControl & { matches: number }) {
-  const { categories, visited } = usePlaceListStore();
-  const toggle = (category: Category) =>
-    arrangePlaces({ categories: CATEGORIES.filter((one) => categories.includes(one) !== (one === category)) });
+  const { categories, statuses, visited } = usePlaceListStore();
   return (
-    <Sheet title="Filter places" {...sheet}>
+    <Sheet title="Filter places" {...sheet} footer={<Button label={`Show ${countOf(matches, "place")}`} onPress={sheet.onClose} />}>
       <Heading kind="strong">Category</Heading>
-      <View className="flex-row flex-wrap gap-2">
-        {CATEGORIES.map((category) => (
-          <Pill
-            key={category}
-            role="checkbox"
-            label={CATEGORY_NAMES[category].many}
-            chosen={categories.includes(category)}
-            onPress={() => toggle(category)}
-          />
-        ))}
-      </View>
+      <PillChecks
+        label="Category"
+        options={CATEGORIES}
+        nameOf={(category) => CATEGORY_NAMES[category].many}
+        values={categories}
+        onChange={(next) => arrangePlaces({ categories: next })}
+      />
       <Heading kind="strong">Your visits</Heading>
       <PillToggle
         label="Your visits"
@@ -34,7 +27,14 @@ export function PlaceFilterSheet({ matches, ...sheet }: SheetControl & { matches
         value={visited}
         onChange={(next) => arrangePlaces({ visited: next })}
       />
-      <Button label={`Show ${countOf(matches, "place")}`} className="mt-3" onPress={sheet.onClose} />
+      <Heading kind="strong">Status</Heading>
+      <PillChecks
+        label="Status"
+        options={SHOWN_STATUSES}
+        nameOf={(status) => STATUS_NAMES[status]}
+        values={statuses}
+        onChange={(next) => arrangePlaces({ statuses: next })}
+      />
     </Sheet>
   );
 }

@@ -44,6 +44,19 @@ export function PillToggle<Value extends string | number>({ label, options, name
   );
 }
 
+type PillChecksProps<Value> = Omit<PillToggleProps<Value>, "value" | "onChange"> & { values: Value[]; onChange: (values: Value[]) => void };
+
+export function PillChecks<Value extends string>({ label, options, nameOf, values, onChange }: PillChecksProps<Value>) {
+  const toggle = (option: Value) => onChange(options.filter((one) => values.includes(one) !== (one === option)));
+  return (
+    <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <Pill key={option} role="checkbox" label={nameOf(option)} chosen={values.includes(option)} onPress={() => toggle(option)} />
+      ))}
+    </View>
+  );
+}
+
 interface ChoiceRowProps {
   label: string;
   hint?: string;

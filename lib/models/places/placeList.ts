@@ -1,6 +1,6 @@
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
-import { isInCatalogue, type Category, type Place } from "./place";
+import { CATEGORY_NAMES, isInCatalogue, STATUS_NAMES, statusOf, type Category, type Place, type ShownStatus } from "./place";
 import { sortKeyOf } from "../search";
 
 type KeyedPlace = Place & { nameKey: string; countryKey: string };
@@ -32,6 +32,7 @@ export const NEAREST_HINTS = {
 export interface PlaceFilter {
   /** None chosen means all. */
   categories: Category[];
+  statuses: ShownStatus[];
   visited: (typeof VISITED_STATES)[number];
 }
 
@@ -57,12 +58,21 @@ export const keyPlaces = (places: Place[]): KeyedPlace[] =>
 export const listedAmong = (places: KeyedPlace[], visits: VisitsPerPlace) =>
   places.filter((place) => isInCatalogue(place) || visits.has(place.id));
 
-export const filterPlaces = (places: KeyedPlace[], { categories, visited }: PlaceFilter, visits: VisitsPerPlace) =>
+const allows = (chosen: string[], value: string) => chosen.length === 0 || chosen.includes(value);
+
+export const filterPlaces = (places: KeyedPlace[], { categories, statuses, visited }: PlaceFilter, visits: VisitsPerPlace) =>
   places.filter(
-    ({ id, category }) =>
-      (categories.length === 0 || categories.some((one) => one === category)) &&
-      (visited === "all" || visits.has(id) === (visited === "visited"))
+    (place) =>
+      allows(categories, place.category) &&
+      allows(statuses, place.own ? "" : statusOf(place)) &&
+      (visited === "all" || visits.has(place.id) === (visited === "visited"))
   );
+
+export const describeFilter = ({ categories, statuses, visited }: PlaceFilter) => [
+  ...categories.map((category) => CATEGORY_NAMES[category].many),
+  ...statuses.map((status) => STATUS_NAMES[status]),
+  ...(visited === "all" ? [] : [VISITED_NAMES[visited]]),
+];
 
 const GENERAL_ORDERS = ["alphabetical", "nearest", "country"] as const;
 
@@ -88,4 +98,26 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
       ...places.filter(({ own }) => own),
     ];
   return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
+}
+
+export interface CountryHeading {
+  heading: string;
+  visited: number;
+  total: number;
+}
+
+/** Puts a heading before each country's first place. It counts among `counted`, so that listing only the visited does not read "5 of 5". */
+export function withCountryHeadings(sorted: KeyedPlace[], counted: KeyedPlace[], visits: VisitsPerPlace) {
+  const headings = new Map<string, CountryHeading>();
+  for (const place of counted) {
+    const { visited = 0, total = 0 } = headings.get(place.countryKey) ?? {};
+    headings.set(place.countryKey, {
+      heading: (!place.own && place.country) || "Elsewhere",
+      visited: visited + Number(visits.has(place.id)),
+      total: total + 1,
+    });
+  }
+  return sorted.flatMap((place, index) =>
+    place.countryKey === sorted[index - 1]?.countryKey ? [place] : [headings.get(place.countryKey)!, place]
+  );
 }

@@ -10,8 +10,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { CATEGORY_NAMES } from "@/models/places/place";
-import { filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces, VISITED_NAMES } from "@/models/places/placeList";
+import { describeFilter, filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces, withCountryHeadings } from "@/models/places/placeList";
 import { searchPlaces } from "@/models/places/placeSearch";
 import { countOf } from "@/models/wording";
 import { showAllPlaces, usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
@@ -22,14 +21,15 @@ import { SortSheet } from "./SortSheet";
 
 export function PlacesScreen() {
   const listed = useListedPlaces();
-  const { categories, visited, order: chosenOrder } = usePlaceListStore();
+  const { categories, statuses, visited, order: chosenOrder } = usePlaceListStore();
+  const filter = { categories, statuses, visited };
   const { typed, resets } = usePlaceSearchStore();
   const search = useSettledSearch(typed);
   const location = useLocationStatus();
   const { here } = location;
   const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
 
-  const found = listed && searchPlaces(filterPlaces(listed.places, { categories, visited }, listed.visits), search);
+  const found = listed && searchPlaces(filterPlaces(listed.places, filter, listed.visits), search);
   const places = found && sortPlaces(found, chosenOrder, here);
 
   const lacksPosition = chosenOrder === "nearest" && !here;
@@ -37,12 +37,13 @@ export function PlacesScreen() {
   // The list is redrawn first; the sheet's tick follows as it slides away.
   const tickedOrder = useDeferredValue(order);
   const description = [
-    ...categories.map((one) => CATEGORY_NAMES[one].many),
-    visited !== "all" && VISITED_NAMES[visited],
+    ...describeFilter(filter),
     order === "alphabetical" && search.trim() !== "" ? "Best match first" : ORDER_NAMES[order],
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ].join(" · ");
+  const rows =
+    listed && places && order === "country"
+      ? withCountryHeadings(places, filterPlaces(listed.places, { ...filter, visited: "all" }, listed.visits), listed.visits)
+      : places;
 
   return (
     <ScreenFrame
@@ -65,9 +66,15 @@ export function PlacesScreen() {
       {listed && places ? (
         <LongList
           scrollResetKey={`${description} ${search} ${resets}`}
-          data={places}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CatalogueRow place={item} visited={listed.visits.get(item.id)} here={here} order={order} />}
+          data={rows}
+          getItemType={(row) => ("heading" in row ? "heading" : "place")}
+          renderItem={({ item }) =>
+            "heading" in item ? (
+              <ListHeading title={item.heading} count={`${item.visited} of ${item.total} visited`} />
+            ) : (
+              <CatalogueRow place={item} visited={listed.visits.get(item.id)} here={here} order={order} />
+            )
+          }
           contentContainerStyle={{ paddingBottom: 12 }}
           ListHeaderComponent={
             <View className="gap-2 px-4 pb-1 pt-3">

@@ -1,22 +1,15 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText, Heading } from "@/components/ui/AppText";
+import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page } from "@/components/ui/ScreenFrame";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
-import { rowsOf, totalOf, type VisitSelection, type YearCount } from "@/models/visits/visitList";
+import { rowsOf, totalOf, type VisitSelection } from "@/models/visits/visitList";
 import { countOf } from "@/models/wording";
 import { VisitRow } from "./VisitRow";
-
-const YearHeading = ({ year, visits }: YearCount) => (
-  <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-5 pb-1 pt-4">
-    <Heading>{year}</Heading>
-    <AppText tone="muted">{countOf(visits, "visit")}</AppText>
-  </View>
-);
 
 interface Props {
   selection: VisitSelection;
@@ -47,7 +40,7 @@ export function VisitList({ selection, headerFor, empty, onScrolledTo }: Props) 
       data={rowsOf(window.years)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => {
-        if (typeof item !== "number") return <YearHeading {...item} />;
+        if (typeof item !== "number") return <ListHeading title={String(item.year)} count={countOf(item.visits, "visit")} />;
         const visit = window.visits[item - window.start];
         if (!visit) return <View className="mx-4 my-1 h-24 rounded-card bg-line" />;
         return <VisitRow visit={visit} placeName={places.get(visit.placeId)?.name} words={words} achievements={achievements} />;
