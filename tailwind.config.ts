@@ -11,7 +11,7 @@ const variablesOf = (palette: Record<string, string>) =>
   Object.fromEntries(Object.entries(palette).map(([tone, colour]) => [`--tone-${tone}`, colour]));
 
 export default {
-  content: ["./app/**/*.tsx", "./lib/**/*.tsx"],
+  content: ["./app/**/*.tsx", "./lib/**/*.tsx", "./lib/screens/map/*.ts"],
   presets: [createRequire(__filename)("nativewind/preset")],
   // The variables below follow the system. "media" crashes NativeWind's web development page.
   darkMode: "class",

@@ -29,3 +29,11 @@ export function pinMarkup(category: keyof typeof PIN_COLOURS, visited: boolean) 
     `<g transform="translate(6.5 5.5) scale(.625)">${glyphMarkup(category, mark)}</g></svg>`
   );
 }
+
+export const clusterBox = (label: string) => ({ width: Math.max(44, 16 + 9 * label.length), height: 44 });
+
+/** Hollow once any of its places is visited, as a pin is. */
+export function clusterColours(anyVisited: boolean) {
+  const { card, emphasis } = PALETTES.light;
+  return anyVisited ? { body: card, mark: emphasis } : { body: emphasis, mark: card };
+}

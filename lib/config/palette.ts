@@ -72,7 +72,7 @@ const dark: Record<Tone, string> = {
 
 export const PALETTES = { light, dark };
 
-/** Pins lie on a light map in both modes. */
+/** The same in both modes: every pin has a white edge or body. */
 export const PIN_COLOURS = { temple: "#1D4FA8", historic: "#9A4A1B", visitors_center: "#1B7359" };
 
 export const FONTS = { body: "Inter_400Regular", strong: "Inter_600SemiBold" };

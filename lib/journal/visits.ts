@@ -6,6 +6,7 @@ import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/v
 import { scopeOf } from "@/models/achievements/crossings";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
+import type { OwnCategory } from "@/models/places/place";
 import { ordinancesAt, problemWithDate, problemWithLength, visitSchema, type StoredVisit, type Visit } from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
@@ -14,7 +15,7 @@ import { discardPhotos } from "./photos";
 /** `changed` holds each changed visit as it was and as it is. */
 async function reevaluateFor(sql: Sql, changed: (Visit | null)[]) {
   const visits = changed.filter((visit) => visit !== null);
-  const categories = [];
+  const categories: (OwnCategory | undefined)[] = [];
   for (const placeId of new Set(visits.map((visit) => visit.placeId))) categories.push(await selectCategory(sql, placeId));
   return reevaluate(sql, scopeOf(visits, categories));
 }

@@ -1,8 +1,10 @@
-import { memo, useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 import MapView, { Callout, Marker, PROVIDER_GOOGLE } from "react-native-maps";
+import { clusterBox, clusterColours } from "@/config/drawings";
 import { FONTS, PALETTES } from "@/config/palette";
-import type { Camera, Pin } from "@/models/places/mapView";
+import type { Cluster, Pin } from "@/models/places/clusters";
+import type { Camera } from "@/models/places/mapView";
 import type { CanvasProps } from "./canvasProps";
 
 // Images, because views inside a marker can come out blank on Android and `pinColor` cannot be hollow.
@@ -23,13 +25,14 @@ const toNative = ({ lat, lon, zoom }: Camera) => ({ center: { latitude: lat, lon
 
 // The callout's bubble is white in both modes.
 const styles = StyleSheet.create({
+  badge: { alignItems: "center", justifyContent: "center", borderRadius: 22, borderWidth: 2 },
   callout: { width: 220, padding: 4, gap: 2 },
   name: { fontFamily: FONTS.strong, fontSize: 17, color: PALETTES.light.ink },
   caption: { fontFamily: FONTS.body, fontSize: 15, color: PALETTES.light.muted },
   link: { fontFamily: FONTS.strong, fontSize: 15, color: PALETTES.light.emphasis },
 });
 
-const PlacePin = memo(function PlacePin({ id, name, caption, category, visited, lat, lon, onOpen }: Pin & Pick<CanvasProps, "onOpen">) {
+function PlacePin({ id, name, caption, category, visited, lat, lon, onOpen }: Pin & Pick<CanvasProps, "onOpen">) {
   return (
     <Marker
       identifier={id}
@@ -48,9 +51,36 @@ const PlacePin = memo(function PlacePin({ id, name, caption, category, visited, 
       </Callout>
     </Marker>
   );
-});
+}
 
-export function MapCanvas({ ref, pins, here, initialCamera, onCameraChange, onOpen }: CanvasProps) {
+/** Long enough for the map to take its picture of a marker's view. Until then it redraws the marker at every frame. */
+const SNAPSHOT_MS = 1000;
+
+function ClusterBadge({ cluster, onOpen }: { cluster: Cluster; onOpen: CanvasProps["onOpenCluster"] }) {
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), SNAPSHOT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const { body, mark } = clusterColours(cluster.anyVisited);
+  return (
+    <Marker
+      accessibilityLabel={cluster.caption}
+      coordinate={{ latitude: cluster.lat, longitude: cluster.lon }}
+      anchor={{ x: 0.5, y: 0.5 }}
+      tracksViewChanges={!drawn}
+      onPress={() => onOpen(cluster)}
+    >
+      <View collapsable={false} style={[styles.badge, clusterBox(cluster.label), { backgroundColor: body, borderColor: mark }]}>
+        <Text allowFontScaling={false} style={[styles.link, { color: mark }]}>
+          {cluster.label}
+        </Text>
+      </View>
+    </Marker>
+  );
+}
+
+export function MapCanvas({ ref, markers, here, initialCamera, onCameraChange, onOpen, onOpenCluster }: CanvasProps) {
   const map = useRef<MapView>(null);
   const ready = useRef(false);
 
@@ -76,13 +106,18 @@ export function MapCanvas({ ref, pins, here, initialCamera, onCameraChange, onOp
       onRegionChangeComplete={() => void reportCamera().catch(console.warn)}
       showsUserLocation={here !== null}
       showsMyLocationButton={false}
+      moveOnMarkerPress={false}
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      {pins.map((pin) => (
-        <PlacePin key={pin.id} {...pin} onOpen={onOpen} />
-      ))}
+      {markers.map((marker) =>
+        "clusterId" in marker ? (
+          <ClusterBadge key={`${marker.clusterId} ${marker.label}`} cluster={marker} onOpen={onOpenCluster} />
+        ) : (
+          <PlacePin key={marker.id} {...marker} onOpen={onOpen} />
+        )
+      )}
     </MapView>
   );
 }

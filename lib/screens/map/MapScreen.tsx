@@ -1,8 +1,10 @@
 import { router } from "expo-router";
-import { useMemo, useRef, useState } from "react";
-import { Platform, View } from "react-native";
+import { useRef, useState } from "react";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { Button, IconButton } from "@/components/ui/Button";
+import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
+import { AppText } from "@/components/ui/AppText";
+import { BandButton, Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { buildSettings } from "@/config/build";
@@ -10,24 +12,40 @@ import { FLOATING_SHADOW } from "@/config/palette";
 import { placeRoute } from "@/hooks/routes";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { cameraOn, pinsFor, type Pin } from "@/models/places/mapView";
+import { clusterPlaces, type Cluster } from "@/models/places/clusters";
+import { cameraOn } from "@/models/places/mapView";
+import type { Place } from "@/models/places/place";
+import { describeFilter, filterPlaces } from "@/models/places/placeList";
+import { usePlaceListStore } from "@/stores/placeListStore";
 import { useCameraStore, rememberCamera } from "@/stores/cameraStore";
 import { showToast } from "@/stores/toastStore";
 import type { CanvasHandle } from "./canvasProps";
 import { Legend } from "./Legend";
 import { MapCanvas } from "./MapCanvas";
+import { SameSpotSheet } from "./SameSpotSheet";
 
 const openPlace = (id: string) => router.navigate(placeRoute(id));
 
-function PinnedMap({ pins }: { pins: Pin[] }) {
+function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> }) {
   const { here, ask } = useLocationStatus();
-  const [initialCamera] = useState(() => useCameraStore.getState().camera);
+  const camera = useCameraStore((state) => state.camera);
+  const [initialCamera] = useState(camera);
+  const markers = clusters.inView(camera, useWindowDimensions());
+  const [onOneSpot, setOnOneSpot] = useState<Place[]>([]);
+  const [choosing, setChoosing] = useState(false);
   const canvas = useRef<CanvasHandle>(null);
   const animated = !useReducedMotion();
 
+  function openCluster(cluster: Cluster) {
+    const opened = clusters.open(cluster);
+    if (opened.camera) return canvas.current?.moveTo(opened.camera, animated);
+    setOnOneSpot(opened.places);
+    setChoosing(true);
+  }
+
   async function locate() {
     const found = await ask();
-    if (found.state === "known") canvas.current?.moveTo(cameraOn(found.point, useCameraStore.getState().camera), animated);
+    if (found.state === "known") canvas.current?.moveTo(cameraOn(found.point, camera), animated);
     else if (found.state === "no-fix") showToast("Your location could not be found. Check that location is turned on.");
     else showToast("Allow location for this app to see where you are on the map.");
   }
@@ -35,7 +53,15 @@ function PinnedMap({ pins }: { pins: Pin[] }) {
   return (
     <>
       <View className="flex-1">
-        <MapCanvas ref={canvas} pins={pins} here={here} initialCamera={initialCamera} onCameraChange={rememberCamera} onOpen={openPlace} />
+        <MapCanvas
+          ref={canvas}
+          markers={markers}
+          onOpenCluster={openCluster}
+          here={here}
+          initialCamera={initialCamera}
+          onCameraChange={rememberCamera}
+          onOpen={openPlace}
+        />
         <IconButton
           label="Show my location"
           icon="locate"
@@ -46,24 +72,37 @@ function PinnedMap({ pins }: { pins: Pin[] }) {
         />
       </View>
       <Legend />
+      <SameSpotSheet places={onOneSpot} open={choosing} onClose={() => setChoosing(false)} onPick={openPlace} />
     </>
   );
-}
-
-function PlacesMap() {
-  const listed = useListedPlaces();
-  const pins = useMemo(() => (listed ? pinsFor(listed.places, listed.visits) : null), [listed]);
-  // Android's map mixes up pins that come or go while its tab is hidden, so another set of places gets a new map.
-  return pins && <PinnedMap key={pins.map(({ id }) => id).join()} pins={pins} />;
 }
 
 export function MapScreen() {
   // Google's map crashes Android when it is mounted without a key.
   const available = Platform.OS === "web" || buildSettings().hasMapKey?.[Platform.OS];
+  const listed = useListedPlaces();
+  const { categories, statuses, visited } = usePlaceListStore();
+  const filter = { categories, statuses, visited };
+  const [filtering, setFiltering] = useState(false);
+  const places = listed ? filterPlaces(listed.places, filter, listed.visits).filter((place) => !place.own) : [];
+  const clusters = listed && clusterPlaces(places, listed.visits);
+  const description = describeFilter(filter).join(" · ");
+
   return (
-    <ScreenFrame title="Map">
+    <ScreenFrame
+      title="Map"
+      controls={available && <BandButton label="Filter" icon="funnel-outline" onPress={() => setFiltering(true)} />}
+      toolbar={
+        description !== "" && (
+          <AppText kind="label" tone="on-band">
+            {description}
+          </AppText>
+        )
+      }
+    >
+      <PlaceFilterSheet open={filtering} onClose={() => setFiltering(false)} matches={places.length} />
       {available ? (
-        <PlacesMap />
+        clusters && <PlacesMap clusters={clusters} />
       ) : (
         <Page>
           <EmptyState

@@ -1,6 +1,7 @@
 import type { Ref } from "react";
 import type { Point } from "@/models/geo";
-import type { Camera, Pin } from "@/models/places/mapView";
+import type { Cluster, Pin } from "@/models/places/clusters";
+import type { Camera } from "@/models/places/mapView";
 
 export interface CanvasHandle {
   moveTo: (camera: Camera, animated: boolean) => void;
@@ -9,10 +10,11 @@ export interface CanvasHandle {
 /** What the phone's map and the browser's have in common. */
 export interface CanvasProps {
   ref: Ref<CanvasHandle>;
-  pins: Pin[];
+  markers: (Pin | Cluster)[];
   here: Point | null;
   /** Read once, when the map is created. */
   initialCamera: Camera;
   onCameraChange: (camera: Camera) => void;
+  onOpenCluster: (cluster: Cluster) => void;
   onOpen: (placeId: string) => void;
 }

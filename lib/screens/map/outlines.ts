@@ -1,4 +1,6 @@
-import { feature } from "topojson-client";
+import * as Leaflet from "leaflet";
+import { feature, mesh } from "topojson-client";
+import states from "us-atlas/states-10m.json";
 import world from "world-atlas/countries-110m.json";
 
 type Topology = Parameters<typeof feature>[0];
@@ -9,13 +11,52 @@ function unwrap(ring: GeoJSON.Position[]) {
   return ring.map(([lon = 0, lat = 0]): [number, number] => [lat, crosses && lon < 0 ? lon + 360 : lon]);
 }
 
-/** The rings of Natural Earth's country outlines. */
-export function countryOutlines() {
-  const { features } = feature(world as unknown as Topology, "countries") as unknown as GeoJSON.FeatureCollection<
-    GeoJSON.Polygon | GeoJSON.MultiPolygon
-  >;
+function regionsIn(atlas: unknown, layer: string) {
+  const { features } = feature(atlas as Topology, layer) as unknown as GeoJSON.FeatureCollection<GeoJSON.Polygon | GeoJSON.MultiPolygon>;
   return features
     .filter(({ properties }) => properties?.name !== "Antarctica")
-    .flatMap(({ geometry }) => (geometry.type === "Polygon" ? geometry.coordinates : geometry.coordinates.flat()))
-    .map(unwrap);
+    .map(({ geometry, properties }) => ({
+      name: String(properties?.name),
+      rings: (geometry.type === "Polygon" ? geometry.coordinates : geometry.coordinates.flat()).map(unwrap),
+    }));
+}
+
+/** The rings of Natural Earth's country outlines. */
+export const countryOutlines = () => regionsIn(world, "countries").flatMap(({ rings }) => rings);
+
+/** The borders between the states of the USA. */
+export const stateLines = () =>
+  mesh(states as unknown as Topology, states.objects.states as Parameters<typeof mesh>[1], (one, other) => one !== other).coordinates.map(
+    unwrap
+  );
+
+const NAMES_FROM_ZOOM = 5;
+
+function nameLayer({ name, rings }: ReturnType<typeof regionsIn>[number]) {
+  const mainland = rings.reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
+  const label = Leaflet.DomUtil.create("div", "text-center font-regular text-[14px] text-muted");
+  Object.assign(label, { textContent: name, ariaHidden: "true" });
+  const icon = Leaflet.divIcon({ html: label, className: "", iconSize: [160, 20] });
+  return Leaflet.marker(Leaflet.PolyUtil.polygonCenter(mainland, Leaflet.CRS.EPSG3857), {
+    icon,
+    interactive: false,
+    keyboard: false,
+    pane: "shadowPane",
+  });
+}
+
+/** Names the countries and states whenever the map is close enough to have room for them. */
+export function showNames(map: Leaflet.Map) {
+  let names: Leaflet.LayerGroup | undefined;
+  function update() {
+    if (map.getZoom() < NAMES_FROM_ZOOM) return void names?.remove();
+    names ??= Leaflet.layerGroup(
+      [...regionsIn(world, "countries").filter(({ name }) => !name.startsWith("United States")), ...regionsIn(states, "states")].map(
+        nameLayer
+      )
+    );
+    names.addTo(map);
+  }
+  map.on("zoomend", update);
+  update();
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { BandButton, Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SearchField } from "@/components/ui/SearchField";
+import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";

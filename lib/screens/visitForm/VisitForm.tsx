@@ -8,7 +8,7 @@ import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { recordRoute } from "@/hooks/routes";
 import { useSpoken } from "@/hooks/useSpoken";
 import { useRecentlyEntered } from "@/hooks/visits/useVisits";
-import { longestAllowed, type Visit } from "@/models/visits/visit";
+import type { Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 import { WaitingScreen } from "../WaitingScreen";
 import { DateCard } from "./DateCard";
