@@ -14,19 +14,17 @@ const fir = (x: number, height: number) => `M${x} ${86 - height}l${height / 4} $
 const LANDSCAPE: Shape[] = [
   ["sky", box(0, 0, 200, 100)],
   ["cloud", "M22 30a6 6 0 0 1 5-9a9 9 0 0 1 17-1a5 5 0 0 1 3 10zM132 36a5 5 0 0 1 4-8a8 8 0 0 1 15-1a4.5 4.5 0 0 1 3 9z"],
-  ["hill", "M0 66L26 47l20 14l22-17l40 26l38-22l22 12l18-9l14 11V100H0z"],
+  ["hill", "M0 66Q34 52 70 64T138 62T200 64V100H0z"],
   ["lawn", "M0 83Q100 75 200 83V100H0z"],
   ["tree", fir(18, 26) + fir(32, 34) + fir(56, 22) + fir(144, 22) + fir(168, 32) + fir(183, 24)],
 ];
 
-/** For jails, graves and monuments: an even sky, and no mountains. */
+/** For jails, graves and monuments: an even sky, and no clouds or trees. */
 const QUIET_LANDSCAPE: Shape[] = [
   ["haze", box(0, 0, 200, 100)],
   ["hill", "M0 76Q50 66 100 74T200 72V100H0z"],
   ["heath", "M0 84Q100 79 200 84V100H0z"],
 ];
-
-const TEMPLE_SPIRE = "M100 8l3 24h2.5v10H110v8h5v7H85v-7h5v-8h4.5V32H97z";
 
 const SUBJECTS: Record<string, Shape[]> = {
   temple: [
@@ -46,9 +44,9 @@ const SUBJECTS: Record<string, Shape[]> = {
     ["pane", boxes([71, 83, 95, 107, 119], 63, 10, 20) + disc(100, 45, 4)],
   ],
   announced: [
-    ["cloud", TEMPLE_SPIRE + box(66, 57, 68, 24)],
-    ["timber", boxes([64, 135], 76, 1.5, 14) + boxes([90, 108], 78, 2, 14) + box(64, 81, 72, 0.6)],
-    ["roof", box(86, 69, 28, 14)],
+    ["timber", boxes([64, 135], 80, 1.5, 10) + boxes([85, 112], 70, 3, 20) + box(64, 83, 72, 0.6)],
+    ["roof", box(79, 44, 42, 31)],
+    ["stone", "M100 47l1.6 10h1.4v4h2v3h7v7H88v-7h7v-3h2v-4h1.4z"],
   ],
   construction: [
     ["stone", box(63, 66, 62, 20)],

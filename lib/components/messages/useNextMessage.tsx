@@ -17,7 +17,7 @@ export interface Message {
 
 const CARD_READ_MS = 2000;
 
-/** Forms, and the screen that a quick action passes through. */
+/** Forms, a restore, and the screen that a quick action passes through. */
 const BUSY_SCREEN = /^\/(record$|restore$|visit\/|quick\/)/;
 
 /** The most pressing of the messages that may show on this screen. */
@@ -40,13 +40,15 @@ export function useNextMessage(pathname: string): Message | null {
     };
   }
 
-  if (announcement.achievements.length > 0 && !busy) {
+  if (busy) return null;
+
+  if (announcement.achievements.length > 0) {
     const { achievements, dismiss } = announcement;
     const content = <UnlockCard achievements={achievements} onDismiss={dismiss} />;
     return { key: achievements.map(({ id }) => id).join(), content, dismiss, readAfterMs: CARD_READ_MS };
   }
 
-  if (metGoals.length > 0 && !busy) {
+  if (metGoals.length > 0) {
     const content = <GoalMetCard goals={metGoals} onDismiss={dismissMetGoals} />;
     return { key: "goals", content, dismiss: dismissMetGoals, readAfterMs: CARD_READ_MS };
   }

@@ -23,7 +23,7 @@ export interface Cluster extends Point {
 
 /** Both maps draw the world this many points wide at zoom 0. */
 const WORLD_POINTS = 256;
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 62;
 /** Places that are still together at this zoom are on one spot, and are offered as a list. */
 export const CLOSEST_ZOOM = 18;
 

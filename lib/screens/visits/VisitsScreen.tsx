@@ -11,6 +11,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { recordRoute } from "@/hooks/routes";
+import { useLargeText } from "@/hooks/useAppearance";
 import { useChosenPeriod } from "@/hooks/useChosenPeriod";
 import { useVisitSelection } from "@/hooks/visits/useVisitList";
 import { useVisitsPerYear } from "@/hooks/visits/useVisits";
@@ -45,12 +46,15 @@ function Journal({ years }: { years: number[] }) {
   const options: Period[] = ["overall", ...years];
   const [period, setPeriod] = useChosenPeriod(options, "overall");
   const selection = useVisitSelection(period);
+  const largeText = useLargeText();
   const topmost = useRef(0);
   const read = () => router.navigate({ pathname: "/read", params: { period, position: topmost.current } });
 
   const controls = (
     <View className="flex-row gap-2">
-      {years.length > 1 && <YearPicker options={options} value={period} onChange={setPeriod} overallName="All years" />}
+      {years.length > 1 && (
+        <YearPicker options={options} value={period} onChange={setPeriod} overallName={largeText ? "All" : "All years"} />
+      )}
       <BandButton label="Read" icon="book-outline" onPress={read} />
     </View>
   );
