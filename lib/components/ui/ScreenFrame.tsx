@@ -64,7 +64,13 @@ export function ScreenFrame({ title, stacked, controls, toolbar, footer, childre
 
 /** Scrolls, and keeps a focused field above the keyboard. */
 export const FormScrollView = ({ children }: { children: ReactNode }) => (
-  <KeyboardAwareScrollView testID="page" mode="layout" bottomOffset={use(FooterHeight) + FIELD_MARGIN} keyboardShouldPersistTaps="handled">
+  <KeyboardAwareScrollView
+    testID="page"
+    tabIndex={0}
+    mode="layout"
+    bottomOffset={use(FooterHeight) + FIELD_MARGIN}
+    keyboardShouldPersistTaps="handled"
+  >
     {children}
   </KeyboardAwareScrollView>
 );

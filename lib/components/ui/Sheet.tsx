@@ -70,9 +70,7 @@ export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, foote
             children
           ) : (
             <FormScrollView>
-              <View tabIndex={footer ? 0 : undefined} className="gap-3 px-4 pb-5">
-                {children}
-              </View>
+              <View className="gap-3 px-4 pb-5">{children}</View>
             </FormScrollView>
           )}
           {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}

@@ -20,17 +20,19 @@ function closenessOf(place: Place, words: string[]) {
 
 const STATUS_RANKS = { operating: 0, historic: 0, construction: 1, announced: 2 };
 
-/** A whole name comes first, then temples before sites, the closer name, and dedicated before announced. Ties keep their order. */
+/** A whole name comes first, then temples before sites, dedicated before announced, and the closer name. Ties keep their order. */
 function bestFirst<Kind extends Place>(places: Kind[], words: string[]) {
   function rankOf(place: Place) {
     const closeness = closenessOf(place, words);
     const byCurrentName = includesAll(words, wordsOfPlace(place).shortNames[0] ?? []);
-    const digits = [closeness > 0, place.category !== "temple", closeness, place.own ? 0 : STATUS_RANKS[place.status], !byCurrentName];
-    return digits.reduce<number>((rank, digit) => rank * 10 + Number(digit), 0);
+    const status = place.own ? 0 : STATUS_RANKS[place.status];
+    const digits = [closeness > 0, place.category !== "temple", closeness > 1, status, closeness, !byCurrentName];
+    // "The Hawaii temple" means the first that was built there.
+    return digits.map(Number).join("") + ((!place.own && place.dedicationDate) || "never");
   }
   return places
     .map((place) => ({ place, rank: rankOf(place) }))
-    .sort((a, b) => a.rank - b.rank)
+    .sort((a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank))
     .map(({ place }) => place);
 }
 

@@ -23,6 +23,7 @@ const USUAL_FORMS = new Map(
     okc: "oklahoma city",
     kc: "kansas city",
     philly: "philadelphia",
+    joburg: "johannesburg",
     abq: "albuquerque",
     usa: "united states",
     uk: "united kingdom",
@@ -39,6 +40,8 @@ const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
 /** Without case, accents, punctuation, possessives or filler, unless filler is all there is. "D.C." is one word. */
 export function wordsOf(text: string) {
   const plain = sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/\. ?/g, "")));
+  // Within a longer name, it is Spanish.
+  if (/^(the )?la( temple)?$/.test(plain)) return ["los", "angeles"];
   const words = plain === "" ? [] : plain.split(" ").flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word);
   const telling = words.filter((word) => !FILLER.has(word));
   return telling.length > 0 ? telling : words;
