@@ -46,6 +46,7 @@ test("orders ignore accents, settle ties by name, and put unknowns last", () => 
 test("distance is along the globe, across the date line too", () => {
   expect(haversineKm({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111.195, 2);
   expect([formatDistance(1.609344, "mi"), formatDistance(12345.6, "km")]).toEqual(["1.0 mi", "12,346 km"]);
+  expect([formatDistance(0.0734, "mi"), formatDistance(0.0734, "km")]).toEqual(["240 ft", "70 m"]);
 });
 
 test("only web links and plain numbers are opened", () => {

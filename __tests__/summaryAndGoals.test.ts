@@ -15,6 +15,13 @@ beforeEach(async () => {
 
 test("a year counts its own visits, and each place once", async () => {
   expect(await summary(2020)).toEqual({
+    templeVisits: 2,
+    minutesServed: 0,
+    mostVisited: [
+      { id: "t1", name: "Place t1", visits: 2 },
+      { id: "h1", name: "Place h1", visits: 1 },
+    ],
+    overTime: [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1].map((visits) => ({ date: expect.stringMatching(/^2020-/), visits })),
     period: 2020,
     visits: 3,
     places: [

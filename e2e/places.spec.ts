@@ -59,7 +59,7 @@ test("check 5: Size is largest first with unknowns last, and only for Temples", 
   await sort(app, "Dedication date");
   await expect.poll(async () => (await names(app))[0]).toBe("São Paulo Brazil Temple");
   await filter(app, page, ["Historical sites"]);
-  await expect(page.getByTestId("place-count")).toContainText("Alphabetical");
+  await expect(page.getByTestId("place-count")).toContainText("Best match first");
 });
 
 test("check 6: with location denied, Nearest is disabled with its hint, and quick actions fall back", async ({ app, page }) => {
@@ -194,4 +194,24 @@ test("photos are requested only after the offer is accepted, and only from the C
   expect(outside.filter((url) => !/^https:\/\/(\w+\.)?churchofjesuschrist\.org\//.test(url))).toEqual([]);
   await expect(app.rows("place-row").first().locator("svg")).toBeVisible();
   await app.expectAccessible();
+});
+
+test("search leads with the temple, a site tells its story and its neighbours, and closure shows wherever a place does", async ({
+  app,
+  page,
+}) => {
+  await app.seed([{ place: "salt-lake-temple", date: "1974" }], "/places");
+  await app.fill({ "Search places": "salt lake" });
+  await expect.poll(async () => (await app.rowTexts("place-row"))[0]).toMatch(/^Salt Lake Temple.*Utah.*Temporarily closed/s);
+  await app.tap("Clear search");
+  await filter(app, page, ["Temporarily closed"]);
+  await sort(app, "Country");
+  const closedAtHome = catalogue.places.filter(({ closed, country }) => closed && country === "United States");
+  await expect(app.text(`1 of ${closedAtHome.length} visited`)).toBeVisible();
+
+  await app.open("/place/carthage-jail");
+  const { about, scripture } = catalogue.places.find(({ id }) => id === "carthage-jail");
+  for (const fact of ["Historical site", about, scripture]) await expect(app.text(fact)).toBeVisible();
+  await app.tap(/^Carthage Jail Visitors.* ft$/);
+  await expect(app.text("Visitors’ center · Operating")).toBeVisible();
 });

@@ -13,7 +13,7 @@ test("a first visit unlocks its achievement, and all of it survives a reload", a
   await app.dismissCard();
 
   await page.reload();
-  await expect(app.rows("visit-row")).toContainText(/St. George Utah Temple.*6 January 2027.*1 endowment.*First temple visit/s);
+  await expect(app.rows("visit-row")).toContainText(/6 January 2027.*St. George Utah Temple.*1 endowment.*First temple visit/s);
   await app.open("/achievements");
   await expect(page.getByTestId("tile-visits-1")).toContainText("St. George Utah Temple");
 });
@@ -89,7 +89,7 @@ test("leaving a changed form asks first, by either back button, and an unchanged
 
 test("the picker offers recent places first, and moving off a temple asks before clearing its ordinances", async ({ app }) => {
   await app.seed([{ id: "a", place: MANTI, date: "2020-05-05", ordinances: { sealing: 3 } }, ...yearlyVisits(1, LOGAN)], "/visits");
-  await app.button(/^Manti/).click();
+  await app.visit("Manti").click();
   await app.button(/Change place/).click();
   await expect.poll(async () => (await app.rowTexts("place-choice")).slice(0, 3).join()).toMatch(/^Manti.*Logan.*Aba/s);
   await app.pickPlace("sacred grove", "Sacred Grove");
@@ -162,7 +162,8 @@ test("a photo is scaled, survives a reload, and its file goes when it is replace
   await choosePhoto(page, 600);
   await expect.poll(shownWidth).toBe(600);
   await app.save();
-  expect(await storedPhotos(page)).toEqual([expect.not.stringContaining(first)]);
+  // The new photo, and its thumbnail.
+  await expect.poll(() => storedPhotos(page)).toEqual(Array(2).fill(expect.not.stringContaining(first)));
 
   await app.rows("visit-row").click();
   await app.deleteOpenVisit();

@@ -143,7 +143,7 @@ test("the browser is asked to keep the journal at the first save", async ({ app,
 });
 
 test("the app opens after a first launch that had room for only one of SQLite's files", async ({ app, page }) => {
-  await page.goto("/favicon.ico");
+  await page.goto("/metadata.json");
   await page.evaluate(async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite", { create: true });
     await pool.getFileHandle("only", { create: true });

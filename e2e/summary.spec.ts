@@ -65,19 +65,23 @@ test("goals are added once per type, changed, made primary and removed", async (
   await expect(primary("visits")).toBeChecked();
 });
 
-test("the year picker holds this year, the years with visits, and Overall", async ({ app, page }) => {
+test("the year picker holds this year and last, the years with visits, and Overall", async ({ app, page }) => {
   await app.seed([
     { place: MANTI, date: "2006-03-11", ordinances: { baptism: 5 } },
     { place: LOGAN, date: "2019-12-31", ordinances: { baptism: 2 } },
   ]);
   await app.tap("Year: 2027");
-  await expect(page.getByRole("radio")).toHaveText([/Overall/, /2027/, /2019/, /2006/]);
+  await expect(page.getByRole("radio")).toHaveText([/Overall/, /2027/, /2026/, /2019/, /2006/]);
   await app.finishSheet(app.radio("2006"));
   await expect(app.figure("Baptisms: 5")).toBeVisible();
   await expect(app.heading("Goals for 2006")).toBeVisible();
   await app.tap("Year: 2006");
   await app.finishSheet(app.radio("Overall"));
   await expect(app.figure("Baptisms: 7")).toBeVisible();
+  await expect(page.getByTestId("year-figure")).toContainText("2temple visits overall7 ordinances");
+  await expect(page.getByRole("img", { name: "2006: 1, 2019: 1" })).toBeVisible();
+  await app.tap("As a list");
+  await expect(app.figure("2019: 1")).toBeVisible();
   await expect(app.heading("Goals for 2027")).toBeVisible();
 });
 
@@ -92,4 +96,17 @@ test("tapping the quote goes through all 50 without a repeat", async ({ app, pag
     await expect(quote).not.toHaveText(text);
   }
   expect(seen.size).toBe(50);
+});
+
+test("last year's goals return in one tap, say what remains, and have their moment when met", async ({ app, page }) => {
+  await app.seed([{ place: MANTI, date: "2027-01-02" }], "/goals?year=2026");
+  await app.tap("Add a goal");
+  await app.fill({ Target: 2 });
+  await app.finishSheet(app.button("Save goal"));
+  await app.tap("Back");
+  await app.tap("Use my 2026 goals again");
+  await expect(app.text("1 to go")).toBeVisible();
+  await app.tap("Manti again");
+  await app.save();
+  await expect(page.getByTestId("goal-card")).toContainText(/You met your goal.*2 temple visits in 2027/);
 });

@@ -62,8 +62,6 @@ test("an update renames, retires and hides places on open screens, keeps the jou
     [MANTI, LOGAN].map((place) => ({ place, date: "2027-01-02" })),
     "/places"
   );
-  // The launch check must be over, or it would fetch the reply meant for the button.
-  await app.button(OFFLINE).click();
   await app.tab("settings");
   feed.body = "<!doctype html><title>Hotel sign-in</title>";
   await app.tap("Check for place updates");
@@ -87,7 +85,7 @@ test("an update renames, retires and hides places on open screens, keeps the jou
   await expect(app.figure("Temples: 2 / 3")).toBeVisible();
 
   await app.tab("map");
-  await expect(page.locator(".leaflet-marker-icon")).toHaveCount(3);
+  await expect(app.button("2 places, 2 visited")).toBeVisible();
   await app.button(/^<img/).click();
   await app.button(/^<img.*Open details/).click();
   await expect(app.heading(name)).toBeVisible();

@@ -108,3 +108,18 @@ test("if the app is destroyed behind the camera, the next launch offers its form
   expect(storedPhotos()).toEqual(["800x600"]);
   expect(globalThis.asyncItems.get("drafts")).not.toContain("Written");
 });
+
+test("a photo is small in the list and zooms on its page, and its achievement goes to the share sheet as a file", async () => {
+  const app = await openForm();
+  system.pickerResult = pictureOf("4000x3000");
+  await app.press(/Choose photo/);
+  await app.press("Save");
+  await app.tab("visits");
+  expect(storedPhotos()).toEqual(["2048x1536", "360x270"]);
+  await app.press("View");
+  await app.press("Enlarge the photo");
+  await app.press("Close");
+  await app.press(/Share/);
+  await app.press("Share picture");
+  expect(system.shared).toEqual(["file:///cache/picture.png"]);
+});

@@ -31,6 +31,7 @@ export function appOn(page) {
     text: (text, within = page) => shown(within.getByText(text, { exact: typeof text === "string" })),
     heading: (name) => shown(page.getByRole("heading", { name, exact: true })),
     rows: (testId) => shown(page.getByTestId(testId)),
+    visit: (text) => app.rows("visit-row").filter({ hasText: text }),
     figure: (label) => page.getByRole("group", { name: label, exact: true }),
     radio: (name) => page.getByRole("radio", { name, exact: true }),
     field: (name) => shown(page.getByLabel(name, { exact: true })),
