@@ -1,6 +1,6 @@
 import type { Day } from "@/models/calendar";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
-import { byOrdinance, type Ordinances, type StoredVisit } from "@/models/visits/visit";
+import { byOrdinance, isOrdinanceType, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import { searchTextOf } from "@/models/visits/visitSearch";
 import type { Sql } from "../sql";
 
@@ -64,29 +64,31 @@ export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM vis
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
 
-const valueOf = (column: keyof VisitRow) => `value ->> ${COLUMNS.indexOf(column)}`;
+const ROW_VALUES = `((SELECT category FROM places WHERE id = ?), ?, ${COLUMNS.map(() => "?").join(", ")})`;
 
-// "WHERE true" tells SQLite's parser that the ON belongs to the upsert, not to a join.
-const UPSERT_VISITS = `
-  INSERT INTO visits (searchText, category, ${COLUMNS.join(", ")})
-  SELECT value ->> ${COLUMNS.length}, (SELECT category FROM places WHERE places.id = ${valueOf("placeId")}), ${COLUMNS.map(valueOf).join(", ")}
-  FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET searchText = excluded.searchText, category = excluded.category,
+const upsertOf = (rows: number) => `
+  INSERT INTO visits (category, searchText, ${COLUMNS.join(", ")}) VALUES ${Array(rows).fill(ROW_VALUES).join(", ")}
+  ON CONFLICT (id) DO UPDATE SET category = excluded.category, searchText = excluded.searchText,
     ${COLUMNS.flatMap((column) => (CHANGES_ON_EDIT[column] ? `${column} = excluded.${column}` : [])).join(", ")}`;
 
-const VISITS_PER_STATEMENT = 1000;
+function parametersOf(visit: VisitToStore) {
+  const { ordinances, starred } = visit;
+  const cellOf = (column: keyof VisitRow) =>
+    isOrdinanceType(column) ? ordinances[column] : column === "starred" ? Number(starred) : (visit[column] ?? null);
+  return [visit.placeId, searchTextOf(visit), ...COLUMNS.map(cellOf)];
+}
+
+/** Each size is a statement that stays prepared, so there are few. */
+const BATCH_SIZES = [100, 10];
 
 /** Without a `seq`, a new visit is entered after all others. */
 export type VisitToStore = Omit<StoredVisit, "seq"> & { seq?: number };
 
 /** The one way that visits are stored. Adds them in the order given; one whose id is stored already is replaced where it stands. */
 export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
-  for (let start = 0; start < visits.length; start += VISITS_PER_STATEMENT) {
-    const rows = visits.slice(start, start + VISITS_PER_STATEMENT).map((visit) => {
-      const row = { ...visit, ...visit.ordinances };
-      return [...COLUMNS.map((column) => row[column]), searchTextOf(visit)];
-    });
-    await sql.run(UPSERT_VISITS, JSON.stringify(rows));
+  for (let start = 0; start < visits.length;) {
+    const size = BATCH_SIZES.find((rows) => start + rows <= visits.length) ?? 1;
+    await sql.run(upsertOf(size), ...visits.slice(start, (start += size)).flatMap(parametersOf));
   }
 }
 

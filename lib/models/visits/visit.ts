@@ -28,6 +28,8 @@ export const byOrdinance = <Value>(valueOf: (type: OrdinanceType) => Value) =>
 
 export const NO_ORDINANCES = byOrdinance(() => 0);
 
+export const isOrdinanceType = (name: string): name is OrdinanceType => name in NO_ORDINANCES;
+
 const COUNT_RULE = `Enter a whole number from 0 to ${MOST_PER_ORDINANCE}.`;
 export const ordinanceCountSchema = z.int(COUNT_RULE).min(0, COUNT_RULE).max(MOST_PER_ORDINANCE, COUNT_RULE);
 
