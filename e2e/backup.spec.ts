@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { editDatabase, editDatabaseFile } from "../scripts/browserStorage";
-import { appOn, blockOutside, expect, MANTI, test, yearlyVisits } from "./support/app";
+import { blockOutside } from "../scripts/chromium";
+import { appOn, expect, MANTI, test, yearlyVisits } from "./support/app";
 import { chooseFile, downloadBy, importFile, textFile } from "./support/files";
 import { choosePhoto, storedPhotos } from "./support/photos";
 

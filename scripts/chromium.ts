@@ -1,3 +1,4 @@
+import type { BrowserContext } from "@playwright/test";
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
@@ -9,3 +10,10 @@ export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path)),
   args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost", "--disable-quic"],
 };
+
+/** Blocks every request that leaves loopback, and adds its address to `attempts`. */
+export const blockOutside = (context: BrowserContext, attempts: string[] = []) =>
+  context.route(
+    ({ hostname }) => hostname !== "127.0.0.1",
+    (route) => attempts.push(route.request().url()) && route.abort()
+  );

@@ -2,6 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 import catalogue from "../../assets/data/catalogue.json";
 import { editDatabase } from "../../scripts/browserStorage";
+import { blockOutside } from "../../scripts/chromium";
 import { insertVisits } from "../../scripts/sampleJournal";
 
 export { catalogue, expect };
@@ -127,12 +128,6 @@ export function appOn(page) {
   };
   return app;
 }
-
-export const blockOutside = (context, attempts = []) =>
-  context.route(
-    ({ hostname }) => hostname !== "127.0.0.1",
-    (route) => attempts.push(route.request().url()) && route.abort()
-  );
 
 export const test = base.extend({
   now: [NOW, { option: true }],
