@@ -1,6 +1,8 @@
-// The fixture was written by release 1.0.0 and never changes. Every later release must open it whole.
+// Each fixture was written by its release and never changes. Every later release must open it whole.
 import { readFileSync } from "node:fs";
-import settings from "./fixtures/release-1/settings.json";
+import settings1 from "./fixtures/release-1/settings.json";
+import settings2 from "./fixtures/release-2/settings.json";
+import { previewImport, restoreFrom } from "./support/files";
 import { eraseDevice, failEveryStatement, outcomeOf, restart, rowsOf } from "./support/journal";
 
 test("release 1's journal opens whole", async () => {
@@ -39,13 +41,39 @@ test("the migration keeps every link, and a failure at any of its statements lea
   expect(rowsOf("achievements")).toEqual(unlocks);
 });
 
+test.each(["journal.db", "backup.zip"])("release 2's %s opens whole", async (name) => {
+  const bytes = readFileSync(`${__dirname}/fixtures/release-2/${name}`);
+  await eraseDevice(name === "journal.db" ? bytes : undefined);
+  const app = restart();
+  await app.openJournal();
+  if (name === "backup.zip") await restoreFrom(bytes);
+  expect(await app.takeSnapshot()).toMatchObject({
+    visits: [
+      { id: "sealing", date: "1974", title: "Our sealing", starred: true, notes: 'Mom & Dad <3 "yes" ]]> 😊', photo: expect.any(String) },
+      { id: "shift", date: "1998-06", minutesServed: 270, ordinances: { baptism: 1 } },
+      { id: "own", date: "2006-03-11" },
+      { placeId: "h1", date: "2010-05-06" },
+    ],
+    goals: [{ year: 1998, type: "baptism", target: 20, isPrimary: true }],
+    achievements: [
+      { id: "visits-1", visitId: "sealing", date: "1974", announced: false, kept: false },
+      { id: "baptisms-10", visitId: "shift", announced: true, kept: true },
+    ],
+    places: expect.arrayContaining([expect.objectContaining({ own: true, name: "The old ward house", category: "other" })]),
+  });
+  // That last visit was imported from this row, and then edited.
+  expect((await previewImport("Date,Place\n2010-05-05,Place h1")).alreadyHere).toBe(1);
+});
+
 test.each([
   ["settingsStore", "useSettingsStore", { units: "km", placePhotos: "on", reminderOn: true, reminderDelayMin: 120 }],
   ["placeListStore", "usePlaceListStore", { categories: ["temple"], visited: "visited", order: "size" }],
   ["cameraStore", "useCameraStore", { camera: { lat: 39.27, lon: -111.63, zoom: 9 } }],
-])("release 1's %s opens whole", async (file, name, state) => {
+  ["draftStore", "useDraftStore", { drafts: [{ placeId: "t1", notes: "Half a thought" }] }],
+  ["backupStore", "useBackupStore", { lastBackupAt: "2027-01-06T17:00:00.000Z" }],
+])("a released %s opens whole", async (file, name, state) => {
   const { setItem } = jest.requireMock("@react-native-async-storage/async-storage");
-  for (const [key, value] of Object.entries(settings)) await setItem(key, value);
+  for (const [key, value] of Object.entries({ ...settings1, ...settings2 })) await setItem(key, value);
   const store = jest.requireActual(`@/stores/${file}`)[name];
   await store.load();
   expect(store.getState()).toMatchObject(state);
