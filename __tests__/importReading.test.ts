@@ -122,6 +122,12 @@ test("every row of a table is accounted for, and ignored columns are named", asy
   expect(ignoredColumns).toEqual(["Who"]);
 });
 
+test("a space after each comma changes nothing", async () => {
+  expect(await read('Date, Notes, Place\n2020, "Snow, then sun", Manti')).toEqual(
+    await read('Date,Notes,Place\n2020,"Snow, then sun",Manti')
+  );
+});
+
 test("dates that prove both orders settle nothing", async () => {
   expect((await read("Date,Place\n13/4/2020,Manti\n4/13/2020,Manti\n4/5/2020,Manti")).question.written).toBe("4/5/2020");
 });

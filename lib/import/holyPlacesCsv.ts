@@ -1,7 +1,7 @@
 // Holy Places' CSV is not quite CSV: a name's commas are never quoted, and older versions do not double the quotes in a note.
 import { UserFacingError } from "@/models/errors";
 
-const HEADER = /^\s*holyPlace,type,dateVisited,comments,/;
+const HEADER = /^\s*holyPlace,type,dateVisited,comments,[\w,]*baptisms(,isFavorite)?\n/;
 const START = /^(.*?),([A-Z]|(?=,[^,\n]*,")),([^,\n]*),/;
 const AFTER_NOTE = /"((?:,(?:-?[\d.]*|true|false))*)\s*$/i;
 

@@ -29,7 +29,12 @@ export async function readTable(file: ReadableFile) {
   refuseOver(LARGEST_TABLE_MB, file.size, "This file");
   const text = mendHolyPlacesCsv(createDecoder()(await file.read(0, file.size)).replace(/\r\n?/g, "\n"));
   const { delimiter, index: headerIndex, headings, fields } = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(`${text}\n`, { delimiter, newline: "\n" });
+  // Typed by hand, a table may have a space after each delimiter, which would hide a quote that follows.
+  const spaced = headings.slice(1).every((heading) => heading.startsWith(" "));
+  const { data, errors } = Papa.parse<string[]>(`${spaced ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text}\n`, {
+    delimiter,
+    newline: "\n",
+  });
   // A stray quote swallows the rows after it.
   if (errors[0])
     throw new UserFacingError(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed, or the file is cut off there.`);
@@ -41,14 +46,15 @@ export async function readTable(file: ReadableFile) {
     const cells: Row["cells"] = {};
     for (const [column, cell] of written.entries()) {
       const field = fields.get(column);
-      if (field) cells[field] = unguardCell(cell);
+      if (field) cells[field] = unguardCell(spaced ? cell.trimStart() : cell);
       else if (cell.trim() === "") continue;
       // Typed by hand, a last column of notes may have commas and no quotes.
       else if (column >= headings.length && fields.get(headings.length - 1) === "notes") cells.notes += delimiter + cell;
       else ignoredColumns.add(headings[column]?.trim() || `column ${column + 1}`);
     }
     // In Holy Places' short rows, the favorite stands under the hours.
-    if (/^(true|false)$/i.test(cells.minutesServed ?? "")) Object.assign(cells, { starred: cells.minutesServed, minutesServed: "" });
+    if (/^(true|false)$/i.test(cells.minutesServed?.trim() ?? ""))
+      Object.assign(cells, { starred: cells.minutesServed, minutesServed: "" });
     checkRowCount(rows.push({ number: index + 1, cells }));
   }
   return { rows, ignoredColumns: [...ignoredColumns] };
