@@ -41,7 +41,7 @@ export async function selectVisitRange(sql: Sql, selection: VisitSelection, star
 export async function selectVisitWindow(sql: Sql, selection: VisitSelection, start: number, count: number) {
   const years = await selectYearCounts(sql, selection);
   const wanted = Math.min(count, totalOf(years) - start);
-  return { years, start, visits: wanted > 0 ? await selectVisitRange(sql, selection, start, wanted) : [] };
+  return { selection, years, start, visits: wanted > 0 ? await selectVisitRange(sql, selection, start, wanted) : [] };
 }
 
 /** The visit with that id while the selection holds it, and otherwise the one nearest to that position. */

@@ -34,10 +34,10 @@ export function useVisitWindow(selection: VisitSelection) {
 
   function moveTo(position: number) {
     const start = Math.max(0, Math.floor(position / STEP) - 1) * STEP;
-    if (start !== window.start) setWindow({ key, start });
+    setWindow((current) => (current.start === start ? current : { ...current, start }));
   }
 
-  return { key, window: data, moveTo };
+  return { window: data, moveTo };
 }
 
 export const useReadingPage = (selection: VisitSelection, wanted: { id?: string; position: number }) =>

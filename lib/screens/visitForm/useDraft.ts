@@ -22,19 +22,19 @@ export function useDraft(initial: VisitDraft, atRisk: boolean) {
     return () => void forget();
   }, [draft, wanted]);
 
-  return {
-    draft,
-    changed,
-    change(patch: Partial<VisitDraft> | ((current: VisitDraft) => Partial<VisitDraft>)) {
-      if ("photo" in patch) void discardPhotos([draft.photo]);
-      setDraft((current) => ({ ...current, ...(typeof patch === "function" ? patch(current) : patch) }));
-    },
-    /** Once the draft is saved or given up. The form carries on, unchanged, with `next`. */
-    close(next = draft) {
-      void forgetDraft(draft.id);
-      if (draft.photo !== baseline.photo) void discardPhotos([draft.photo]);
-      setBaseline(next);
-      setDraft(next);
-    },
-  };
+  const { photo } = draft;
+  function change(patch: Partial<VisitDraft> | ((current: VisitDraft) => Partial<VisitDraft>)) {
+    if ("photo" in patch) void discardPhotos([photo]);
+    setDraft((current) => ({ ...current, ...(typeof patch === "function" ? patch(current) : patch) }));
+  }
+
+  /** Once the draft is saved or given up. The form carries on, unchanged, with `next`. */
+  function close(next?: VisitDraft) {
+    void forgetDraft(draft.id);
+    if (photo !== baseline.photo) void discardPhotos([photo]);
+    setBaseline(next ?? draft);
+    setDraft(next ?? draft);
+  }
+
+  return { draft, changed, change, close };
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
 import { View } from "react-native";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
@@ -9,22 +9,21 @@ import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
 import { rowsOf, totalOf, type VisitSelection } from "@/models/visits/visitList";
 import { countOf } from "@/models/wording";
+import { SelectionLine } from "./SelectionLine";
 import { VisitRow } from "./VisitRow";
 
 interface Props {
   selection: VisitSelection;
-  headerFor: (total: number) => ReactElement;
-  empty: ReactElement;
   /** Reports the position of the topmost visit in view. */
   onScrolledTo: (position: number) => void;
 }
 
 const AT_ONCE = { minimumViewTime: 0 };
 
-export function VisitList({ selection, headerFor, empty, onScrolledTo }: Props) {
+export function VisitList({ selection, onScrolledTo }: Props) {
   const places = usePlacesById();
   const achievements = useAchievements();
-  const { key, window, moveTo } = useVisitWindow(selection);
+  const { window, moveTo } = useVisitWindow(selection);
   if (!window || !places || !achievements) {
     return (
       <Page>
@@ -33,10 +32,10 @@ export function VisitList({ selection, headerFor, empty, onScrolledTo }: Props) 
     );
   }
 
-  const words = selection.terms.map(({ word }) => word);
+  const words = window.selection.terms.map(({ word }) => word);
   return (
     <LongList
-      scrollResetKey={key}
+      scrollResetKey={JSON.stringify(window.selection)}
       data={rowsOf(window.years)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => {
@@ -52,8 +51,8 @@ export function VisitList({ selection, headerFor, empty, onScrolledTo }: Props) 
         moveTo(position);
         onScrolledTo(position);
       }}
-      ListHeaderComponent={headerFor(totalOf(window.years))}
-      ListEmptyComponent={empty}
+      ListHeaderComponent={<SelectionLine selection={window.selection} total={totalOf(window.years)} />}
+      ListEmptyComponent={<EmptyState icon="search" title="No visits match" message="Try fewer words, or clear the search and filter." />}
       ListFooterComponent={<View className="h-24" />}
     />
   );

@@ -17,7 +17,6 @@ import { useVisitSelection } from "@/hooks/visits/useVisitList";
 import { useVisitsPerYear } from "@/hooks/visits/useVisits";
 import type { Period } from "@/models/calendar";
 import { useVisitListStore } from "@/stores/visitListStore";
-import { SelectionLine } from "./SelectionLine";
 import { VisitFilterSheet } from "./VisitFilterSheet";
 import { VisitList } from "./VisitList";
 
@@ -61,12 +60,7 @@ function Journal({ years }: { years: number[] }) {
 
   return (
     <ScreenFrame title="Visits" controls={controls} toolbar={<Toolbar />}>
-      <VisitList
-        selection={selection}
-        headerFor={(total) => <SelectionLine selection={selection} total={total} />}
-        empty={<EmptyState icon="search" title="No visits match" message="Try fewer words, or clear the search and filter." />}
-        onScrolledTo={(position) => (topmost.current = position)}
-      />
+      <VisitList selection={selection} onScrolledTo={(position) => (topmost.current = position)} />
       <Tappable
         aria-label="Add a visit"
         onPress={record}
