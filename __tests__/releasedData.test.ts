@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs";
 import settings1 from "./fixtures/release-1/settings.json";
 import settings2 from "./fixtures/release-2/settings.json";
-import { previewImport, restoreFrom } from "./support/files";
+import { previewImport, restoreFrom, tools } from "./support/files";
 import { eraseDevice, failEveryStatement, outcomeOf, restart, rowsOf } from "./support/journal";
 
 test("release 1's journal opens whole", async () => {
@@ -39,6 +39,18 @@ test("the migration keeps every link, and a failure at any of its statements lea
   const app = restart();
   expect(await failEveryStatement(() => app.read(async () => undefined))).toBeGreaterThan(app.FORMAT_2.length);
   expect(rowsOf("achievements")).toEqual(unlocks);
+});
+
+test.each(["catalogue", "places", "goals"])("release 1's visits are rescued when a page of %s is destroyed", async (table) => {
+  const bytes = readFileSync(`${__dirname}/fixtures/release-1/journal.db`);
+  await eraseDevice(Buffer.from(bytes));
+  const page = rowsOf("sqlite_schema").find(([, name]) => name === table)[3];
+  await eraseDevice(bytes.fill(0, (page - 1) * 4096, page * 4096));
+  const app = restart();
+  await expect(app.openJournal()).rejects.toThrow("malformed");
+  await tools().rebuildJournal((await tools().findRescue()).snapshot);
+  expect(await app.readAllVisits()).toMatchObject([{ id: "first", photo: "first.jpg" }, { id: "second" }]);
+  expect((await outcomeOf(app)).unlocked["ordinances-100"]).toMatchObject({ date: "2010-05-05" });
 });
 
 test.each(["journal.db", "backup.zip"])("release 2's %s opens whole", async (name) => {

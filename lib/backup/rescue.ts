@@ -1,5 +1,5 @@
-import { selectUnlocks } from "@/db/achievements/unlocks";
-import { read, setDatabaseAside } from "@/db/connection";
+import { selectUnlockRows } from "@/db/achievements/unlocks";
+import { openUnmigrated, read, setDatabaseAside } from "@/db/connection";
 import { selectAllGoals } from "@/db/goals";
 import { selectPlaces } from "@/db/places";
 import { writeRescueCopy } from "@/device/files/rescueFiles";
@@ -10,9 +10,10 @@ import { findRescueCopy } from "./rescueCopy";
 
 /** The damaged database's own visits, if all can still be read. Any other part that cannot is taken from the copy. */
 async function salvage(copy: Snapshot | null) {
+  await openUnmigrated();
   const visits = await readAllVisits();
   const goals = await read(selectAllGoals).catch(() => copy?.goals ?? []);
-  const achievements = await read(selectUnlocks).catch(() => copy?.achievements ?? []);
+  const achievements = await read(selectUnlockRows).catch(() => copy?.achievements ?? []);
   const known = await read(selectPlaces).catch(() => [...(copy?.places ?? []), ...bundledPlaces()]);
   const places = [...placeIdsIn({ visits, achievements })].map(
     (id) => known.find((place) => place.id === id) ?? ({ own: true, id, name: "A place whose name was lost", category: "other" } as const)

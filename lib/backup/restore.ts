@@ -6,7 +6,7 @@ import { newId } from "@/device/ids";
 import { hasPhoto, writePhoto } from "@/device/photos/photoStore";
 import { discardPhotos, expectPhotos } from "@/journal/photos";
 import { mergeSnapshot } from "@/journal/snapshot";
-import { compareVisits } from "@/models/backup/snapshot";
+import { compareVisits, type SnapshotVisit } from "@/models/backup/snapshot";
 import type { ReadableFile } from "@/models/files";
 import { useBackupStore } from "@/stores/backupStore";
 import type { ReportProgress } from "@/utils/progress";
@@ -20,16 +20,17 @@ export async function previewRestore(file: ReadableFile, report: ReportProgress)
   const stored = await read(selectVisitStamps);
   const visits = compareVisits(snapshot.visits, stored);
   // A visit that is here without its photo, as after restoring a damaged copy, gets it back.
-  const lackingPhoto = [];
-  for (const visit of visits.same) {
+  const lackingPhoto = new Set<SnapshotVisit>();
+  for (const visit of [...visits.same, ...visits.older]) {
     const photo = stored.get(visit.id)?.photo;
-    if (photo && !(await hasPhoto(photo))) lackingPhoto.push(visit);
+    if (photo && !(await hasPhoto(photo))) lackingPhoto.add(visit);
   }
 
   const wanted = [...visits.added, ...visits.newer, ...lackingPhoto];
-  /** By visit id. Each gets a new name, so that no name from the file is ever used as a path. */
+  /** By visit id. No name from the file is used, since it would become a path. */
   const photos = new Map<string, { name: string; entry: ZipEntry | null }>();
-  for (const [index, { id, photo }] of wanted.entries()) {
+  for (const [index, visit] of wanted.entries()) {
+    const { id, photo } = visit;
     if (!photo) continue;
     await report(index / wanted.length);
     const found = findPhoto(photo);
@@ -40,7 +41,7 @@ export async function previewRestore(file: ReadableFile, report: ReportProgress)
         )
       : null;
     // A damaged photo never replaces one that is here.
-    const kept = entry ? null : stored.get(id)?.photo;
+    const kept = entry && !lackingPhoto.has(visit) ? null : stored.get(id)?.photo;
     photos.set(id, { name: kept ?? `${newId()}.${photo.endsWith(".webp") ? "webp" : "jpg"}`, entry });
   }
 

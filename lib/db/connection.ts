@@ -4,7 +4,7 @@ import { isDamage } from "@/models/errors";
 import { createEmitter } from "@/utils/emitter";
 import { createQueue } from "@/utils/queue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
-import { migrate } from "./migrations";
+import { migrate, viewAsCurrent } from "./migrations";
 import { inTransaction, sqlOver, type Sql } from "./sql";
 
 const FILE_NAME = "journal.db";
@@ -37,6 +37,14 @@ export const read = <Result>(work: (sql: Sql) => Promise<Result>) =>
   });
 
 export const write = <Result>(work: (sql: Sql) => Promise<Result>) => read((sql) => inTransaction(sql, work));
+
+/** Lets a damaged file be read though it cannot be brought up to date. The only step after that is to set it aside. */
+export const openUnmigrated = () =>
+  enqueue(async () => {
+    if (connection) return;
+    connection = sqlOver(await openDatabaseAsync(FILE_NAME));
+    await viewAsCurrent(connection);
+  });
 
 /** Keeps the file under another name. The next read starts an empty one. */
 export const setDatabaseAside = () =>

@@ -17,6 +17,12 @@ export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "ca
     );
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category });
     await storeOwnPlaces(sql, [place]);
+    const editedAt = new Date().toISOString();
+    if (id)
+      await storeVisits(
+        sql,
+        (await selectVisitsAt(sql, id)).map((visit) => ({ ...visit, editedAt }))
+      );
     await reevaluate(sql);
     return place.id;
   });

@@ -29,24 +29,22 @@ export async function takeSnapshot(): Promise<Snapshot> {
   return { savedAt, visits, goals: await read(selectAllGoals), achievements, places };
 }
 
-/**
- * Adds what the journal lacks, in one commit, and deletes nothing. The visits' photos must be in the store already.
- * A visit that is here unchanged takes the photo that comes with it, if any.
- */
+/** Adds what the journal lacks, in one commit, and deletes nothing. The visits' photos must be in the store already. */
 export const mergeSnapshot = ({ visits, goals, achievements, places }: Snapshot) =>
   commit("places", async (sql) => {
-    const known = new Set((await selectPlaces(sql)).map(({ id }) => id));
-    const missing = places.filter(({ id }) => !known.has(id));
+    const { added, newer } = compareVisits(visits, await selectVisitStamps(sql));
+    // Renaming a place of one's own edits its visits, so the place goes with the later of them.
+    const kept = new Set((await selectPlaces(sql)).map(({ id }) => id));
+    for (const { placeId } of newer) kept.delete(placeId);
     await storeOwnPlaces(
       sql,
-      missing.filter((place) => place.own)
+      places.filter((place) => place.own).filter(({ id }) => !kept.has(id))
     );
     await storeMissingPlaces(
       sql,
-      missing.filter((place) => !place.own)
+      places.filter((place) => !place.own)
     );
-    const { added, newer, same } = compareVisits(visits, await selectVisitStamps(sql));
-    await storeVisits(sql, [...same.filter(({ photo }) => photo), ...newer, ...added]);
+    await storeVisits(sql, [...newer, ...added]);
     await storeMissingGoals(sql, goals);
     await mergeUnlocks(sql, achievements);
     await reevaluate(sql);

@@ -96,3 +96,9 @@ export const selectUnlocks = async (sql: Sql): Promise<Snapshot["achievements"]>
   (await selectAchievements(sql))
     .filter(isUnlocked)
     .map(({ id, kept, unlock: { visitId, date, placeId, announced } }) => ({ id, visitId, date, placeId, announced, kept }));
+
+/** Reads no other table, so it cannot tell which are kept. Re-evaluation will. */
+export async function selectUnlockRows(sql: Sql): Promise<Snapshot["achievements"]> {
+  const rows = await sql.all<Snapshot["achievements"][number]>("SELECT id, visitId, date, placeId, announced FROM achievements");
+  return rows.map((row) => ({ ...row, announced: Boolean(row.announced), kept: false }));
+}

@@ -1,15 +1,21 @@
 import { UserFacingError } from "@/models/errors";
 import { inTransaction, type Sql } from "../sql";
 import { FORMAT_1 } from "./format1";
-import { FORMAT_2 } from "./format2";
+import { FORMAT_1_VIEWS, FORMAT_2 } from "./format2";
 
 /** Entry n is the scripts that take the database from format n to n + 1. A released one never changes; add a file. */
 export const MIGRATIONS = [FORMAT_1, FORMAT_2];
 
+const formatOf = async (sql: Sql) => (await sql.all<{ user_version: number }>("PRAGMA user_version"))[0]?.user_version ?? 0;
+
+/** Without writing to the file. */
+export async function viewAsCurrent(sql: Sql) {
+  if ((await formatOf(sql)) === 1) await sql.exec(FORMAT_1_VIEWS);
+}
+
 /** Foreign keys are off meanwhile: rebuilding a table would fire their `ON DELETE`, and a transaction cannot switch them. */
 export async function migrate(sql: Sql) {
-  const [header] = await sql.all<{ user_version: number }>("PRAGMA user_version");
-  const format = header?.user_version ?? 0;
+  const format = await formatOf(sql);
   if (format > MIGRATIONS.length) {
     throw new UserFacingError("This journal was saved by a newer version of the app. Update the app to open it.");
   }

@@ -56,7 +56,9 @@ export const selectVisitsAfter = async (sql: Sql, seq: number) =>
 
 export const selectVisitStamps = async (sql: Sql) =>
   new Map(
-    (await sql.all<Pick<VisitRow, "id" | "editedAt" | "photo">>("SELECT id, editedAt, photo FROM visits")).map((row) => [row.id, row])
+    (await sql.all<Pick<VisitRow, "id" | "createdAt" | "editedAt" | "photo">>("SELECT id, createdAt, editedAt, photo FROM visits")).map(
+      (row) => [row.id, row]
+    )
   );
 
 export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM visits LIMIT 1")).length > 0;

@@ -69,13 +69,18 @@ export function parseSnapshot(json: string): Snapshot {
 
 export const serializeSnapshot = (snapshot: Snapshot) => JSON.stringify({ ...SNAPSHOT_HEADER, ...snapshot });
 
+type Stamps = Pick<SnapshotVisit, "createdAt" | "editedAt">;
+
+/** Being entered is no edit: importing one file on two phones gives the same visit two times of entry. */
+export const lastEditOf = ({ createdAt, editedAt }: Stamps) => (editedAt === createdAt ? "" : editedAt);
+
 /** Sorts a snapshot's visits by what a merge does with them. Where a visit differs, the later edit wins. */
-export function compareVisits(visits: SnapshotVisit[], stored: Map<string, { editedAt: string }>) {
+export function compareVisits(visits: SnapshotVisit[], stored: Map<string, Stamps>) {
   const groups = { added: [], newer: [], older: [], same: [] } as Record<"added" | "newer" | "older" | "same", SnapshotVisit[]>;
   for (const visit of visits) {
-    const editedAt = stored.get(visit.id)?.editedAt;
-    if (editedAt === undefined) groups.added.push(visit);
-    else groups[visit.editedAt === editedAt ? "same" : visit.editedAt > editedAt ? "newer" : "older"].push(visit);
+    const here = stored.get(visit.id);
+    const [theirs, ours] = [lastEditOf(visit), here && lastEditOf(here)];
+    groups[ours === undefined ? "added" : theirs === ours ? "same" : theirs > ours ? "newer" : "older"].push(visit);
   }
   return groups;
 }
