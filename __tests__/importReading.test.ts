@@ -12,7 +12,7 @@ const TODAY = "2027-01-06";
 const pathOf = (name) => `${__dirname}/fixtures/import-files/${name}`;
 
 async function read(content, order = undefined) {
-  const { rows, ignoredColumns } = await readImportFile(fileOf(content), noProgress);
+  const { rows, ignoredColumns } = await readImportFile(fileOf(content), bundledPlaces, noProgress);
   const { visits, ...rest } = readVisits(rows, bundledPlaces, TODAY, order);
   const shown = visits.map(({ row, place, content: { date, ordinances, minutesServed, starred, notes } }) => ({
     place: place.match?.id ?? null,
@@ -40,7 +40,7 @@ test.each([
   expect(spawnSync(process.execPath, [...command, pathOf(name), ...options], { encoding: "utf8" })).toMatchObject(outcome);
 });
 
-test.each("en-US en-GB es-MX pt-BR fr-FR de-DE it-IT nl-NL sv-SE fi-FI pl-PL ru-RU hu-HU id-ID th-TH zh-CN ja-JP ko-KR".split(" "))(
+test.each("en-US en-GB es-MX pt-BR fr-FR de-DE it-IT nl-NL sv-SE fi-FI es-PE de-AT ru-RU hu-HU id-ID th-TH zh-CN ja-JP ko-KR".split(" "))(
   "a phone's full date in %s is read, in every month",
   (locale) => {
     const days = Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2026, month, 3 + month)));
@@ -62,6 +62,7 @@ test.each([
   ["20260307", "2026-03-07"],
   ["1/1/28", "2028-01-01"],
   ["Jun-05", null],
+  ["June 12-14", null],
   ["7 Machi 2026", null],
   ["Summer 1998", null],
   ["3-5 March 2012", null],
@@ -120,6 +121,22 @@ test("every row of a table is accounted for, and ignored columns are named", asy
     /^4.*future.*5.*“soon”.*6.*no place.*7.*sealing count.*8.*24 hours/
   );
   expect(ignoredColumns).toEqual(["Who"]);
+});
+
+test.each([
+  ['Date,Name,Location\n2020,Sacred Grove,"Palmyra, New York"', { place: "sacred-grove" }, ["Location"]],
+  ["Date,Name,Location\n2020,Ruth Ann Lee,Manti", { place: MANTI.id }, ["Name"]],
+  ["Fecha,Hora,Templo\n15/03/2020,18:30,Madrid", { hours: 0 }, ["Hora"]],
+  ["Date,Temple,Type\n2020,Manti,Endowment", { place: MANTI.id }, ["Type"]],
+  ["日付,神殿\n24/03/07,Tokyo", { date: "2024-03-07" }, []],
+])("a heading's meaning is not taken on trust: %p", async (content, visit, ignoredColumns) => {
+  expect(await read(content)).toMatchObject({ visits: [visit], ignoredColumns });
+});
+
+test("Holy Places' CSV, saved again with a cleared row, loses no visit", async () => {
+  const header = "holyPlace,type,dateVisited,comments,sealings,endowments,initiatories,confirmations,baptisms";
+  const row = 'Manti Utah Temple,T,3/17/20,"a, b",0,1,0,0,0';
+  expect((await read([header, row, ",,,,,,,,", row].join("\r\n"))).visits).toMatchObject([{ notes: "a, b" }, { notes: "a, b" }]);
 });
 
 test("a space after each comma changes nothing", async () => {

@@ -54,6 +54,18 @@ describe("with the bundled places", () => {
     expect(later.added.map(({ row }) => row.number)).toEqual([6, 7]);
   });
 
+  test("another visit at the same place and date is new, even in a file that shares a row", async () => {
+    await importFrom(table("2020-03-15,Draper,0,", "1998,Logan,0,My endowment"));
+    expect((await importFrom(table("2020-03-15,Draper,0,", "1998,Logan,12,Youth trip"))).added).toBe(1);
+  });
+
+  test("an export with photos, after one without, brings only the photos", async () => {
+    const xml = String(fixture("ios-english.xml"));
+    await importFrom(xml.replace(/\/9j\/[^\]]+/, ""));
+    expect((await importFrom(xml)).added).toBe(0);
+    expect((await wholeJournal(app)).visits.at(-1).photo).toBe("2048x1536");
+  });
+
   test("one journal's XML and CSV are the same visits", async () => {
     await importFrom(fixture("ios-english.xml"));
     expect((await previewImport(fixture("ios-us.csv"))).added).toEqual([]);

@@ -18,8 +18,9 @@ async function check() {
 
   const file = await openNodeFile(pathOfArgument(path));
   if (await isZip(file)) throw new Error(`This file is a workbook, or a backup to restore in the app. ${SAVE_AS_CSV}`);
-  const { rows, ignoredColumns } = await readImportFile(file, ignoreProgress);
-  const { question, visits, skipped } = readVisits(rows, bundledPlaces(), today(), answer);
+  const places = bundledPlaces();
+  const { rows, ignoredColumns } = await readImportFile(file, places, ignoreProgress);
+  const { question, visits, skipped } = readVisits(rows, places, today(), answer);
   if (question) throw new Error(`Does the day or month come first in “${question.written}”? Answer with --dates dmy or --dates mdy.`);
 
   for (const { row, place, content } of visits) {

@@ -1,7 +1,9 @@
 import { v5 as uuidFrom } from "uuid";
+import type { SnapshotVisit } from "@/models/backup/snapshot";
 import { sortKeyOf } from "@/models/search";
-import { ORDINANCE_TYPES, type Visit } from "@/models/visits/visit";
+import { describeOrdinances, ORDINANCE_TYPES, type Visit } from "@/models/visits/visit";
 import type { ReadVisit } from "./readVisits";
+import type { Row } from "./rows";
 
 /** Stored ids come from this and from `identify`. With either changed, an old file would import again. */
 const ID_NAMESPACE = "6f1c0a52-7d0e-4c8b-9b57-3e2a18300406";
@@ -24,20 +26,33 @@ function identify(visits: ReadVisit[]) {
 
 export type NewVisit = ReturnType<typeof identify>[number];
 
-/** The file's visits that the journal lacks. Each stored visit answers for one row at most. */
-export function findNewVisits(visits: ReadVisit[], stored: Visit[]) {
-  let rows = identify(visits);
+/** Whether this row could be that imported visit, after an edit to its notes or its counts in the other app. */
+function isEditOf({ place: { match }, content }: NewVisit, visit: Visit) {
+  const sameCounts = describeOrdinances(content.ordinances) === describeOrdinances(visit.ordinances);
+  const sameOpening = visit.notes !== "" && content.notes.startsWith(visit.notes);
+  return (
+    wasImported(visit) &&
+    (match ? match.id === visit.placeId && (sameCounts || sameOpening || content.notes === visit.notes) : sameCounts && sameOpening)
+  );
+}
+
+/** Sorts the file's visits into those that the journal lacks and those that it has. Each stored visit answers for one row at most. */
+export function findNewVisits(visits: ReadVisit[], stored: SnapshotVisit[]) {
+  let added = identify(visits);
+  const known: { row: Row; visit: SnapshotVisit }[] = [];
   const unclaimed = new Set(stored);
 
-  function claim(keyOfStored: (visit: Visit) => string, keyOfRow: (row: NewVisit) => string) {
-    const byKey = new Map<string, Visit[]>();
+  function claim(keyOfStored: (visit: Visit) => string, keyOfRow: (row: NewVisit) => string, fits: typeof isEditOf = () => true) {
+    const byKey = new Map<string, SnapshotVisit[]>();
     for (const visit of unclaimed) {
       const key = keyOfStored(visit);
       if (!byKey.get(key)?.push(visit)) byKey.set(key, [visit]);
     }
-    rows = rows.filter((row) => {
-      const visit = byKey.size > 0 ? byKey.get(keyOfRow(row))?.pop() : undefined;
-      return !(visit && unclaimed.delete(visit));
+    if (byKey.size === 0) return;
+    added = added.filter((incoming) => {
+      const visit = byKey.get(keyOfRow(incoming))?.find((one) => unclaimed.has(one) && fits(incoming, one));
+      if (visit && unclaimed.delete(visit)) known.push({ row: incoming.row, visit });
+      return !visit;
     });
   }
 
@@ -45,16 +60,16 @@ export function findNewVisits(visits: ReadVisit[], stored: Visit[]) {
     ({ id }) => id,
     ({ id }) => id
   );
-  const isLaterExport = rows.length < visits.length;
+  const isLaterExport = known.length > 0;
   claim(
     (visit) => `${visit.placeId}|${contentKeyOf(visit)}`,
     ({ place, content }) => `${place.match?.id}|${contentKeyOf(content)}`
   );
-  // In a later export, a row that stands where an imported one has gone is that visit, edited in the other app.
   if (isLaterExport)
     claim(
-      (visit) => (wasImported(visit) ? `${visit.placeId}|${visit.date}` : ""),
-      ({ place, content }) => `${place.match?.id}|${content.date}`
+      ({ date }) => date,
+      ({ content }) => content.date,
+      isEditOf
     );
-  return rows;
+  return { added, known };
 }

@@ -1,4 +1,5 @@
 // Holy Places' CSV is not quite CSV: a name's commas are never quoted, and older versions do not double the quotes in a note.
+import Papa from "papaparse";
 import { UserFacingError } from "@/models/errors";
 
 const HEADER = /^\s*holyPlace,type,dateVisited,comments,[\w,]*baptisms(,isFavorite)?\n/;
@@ -18,9 +19,15 @@ function partsOf(row: string) {
   return { before: `${/^".*"$/.test(name) ? name : quoted(name)},${type},${date},`, note: rest.slice(0, end.index), after: end[1] };
 }
 
+/** As it is once a spreadsheet program has saved it. */
+function isTrueCsv(text: string) {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: "," });
+  return errors.length === 0 && data.slice(1).every(([, type = ""]) => type.length <= 1);
+}
+
 /** Turns that app's CSV into true CSV. Any other text comes back as it is. */
 export function mendHolyPlacesCsv(text: string) {
-  if (!HEADER.test(text)) return text;
+  if (!HEADER.test(text) || isTrueCsv(text)) return text;
   const lines = text.split("\n");
   const rows: NonNullable<ReturnType<typeof partsOf>>[] = [];
   for (let first = 0, next = 1; next <= lines.length; next++) {

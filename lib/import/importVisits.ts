@@ -5,6 +5,7 @@ import { scalePhoto } from "@/device/photos/scalePhoto";
 import { commitImport } from "@/journal/imports";
 import { addPhoto, discardPhotos } from "@/journal/photos";
 import { readAllVisits } from "@/journal/snapshot";
+import { lastEditOf } from "@/models/backup/snapshot";
 import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
@@ -14,7 +15,7 @@ import { PHOTO_PIXELS } from "@/models/visits/photo";
 import { describeOrdinances } from "@/models/visits/visit";
 import type { ReportProgress } from "@/utils/progress";
 import { findNewVisits, type NewVisit } from "./findNewVisits";
-import { suggestPlaces } from "./matchPlace";
+import { seemsTemple, suggestPlaces } from "./matchPlace";
 import type { DateOrder } from "./readDate";
 import { readImportFile } from "./readFile";
 import { readVisits, type WrittenPlace } from "./readVisits";
@@ -29,16 +30,16 @@ export interface UnmatchedName {
 
 const keyOf = ({ own, name, category }: WrittenPlace) => (own ? `${category}|${name}` : sortKeyOf(name) || name);
 
-function gatherUnmatched(visits: NewVisit[]) {
+function gatherUnmatched(visits: NewVisit[], places: Place[]) {
   const names = new Map<string, UnmatchedName>();
   for (const visit of visits.filter(({ place }) => !place.match)) {
     const { name, category, own } = visit.place;
     const entry = names.get(keyOf(visit.place)) ?? {
-      ownPlace: { own: true, id: newId(), name, category: category ?? "other" },
+      ownPlace: { own: true, id: newId(), name, category: category ?? (seemsTemple(name, places) ? "temple" : "other") },
       doubtful: !own,
       visits: [],
     };
-    if (!category && (/\btemple$/i.test(name) || describeOrdinances(visit.content.ordinances))) entry.ownPlace.category = "temple";
+    if (!category && describeOrdinances(visit.content.ordinances)) entry.ownPlace.category = "temple";
     entry.visits.push(visit);
     names.set(keyOf(visit.place), entry);
   }
@@ -47,24 +48,27 @@ function gatherUnmatched(visits: NewVisit[]) {
 
 /** Reads the file and the journal. Returns the function that works out what importing would do. Writes nothing. */
 export async function openImport(file: ReadableFile, report: ReportProgress) {
-  const { rows, ignoredColumns } = await readImportFile(file, report);
   const stored = await readAllVisits();
   const visited = new Set(stored.map(({ placeId }) => placeId));
   const places = (await read(selectPlaces)).filter((place) => visited.has(place.id) || isInCatalogue(place));
+  const { rows, ignoredColumns } = await readImportFile(file, places, report);
 
   return (answer?: DateOrder) => {
     const { question, visits, skipped } = readVisits(rows, places, today(), answer);
-    const added = findNewVisits(visits, stored);
+    const { added, known } = findNewVisits(visits, stored);
+    // As when an export with photos follows one without. An edited visit may have had its photo removed.
+    const gainingPhoto = known.filter(({ row, visit }) => row.photo === "readable" && !visit.photo && !lastEditOf(visit));
     const suggestionsFor = (name: string): Place[] => suggestPlaces(places, name);
     return {
       file,
       rows: rows.length,
       question,
       added,
-      alreadyHere: visits.length - added.length,
+      alreadyHere: known.length,
+      gainingPhoto,
       skipped,
       ignoredColumns,
-      unmatched: gatherUnmatched(added),
+      unmatched: gatherUnmatched(added, places),
       suggestionsFor,
     };
   };
@@ -73,8 +77,12 @@ export async function openImport(file: ReadableFile, report: ReportProgress) {
 export type ImportPreview = ReturnType<Awaited<ReturnType<typeof openImport>>>;
 
 /** `choices` gives a place's id for an unmatched name, by the id of its `ownPlace`. All or nothing: the photos are strays until the one commit. */
-export async function importVisits({ file, added, unmatched }: ImportPreview, choices: Record<string, string>, report: ReportProgress) {
-  const wanted = new Set(added.flatMap(({ row }) => (row.photo === "readable" ? row.number : [])));
+export async function importVisits(
+  { file, added, gainingPhoto, unmatched }: ImportPreview,
+  choices: Record<string, string>,
+  report: ReportProgress
+) {
+  const wanted = new Set([...added, ...gainingPhoto].flatMap(({ row }) => (row.photo === "readable" ? row.number : [])));
   const photos = new Map<number, string>();
   try {
     if (wanted.size > 0) {
@@ -96,7 +104,11 @@ export async function importVisits({ file, added, unmatched }: ImportPreview, ch
       photo: photos.get(visit.row.number) ?? null,
     }));
     const ownPlaces = unmatched.map(({ ownPlace }) => ownPlace).filter(({ id }) => (choices[id] ?? id) === id);
-    await commitImport(visits, ownPlaces);
+    await commitImport(
+      visits,
+      ownPlaces,
+      gainingPhoto.map(({ row, visit }) => ({ ...visit, photo: photos.get(row.number) ?? null }))
+    );
     return { added: visits.length, rowsWithoutPhoto: added.flatMap(({ row }) => (row.photo && !photos.has(row.number) ? row.number : [])) };
   } finally {
     await discardPhotos([...photos.values()]);

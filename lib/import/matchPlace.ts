@@ -39,3 +39,12 @@ export function suggestPlaces(places: Place[], written: string) {
     .slice(0, MOST_SUGGESTIONS)
     .map(([place]) => place);
 }
+
+/** It says so, or is the short name of several. */
+export function seemsTemple(written: string, places: Place[]) {
+  const words = wordsOf(written);
+  return (
+    words.includes("temple") ||
+    placesWith(places, words).some((place) => place.category === "temple" && wordsOfPlace(place).names[0]?.[0] === words[0])
+  );
+}

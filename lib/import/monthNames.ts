@@ -1,6 +1,6 @@
-import { cs } from "date-fns/locale/cs";
 import { da } from "date-fns/locale/da";
 import { de } from "date-fns/locale/de";
+import { deAT } from "date-fns/locale/de-AT";
 import { el } from "date-fns/locale/el";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
@@ -11,7 +11,6 @@ import { id } from "date-fns/locale/id";
 import { it } from "date-fns/locale/it";
 import { nb } from "date-fns/locale/nb";
 import { nl } from "date-fns/locale/nl";
-import { pl } from "date-fns/locale/pl";
 import { pt } from "date-fns/locale/pt";
 import { ro } from "date-fns/locale/ro";
 import { ru } from "date-fns/locale/ru";
@@ -20,7 +19,7 @@ import { th } from "date-fns/locale/th";
 import { uk } from "date-fns/locale/uk";
 import { fold } from "@/models/search";
 
-const LOCALES = [enUS, es, pt, fr, de, it, nl, da, nb, sv, fi, pl, cs, hu, ro, ru, uk, el, id, th];
+const LOCALES = [enUS, es, pt, fr, de, deAT, it, nl, da, nb, sv, fi, hu, ro, ru, uk, el, id, th];
 const MONTH_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
 
 const namesOf = (width: "wide" | "abbreviated") =>
@@ -35,7 +34,8 @@ const namesOf = (width: "wide" | "abbreviated") =>
   );
 
 const FULL_NAMES = namesOf("wide");
-const SHORT_NAMES = namesOf("abbreviated");
+// With three forms that phones and Excel write and the library lacks.
+const SHORT_NAMES = namesOf("abbreviated").set("setiembre", 9).set("mrz", 3).set("juill", 7);
 
 /** The months that these words name, from 1 to 12. Short names count only without a full one, since "mar" is also a Tuesday. */
 export function monthsAmong(words: string[]) {

@@ -15,6 +15,7 @@ const WORD = /[^\s!-@[-`{-~\u2000-\u206f]+/g;
 const YEAR_SIGN = /[年년]/;
 /** Korea's short form, "26. 3. 7." */
 const KOREAN_SHORT = /^\d\d\. \d\d?\. \d\d?\.$/;
+const RANGE_OF_DAYS = /[a-z]\.? \d\d?\s*([-–&]|and|to)\s*\d\d?$/;
 const JOINING_WORDS = ["de", "del", "of", "di"];
 
 /** Thai phones count years from this much earlier. */
@@ -44,7 +45,7 @@ export function readDate(written: string, today: Day): DateReadings {
     return { dmy: date, mdy: date };
   };
 
-  if (month && !anotherMonth) {
+  if (month && !anotherMonth && !RANGE_OF_DAYS.test(text)) {
     if (numbers.length === 2) return yearFirst ? surely(first, month, second) : surely(second, month, first);
     // "Jun-05" could lack its year instead of its day.
     if (numbers.length === 1 && words.length === 1 && Number(first) > 31) return surely(first, month);

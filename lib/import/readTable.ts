@@ -1,9 +1,12 @@
 import Papa from "papaparse";
 import { UserFacingError } from "@/models/errors";
 import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
+import type { Place } from "@/models/places/place";
+import { sortKeyOf } from "@/models/search";
 import { unguardCell } from "@/models/visits/spreadsheet";
 import { mendHolyPlacesCsv } from "./holyPlacesCsv";
-import { checkRowCount, createDecoder, fieldsUnder, type Row } from "./rows";
+import { matchPlace } from "./matchPlace";
+import { checkRowCount, createDecoder, fieldsUnder, placeColumnsUnder, readCategory, type Row } from "./rows";
 
 const LARGEST_TABLE_MB = 100;
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -24,8 +27,20 @@ function findHeader(text: string) {
   );
 }
 
+const SAMPLE_ROWS = 200;
+
+/** "Name" may hold the place and "Location" its town, or an ancestor and the temple. The column that names places best is the place. */
+function choosePlaceColumn(columns: number[], sample: string[][], places: Place[]) {
+  function scoreOf(cell = "") {
+    const match = matchPlace(places, cell, null);
+    return match ? 1 + Number(sortKeyOf(match.name) === sortKeyOf(cell)) : 0;
+  }
+  const scores = columns.map((column) => sample.reduce((sum, row) => sum + scoreOf(row[column]), 0));
+  return columns[scores.indexOf(Math.max(...scores))];
+}
+
 /** Reads a CSV or tab-separated table. */
-export async function readTable(file: ReadableFile) {
+export async function readTable(file: ReadableFile, places: Place[]) {
   refuseOver(LARGEST_TABLE_MB, file.size, "This file");
   const text = mendHolyPlacesCsv(createDecoder()(await file.read(0, file.size)).replace(/\r\n?/g, "\n"));
   const { delimiter, index: headerIndex, headings, fields } = findHeader(text);
@@ -39,6 +54,13 @@ export async function readTable(file: ReadableFile) {
   if (errors[0])
     throw new UserFacingError(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed, or the file is cut off there.`);
 
+  const [surest = 0, ...others] = placeColumnsUnder(headings);
+  if (others.length > 0) {
+    fields.delete(surest);
+    fields.set(choosePlaceColumn([surest, ...others], data.slice(headerIndex + 1, SAMPLE_ROWS), places) ?? surest, "place");
+  }
+
+  const yearFirst = headings.some((heading) => /^(日付|日期|날짜)$/.test(heading.trim()));
   const rows: Row[] = [];
   const ignoredColumns = new Set<string>();
   for (const [index, written] of data.entries()) {
@@ -46,12 +68,15 @@ export async function readTable(file: ReadableFile) {
     const cells: Row["cells"] = {};
     for (const [column, cell] of written.entries()) {
       const field = fields.get(column);
-      if (field) cells[field] = unguardCell(spaced ? cell.trimStart() : cell);
+      if (field && (field !== "category" || cell.length === 1 || readCategory(cell)))
+        cells[field] = unguardCell(spaced ? cell.trimStart() : cell);
       else if (cell.trim() === "") continue;
       // Typed by hand, a last column of notes may have commas and no quotes.
       else if (column >= headings.length && fields.get(headings.length - 1) === "notes") cells.notes += delimiter + cell;
       else ignoredColumns.add(headings[column]?.trim() || `column ${column + 1}`);
     }
+    // Under a Chinese, Japanese or Korean heading, even a year of two digits comes first.
+    if (yearFirst) cells.date = cells.date?.replace(/^(\d\d)[/.-](?=\d+[/.-]\d\d?$)/, "$1年");
     // In Holy Places' short rows, the favorite stands under the hours.
     if (/^(true|false)$/i.test(cells.minutesServed?.trim() ?? ""))
       Object.assign(cells, { starred: cells.minutesServed, minutesServed: "" });

@@ -1,14 +1,13 @@
 import type { Day } from "@/models/calendar";
 import { problemWith } from "@/models/errors";
 import { ownPlaceSchema, type OwnCategory, type Place } from "@/models/places/place";
-import { sortKeyOf } from "@/models/search";
 import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
 import { readTimeServed } from "@/models/visits/timeServed";
 import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType, type Visit } from "@/models/visits/visit";
 import { memoize } from "@/utils/memoize";
 import { matchPlace } from "./matchPlace";
 import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
-import type { Row } from "./rows";
+import { readCategory, type Row } from "./rows";
 
 /** A place as the file writes it. The rows that write it alike share one of these. */
 export interface WrittenPlace {
@@ -30,13 +29,6 @@ export interface RowProblem {
   row: number;
   reason: string;
 }
-
-const CATEGORY_WORDS = Object.entries({
-  temple: /^(t|c|a|temple)$/,
-  historic: /^(h$|historic)/,
-  visitors_center: /^(v$|visitor)/,
-  other: /^(o|other)$/,
-} satisfies Record<OwnCategory, RegExp>);
 
 const isYes = (cell = "") => /^(true|yes|y|x|1|s[ií]|sim|oui|ja|wahr|vrai|vero|verdadero|verdadeiro|[*★⭐✓✔✅]\uFE0F?)$/i.test(cell.trim());
 
@@ -75,7 +67,7 @@ function contentOf({ cells }: Row, date: string | null, today: Day) {
 function placeOf(places: Place[], written: string, type: string, id: string): WrittenPlace | string {
   const name = ownPlaceSchema.shape.name.safeParse(written).data;
   if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : "It has no place.";
-  const category = (CATEGORY_WORDS.find(([, words]) => words.test(sortKeyOf(type)))?.[0] ?? null) as OwnCategory | null;
+  const category = readCategory(type);
   const own = id === OWN_PLACE_MARK;
   const named = places.find((place) =>
     own ? place.own && place.name === name && place.category === category : place.id === id && place.name === name

@@ -1,5 +1,6 @@
 import { UserFacingError } from "@/models/errors";
 import { SAVE_AS_CSV } from "@/models/files";
+import type { OwnCategory } from "@/models/places/place";
 import { sortKeyOf } from "@/models/search";
 import type { OrdinanceType, Visit } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
@@ -14,7 +15,7 @@ export interface Row {
   photo?: "readable" | "unreadable";
 }
 
-/** A field's usual names, the surest first. A final "s" makes no difference. */
+/** A field's usual names, the surest first. A final "s" makes no difference, but that "Hora" is a time of day. */
 const HEADINGS: Record<Field, string> = {
   date: "datevisited visitdate dateofvisit dateattended date fecha data datum 日付 日期 날짜 when visited visitedon day year",
   place:
@@ -36,7 +37,7 @@ const HEADINGS: Record<Field, string> = {
 const keyOf = (heading: string) =>
   sortKeyOf(heading.replace(/\(.*\)/, ""))
     .replace(/^(number |no )?of |^total | count$/g, "")
-    .replace(/ |s$/g, "");
+    .replace(/^(hour|hora|heure)$| |s$/g, "");
 
 const FIELD_KEYS = Object.entries(HEADINGS).map(([field, names]) => [field as Field, names.split(" ").map(keyOf)] as const);
 
@@ -50,6 +51,23 @@ export function fieldsUnder(headings: string[]) {
   }
   return fields;
 }
+
+/** Every column that could hold the place, the surest first. */
+export const placeColumnsUnder = (headings: string[]) =>
+  HEADINGS.place
+    .split(" ")
+    .map((name) => headings.map(keyOf).indexOf(keyOf(name)))
+    .filter((column) => column >= 0);
+
+const CATEGORY_WORDS = Object.entries({
+  temple: /^(t|c|a|temple)$/,
+  historic: /^(h$|historic)/,
+  visitors_center: /^(v$|visitor)/,
+  other: /^(o|other)$/,
+} satisfies Record<OwnCategory, RegExp>);
+
+export const readCategory = (cell: string) =>
+  (CATEGORY_WORDS.find(([, words]) => words.test(sortKeyOf(cell)))?.[0] ?? null) as OwnCategory | null;
 
 const MOST_ROWS = 200_000;
 

@@ -10,14 +10,15 @@ import { commit } from "./commit";
 import { discardPhotos } from "./photos";
 
 /** Adds the visits in that order, with one re-evaluation. Returns the ids of the achievements that this newly unlocks. */
-export const commitImport = (visits: Visit[], ownPlaces: OwnPlace[]) =>
+export const commitImport = (visits: Visit[], ownPlaces: OwnPlace[], withNewPhoto: Visit[] = []) =>
   commit("places", async (sql) => {
     const now = new Date().toISOString();
-    await storeLastImport(sql, now, { visitIds: visits.map(({ id }) => id), unlocksBefore: await selectUnlocks(sql) });
+    if (visits.length > 0)
+      await storeLastImport(sql, now, { visitIds: visits.map(({ id }) => id), unlocksBefore: await selectUnlocks(sql) });
     await storeOwnPlaces(sql, ownPlaces);
     await storeVisits(
       sql,
-      visits.map((visit) => ({ ...visit, createdAt: now, editedAt: now }))
+      [...visits, ...withNewPhoto].map((visit) => ({ ...visit, createdAt: now, editedAt: now }))
     );
     return reevaluate(sql);
   });

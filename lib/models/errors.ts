@@ -12,7 +12,7 @@ export function parseOrRefuse<Value>(schema: ZodType<Value>, input: unknown): Va
 export const problemWith = (schema: ZodType, input: unknown) => schema.safeParse(input).error?.issues[0]?.message;
 
 export const isOutOfSpace = (error: unknown) =>
-  /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i.test(String(error));
+  /disk is full|SQLITE_FULL|\bENOSPC\b|no space|enough space|out of space|\bquota ?exceeded/i.test(String(error));
 
 export const isDamage = (error: unknown) => /disk image is malformed|malformed database|not a database|SQLITE_CORRUPT/i.test(String(error));
 

@@ -14,7 +14,7 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
   const [answer, setAnswer] = useState<DateOrder>();
   const [preview, setPreview] = useState(() => previewWith());
   const [choices, setChoices] = useState<Record<string, string>>({});
-  const { question, rows, added, alreadyHere, skipped, ignoredColumns } = preview;
+  const { question, rows, added, alreadyHere, gainingPhoto, skipped, ignoredColumns } = preview;
 
   function answerWith(order?: DateOrder) {
     setAnswer(order);
@@ -33,19 +33,29 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
     );
   }
 
+  const dates = added.map(({ content }) => content.date).sort();
+  const span = [...new Set([dates[0], dates.at(-1)])].flatMap((date) => (date ? formatDate(date) : [])).join(" to ");
   const photosThatAre = (state: string) => added.filter(({ row }) => row.photo === state).length;
   return (
     <PreviewFrame
       {...frame}
+      name={`${frame.name}\n${span}`.trim()}
       title={`A file of ${countOf(rows, "visit")}`}
       counts={{
         "Visits to add": added.length,
         "Already here": alreadyHere,
         "Cannot be added": skipped.length,
-        "Photos to add": photosThatAre("readable"),
+        "Photos to add": photosThatAre("readable") + gainingPhoto.length,
         "Photos that cannot be read": photosThatAre("unreadable"),
       }}
-      action={added.length > 0 ? { label: `Add ${countOf(added.length, "visit")}`, addition: { table: preview, choices } } : null}
+      action={
+        added.length + gainingPhoto.length > 0
+          ? {
+              label: `Add ${added.length > 0 ? countOf(added.length, "visit") : countOf(gainingPhoto.length, "photo")}`,
+              addition: { table: preview, choices },
+            }
+          : null
+      }
     >
       {answer && <Button label={`${answer === "dmy" ? "Day" : "Month"} first. Change`} look="tinted" onPress={() => answerWith()} />}
       {ignoredColumns.length > 0 && (
@@ -56,7 +66,7 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
       <DoubtfulNames preview={preview} choices={choices} onChoose={(ownId, placeId) => setChoices({ ...choices, [ownId]: placeId })} />
       {skipped.length > 0 && (
         <Card title="Rows that cannot be added">
-          <AppText tone="muted">You can correct them and bring the file in again. Nothing is added twice.</AppText>
+          <AppText tone="muted">You can correct these rows and bring the file in again. The others are not added twice.</AppText>
           <ShortList items={skipped} render={({ row, reason }) => <AppText key={row}>{`Row ${row}: ${reason}`}</AppText>} />
         </Card>
       )}
