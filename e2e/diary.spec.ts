@@ -6,6 +6,9 @@ test("a visit known only by its year or month is shown just so, counts in its ye
   await app.seed([{ place: MANTI, date: "1974-01-01" }], "/record?place=salt-lake-temple");
   await app.tap("Not sure of the day?");
   await app.radio("Year").click();
+  await app.radio("Day").click();
+  await expect(app.field("Date")).toHaveValue("2027-01-06");
+  await app.radio("Year").click();
   await app.fill({ "In the year": " 1974" });
   await app.save();
   await expect(app.button(/First temple visit 1974 · Salt Lake Temple/)).toBeVisible();

@@ -39,6 +39,7 @@ test("each next entry of a paper diary takes three, and unlocks wait until the r
   }
   expect(await taps()).toBe(6);
   await expect(app.card).toHaveCount(0);
+  await expect(app.button("Save and add another")).toBeDisabled();
   await app.tap("Done");
   await expect(app.card).toContainText("1 June 1998");
   await app.tab("visits");

@@ -46,7 +46,10 @@ test("a delete can be undone, with its photo and its achievement", async ({ app,
   await app.tab("visits");
   await app.rows("visit-row").click();
   await app.deleteOpenVisit();
+  await page.waitForTimeout(3000);
+  await app.tab("summary");
   await app.tap("Undo");
+  await app.tab("visits");
   await app.rows("visit-row").filter({ hasText: "First temple visit" }).click();
   await expect(page.getByAltText("Your photo of this visit")).toBeVisible();
 });
@@ -70,6 +73,13 @@ test("a half-written visit outlives the app with its photo, until it is saved or
   await app.open();
   await expect(app.card).toBeVisible();
   await expect(app.offer).toHaveCount(0);
+});
+
+test("opening a visit brings back its unfinished edit", async ({ app, page }) => {
+  await app.seed(yearlyVisits(1), "/visit/v1");
+  await app.fill({ Notes: "A long story" });
+  await page.reload();
+  await expect(app.field("Notes")).toHaveValue("A long story");
 });
 
 test("correcting a slip marks its achievements as kept, and offers to reset them together", async ({ app, page }) => {

@@ -7,12 +7,14 @@ export interface Offer {
   choices: { label: string; run: () => unknown }[];
   /** Called if it goes without a choice. */
   onDecline?: () => void;
+  /** It stays from screen to screen, behind any other message, until a newer lasting one replaces it. */
+  lasting?: boolean;
   /** Other offers wait until a form is left. */
   overForms?: boolean;
 }
 
 export const useToastStore = create(() => ({
-  /** A newer toast replaces it. */
+  /** Any newer message replaces it. */
   toast: null as string | null,
   /** Newest first. */
   offers: [] as Offer[],
@@ -23,11 +25,20 @@ export const showToast = (toast: string) => useToastStore.setState({ toast });
 
 export const dismissToast = (text: string) => useToastStore.setState(({ toast }) => ({ toast: toast === text ? null : toast }));
 
-export const showMetGoals = (goals: Goal[]) => useToastStore.setState(({ metGoals }) => ({ metGoals: [...metGoals, ...goals] }));
+export const showMetGoals = (goals: Goal[]) =>
+  useToastStore.setState(({ toast, metGoals }) => ({ toast: goals.length > 0 ? null : toast, metGoals: [...metGoals, ...goals] }));
 
 export const dismissMetGoals = () => useToastStore.setState({ metGoals: [] });
 
-export const showOffer = (offer: Offer) => useToastStore.setState(({ offers }) => ({ offers: [offer, ...offers] }));
-
 export const removeOffer = (offer: Offer) =>
   useToastStore.setState(({ offers }) => ({ offers: offers.filter((other) => other !== offer) }));
+
+export function declineOffer(offer: Offer) {
+  removeOffer(offer);
+  offer.onDecline?.();
+}
+
+export function showOffer(offer: Offer) {
+  for (const older of useToastStore.getState().offers) if (offer.lasting && older.lasting) declineOffer(older);
+  useToastStore.setState(({ offers }) => ({ toast: null, offers: [offer, ...offers] }));
+}

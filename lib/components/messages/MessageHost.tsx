@@ -20,7 +20,7 @@ export function MessageHost() {
   const pathname = usePathname();
   const next = useNextMessage(pathname);
   const covered = useSheetStore((sheets) => sheets.length > 0);
-  const { key, content, readAfterMs = 0, goneAfterMs } = (!covered && next) || {};
+  const { key, content, readAfterMs, goneAfterMs } = (!covered && next) || {};
 
   // The next screen may hide the message, so the one that was read is remembered with its own way out.
   const read = useRef<Message>(null);
@@ -35,10 +35,12 @@ export function MessageHost() {
 
   useEffect(() => {
     if (!key) return;
+    const after = (milliseconds: number | undefined, act: () => void) =>
+      milliseconds === undefined ? undefined : setTimeout(act, SETTLE_MS + milliseconds);
     const timers = [
-      setTimeout(() => Toast.show({ type: "success", text1: key }), SETTLE_MS),
-      setTimeout(() => markRead(), SETTLE_MS + readAfterMs),
-      goneAfterMs === undefined ? undefined : setTimeout(() => read.current?.dismiss(), SETTLE_MS + goneAfterMs),
+      after(0, () => Toast.show({ type: "success", text1: key })),
+      after(readAfterMs, () => markRead()),
+      after(goneAfterMs, () => read.current?.dismiss()),
     ];
     return () => {
       for (const timer of timers) clearTimeout(timer);

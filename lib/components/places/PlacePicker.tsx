@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Keyboard, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
@@ -18,8 +19,8 @@ import { PlaceRow } from "./PlaceRow";
 
 interface Props {
   onPick: (placeId: string, ...morePlaceIds: string[]) => void;
-  /** Lets several nearby places be ticked. */
-  several?: boolean;
+  /** Lets several nearby places be ticked, starting with these. */
+  several?: Place[];
   /** Lists only the places that have visits. */
   visitedOnly?: boolean;
 }
@@ -29,26 +30,33 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   const { here } = useLocationStatus();
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
-  const [ticked, setTicked] = useState<Place[]>([]);
+  const [ticked, setTicked] = useState(several ?? []);
   const search = useSettledSearch(typed);
+
+  function pickWithTicked(...more: string[]) {
+    // A temple leads, since the first place gets the ordinances.
+    const ordered = new Set([...ticked.filter(({ category }) => category === "temple"), ...ticked]);
+    const [first, ...rest] = [...[...ordered].map(({ id }) => id), ...more];
+    if (first) onPick(first, ...rest);
+  }
+
   if (!listed) return null;
   if (naming) {
     return (
       <Page>
-        <OwnPlaceForm place={{ name: typed.trim(), category: "other" }} onSaved={onPick} />
+        <OwnPlaceForm place={{ name: typed.trim(), category: "other" }} onSaved={pickWithTicked} />
       </Page>
     );
   }
 
   const places = visitedOnly ? listed.places.filter(({ id }) => listed.visits.has(id)) : listed.places;
   const { rows, near } = pickerRowsOf(places, search, listed.visits, visitedOnly ? null : here);
-  // A temple leads, since the first place gets the ordinances.
-  const first = ticked.find(({ category }) => category === "temple") ?? ticked[0];
+  const ticking = ticked.length > 0;
 
   function renderPlace(place: Place) {
     const isTicked = ticked.includes(place);
     const toggle = () => setTicked(isTicked ? ticked.filter((other) => other !== place) : [...ticked, place]);
-    const tick = several && (first || (near.size > 1 && near.has(place))) && (
+    const tick = several && (ticking || (near.size > 1 && near.has(place))) && (
       <IconButton
         role="checkbox"
         aria-checked={isTicked}
@@ -67,7 +75,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
             ownPhoto={listed?.visits.get(place.id)?.photo}
             place={place}
             from={near.has(place) ? here : null}
-            onPress={first ? toggle : () => onPick(place.id)}
+            onPress={ticking ? toggle : () => onPick(place.id)}
           />
         </View>
         {tick}
@@ -76,7 +84,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   }
 
   return (
-    <>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
       <View className="px-4 pb-3">
         <SearchField label="Search places" placeholder="Name, city or country" value={typed} onChange={setTyped} />
       </View>
@@ -104,14 +112,10 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
           }
         />
       </View>
-      {first && (
-        <Button
-          label={`Continue with ${countOf(ticked.length, "place")}`}
-          className="mx-4 my-3"
-          onPress={() => onPick(first.id, ...ticked.flatMap((place) => (place === first ? [] : place.id)))}
-        />
+      {ticking && (
+        <Button label={`Continue with ${countOf(ticked.length, "place")}`} className="mx-4 my-3" onPress={() => pickWithTicked()} />
       )}
-    </>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -8,6 +8,7 @@ import { draftOf, draftsDiffer, type VisitDraft } from "@/models/visits/visitDra
 import { forgetDraft, keepDraft, useDraftStore } from "@/stores/draftStore";
 import { showOffer } from "@/stores/toastStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { visitRoute } from "../routes";
 
 async function discard(draft: VisitDraft) {
   await forgetDraft(draft.id);
@@ -25,8 +26,8 @@ async function offer(draft: VisitDraft) {
   // The app may have ended between saving the visit and forgetting its draft.
   if (stored && !draftsDiffer(draft, draftOf(stored))) return void (await forgetDraft(id));
   const place = await read((sql) => selectPlace(sql, placeId ?? ""));
-  const resume = () =>
-    router.navigate(stored ? { pathname: "/visit/[id]", params: { id, draft: id } } : { pathname: "/record", params: { draft: id } });
+  // A new visit opens over any form that is on screen, so that neither takes the other's place.
+  const resume = () => (stored ? router.navigate(visitRoute(id)) : router.push({ pathname: "/record", params: { draft: id } }));
   showOffer({
     text: `You were ${stored ? "editing" : "writing"} a visit${place ? ` to ${place.name}` : ""} when the app closed.`,
     overForms: true,

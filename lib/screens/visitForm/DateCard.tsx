@@ -17,6 +17,10 @@ export function DateCard({ form: { draft, stored, review, change }, recent }: Fo
   const [open, setOpen] = useState(precision !== "Day" || extrasUsedBy(recent).roughDate);
   const previous = !stored && draft.date === today && dateToContinueFrom(recent, today);
 
+  // So that trying Year, then Day again, gives the day back.
+  const [fullest, setFullest] = useState(draft.date);
+  if (!fullest.startsWith(draft.date)) setFullest(draft.date);
+
   function setDate(date: string, next: DatePrecision = precision) {
     setPrecision(next);
     change({ date });
@@ -33,7 +37,7 @@ export function DateCard({ form: { draft, stored, review, change }, recent }: Fo
           options={DATE_PRECISIONS}
           nameOf={String}
           value={precision}
-          onChange={(next) => setDate(withPrecision(draft.date, next, today), next)}
+          onChange={(next) => setDate(withPrecision(fullest, next, today), next)}
         />
       )}
       {precision === "Day" ? <DayInput value={draft.date} onChange={setDate} /> : <RoughDateInput value={draft.date} onChange={setDate} />}

@@ -6,9 +6,9 @@ import { WaitingScreen } from "../WaitingScreen";
 import { VisitForm } from "./VisitForm";
 
 export function EditVisitScreen() {
-  const { id, draft } = useLocalSearchParams<{ id: string; draft?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const visit = useVisitToEdit(id);
   if (visit === undefined) return <WaitingScreen title="Edit Visit" />;
   if (visit === null) return <NotFoundScreen what="Visit" />;
-  return <VisitForm key={`${id} ${draft}`} title="Edit Visit" initial={draftOf(visit)} stored={visit} />;
+  return <VisitForm key={id} title="Edit Visit" initial={draftOf(visit)} stored={visit} />;
 }

@@ -17,7 +17,7 @@ export function PlaceCard({ form: { draft, stored, place, change } }: FormProps)
   const [picking, setPicking] = useState(!place);
   const largeText = useLargeText();
   const places = usePlacesById();
-  const others = draft.alsoAt.flatMap(({ placeId }) => places?.get(placeId)?.name ?? []);
+  const others = draft.alsoAt.flatMap(({ placeId }) => places?.get(placeId) ?? []);
   const temple = !stored && others.length === 0 && place && places && templeBeside(place, [...places.values()]);
   const pick = (placeId: string, ...more: string[]) => change({ placeId, alsoAt: more.map((other) => ({ id: newId(), placeId: other })) });
 
@@ -38,9 +38,14 @@ export function PlaceCard({ form: { draft, stored, place, change } }: FormProps)
       )}
       {temple && <Button label={`At the ${temple.name} instead`} look="tinted" onPress={() => pick(temple.id)} />}
       {others.length > 0 && (
-        <AppText tone="muted">{`Also a visit each to ${listOf(others)}. Notes and the rest go with the place above.`}</AppText>
+        <AppText tone="muted">{`Also a visit each to ${listOf(others.map(({ name }) => name))}. Notes and the rest go with the place above.`}</AppText>
       )}
-      <PlacePicker several={!stored} open={picking} onClose={() => setPicking(false)} onPick={pick} />
+      <PlacePicker
+        several={stored ? undefined : place && others.length > 0 ? [place, ...others] : []}
+        open={picking}
+        onClose={() => setPicking(false)}
+        onPick={pick}
+      />
     </Card>
   );
 }

@@ -17,7 +17,7 @@ function RepeatVisit({ id, blank }: { id: string; blank: VisitDraft }) {
 }
 
 export function RecordVisitScreen() {
-  const { place, date, draft, again } = useLocalSearchParams<{ place?: string; date?: string; draft?: string; again?: string }>();
+  const { place, date, again } = useLocalSearchParams<{ place?: string; date?: string; again?: string }>();
   const [blank] = useState(() => blankDraft(newId(), place ?? null, visitDateSchema.safeParse(date).data ?? today()));
-  return again ? <RepeatVisit id={again} blank={blank} /> : <VisitForm key={draft} title={TITLE} initial={blank} stored={null} />;
+  return again ? <RepeatVisit id={again} blank={blank} /> : <VisitForm title={TITLE} initial={blank} stored={null} />;
 }

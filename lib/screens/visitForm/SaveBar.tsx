@@ -11,7 +11,9 @@ export function SaveBar({ form }: FormProps) {
   const [asking, setAsking] = useState(false);
   const [addAnother, setAddAnother] = useState(false);
   const status = picking.isPending ? "Preparing the photo…" : review.obstacle;
-  const disabled = busy || !review.visits;
+  // An untouched form after a save is the end of the run, not one more visit.
+  const untouched = justSaved !== undefined && !changed;
+  const disabled = busy || untouched || !review.visits;
 
   function ask(another: boolean) {
     setAddAnother(another);
@@ -31,8 +33,7 @@ export function SaveBar({ form }: FormProps) {
         {!stored && (
           <Button compact label="Save and add another" look="tinted" className="shrink" disabled={disabled} onPress={() => ask(true)} />
         )}
-        {/* An untouched form after a save is the end of the run, not one more visit. */}
-        {justSaved && !changed ? (
+        {untouched ? (
           <Button compact label="Done" className="grow" disabled={busy} onPress={finish} />
         ) : (
           <Button compact={!stored} label="Save" className="grow" disabled={disabled} onPress={() => ask(false)} />

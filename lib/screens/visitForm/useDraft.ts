@@ -11,7 +11,7 @@ import { findDraft, forgetDraft, keepDraft } from "@/stores/draftStore";
 export function useDraft(initial: VisitDraft, atRisk: boolean) {
   const resumedId = useLocalSearchParams<{ draft?: string }>().draft;
   const [baseline, setBaseline] = useState(initial);
-  const [draft, setDraft] = useState(() => findDraft(resumedId) ?? initial);
+  const [draft, setDraft] = useState(() => findDraft(resumedId ?? initial.id) ?? initial);
   const changed = draftsDiffer(draft, baseline);
 
   const wanted = changed || atRisk;

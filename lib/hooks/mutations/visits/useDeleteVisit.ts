@@ -10,6 +10,7 @@ async function deleteWithUndo(id: string) {
   const visit = `The visit of ${formatDate(deleted.visit.date)}`;
   showOffer({
     text: `${visit} was deleted.`,
+    lasting: true,
     choices: [{ label: "Undo", run: () => undoDelete(deleted).then(() => showToast(`${visit} is back.`)) }],
     onDecline: () => void discardPhotos([deleted.visit.photo]),
   });
