@@ -19,6 +19,7 @@ const TYPED = `
   st paul=St. Paul; ft collins=Fort Collins; fort lauderdale=Fort Lauderdale; san diego=San Diego California; oakland=Oakland California Temple
   portland or=Portland Oregon; vancouver bc=Vancouver British; newport=Newport Beach; bountifull=Bountiful; tuscon=Tucson; albequerque=Albuquerque
   pheonix=Phoenix; saltlake=Salt Lake Temple; mormon temple boise=Boise; lds temple in denver=Denver; saratoga=Saratoga; red cliffs=Red Cliffs
+  old provo temple=Provo Utah; orlando fla=Orlando; stgeorge=St. George Utah; tri-cities temple=Columbia River; beautiful payson=Payson
   brigham city=Brigham City Utah Temple; cedar city=Cedar City Utah Temple; logan=Logan Utah Temple; ogden=Ogden Utah Temple; chorley=Preston England Temple; omaha=Winter Quarters Nebraska`;
 
 test("names as people type them put the right place first", () => {

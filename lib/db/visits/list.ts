@@ -1,6 +1,7 @@
 // A selection of visits runs newest first. Only a stretch of it is ever read.
 import { spanOf, yearOf, type Day } from "@/models/calendar";
 import { totalOf, type VisitSelection, type YearCount } from "@/models/visits/visitList";
+import { mustStartWord } from "@/models/visits/visitSearch";
 import type { Sql } from "../sql";
 import { selectVisitsPerYear } from "./counts";
 import { SELECT_VISITS, toVisit, type VisitRow } from "./visits";
@@ -14,7 +15,7 @@ function whereOf({ period, placeId, ordinance, starred, withPhoto, terms }: Visi
     ...terms.map(({ word, placeIds }) => [
       "(placeId IN (SELECT value FROM json_each(?)) OR instr(searchText, ?))",
       JSON.stringify(placeIds),
-      word,
+      mustStartWord(word) ? ` ${word}` : word,
     ]),
   ].filter((condition) => condition !== false);
   return {

@@ -41,7 +41,8 @@ function correctionsOf(word: string, vocabulary: Set<string>) {
   if (word.length < SHORTEST_CORRECTED) return [];
   if (word.endsWith("s") && vocabulary.has(word.slice(0, -1))) return [[word.slice(0, -1)]];
   return [...vocabulary].flatMap((known) => {
-    if (word.startsWith(known) && vocabulary.has(word.slice(known.length))) return [[known, word.slice(known.length)]];
+    const halves = word.endsWith(known) ? [...wordsOf(word.slice(0, -known.length)), known] : [];
+    if (halves.length > 1 && halves.every((half) => vocabulary.has(half))) return [halves];
     return Math.abs(known.length - word.length) <= 1 && damerauLevenshtein(word, known).steps === 1 ? [[known]] : [];
   });
 }
@@ -56,12 +57,42 @@ function searchCorrected<Kind extends Place>(places: Kind[], words: string[]) {
   return [...new Set(found)];
 }
 
+/** Temples that are known by a region or a neighbouring city. Too loose for import, so only search uses them. */
+const NICKNAMES = new Map(
+  Object.entries({
+    la: "los angeles",
+    miami: "fort lauderdale",
+    minneapolis: "saint paul",
+    "twin cities": "saint paul",
+    "tri cities": "columbia river",
+    oahu: "laie",
+    maui: "kahului",
+    "big island": "kona",
+    "bay area": "oakland",
+    "san francisco": "oakland",
+    daybreak: "oquirrh",
+    "provo tabernacle": "provo city center",
+    "east germany": "freiberg",
+  })
+);
+
+const searchWithOneWordLess = <Kind extends Place>(places: Kind[], words: string[]) =>
+  words
+    .map((_, index) => withoutTemple([...words.slice(0, index), ...words.slice(index + 1)]))
+    .map((rest) => (rest.length > 0 ? bestFirst(placesWith(places, rest), rest) : []))
+    .filter((found) => found.length > 0)
+    .sort((a, b) => Number(a[0]?.category !== "temple") - Number(b[0]?.category !== "temple") || a.length - b.length)[0] ?? [];
+
 /** The places that the typed text finds, best first. Only when it finds none is it read more loosely. */
 export function searchPlaces<Kind extends Place>(places: Kind[], typed: string) {
   const words = wordsOf(typed.replace(/\bmormon(?=.*\btemple)/i, ""));
   if (words.length === 0) return places;
   // A short form may also be the start of another word: "st" on the way to "stockholm".
   const literal = sortKeyOf(typed).split(" ");
-  const found = [...new Set([...bestFirst(placesWith(places, words), words), ...placesWith(places, literal)])];
-  return found.length > 0 ? found : searchCorrected(places, words);
+  const nickname = NICKNAMES.get(withoutTemple(words).join(" "))?.split(" ");
+  const ranked = (nickname ? [nickname, words] : [words]).flatMap((meant) => bestFirst(placesWith(places, meant), meant));
+  const found = [...new Set([...ranked, ...placesWith(places, literal)])];
+  if (found.length > 0) return found;
+  const corrected = searchCorrected(places, words);
+  return corrected.length > 0 ? corrected : searchWithOneWordLess(places, words);
 }

@@ -1,4 +1,5 @@
 // How names and typed text become words. Place search and the import's matcher both stand on this.
+import { memoize } from "@/utils/memoize";
 import { APOSTROPHES, sortKeyOf } from "../search";
 import { CATEGORY_NAMES, type Place } from "./place";
 import { STATE_CODES } from "./stateCodes";
@@ -23,6 +24,10 @@ const USUAL_FORMS = new Map(
     okc: "oklahoma city",
     kc: "kansas city",
     philly: "philadelphia",
+    indy: "indianapolis",
+    cdmx: "mexico city",
+    fla: "florida",
+    holland: "netherlands",
     joburg: "johannesburg",
     abq: "albuquerque",
     usa: "united states",
@@ -37,15 +42,21 @@ const FILLER = new Set(["the", "in", "of", "at", "and", "near", "lds", "de", "do
 const INITIALS = /(?:^|[\s,])[a-z](?:\. ?[a-z](?![a-zÀ-ɏ]))+/gi;
 const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
 
-/** Without case, accents, punctuation, possessives or filler, unless filler is all there is. "D.C." is one word. */
-export function wordsOf(text: string) {
-  const plain = sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/\. ?/g, "")));
-  // Within a longer name, it is Spanish.
-  if (/^(the )?la( temple)?$/.test(plain)) return ["los", "angeles"];
-  const words = plain === "" ? [] : plain.split(" ").flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word);
+/** Without case, accents, punctuation or possessives. "D.C." is one word. */
+export const plainWordsOf = (text: string) =>
+  sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/\. ?/g, "")))
+    .split(" ")
+    .filter(Boolean);
+
+/** Unless filler is all there is. */
+export function withoutFiller(words: string[]) {
   const telling = words.filter((word) => !FILLER.has(word));
   return telling.length > 0 ? telling : words;
 }
+
+export const wordsOf = (text: string) => withoutFiller(plainWordsOf(text).flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word));
+
+const wordsOfArea = memoize(wordsOf);
 
 export const withoutTemple = (words: string[]) => words.filter((word) => word !== "temple");
 
@@ -57,7 +68,7 @@ function withoutEnding(words: string[], ending: string[]) {
 function describe(place: Place) {
   const { city = "", region = null, country = "", formerNames = [], otherNames = [] } = place.own ? {} : place;
   const names = [place.name, ...formerNames, ...otherNames].map(wordsOf);
-  const [cityWords, regionWords, countryWords] = [wordsOf(city), wordsOf(region ?? ""), wordsOf(country)];
+  const [cityWords, regionWords, countryWords] = [wordsOfArea(city), wordsOfArea(region ?? ""), wordsOfArea(country)];
   const others = [STATE_CODES.get(region ?? "") ?? "", CATEGORY_NAMES[place.category].one];
   return {
     /** The current name first. */

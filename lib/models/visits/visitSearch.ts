@@ -1,11 +1,13 @@
 import type { Place } from "../places/place";
-import { placesWith, wordsOf } from "../places/placeWords";
+import { placesWith, plainWordsOf, withoutFiller, wordsOf } from "../places/placeWords";
 import { APOSTROPHES, fold, sortKeyOf } from "../search";
 import type { Visit } from "./visit";
 
 const MOST_WORDS = 12;
 
-export const searchTextOf = ({ title, notes }: Visit) => sortKeyOf(`${title} ${notes}`);
+/** Each word follows a space, even one that followed an emoji. "D.C." is one word, as it is when typed. */
+export const searchTextOf = ({ title, notes }: Visit) =>
+  ` ${sortKeyOf(`${title} ${notes}`.replace(/\b([a-z])\.(?=[a-z]\b)/gi, "$1")).replace(/([^ -~])(?=[a-z\d])/g, "$1 ")}`;
 
 /** A visit matches if, for every term, its text holds the word or its place is among these. */
 export interface SearchTerm {
@@ -14,13 +16,12 @@ export interface SearchTerm {
 }
 
 export const searchTermsOf = (typed: string, places: Place[]): SearchTerm[] =>
-  typed
-    .split(/\s+/)
-    .flatMap((written) => {
-      const words = sortKeyOf(written).split(" ").filter(Boolean);
-      return words.map((word) => ({ word, placeIds: placesWith(places, wordsOf(written)).map(({ id }) => id) }));
-    })
-    .slice(0, MOST_WORDS);
+  withoutFiller(plainWordsOf(typed))
+    .slice(0, MOST_WORDS)
+    .map((word) => ({ word, placeIds: placesWith(places, wordsOf(word)).map(({ id }) => id) }));
+
+/** "ann" must start a word, or it would find "planned". Other scripts may have no spaces between words. */
+export const mustStartWord = (word: string) => /^[a-z\d]/.test(word);
 
 /** Where each word first stands in the text, in order, ignoring case and accents. */
 function findWords(text: string, words: string[]) {
@@ -33,7 +34,7 @@ function findWords(text: string, words: string[]) {
   }
   return words
     .flatMap((word) => {
-      const at = folded.indexOf(word);
+      const at = mustStartWord(word) ? folded.search(`\\b${word}`) : folded.indexOf(word);
       return at < 0 ? [] : { start: origins[at] ?? 0, end: origins[at + word.length] ?? text.length };
     })
     .sort((a, b) => a.start - b.start);

@@ -1,0 +1,34 @@
+import { excerptOf, searchTermsOf } from "@/models/visits/visitSearch";
+import { emptyJournal } from "./support/journal";
+import { bundledPlaces, MANTI, placeNamed } from "./support/places";
+
+let app;
+beforeAll(async () => {
+  app = await emptyJournal(bundledPlaces);
+  await app.save(
+    { id: "hague", place: placeNamed("The Hague Netherlands Temple").id, notes: "We planned every moment" },
+    { id: "paz", place: placeNamed("La Paz Bolivia Temple").id, title: "Our sealing", notes: "家族と神殿へ" },
+    { id: "manti", place: MANTI.id, notes: "Mom cried.😊Ann and Zoë came from D.C." }
+  );
+});
+
+test.each([
+  ["the hague", "hague"],
+  ["La Paz Bolivia Temple", "paz"],
+  ["SEALING", "paz"],
+  ["神殿", "paz"],
+  ["ann", "manti"],
+  ["zoe at manti", "manti"],
+  ["Ann’s d.c.", "manti"],
+])("%p finds only the visit %p", async (typed, id) => {
+  const selection = { ...app.WHOLE_JOURNAL, terms: searchTermsOf(typed, bundledPlaces) };
+  expect(await app.read((sql) => app.selectVisitWindow(sql, selection, 0, 10))).toMatchObject({ years: [{ visits: 1 }], visits: [{ id }] });
+});
+
+test("an excerpt marks the word itself, not one that holds it", () => {
+  expect(
+    excerptOf("We planned it. Ann came", ["ann"])
+      .map(({ text, found }) => (found ? `[${text}]` : text))
+      .join("")
+  ).toBe("We planned it. [Ann] came");
+});
