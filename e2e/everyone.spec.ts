@@ -5,7 +5,7 @@ import { tourEveryScreen } from "./support/tour";
 function layoutFaults() {
   const shown = (selector) => [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility({ visibilityProperty: true }));
   const cut = shown('div[dir="auto"], h1, h2')
-    .filter((node) => !node.closest('[aria-label="Legend"]') && !/^A long drive/.test(node.textContent))
+    .filter((node) => !/^A long drive/.test(node.textContent))
     .filter((node) => node.scrollWidth > node.clientWidth + 1 || node.getBoundingClientRect().right > innerWidth + 1);
   const small = shown('button, input, [role="radio"], [role="checkbox"], [role="switch"], [role="tab"]').filter(
     (node) => Math.min(node.offsetWidth, node.offsetHeight) < 44

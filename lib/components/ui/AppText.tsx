@@ -7,6 +7,7 @@ const KINDS = {
   compact: "font-strong text-heading web:text-[length:min(1.25rem,28px)] web:leading-tight",
   heading: "font-strong text-heading web:text-[length:min(1.25rem,36px)] web:leading-tight",
   control: "font-strong text-body web:text-[length:min(1.0625rem,25.5px)] web:leading-tight",
+  legend: "font-regular text-caption web:text-[length:min(0.9375rem,21px)] web:leading-tight",
   strong: "font-strong text-body",
   reading: "font-regular text-reading",
   body: "font-regular text-body",
@@ -14,7 +15,14 @@ const KINDS = {
   label: "font-strong text-caption",
 };
 
-const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = { figure: 1, title: 1.25, compact: 1.4, heading: 1.8, control: 1.5 };
+const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = {
+  figure: 1,
+  title: 1.25,
+  compact: 1.4,
+  heading: 1.8,
+  control: 1.5,
+  legend: 1.4,
+};
 
 const TONES = {
   ink: "text-ink",

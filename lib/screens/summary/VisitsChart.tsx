@@ -11,12 +11,13 @@ import { formatCount } from "@/models/wording";
 
 const TALLEST_BAR = 96;
 
-export function VisitsChart({ overTime, period }: Summary) {
+export function VisitsChart({ overTime, period, visits: total }: Summary) {
   const [asList, setAsList] = useState(false);
   const largeText = useLargeText();
   const bars = overTime.map(({ date, visits }) => ({ name: formatDate(date).split(" ")[0] ?? "", visits }));
   const filled = bars.filter(({ visits }) => visits > 0);
   const most = Math.max(...bars.map(({ visits }) => visits));
+  const undated = total - filled.reduce((sum, { visits }) => sum + visits, 0);
   if (filled.length === 0) return null;
   // Otherwise only the two ends are named.
   const labelsEach = period !== "overall" && !largeText && most < 100;
@@ -57,6 +58,7 @@ export function VisitsChart({ overTime, period }: Summary) {
           )}
         </View>
       )}
+      {undated > 0 && <AppText kind="caption" tone="muted">{`And ${formatCount(undated)} with no month.`}</AppText>}
     </Card>
   );
 }
