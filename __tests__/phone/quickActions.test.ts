@@ -37,7 +37,7 @@ test("each action works from a warm start", async () => {
   expect(app.router.getPathname()).toBe("/places");
   expect(app.screen.getAllByTestId("place-row")[0]).toHaveTextContent(/^Manti Utah Temple/);
   await choose(app, "Record Visit");
-  expect(app.screen.getAllByTestId("place-choice")[0]).toHaveTextContent(/^Aba Nigeria Temple/);
+  expect(app.screen.getAllByTestId("place-choice")[0]).toHaveTextContent(/^Manti Utah Temple/);
 });
 
 test("an action closes an open sheet before it opens its screen", async () => {

@@ -12,10 +12,10 @@ function closenessOf(place: Place, words: string[]) {
   if (starts.length === 0) return 0;
   if (shortNames.some((short) => includesAll(words, short))) return 0;
   const holding = names.filter((name) => starts.every((start) => name.some((word) => word.startsWith(start))));
-  if (holding.some((name) => name[0] === starts[0])) return 1;
+  if (holding.some((name) => name[0] === starts[0]) || includesAll([...words, "city"], city)) return 1;
   if (holding.some((name) => includesAll(name, starts))) return 2;
   if (holding.some((name) => name[0]?.startsWith(starts[0] ?? ""))) return 3;
-  return holding.length > 0 || includesAll(words, city) ? 4 : 5;
+  return holding.length > 0 ? 4 : 5;
 }
 
 const STATUS_RANKS = { operating: 0, historic: 0, construction: 1, announced: 2 };
@@ -24,9 +24,18 @@ const STATUS_RANKS = { operating: 0, historic: 0, construction: 1, announced: 2 
 function bestFirst<Kind extends Place>(places: Kind[], words: string[]) {
   function rankOf(place: Place) {
     const closeness = closenessOf(place, words);
-    const byCurrentName = includesAll(words, wordsOfPlace(place).shortNames[0] ?? []);
+    const { names, shortNames } = wordsOfPlace(place);
+    const byCurrentName = includesAll(words, shortNames[0] ?? []);
     const status = place.own ? 0 : STATUS_RANKS[place.status];
-    const digits = [closeness > 0, place.category !== "temple", closeness > 1, status, closeness, !byCurrentName];
+    const digits = [
+      closeness > 0,
+      place.category !== "temple",
+      closeness > 1,
+      status,
+      closeness,
+      !byCurrentName,
+      String(names[0]) !== String(words),
+    ];
     // "The Hawaii temple" means the first that was built there.
     return digits.map(Number).join("") + ((!place.own && place.dedicationDate) || "never");
   }
