@@ -80,6 +80,8 @@ test("opening a visit brings back its unfinished edit", async ({ app, page }) =>
   await app.fill({ Notes: "A long story" });
   await page.reload();
   await expect(app.field("Notes")).toHaveValue("A long story");
+  await app.save();
+  await expect(app.text(/^Saved: /)).toBeVisible();
 });
 
 test("correcting a slip marks its achievements as kept, and offers to reset them together", async ({ app, page }) => {

@@ -13,7 +13,7 @@ export type FileKind = "backup" | "spreadsheet";
 async function make(kind: FileKind, report: ReportProgress) {
   const { makeBackup, makeSpreadsheet } = await loadFileTools();
   // An earlier backup may be taking the room that this one needs.
-  await runIgnoringErrors(eraseWorkFiles);
+  if (kind === "backup") await runIgnoringErrors(eraseWorkFiles);
   return { kind, ...(await (kind === "backup" ? makeBackup(report) : makeSpreadsheet())) };
 }
 

@@ -5,8 +5,8 @@ import { selectVisit } from "@/db/visits/visits";
 import { recoverPickedPhoto } from "@/device/photos/photoPicker";
 import { addPhoto, discardPhotos, sweepPhotos } from "@/journal/photos";
 import { draftOf, draftsDiffer, type VisitDraft } from "@/models/visits/visitDraft";
-import { forgetDraft, keepDraft, useDraftStore } from "@/stores/draftStore";
-import { showOffer } from "@/stores/toastStore";
+import { findDraft, forgetDraft, keepDraft, useDraftStore } from "@/stores/draftStore";
+import { removeOffer, showOffer } from "@/stores/toastStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { visitRoute } from "../routes";
 
@@ -28,13 +28,20 @@ async function offer(draft: VisitDraft) {
   const place = await read((sql) => selectPlace(sql, placeId ?? ""));
   // A new visit opens over any form that is on screen, so that neither takes the other's place.
   const resume = () => (stored ? router.navigate(visitRoute(id)) : router.push({ pathname: "/record", params: { draft: id } }));
-  showOffer({
+  const resumption = {
     text: `You were ${stored ? "editing" : "writing"} a visit${place ? ` to ${place.name}` : ""} when the app closed.`,
-    overForms: true,
+    // An edit comes back by itself in its own form.
+    overForms: !stored,
     choices: [
       { label: "Continue", run: resume },
       { label: "Discard", run: () => discard(draft) },
     ],
+  };
+  showOffer(resumption);
+  const stopWatching = useDraftStore.subscribe(() => {
+    if (findDraft(id)) return;
+    removeOffer(resumption);
+    stopWatching();
   });
 }
 
