@@ -1,6 +1,6 @@
 import type { OwnCategory, Place } from "@/models/places/place";
 import { searchPlaces } from "@/models/places/placeSearch";
-import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "@/models/places/placeWords";
+import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "@/models/places/searchWords";
 
 const MOST_SUGGESTIONS = 3;
 

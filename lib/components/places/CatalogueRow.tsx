@@ -6,7 +6,8 @@ import { AppText } from "../ui/AppText";
 import { placeRoute } from "@/hooks/routes";
 import { formatDate } from "@/models/calendar";
 import type { Point } from "@/models/geo";
-import { formatFloorArea, type CataloguePlace, type Place } from "@/models/places/place";
+import type { CataloguePlace, Place } from "@/models/places/place";
+import { formatFloorArea } from "@/models/places/wording";
 import type { PlaceOrder } from "@/models/places/placeList";
 
 interface Props {

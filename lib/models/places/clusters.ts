@@ -2,7 +2,8 @@ import Supercluster from "supercluster";
 import type { Point } from "../geo";
 import { countOf } from "../wording";
 import type { Camera } from "./mapView";
-import { CATEGORY_NAMES, conditionOf, type CataloguePlace, type Category } from "./place";
+import { CATEGORY_NAMES, type CataloguePlace, type Category } from "./place";
+import { conditionOf } from "./wording";
 import type { VisitsPerPlace } from "./placeList";
 
 export interface Pin extends Point {

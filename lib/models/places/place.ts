@@ -1,7 +1,6 @@
 import { z } from "zod";
 import type { Day } from "../calendar";
 import type { Point } from "../geo";
-import { formatCount } from "../wording";
 
 export const CATEGORIES = ["temple", "historic", "visitors_center"] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -93,55 +92,10 @@ export interface Catalogue {
 
 export type CatalogueOrigin = "bundled" | "feed";
 
-const joinKnown = (parts: (string | null)[]) => parts.filter((part, index) => part && part !== parts[index - 1]).join(", ");
-
-const COUNTRIES_OF_STATES = ["United States", "Canada", "Australia"];
-
-export const localityOf = (place: Place) =>
-  place.own
-    ? "Your own place"
-    : joinKnown([
-        place.city,
-        ...(COUNTRIES_OF_STATES.includes(place.country) ? [place.region] : []),
-        place.country.replace("United States", "USA"),
-      ]);
-
-/** "Bountiful" for the Bountiful Utah Temple. */
-export const shortNameOf = (place: Place) =>
-  (place.own ? [] : ["Temple", place.country, place.region]).reduce<string>(
-    (name, ending) => (ending && name.endsWith(` ${ending}`) ? name.slice(0, -ending.length - 1) : name),
-    place.name
-  );
-
-export const addressOf = (place: CataloguePlace) => joinKnown([place.address, place.city, place.region, place.country]);
-
-const SQUARE_METRES_PER_SQUARE_FOOT = 0.09290304;
-
-export const formatFloorArea = (sqFt: number) => `${formatCount(sqFt)} sq ft (${formatCount(sqFt * SQUARE_METRES_PER_SQUARE_FOOT)} m²)`;
-
 export const isInCatalogue = (place: Place): place is CataloguePlace & { retired: false } => !place.own && !place.retired;
 
 export const isUnbuilt = (place: Place): place is CataloguePlace & { status: "announced" | "construction" } =>
   !place.own && (place.status === "announced" || place.status === "construction");
-
-/** What a traveller must know before setting out, if anything. */
-export function conditionOf(place: Place) {
-  if (place.own) return null;
-  if (place.retired) return "Retired";
-  return place.closed || isUnbuilt(place) ? STATUS_NAMES[statusOf(place)] : null;
-}
-
-export function drawingSubjectOf(place: Place) {
-  if (place.category === "temple") return isUnbuilt(place) ? place.status : "temple";
-  const kind = place.own ? null : place.kind;
-  return place.category === "visitors_center" && (kind ?? "museum") === "museum" ? place.category : (kind ?? "landscape");
-}
-
-/** "Temple · Operating". A historical site is not also called historical. */
-export function describeKind(place: Place) {
-  const status = place.own ? "Your own place" : place.status === place.category && !place.closed ? null : STATUS_NAMES[statusOf(place)];
-  return [CATEGORY_NAMES[place.category].one, status].filter(Boolean).join(" · ");
-}
 
 /** Whether standing at the place's coordinates means being at the place. */
 export const canBeArrivedAt = (place: Place): place is CataloguePlace =>

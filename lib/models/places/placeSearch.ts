@@ -1,7 +1,7 @@
 import damerauLevenshtein from "damerau-levenshtein";
 import { sortKeyOf } from "../search";
 import type { Place } from "./place";
-import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "./placeWords";
+import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "./searchWords";
 
 const SHORTEST_CORRECTED = 4;
 

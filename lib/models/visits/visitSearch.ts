@@ -1,5 +1,5 @@
 import type { Place } from "../places/place";
-import { placesWith, plainWordsOf, withoutFiller, wordsOf } from "../places/placeWords";
+import { placesWith, plainWordsOf, withoutFiller, wordsOf } from "../places/searchWords";
 import { APOSTROPHES, fold, sortKeyOf } from "../search";
 import type { Visit } from "./visit";
 

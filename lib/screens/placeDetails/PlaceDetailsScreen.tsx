@@ -10,7 +10,7 @@ import { recordRoute } from "@/hooks/routes";
 import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { formatDate, onDate } from "@/models/calendar";
-import { describeKind } from "@/models/places/place";
+import { describeKind } from "@/models/places/wording";
 import { unlockedAtPlace } from "@/models/achievements/status";
 import { countOf } from "@/models/wording";
 import { showOnlyVisits } from "@/stores/visitListStore";

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { formatDate } from "@/models/calendar";
-import { addressOf, formatFloorArea, type CataloguePlace } from "@/models/places/place";
+import type { CataloguePlace } from "@/models/places/place";
+import { addressOf, formatFloorArea } from "@/models/places/wording";
 
 export function PlaceFacts({ place }: { place: CataloguePlace }) {
   const isTemple = place.category === "temple";

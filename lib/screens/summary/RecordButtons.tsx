@@ -3,7 +3,7 @@ import { Button } from "@/components/ui/Button";
 import { usePlace } from "@/hooks/places/usePlaces";
 import { recordRoute } from "@/hooks/routes";
 import { useUsualVisit } from "@/hooks/visits/useVisits";
-import { shortNameOf } from "@/models/places/place";
+import { shortNameOf } from "@/models/places/wording";
 import { describeWork, type Visit } from "@/models/visits/visit";
 
 function AgainButton({ visit }: { visit: Visit }) {
