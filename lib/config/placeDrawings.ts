@@ -1,7 +1,7 @@
 import { disc } from "./drawings";
 import type { Tone } from "./palette";
 
-type Shape = [Tone, path: string];
+export type Shape = [Tone, path: string];
 
 const arch = (x: number, bottom: number, height: number, width = 4) =>
   `M${x} ${bottom}v${-height}a${width / 2} ${width / 2} 0 0 1 ${width} 0v${height}z`;
@@ -118,7 +118,7 @@ const SUBJECTS: Record<string, Shape[]> = {
 const SOBER = ["jail", "cemetery", "monument"];
 
 /** A subject that this version does not know is drawn as a landscape. */
-export const drawingOf = (subject: string): Shape[] => [
-  ...(SOBER.includes(subject) ? QUIET_LANDSCAPE : LANDSCAPE),
-  ...(SUBJECTS[Object.keys(SUBJECTS).includes(subject) ? subject : "landscape"] ?? []),
-];
+export const drawingOf = (subject: string) => ({
+  background: SOBER.includes(subject) ? QUIET_LANDSCAPE : LANDSCAPE,
+  foreground: SUBJECTS[Object.keys(SUBJECTS).includes(subject) ? subject : "landscape"] ?? [],
+});

@@ -1,14 +1,24 @@
 import Svg, { Path } from "react-native-svg";
-import { drawingOf } from "@/config/placeDrawings";
+import { drawingOf, type Shape } from "@/config/placeDrawings";
 import { usePalette } from "@/hooks/useAppearance";
 
-export function PlaceDrawing({ subject }: { subject: string }) {
+function Shapes({ shapes }: { shapes: Shape[] }) {
   const palette = usePalette();
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 200 100" preserveAspectRatio="xMidYMid slice">
-      {drawingOf(subject).map(([tone, path], index) => (
+    <>
+      {shapes.map(([tone, path], index) => (
         <Path key={index} d={path} fill={palette[tone]} />
       ))}
+    </>
+  );
+}
+
+export function PlaceDrawing({ subject }: { subject: string }) {
+  const { background, foreground } = drawingOf(subject);
+  return (
+    <Svg width="100%" height="100%" viewBox="0 0 200 100" preserveAspectRatio="xMidYMid slice">
+      <Shapes shapes={background} />
+      <Shapes shapes={foreground} />
     </Svg>
   );
 }

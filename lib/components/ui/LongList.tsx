@@ -15,8 +15,8 @@ export function LongList<Item>({ scrollResetKey, ...rest }: Props<Item>) {
     <View className="w-full max-w-page flex-1 self-center">
       <FlashList
         ref={list}
-        // The phones' default. The web's is twice that, and every extra row is redrawn by a sort or search.
-        drawDistance={250}
+        // About a row each way. Every extra one is redrawn by a sort or search.
+        drawDistance={120}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Left on, it would follow a row through a new sort order, and hide a visit added at the top.

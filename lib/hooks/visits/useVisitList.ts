@@ -20,7 +20,7 @@ export function useVisitSelection(period: Period): VisitSelection {
 const SHORT_LIVED = { placeholderData: keepPreviousData, gcTime: 0 };
 
 /** The window moves by this many visits, and holds three times as many. */
-const STEP = 30;
+const STEP = 20;
 
 /** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */
 export function useVisitWindow(selection: VisitSelection) {
