@@ -2,7 +2,7 @@
 import { chromium } from "@playwright/test";
 import catalogue from "../assets/data/catalogue.json";
 import { editDatabase } from "./browserStorage";
-import { LAUNCH_OPTIONS } from "./chromium";
+import { blockOutside, LAUNCH_OPTIONS } from "./chromium";
 import { insertVisits, lifetimeOf } from "./sampleJournal";
 import { addressOfBuild, serveBuild } from "./webBuilds";
 
@@ -20,6 +20,7 @@ async function main() {
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage({ baseURL: addressOfBuild("plain"), viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 });
+    await blockOutside(page.context());
     const tap = (name: string) => page.getByRole("button", { name, exact: true }).filter({ visible: true }).click();
     async function take(name: string) {
       await page.waitForTimeout(SETTLE_MS);

@@ -30,11 +30,12 @@ export function SummaryScreen() {
         {summary ? <YearCard {...summary} /> : <Placeholder blocks={2} />}
         <GoalsCard year={period === "overall" ? thisYear : period} />
         <QuoteCard />
-        <OnThisDayCard />
-        <BackupReminder />
-        <AchievementsCard />
+        {/* These wait, so that their reads do not hold up the top of the screen. */}
         {summary && (
           <>
+            <OnThisDayCard />
+            <BackupReminder />
+            <AchievementsCard />
             <VisitsChart {...summary} />
             <OrdinanceCountsCard {...summary} />
             <MostVisitedCard {...summary} />
