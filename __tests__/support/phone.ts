@@ -51,7 +51,10 @@ export async function startHeadless() {
 /** Starts the app with its screens, through the real routes. */
 export async function launch(initialUrl = "/") {
   const journal = await startHeadless();
+  // Loading the library sets the fake clock to the real time.
+  const now = Date.now();
   const library = jest.requireActual("expo-router/testing-library");
+  jest.setSystemTime(now);
   ui = library;
   const app = {
     ...journal,
