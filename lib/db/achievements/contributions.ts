@@ -11,7 +11,7 @@ const firstVisitsTo = (category: string) => `
   SELECT country, (SELECT format('%-10s%12d', date, seq) FROM visits WHERE placeId = places.id ORDER BY date, seq LIMIT 1) AS position
   FROM places WHERE category = '${category}'`;
 
-const ONE_AT_POSITION = `substr(position, -12) * ${SEQ_FACTOR} + 1 AS contribution`;
+const ONE_AT_POSITION = "CAST(substr(position, -12) AS INTEGER) AS contribution";
 
 function completeYears(category: string) {
   const visits = `FROM visits WHERE category = '${category}'`;
@@ -21,7 +21,7 @@ function completeYears(category: string) {
       SELECT substr(min(date), 1, 4) ${visits}
       UNION ALL SELECT (SELECT substr(min(date), 1, 4) ${visits} AND date > year || '-13') FROM years WHERE year IS NOT NULL
     )
-    SELECT (SELECT seq ${inMonth("12")} ORDER BY date, seq LIMIT 1) * ${SEQ_FACTOR} + year AS contribution
+    SELECT (SELECT seq ${inMonth("12")} ORDER BY date, seq LIMIT 1) * -${SEQ_FACTOR} - year AS contribution
     FROM years WHERE (?1 = '' OR instr(?1, year)) AND ${MONTH_NUMBERS.map((month) => `(SELECT 1 ${inMonth(month)})`).join(" AND ")}`;
 }
 
@@ -29,9 +29,10 @@ function completeYears(category: string) {
 function contributionsTo(measure: Measure): string {
   switch (measure.kind) {
     case "visits":
-      return `SELECT seq * ${SEQ_FACTOR} + 1 AS contribution FROM visits WHERE category = '${measure.category}' ORDER BY date, seq`;
+      return `SELECT seq AS contribution FROM visits WHERE category = '${measure.category}' ORDER BY date, seq`;
     case "sum":
-      return `SELECT seq * ${SEQ_FACTOR} + ${measure.of} AS contribution FROM visits WHERE ${measure.of} > 0 ORDER BY date, seq`;
+      return `SELECT iif(${measure.of} = 1, seq, seq * -${SEQ_FACTOR} - ${measure.of}) AS contribution
+        FROM visits WHERE ${measure.of} > 0 ORDER BY date, seq`;
     case "places":
       return `SELECT ${ONE_AT_POSITION} FROM firsts_${measure.category} WHERE position IS NOT NULL ORDER BY position`;
     case "countries":

@@ -1,12 +1,17 @@
 import { highestThreshold, isYearly, METRIC_IDS, METRICS, type Metric } from "./metrics";
 
-/** A visit's order of entry times this, plus what it adds to a metric. For a yearly metric, plus the year that it completes. */
 export const SEQ_FACTOR = 10_000;
 
-/** Each metric's contributions in journal order, as far as its highest threshold needs them. There are thousands, so each is one number. */
+/**
+ * Each metric's contributions in journal order, as far as its highest threshold needs them. There are thousands, and SQLite pays for
+ * every digit, so each is one number: the visit's seq if it adds 1, as most do, and otherwise -(seq × SEQ_FACTOR + its value).
+ * For a yearly metric, the value is the year that the visit completes.
+ */
 export type Contributions = Record<Metric, number[]>;
 
-const seqOf = (contribution: number) => Math.floor(contribution / SEQ_FACTOR);
+const seqOf = (contribution: number) => (contribution > 0 ? contribution : Math.floor(-contribution / SEQ_FACTOR));
+
+const valueOf = (contribution: number) => (contribution > 0 ? 1 : -contribution % SEQ_FACTOR);
 
 export interface AchievementRule {
   id: string;
@@ -32,7 +37,7 @@ function unitOf(metric: Metric) {
 export function countNeeded(metric: Metric, contributions: number[]) {
   let left = highestThreshold(metric) * unitOf(metric);
   let count = 0;
-  while (left > 0 && count < contributions.length) left -= contributions[count++]! % SEQ_FACTOR;
+  while (left > 0 && count < contributions.length) left -= valueOf(contributions[count++]!);
   return left > 0 ? 0 : count;
 }
 
@@ -42,7 +47,7 @@ function applyThresholds(metric: Metric, contributions: number[]): AppliedRule[]
   let total = 0;
   let taken = 0;
   const crossings = thresholds.map((threshold) => {
-    while (total < threshold * unit && taken < contributions.length) total += contributions[taken++]! % SEQ_FACTOR;
+    while (total < threshold * unit && taken < contributions.length) total += valueOf(contributions[taken++]!);
     return total >= threshold * unit ? seqOf(contributions[taken - 1]!) : undefined;
   });
   const progress = Math.min(Math.floor(total / unit), highestThreshold(metric));
@@ -58,7 +63,7 @@ function applyThresholds(metric: Metric, contributions: number[]): AppliedRule[]
 /** One for each year that is complete or was once. With none, a single locked one stands for them all. */
 function applyYears(metric: Metric, contributions: number[], unlockedIds: string[]): AppliedRule[] {
   const threshold = highestThreshold(metric);
-  const complete = new Map(contributions.map((contribution) => [`${metric}-${contribution % SEQ_FACTOR}`, seqOf(contribution)]));
+  const complete = new Map(contributions.map((contribution) => [`${metric}-${valueOf(contribution)}`, seqOf(contribution)]));
   const ids = [...new Set([...complete.keys(), ...unlockedIds.filter((id) => id.startsWith(`${metric}-`))])].sort();
   if (ids.length === 0) return [{ id: metric, metric, threshold, progress: 0, crossingSeq: undefined }];
   return ids.map((id) => ({ id, metric, threshold, year: Number(id.slice(-4)), progress: 0, crossingSeq: complete.get(id) }));
