@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useAfterSheet } from "@/hooks/useAfterSheet";
 import { Button } from "./Button";
 import { Sheet, type SheetControl } from "./Sheet";
 import { AppText } from "./AppText";
@@ -13,28 +13,16 @@ export interface Question {
 type Props = Question & SheetControl & { onConfirm: () => void };
 
 export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, ...sheet }: Props) {
-  const confirmed = useRef(false);
-
-  function answer(yes: boolean) {
-    confirmed.current = yes;
-    sheet.onClose();
-  }
-
-  // Acts only once the sheet is gone: iOS can freeze when a screen is removed under a modal.
-  function finish() {
-    if (confirmed.current) onConfirm();
-    confirmed.current = false;
-  }
-
+  const { closeThen, onGone } = useAfterSheet(sheet.onClose);
   const answers = (
     <>
-      <Button label={confirmLabel} look="danger" onPress={() => answer(true)} />
-      <Button label={cancelLabel} onPress={() => answer(false)} />
+      <Button label={confirmLabel} look="danger" onPress={() => closeThen(onConfirm)} />
+      <Button label={cancelLabel} onPress={() => closeThen()} />
     </>
   );
 
   return (
-    <Sheet {...sheet} onGone={finish} footer={answers}>
+    <Sheet {...sheet} onGone={onGone} footer={answers}>
       <AppText>{message}</AppText>
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Pill, PillToggle } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
 import { usePlacesById } from "@/hooks/places/usePlaces";
+import { useAfterSheet } from "@/hooks/useAfterSheet";
 import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visits/visit";
 import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
 
@@ -14,22 +15,12 @@ const ORDINANCE_OPTIONS = ["any", ...ORDINANCE_TYPES] as const;
 export function VisitFilterSheet(sheet: SheetControl) {
   const { placeId, ordinance, starred, withPhoto } = useVisitListStore(({ filter }) => filter);
   const place = usePlacesById()?.get(placeId ?? "");
-  // iOS shows one sheet at a time, so the picker waits for this one to go.
-  const [picker, setPicker] = useState<"closed" | "wanted" | "open">("closed");
-
-  function choosePlace() {
-    setPicker("wanted");
-    sheet.onClose();
-  }
+  const [picking, setPicking] = useState(false);
+  const { closeThen, onGone } = useAfterSheet(sheet.onClose);
 
   return (
     <>
-      <Sheet
-        title="Filter visits"
-        {...sheet}
-        onGone={() => picker === "wanted" && setPicker("open")}
-        footer={<Button label="Show visits" onPress={sheet.onClose} />}
-      >
+      <Sheet title="Filter visits" {...sheet} onGone={onGone} footer={<Button label="Show visits" onPress={sheet.onClose} />}>
         <View className="flex-row flex-wrap gap-2">
           <Pill role="checkbox" label="Starred" chosen={starred} onPress={() => filterVisits({ starred: !starred })} />
           <Pill role="checkbox" label="With a photo" chosen={withPhoto} onPress={() => filterVisits({ withPhoto: !withPhoto })} />
@@ -38,7 +29,7 @@ export function VisitFilterSheet(sheet: SheetControl) {
         {place ? (
           <Pill role="checkbox" label={place.name} chosen onPress={() => filterVisits({ placeId: null })} />
         ) : (
-          <Button label="Choose a place" icon="search" look="tinted" onPress={choosePlace} />
+          <Button label="Choose a place" icon="search" look="tinted" onPress={() => closeThen(() => setPicking(true))} />
         )}
         <Heading kind="strong">Ordinance</Heading>
         <PillToggle
@@ -49,12 +40,7 @@ export function VisitFilterSheet(sheet: SheetControl) {
           onChange={(type) => filterVisits({ ordinance: type === "any" ? null : type })}
         />
       </Sheet>
-      <PlacePicker
-        visitedOnly
-        open={picker === "open"}
-        onClose={() => setPicker("closed")}
-        onPick={(id) => filterVisits({ placeId: id })}
-      />
+      <PlacePicker visitedOnly open={picking} onClose={() => setPicking(false)} onPick={(id) => filterVisits({ placeId: id })} />
     </>
   );
 }
