@@ -1,6 +1,7 @@
 import { read } from "@/db/connection";
 import { selectUnlocks } from "@/db/achievements/unlocks";
 import { selectAllGoals } from "@/db/goals";
+import { selectOwnPlaces } from "@/db/places";
 import { selectVisitStamps } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { hasPhoto, writePhoto } from "@/device/photos/photoStore";
@@ -46,6 +47,7 @@ export async function previewRestore(file: ReadableFile, report: ReportProgress)
   }
 
   const [goals, unlocks] = [await read(selectAllGoals), await read(selectUnlocks)];
+  const ownPlaces = new Map((await read(selectOwnPlaces)).map(({ id, editedAt = "" }) => [id, editedAt]));
   const intactPhotos = [...photos.values()].filter(({ entry }) => entry).length;
   const counts = {
     added: visits.added.length,
@@ -54,6 +56,9 @@ export async function previewRestore(file: ReadableFile, report: ReportProgress)
     same: visits.same.length,
     photos: intactPhotos,
     damagedPhotos: photos.size - intactPhotos,
+    renamedPlaces: snapshot.places.filter(
+      (place) => place.own && place.editedAt && place.editedAt > (ownPlaces.get(place.id) ?? place.editedAt)
+    ).length,
     goals: snapshot.goals.filter(({ year, type }) => !goals.some((goal) => goal.year === year && goal.type === type)).length,
     achievements: snapshot.achievements.filter(({ id }) => !unlocks.some((unlock) => unlock.id === id)).length,
   };

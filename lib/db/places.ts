@@ -6,8 +6,16 @@ type Flag = "own" | "retired" | "closed" | "locationApproximate";
 type List = "formerNames" | "otherNames";
 type PlaceRow = Omit<CataloguePlace, Flag | List> & Record<Flag, number> & Record<List, string>;
 
+const toOwnPlace = ({ id, name, category, updatedAt }: PlaceRow): OwnPlace => ({
+  own: true,
+  id,
+  name,
+  category,
+  editedAt: updatedAt ?? undefined,
+});
+
 function toPlace(row: PlaceRow): Place {
-  if (row.own) return { own: true, id: row.id, name: row.name, category: row.category };
+  if (row.own) return toOwnPlace(row);
   return {
     ...row,
     own: false,
@@ -20,6 +28,8 @@ function toPlace(row: PlaceRow): Place {
 }
 
 export const selectPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT * FROM places")).map(toPlace);
+
+export const selectOwnPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT * FROM places WHERE own = 1")).map(toOwnPlace);
 
 export const selectPlace = async (sql: Sql, id: string) =>
   (await sql.all<PlaceRow>("SELECT * FROM places WHERE id = ?", id)).map(toPlace)[0] ?? null;
@@ -67,7 +77,12 @@ export const storeMissingPlaces = (sql: Sql, places: CatalogueEntry[]) =>
   sql.run(`${INSERT_ENTRIES} ON CONFLICT (id) DO NOTHING`, 1, JSON.stringify(places));
 
 const UPSERT_OWN_PLACES = `
-  INSERT INTO places (own, id, name, category) SELECT 1, value ->> 'id', value ->> 'name', value ->> 'category' FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category WHERE own = 1`;
+  INSERT INTO places (own, id, name, category, updatedAt)
+  SELECT 1, value ->> 'id', value ->> 'name', value ->> 'category', value ->> 'editedAt' FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category, updatedAt = excluded.updatedAt WHERE own = 1`;
 
-export const storeOwnPlaces = (sql: Sql, places: OwnPlace[]) => sql.run(UPSERT_OWN_PLACES, JSON.stringify(places));
+export const storeOwnPlace = (sql: Sql, place: OwnPlace) => sql.run(UPSERT_OWN_PLACES, JSON.stringify([place]));
+
+/** Leaves alone those that were edited later here. */
+export const mergeOwnPlaces = (sql: Sql, places: OwnPlace[]) =>
+  sql.run(`${UPSERT_OWN_PLACES} AND (updatedAt IS NULL OR excluded.updatedAt > updatedAt)`, JSON.stringify(places));

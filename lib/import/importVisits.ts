@@ -1,6 +1,5 @@
 import { read } from "@/db/connection";
 import { selectPlaces } from "@/db/places";
-import { newId } from "@/device/ids";
 import { scalePhoto } from "@/device/photos/scalePhoto";
 import { commitImport } from "@/journal/imports";
 import { addPhoto, discardPhotos } from "@/journal/photos";
@@ -10,7 +9,6 @@ import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
 import { isInCatalogue, type OwnPlace, type Place } from "@/models/places/place";
-import { sortKeyOf } from "@/models/search";
 import { PHOTO_PIXELS } from "@/models/visits/photo";
 import { describeOrdinances } from "@/models/visits/visit";
 import type { ReportProgress } from "@/utils/progress";
@@ -18,7 +16,7 @@ import { findNewVisits, type NewVisit } from "./findNewVisits";
 import { seemsTemple, suggestPlaces } from "./matchPlace";
 import type { DateOrder } from "./readDate";
 import { readImportFile } from "./readFile";
-import { readVisits, type WrittenPlace } from "./readVisits";
+import { readVisits } from "./readVisits";
 import { readXml, sourceOfPicture } from "./readXml";
 
 /** A name with no sure match. Unless the user chooses a place for it, it becomes `ownPlace`. */
@@ -28,20 +26,18 @@ export interface UnmatchedName {
   visits: NewVisit[];
 }
 
-const keyOf = ({ own, name, category }: WrittenPlace) => (own ? `${category}|${name}` : sortKeyOf(name) || name);
-
 function gatherUnmatched(visits: NewVisit[], places: Place[]) {
   const names = new Map<string, UnmatchedName>();
   for (const visit of visits.filter(({ place }) => !place.match)) {
-    const { name, category, own } = visit.place;
-    const entry = names.get(keyOf(visit.place)) ?? {
-      ownPlace: { own: true, id: newId(), name, category: category ?? (seemsTemple(name, places) ? "temple" : "other") },
+    const { name, category, own, ownId } = visit.place;
+    const entry = names.get(ownId) ?? {
+      ownPlace: { own: true, id: ownId, name, category: category ?? (seemsTemple(name, places) ? "temple" : "other") },
       doubtful: !own,
       visits: [],
     };
     if (!category && describeOrdinances(visit.content.ordinances)) entry.ownPlace.category = "temple";
     entry.visits.push(visit);
-    names.set(keyOf(visit.place), entry);
+    names.set(ownId, entry);
   }
   return [...names.values()];
 }

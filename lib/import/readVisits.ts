@@ -3,8 +3,9 @@ import { problemWith } from "@/models/errors";
 import { ownPlaceSchema, type OwnCategory, type Place } from "@/models/places/place";
 import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
 import { readTimeServed } from "@/models/visits/timeServed";
-import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType, type Visit } from "@/models/visits/visit";
+import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType } from "@/models/visits/visit";
 import { memoize } from "@/utils/memoize";
+import { ownPlaceIdOf, type VisitContent } from "./importedIds";
 import { matchPlace } from "./matchPlace";
 import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
 import { readCategory, type Row } from "./rows";
@@ -17,12 +18,14 @@ export interface WrittenPlace {
   match: Place | null;
   /** The file itself says that it is a place of one's own. */
   own: boolean;
+  /** Its id, should it become a place of one's own. */
+  ownId: string;
 }
 
 export interface ReadVisit {
   row: Row;
   place: WrittenPlace;
-  content: Omit<Visit, "id" | "placeId" | "photo">;
+  content: VisitContent;
 }
 
 export interface RowProblem {
@@ -72,7 +75,9 @@ function placeOf(places: Place[], written: string, type: string, id: string): Wr
   const named = places.find((place) =>
     own ? place.own && place.name === name && place.category === category : place.id === id && place.name === name
   );
-  return { name, category, own, match: named ?? (own ? null : matchPlace(places, name, category)) };
+  const ownId = ownPlaceIdOf({ own, name, category });
+  const match = named ?? (own ? null : matchPlace(places, name, category)) ?? places.find((place) => place.id === ownId) ?? null;
+  return { name, category, own, ownId, match };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { moveUnlocks } from "@/db/achievements/unlocks";
-import { selectPlace, selectPlaces, storeOwnPlaces } from "@/db/places";
+import { selectPlace, selectPlaces, storeOwnPlace } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
@@ -15,14 +15,9 @@ export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "ca
     const twin = (await selectPlaces(sql)).find(
       (other) => other.own && other.category === category && sortKeyOf(other.name) === sortKeyOf(name)
     );
-    const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category });
-    await storeOwnPlaces(sql, [place]);
     const editedAt = new Date().toISOString();
-    if (id)
-      await storeVisits(
-        sql,
-        (await selectVisitsAt(sql, id)).map((visit) => ({ ...visit, editedAt }))
-      );
+    const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category, editedAt });
+    await storeOwnPlace(sql, place);
     await reevaluate(sql);
     return place.id;
   });

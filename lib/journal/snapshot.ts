@@ -1,7 +1,7 @@
 import { mergeUnlocks, selectUnlocks } from "@/db/achievements/unlocks";
 import { read } from "@/db/connection";
 import { selectAllGoals, storeMissingGoals } from "@/db/goals";
-import { selectPlaces, storeMissingPlaces, storeOwnPlaces } from "@/db/places";
+import { mergeOwnPlaces, selectPlaces, storeMissingPlaces } from "@/db/places";
 import { selectVisitsAfter, selectVisitStamps, storeVisits } from "@/db/visits/visits";
 import { compareVisits, placeIdsIn, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
 import { reevaluate } from "./achievements";
@@ -33,12 +33,9 @@ export async function takeSnapshot(): Promise<Snapshot> {
 export const mergeSnapshot = ({ visits, goals, achievements, places }: Snapshot) =>
   commit("places", async (sql) => {
     const { added, newer } = compareVisits(visits, await selectVisitStamps(sql));
-    // Renaming a place of one's own edits its visits, so the place goes with the later of them.
-    const kept = new Set((await selectPlaces(sql)).map(({ id }) => id));
-    for (const { placeId } of newer) kept.delete(placeId);
-    await storeOwnPlaces(
+    await mergeOwnPlaces(
       sql,
-      places.filter((place) => place.own).filter(({ id }) => !kept.has(id))
+      places.filter((place) => place.own)
     );
     await storeMissingPlaces(
       sql,

@@ -79,6 +79,8 @@ export const ownPlaceSchema = z.object({
     .min(1, NAME_RULE)
     .max(200, NAME_RULE),
   category: z.enum(OWN_CATEGORIES),
+  /** When the user last named it. One that an import made has none. */
+  editedAt: z.iso.datetime().optional(),
 });
 
 export type OwnPlace = z.infer<typeof ownPlaceSchema>;

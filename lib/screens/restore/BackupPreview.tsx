@@ -6,7 +6,7 @@ import { countOf } from "@/models/wording";
 import { PreviewFrame, type PreviewProps } from "./PreviewFrame";
 
 export function BackupPreview({ preview, ...frame }: PreviewProps & { preview: RestorePreview }) {
-  const { added, newer, older, same, photos, damagedPhotos, goals, achievements } = preview.counts;
+  const { added, newer, older, same, photos, damagedPhotos, renamedPlaces, goals, achievements } = preview.counts;
   const label = added > 0 ? `Add ${countOf(added, "visit")}` : "Update my journal";
   return (
     <PreviewFrame
@@ -18,10 +18,11 @@ export function BackupPreview({ preview, ...frame }: PreviewProps & { preview: R
         "Edited later in the backup, to update": newer,
         "Edited later here, to keep": older,
         "Photos to add": photos,
+        "Places of your own to update": renamedPlaces,
         "Goals to add": goals,
         "Achievements to add": achievements,
       }}
-      action={added + newer + photos + goals + achievements > 0 ? { label, addition: { backup: preview } } : null}
+      action={added + newer + photos + renamedPlaces + goals + achievements > 0 ? { label, addition: { backup: preview } } : null}
     >
       {damagedPhotos > 0 && (
         <Card title={`${countOf(damagedPhotos, "photo")} damaged or missing`}>
