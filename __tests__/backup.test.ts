@@ -3,7 +3,18 @@ import { storage } from "expo-file-system";
 import * as fc from "fast-check";
 import { isBackupDue } from "@/models/backup/reminder";
 import { anyJournal, enterJournal } from "./support/anyJournal";
-import { addPhoto, backUp, importFrom, noProgress, previewImport, previewOf, restoreFrom, tools, wholeJournal } from "./support/files";
+import {
+  addPhoto,
+  backUp,
+  exportCsv,
+  importFrom,
+  noProgress,
+  previewImport,
+  previewOf,
+  restoreFrom,
+  tools,
+  wholeJournal,
+} from "./support/files";
 import { emptyJournal, entry, everythingStored, failEveryStatement, freezeClock, restart } from "./support/journal";
 
 zip.configure({ useWebWorkers: false });
@@ -48,6 +59,35 @@ test("any journal, backed up and restored into an empty app, is equal in every f
     expect(everythingStored()).toEqual(once);
   });
   await fc.assert(property, { seed: 1836, numRuns: 15, endOnFailure: true });
+});
+
+test("restoring a backup after importing its spreadsheet doubles no visit, and brings the photos", async () => {
+  const property = fc.asyncProperty(anyJournal, async (journal) => {
+    const photosOf = async (app) => (await wholeJournal(app)).visits.map(({ date, photo }) => `${date} ${photo}`).sort();
+    const before = await photosOf(await enterJournal(journal));
+    const [sheet, backup] = [await exportCsv(), await backUp()];
+    const app = await emptyJournal();
+    await importFrom(sheet);
+    await restoreFrom(backup);
+    expect(await photosOf(app)).toEqual(before);
+    expect((await previewOf(backup)).counts).toMatchObject({ same: before.length, photos: 0 });
+  });
+  await fc.assert(property, { seed: 1877, numRuns: 6, endOnFailure: true });
+});
+
+test("an imported visit that was edited since is still the backup's, and two typed alike are still two", async () => {
+  let app = await emptyJournal();
+  await app.save({ place: "t1" });
+  const sheet = await exportCsv();
+  await app.save({ place: "t2" });
+  const backup = await backUp();
+  app = await emptyJournal();
+  await importFrom(sheet);
+  freezeClock(Date.now() + 60_000);
+  await app.saveVisits([{ ...(await app.lastEntered()), notes: "Edited" }]);
+  await app.save({ place: "t2" });
+  await restoreFrom(backup);
+  expect((await wholeJournal(app)).visits).toMatchObject([{ placeId: "t1", notes: "Edited" }, { placeId: "t2" }, { placeId: "t2" }]);
 });
 
 test("an edit and a renamed place of one's own win over the same file imported later", async () => {

@@ -12,13 +12,15 @@ import type { ReadableFile } from "@/models/files";
 import { useBackupStore } from "@/stores/backupStore";
 import type { ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { withIdsOfTwins } from "./importedTwins";
 import { openBackup } from "./openBackup";
 import { checkEntry, readEntry, type ZipEntry } from "./zip";
 
 /** Works out what restoring this file would change, and checks every photo that it would take. Writes nothing. */
 export async function previewRestore(file: ReadableFile, report: ReportProgress) {
-  const { snapshot, findPhoto } = await openBackup(file);
+  const backup = await openBackup(file);
   const stored = await read(selectVisitStamps);
+  const snapshot = await withIdsOfTwins(backup.snapshot, new Set(stored.keys()));
   const visits = compareVisits(snapshot.visits, stored);
   // A visit that is here without its photo, as after restoring a damaged copy, gets it back.
   const lackingPhoto = new Set<SnapshotVisit>();
@@ -34,7 +36,7 @@ export async function previewRestore(file: ReadableFile, report: ReportProgress)
     const { id, photo } = visit;
     if (!photo) continue;
     await report(index / wanted.length);
-    const found = findPhoto(photo);
+    const found = backup.findPhoto(photo);
     const entry = found
       ? await checkEntry(found).then(
           () => found,

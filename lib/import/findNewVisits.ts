@@ -1,8 +1,8 @@
 import type { SnapshotVisit } from "@/models/backup/snapshot";
 import { describeOrdinances, type Visit } from "@/models/visits/visit";
 import { contentKeyOf, identify, wasImported } from "./importedIds";
+import { startPairing } from "./pairing";
 import type { ReadVisit } from "./readVisits";
-import type { Row } from "./rows";
 
 export type NewVisit = ReadVisit & { id: string };
 
@@ -16,40 +16,24 @@ function isEditOf({ place: { match }, content }: NewVisit, visit: Visit) {
   );
 }
 
-/** Sorts the file's visits into those that the journal lacks and those that it has. Each stored visit answers for one row at most. */
+/** Sorts the file's visits into those that the journal lacks and those that it has. */
 export function findNewVisits(visits: ReadVisit[], stored: SnapshotVisit[]) {
-  let added = identify(visits);
-  const known: { row: Row; visit: SnapshotVisit }[] = [];
-  const unclaimed = new Set(stored);
-
-  function claim(keyOfStored: (visit: Visit) => string, keyOfRow: (row: NewVisit) => string, fits: typeof isEditOf = () => true) {
-    const byKey = new Map<string, SnapshotVisit[]>();
-    for (const visit of unclaimed) {
-      const key = keyOfStored(visit);
-      if (!byKey.get(key)?.push(visit)) byKey.set(key, [visit]);
-    }
-    if (byKey.size === 0) return;
-    added = added.filter((incoming) => {
-      const visit = byKey.get(keyOfRow(incoming))?.find((one) => unclaimed.has(one) && fits(incoming, one));
-      if (visit && unclaimed.delete(visit)) known.push({ row: incoming.row, visit });
-      return !visit;
-    });
-  }
-
-  claim(
+  const rows = identify(visits);
+  const { pairs, pairBy } = startPairing(rows, stored);
+  pairBy(
     ({ id }) => id,
     ({ id }) => id
   );
-  const isLaterExport = known.length > 0;
-  claim(
-    (visit) => `${visit.placeId}|${contentKeyOf(visit)}`,
-    ({ place, content }) => `${place.match?.id}|${contentKeyOf(content)}`
+  const isLaterExport = pairs.size > 0;
+  pairBy(
+    ({ place, content }) => `${place.match?.id}|${contentKeyOf(content)}`,
+    (visit) => `${visit.placeId}|${contentKeyOf(visit)}`
   );
   if (isLaterExport)
-    claim(
-      ({ date }) => date,
+    pairBy(
       ({ content }) => content.date,
+      ({ date }) => date,
       isEditOf
     );
-  return { added, known };
+  return { added: rows.filter((row) => !pairs.has(row)), known: [...pairs].map(([{ row }, visit]) => ({ row, visit })) };
 }

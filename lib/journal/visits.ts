@@ -44,7 +44,7 @@ export async function saveVisits(typed: Visit[]) {
         ...visit,
         photo,
         ordinances: ordinancesAt({ id: visit.placeId, category }, visit.ordinances, stored),
-        createdAt: now,
+        createdAt: stored?.createdAt ?? now,
         editedAt: now,
       });
     }

@@ -10,7 +10,7 @@ export type VisitRow = Omit<StoredVisit, "ordinances" | "starred"> & Ordinances 
 const CHANGES_ON_EDIT: Record<keyof VisitRow, boolean> = {
   seq: false,
   id: false,
-  createdAt: false,
+  createdAt: true,
   editedAt: true,
   placeId: true,
   date: true,

@@ -74,13 +74,21 @@ type Stamps = Pick<SnapshotVisit, "createdAt" | "editedAt">;
 /** Being entered is no edit: importing one file on two phones gives the same visit two times of entry. */
 export const lastEditOf = ({ createdAt, editedAt }: Stamps) => (editedAt === createdAt ? "" : editedAt);
 
-/** Sorts a snapshot's visits by what a merge does with them. Where a visit differs, the later edit wins. */
-export function compareVisits(visits: SnapshotVisit[], stored: Map<string, Stamps>) {
+type Version = Stamps & Pick<SnapshotVisit, "photo">;
+
+/** The later edit wins. With no edit on either side, the one that has a photo does, since a spreadsheet brings none. */
+function compareVersions(incoming: Version, stored: Version) {
+  const [theirs, ours] = [lastEditOf(incoming), lastEditOf(stored)];
+  if (theirs !== ours) return theirs > ours ? "newer" : "older";
+  return incoming.photo && !stored.photo ? "newer" : "same";
+}
+
+/** Sorts a snapshot's visits by what a merge does with them. */
+export function compareVisits(visits: SnapshotVisit[], stored: Map<string, Version>) {
   const groups = { added: [], newer: [], older: [], same: [] } as Record<"added" | "newer" | "older" | "same", SnapshotVisit[]>;
   for (const visit of visits) {
     const here = stored.get(visit.id);
-    const [theirs, ours] = [lastEditOf(visit), here && lastEditOf(here)];
-    groups[ours === undefined ? "added" : theirs === ours ? "same" : theirs > ours ? "newer" : "older"].push(visit);
+    groups[here ? compareVersions(visit, here) : "added"].push(visit);
   }
   return groups;
 }
