@@ -2,7 +2,7 @@
 import type { Database } from "sql.js";
 import { DAY_MS } from "../lib/models/calendar";
 import { SUGGESTED_TITLES } from "../lib/models/visits/habits";
-import { NO_DETAILS, ORDINANCE_TYPES, type Ordinances, type Visit } from "../lib/models/visits/visit";
+import { NO_DETAILS, ORDINANCE_TYPES, sumOfOrdinances, type Ordinances, type Visit } from "../lib/models/visits/visit";
 
 export interface SampleVisit extends Partial<Omit<Visit, "placeId" | "ordinances">> {
   place: string;
@@ -22,13 +22,24 @@ const ENTERED = "2020-01-01T00:00:00.000Z";
 
 /** Inserts rows directly, so achievements follow only at the app's next launch or write. */
 export function insertVisits(database: Database, visits: SampleVisit[]) {
-  const columns = ["id", "placeId", "date", "title", "starred", "minutesServed", "notes", "photo", ...ORDINANCE_TYPES] as const;
+  const columns = [
+    "id",
+    "placeId",
+    "date",
+    "title",
+    "starred",
+    "minutesServed",
+    "notes",
+    "photo",
+    "ordinances",
+    ...ORDINANCE_TYPES,
+  ] as const;
   const insert = database.prepare(`
     INSERT INTO visits (category, createdAt, editedAt, ${columns.join(", ")})
     VALUES ((SELECT category FROM places WHERE id = ?2), '${ENTERED}', '${ENTERED}', ${columns.map((_, index) => `?${index + 1}`).join(", ")})`);
   database.run("BEGIN");
   for (const visit of visits.map(toVisit)) {
-    const row = { ...visit, ...visit.ordinances, starred: Number(visit.starred) };
+    const row = { ...visit, ...visit.ordinances, ordinances: sumOfOrdinances(visit.ordinances), starred: Number(visit.starred) };
     insert.run(columns.map((column) => row[column]));
   }
   database.run("COMMIT");

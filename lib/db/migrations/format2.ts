@@ -7,7 +7,7 @@ const OLD_PLACE_COLUMNS = `id, name, category, status, lat, lon, locationApproxi
   imageUrl, dedicationDate, sizeSqFt, progressNote, updatedAt, retired`;
 
 const OLD_VISIT_COLUMNS =
-  "seq, id, placeId, category, date, baptism, confirmation, initiatory, endowment, sealing, photo, createdAt, notes";
+  "seq, id, placeId, category, date, baptism, confirmation, initiatory, endowment, sealing, ordinances, photo, createdAt, notes";
 
 export const FORMAT_2 = [
   "DROP TRIGGER visitsFollowCategory",
@@ -50,6 +50,7 @@ export const FORMAT_2 = [
   // seq is the order of entry. It is never reused, so that Undo can give a deleted visit its own back.
   // Every index ends with it, so (date) already means (date, seq): the journal's order.
   // category repeats the place's, so that the earliest temple visits are one index range whatever else is stored.
+  // ordinances is no generated column, since SQLite would then look past its index to the row.
   // searchText is the title and notes without case or accents, which SQLite cannot remove. Opening the journal fills in any that is null.
   `CREATE TABLE newVisits (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -62,7 +63,7 @@ export const FORMAT_2 = [
     initiatory INTEGER NOT NULL CHECK (initiatory BETWEEN 0 AND 999),
     endowment INTEGER NOT NULL CHECK (endowment BETWEEN 0 AND 999),
     sealing INTEGER NOT NULL CHECK (sealing BETWEEN 0 AND 999),
-    ordinances INTEGER GENERATED ALWAYS AS (baptism + confirmation + initiatory + endowment + sealing) STORED,
+    ordinances INTEGER NOT NULL CHECK (ordinances = baptism + confirmation + initiatory + endowment + sealing),
     minutesServed INTEGER NOT NULL DEFAULT 0 CHECK (minutesServed BETWEEN 0 AND 1440),
     starred INTEGER NOT NULL DEFAULT 0 CHECK (starred IN (0, 1)),
     photo TEXT,

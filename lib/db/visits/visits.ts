@@ -1,6 +1,6 @@
 import type { Day } from "@/models/calendar";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
-import { byOrdinance, isOrdinanceType, type Ordinances, type StoredVisit } from "@/models/visits/visit";
+import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import { searchTextOf } from "@/models/visits/visitSearch";
 import type { Sql } from "../sql";
 
@@ -66,18 +66,18 @@ export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM vis
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
 
-const ROW_VALUES = `((SELECT category FROM places WHERE id = ?), ?, ${COLUMNS.map(() => "?").join(", ")})`;
+const ROW_VALUES = `((SELECT category FROM places WHERE id = ?), ?, ?, ${COLUMNS.map(() => "?").join(", ")})`;
 
 const upsertOf = (rows: number) => `
-  INSERT INTO visits (category, searchText, ${COLUMNS.join(", ")}) VALUES ${Array(rows).fill(ROW_VALUES).join(", ")}
-  ON CONFLICT (id) DO UPDATE SET category = excluded.category, searchText = excluded.searchText,
+  INSERT INTO visits (category, searchText, ordinances, ${COLUMNS.join(", ")}) VALUES ${Array(rows).fill(ROW_VALUES).join(", ")}
+  ON CONFLICT (id) DO UPDATE SET category = excluded.category, searchText = excluded.searchText, ordinances = excluded.ordinances,
     ${COLUMNS.flatMap((column) => (CHANGES_ON_EDIT[column] ? `${column} = excluded.${column}` : [])).join(", ")}`;
 
 function parametersOf(visit: VisitToStore) {
   const { ordinances, starred } = visit;
   const cellOf = (column: keyof VisitRow) =>
     isOrdinanceType(column) ? ordinances[column] : column === "starred" ? Number(starred) : (visit[column] ?? null);
-  return [visit.placeId, searchTextOf(visit), ...COLUMNS.map(cellOf)];
+  return [visit.placeId, searchTextOf(visit), sumOfOrdinances(ordinances), ...COLUMNS.map(cellOf)];
 }
 
 /** Each size is a statement that stays prepared, so there are few. */
