@@ -26,8 +26,9 @@ export const casePlaces = () => [
 ];
 
 /** The app's own modules as a new process would load them, over whatever is on the disk. */
-export function restart() {
+export function restart(beforeLoading = () => undefined) {
   jest.resetModules();
+  beforeLoading();
   const modulesIn = (folder) =>
     readdirSync(`lib/${folder}`, { recursive: true }).flatMap((file) => (/^[^.]+\.ts$/.test(file) ? `@/${folder}/${file}` : []));
   const models = ["places/catalogueSchema", "errors", "achievements/status", "visits/visit", "visits/visitList"].map(

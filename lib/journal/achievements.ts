@@ -1,4 +1,4 @@
-import { selectContributions } from "@/db/achievements/contributions";
+import { selectMeasurements } from "@/db/achievements/measurements";
 import { eraseUnlock, selectAchievements, selectCrossings, storeAnnounced, storeCrossings } from "@/db/achievements/unlocks";
 import type { Sql } from "@/db/sql";
 import { evaluateAchievements, type Scope } from "@/models/achievements/crossings";
@@ -7,7 +7,7 @@ import { commit } from "./commit";
 
 /** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */
 export async function reevaluate(sql: Sql, scope?: Scope) {
-  const { updates, unlocked } = evaluateAchievements(await selectContributions(sql, scope), await selectCrossings(sql, scope), scope);
+  const { updates, unlocked } = evaluateAchievements(await selectMeasurements(sql, scope), await selectCrossings(sql, scope), scope);
   await storeCrossings(sql, updates);
   return unlocked;
 }

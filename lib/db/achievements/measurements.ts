@@ -1,73 +1,56 @@
-// No counter is stored. Each metric reads the start of one index, so its cost stops growing at its highest threshold.
 import { EVERYTHING, type Scope } from "@/models/achievements/crossings";
-import { byMetric, highestThreshold, isYearly, METRIC_IDS, METRICS, type Measure, type Metric } from "@/models/achievements/metrics";
-import { countNeeded, SEQ_FACTOR, type Contributions } from "@/models/achievements/rules";
-import { MONTH_NUMBERS } from "@/models/calendar";
-import { CATEGORIES } from "@/models/places/place";
+import { byMetric, highestThreshold, isYearly, METRICS, type Metric } from "@/models/achievements/metrics";
+import { tallyOfAmounts, tallyOfCount, type Measurement, type Measurements, type Tally } from "@/models/achievements/rules";
 import type { Sql } from "../sql";
+import { FOUND_BY_OFFSET, METRIC_LISTS, SEQS_BY_OFFSET } from "./metricQueries";
 
-// A subquery gives one value, so a first visit's date and seq travel as one text that sorts. That spares reading its row.
-const firstVisitsTo = (category: string) => `
-  SELECT country, (SELECT format('%-10s%12d', date, seq) FROM visits WHERE placeId = places.id ORDER BY date, seq LIMIT 1) AS position
-  FROM places WHERE category = '${category}'`;
+type Reading = Tally & { list: number[] };
 
-const ONE_AT_POSITION = "CAST(substr(position, -12) AS INTEGER) AS contribution";
-
-function completeYears(category: string) {
-  const visits = `FROM visits WHERE category = '${category}'`;
-  const inMonth = (month: string) => `${visits} AND date BETWEEN year || '-${month}' AND year || '-${month}-31'`;
-  return `
-    WITH RECURSIVE years (year) AS (
-      SELECT substr(min(date), 1, 4) ${visits}
-      UNION ALL SELECT (SELECT substr(min(date), 1, 4) ${visits} AND date > year || '-13') FROM years WHERE year IS NOT NULL
-    )
-    SELECT (SELECT seq ${inMonth("12")} ORDER BY date, seq LIMIT 1) * -${SEQ_FACTOR} - year AS contribution
-    FROM years WHERE (?1 = '' OR instr(?1, year)) AND ${MONTH_NUMBERS.map((month) => `(SELECT 1 ${inMonth(month)})`).join(" AND ")}`;
+function readingOf(metric: Metric, list: number[]): Reading {
+  const { kind } = METRICS[metric].measure;
+  return {
+    list,
+    ...(kind === "sum" ? tallyOfAmounts(metric, list) : tallyOfCount(metric, kind === "visits" ? (list[0] ?? 0) : list.length)),
+  };
 }
-
-/** In journal order. */
-function contributionsTo(measure: Measure): string {
-  switch (measure.kind) {
-    case "visits":
-      return `SELECT seq AS contribution FROM visits WHERE category = '${measure.category}' ORDER BY date, seq`;
-    case "sum":
-      return `SELECT iif(${measure.of} = 1, seq, seq * -${SEQ_FACTOR} - ${measure.of}) AS contribution
-        FROM visits WHERE ${measure.of} > 0 ORDER BY date, seq`;
-    case "places":
-      return `SELECT ${ONE_AT_POSITION} FROM firsts_${measure.category} WHERE position IS NOT NULL ORDER BY position`;
-    case "countries":
-      return `SELECT ${ONE_AT_POSITION} FROM (
-        SELECT min(position) AS position FROM firsts_${measure.category} WHERE position IS NOT NULL AND country <> '' GROUP BY country
-      ) ORDER BY position`;
-    case "months":
-      return completeYears(measure.category);
-  }
-}
-
-// One row, since every statement costs three trips to SQLite's thread and every cell a conversion.
-// "+ 0" keeps SQLite from compiling the statement anew for each limit.
-const ALL_METRICS = `
-  WITH ${CATEGORIES.map((category) => `firsts_${category} AS MATERIALIZED (${firstVisitsTo(category)})`).join(", ")}
-  SELECT ${METRIC_IDS.map((metric, index) => `(SELECT group_concat(contribution) FROM (${contributionsTo(METRICS[metric].measure)} LIMIT ?${index + 2} + 0)) AS ${metric}`).join(", ")}`;
 
 const MARGIN = 50;
 
-/** How many contributions each metric needed last time. Only a guess: a read that falls short is repeated, further. */
+/** How long a list each metric needed last time. Only a guess: a read that falls short is repeated, further. */
 const guesses = byMetric(highestThreshold);
 
-/** What is out of scope is left empty. */
-export async function selectContributions(sql: Sql, { metrics, years }: Scope = EVERYTHING): Promise<Contributions> {
-  const contributions = byMetric((): number[] => []);
+async function selectReadings(sql: Sql, { metrics, years }: Scope) {
+  const readings = byMetric((metric) => readingOf(metric, []));
   for (let wanted = metrics; wanted.length > 0;) {
     const limits = byMetric((metric) => (!wanted.includes(metric) ? 0 : isYearly(metric) ? -1 : guesses[metric] + MARGIN));
-    const [lists] = await sql.all<Record<Metric, string | null>>(ALL_METRICS, years.join(), ...Object.values(limits));
+    const [lists] = await sql.all<Record<Metric, string | null>>(METRIC_LISTS, years.join(), ...Object.values(limits));
     wanted = wanted.filter((metric) => {
-      contributions[metric] = JSON.parse(`[${lists?.[metric] ?? ""}]`);
-      const needed = countNeeded(metric, contributions[metric]);
-      const fellShort = needed === 0 && contributions[metric].length === limits[metric];
-      guesses[metric] = needed || guesses[metric] * (fellShort ? 4 : 1);
+      const { list, offsets } = (readings[metric] = readingOf(metric, JSON.parse(`[${lists?.[metric] ?? ""}]`)));
+      const needed = offsets[METRICS[metric].thresholds.length - 1];
+      const fellShort = needed === undefined && list.length === limits[metric];
+      guesses[metric] = needed ?? guesses[metric] * (fellShort ? 4 : 1);
       return fellShort;
     });
   }
-  return contributions;
+  return readings;
+}
+
+async function selectSeqsByOffset(sql: Sql, readings: Record<Metric, Reading>) {
+  const offsets = FOUND_BY_OFFSET.flatMap((metric) => METRICS[metric].thresholds.map((_, rank) => readings[metric].offsets[rank]));
+  if (offsets.every((offset) => offset === undefined)) return {};
+  const parameters = offsets.flatMap((offset) => (offset === undefined ? [0, 0] : [1, offset]));
+  return (await sql.all<Partial<Record<Metric, string>>>(SEQS_BY_OFFSET, ...parameters))[0] ?? {};
+}
+
+function measurementOf(metric: Metric, { list, progress, offsets }: Reading, seqsJson: string | undefined): Measurement {
+  if (isYearly(metric)) return { progress: 0, crossings: new Map(list.flatMap((year, at) => (at % 2 ? [] : [[year, list[at + 1]!]]))) };
+  const seqs: number[] = seqsJson ? JSON.parse(seqsJson) : offsets.map((offset) => list[offset]);
+  return { progress, crossings: new Map(offsets.map((_, rank) => [METRICS[metric].thresholds[rank]!, seqs[rank]!])) };
+}
+
+/** What is out of scope is left at nothing. */
+export async function selectMeasurements(sql: Sql, scope = EVERYTHING): Promise<Measurements> {
+  const readings = await selectReadings(sql, scope);
+  const seqs = await selectSeqsByOffset(sql, readings);
+  return byMetric((metric) => measurementOf(metric, readings[metric], seqs[metric]));
 }

@@ -4,7 +4,7 @@ import { isUnlocked, statusesOf } from "@/models/achievements/status";
 import type { Snapshot } from "@/models/backup/snapshot";
 import type { OwnCategory } from "@/models/places/place";
 import type { Sql } from "../sql";
-import { selectContributions } from "./contributions";
+import { selectMeasurements } from "./measurements";
 
 /** The rows as one cell of JSON, which costs far less than a conversion for each of theirs. */
 async function selectTuples<Tuple>(sql: Sql, columns: string, from: string, ...parameters: string[]): Promise<Tuple[]> {
@@ -50,7 +50,7 @@ export async function selectAchievements(sql: Sql) {
       { visitId, date, placeId, placeName, announced: announced === 1, seq },
     ])
   );
-  return statusesOf(await selectContributions(sql), unlocks);
+  return statusesOf(await selectMeasurements(sql), unlocks);
 }
 
 const UPSERT_UNLOCKS = `

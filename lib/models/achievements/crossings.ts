@@ -2,7 +2,7 @@ import { yearOf, type VisitDate } from "../calendar";
 import type { OwnCategory } from "../places/place";
 import { sumOfOrdinances, type Visit } from "../visits/visit";
 import { METRIC_IDS, METRICS, type Amount, type Metric } from "./metrics";
-import { applyRules, type AchievementRule, type Contributions } from "./rules";
+import { applyRules, type AchievementRule, type Measurements } from "./rules";
 
 /** The stored record of an unlocked achievement. */
 export interface Unlock {
@@ -58,14 +58,10 @@ export const scopeOf = (visits: Visit[], categories: (OwnCategory | undefined)[]
 });
 
 /** Decides the achievements in scope. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */
-export function evaluateAchievements(
-  contributions: Contributions,
-  storedById: Map<string, StoredCrossing>,
-  { metrics }: Scope = EVERYTHING
-) {
+export function evaluateAchievements(measurements: Measurements, storedById: Map<string, StoredCrossing>, { metrics }: Scope = EVERYTHING) {
   const updates: CrossingUpdate[] = [];
   const unlocked: string[] = [];
-  for (const rule of applyRules(contributions, [...storedById.keys()], metrics)) {
+  for (const rule of applyRules(measurements, [...storedById.keys()], metrics)) {
     const stored = storedById.get(rule.id);
     const seq = rule.crossingSeq ?? (stored?.visit && stillCounts(stored.visit, rule) ? stored.visit.seq : null);
     if (stored ? isLinkedTo(stored, seq) : seq === null) continue;

@@ -2,7 +2,7 @@ import { yearOf } from "../calendar";
 import { inJournalOrder, type StoredVisit } from "../visits/visit";
 import type { Unlock } from "./crossings";
 import { isYearly, METRIC_IDS, METRICS } from "./metrics";
-import { applyRules, gradeOf, type AchievementRule, type Contributions } from "./rules";
+import { applyRules, gradeOf, type AchievementRule, type Measurements } from "./rules";
 
 /** An achievement as the screens show it. */
 export interface AchievementStatus extends AchievementRule {
@@ -17,8 +17,8 @@ export interface AchievementStatus extends AchievementRule {
 
 export type UnlockedAchievement = AchievementStatus & { unlock: Unlock };
 
-export function statusesOf(contributions: Contributions, unlocks: Map<string, Unlock>): AchievementStatus[] {
-  const rules = applyRules(contributions, [...unlocks.keys()]);
+export function statusesOf(measurements: Measurements, unlocks: Map<string, Unlock>): AchievementStatus[] {
+  const rules = applyRules(measurements, [...unlocks.keys()]);
   return rules.map(({ crossingSeq, ...rule }) => ({
     ...rule,
     unlock: unlocks.get(rule.id) ?? null,
