@@ -1,6 +1,6 @@
 import type { SQLiteDatabase, SQLiteExecuteAsyncResult, SQLiteStatement } from "expo-sqlite";
 
-type Parameter = string | number | null;
+export type Parameter = string | number | null;
 
 export interface Sql {
   /** Runs one query. */

@@ -1,5 +1,5 @@
 /** Remembers each result by its arguments. */
-export function memoize<Keys extends string[], Result>(compute: (...keys: Keys) => Result) {
+export function memoize<Keys extends (string | number)[], Result>(compute: (...keys: Keys) => Result) {
   const results = new Map<string, Result>();
   return (...keys: Keys) => {
     const key = keys.join("\0");

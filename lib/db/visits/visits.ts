@@ -2,14 +2,15 @@ import type { Day } from "@/models/calendar";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import { searchTextOf } from "@/models/visits/visitSearch";
-import type { Sql } from "../sql";
+import { memoize } from "@/utils/memoize";
+import type { Parameter, Sql } from "../sql";
 
 export type VisitRow = Omit<StoredVisit, "ordinances" | "starred"> & Ordinances & { starred: number };
 
-/** Every column of a visit, and whether storing the visit again changes it. */
-const CHANGES_ON_EDIT: Record<keyof VisitRow, boolean> = {
-  seq: false,
-  id: false,
+// As keys, so that a new field of a visit fails to compile until it is here.
+const COLUMNS = Object.keys({
+  seq: true,
+  id: true,
   createdAt: true,
   editedAt: true,
   placeId: true,
@@ -20,9 +21,7 @@ const CHANGES_ON_EDIT: Record<keyof VisitRow, boolean> = {
   notes: true,
   photo: true,
   ...byOrdinance(() => true),
-};
-
-const COLUMNS = Object.keys(CHANGES_ON_EDIT) as (keyof VisitRow)[];
+} satisfies Record<keyof VisitRow, boolean>) as (keyof VisitRow)[];
 
 export const SELECT_VISITS = `SELECT ${COLUMNS.join(", ")} FROM visits`;
 
@@ -66,22 +65,33 @@ export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM vis
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
 
-const ROW_VALUES = `((SELECT category FROM places WHERE id = ?), ?, ?, ${COLUMNS.map(() => "?").join(", ")})`;
+function cellReaderOf(column: keyof VisitRow): (visit: VisitToStore) => Parameter {
+  if (isOrdinanceType(column)) return ({ ordinances }) => ordinances[column];
+  return column === "starred" ? ({ starred }) => Number(starred) : (visit) => visit[column] ?? null;
+}
 
-const upsertOf = (rows: number) => `
-  INSERT INTO visits (category, searchText, ordinances, ${COLUMNS.join(", ")}) VALUES ${Array(rows).fill(ROW_VALUES).join(", ")}
-  ON CONFLICT (id) DO UPDATE SET category = excluded.category, searchText = excluded.searchText, ordinances = excluded.ordinances,
-    ${COLUMNS.flatMap((column) => (CHANGES_ON_EDIT[column] ? `${column} = excluded.${column}` : [])).join(", ")}`;
+const DERIVED = { searchText: searchTextOf, ordinances: ({ ordinances }: VisitToStore) => sumOfOrdinances(ordinances) };
+const WRITTEN = [...COLUMNS, ...Object.keys(DERIVED), "category"];
+const CELL_READERS = [...COLUMNS.map(cellReaderOf), ...Object.values(DERIVED)];
 
-function parametersOf(visit: VisitToStore) {
-  const { ordinances, starred } = visit;
-  const cellOf = (column: keyof VisitRow) =>
-    isOrdinanceType(column) ? ordinances[column] : column === "starred" ? Number(starred) : (visit[column] ?? null);
-  return [visit.placeId, searchTextOf(visit), sumOfOrdinances(ordinances), ...COLUMNS.map(cellOf)];
+const upsertOf = memoize(
+  (rows: number) => `
+    INSERT INTO visits (${WRITTEN.join(", ")})
+    SELECT *, (SELECT category FROM places WHERE id = column${WRITTEN.indexOf("placeId") + 1})
+    FROM (VALUES ${Array(rows)
+      .fill(`(${CELL_READERS.map(() => "?").join()})`)
+      .join()}) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${WRITTEN.flatMap((column) => (["seq", "id"].includes(column) ? [] : `${column} = excluded.${column}`)).join(", ")}`
+);
+
+function parametersOf(visits: VisitToStore[]) {
+  const parameters: Parameter[] = [];
+  for (const visit of visits) for (const readCell of CELL_READERS) parameters.push(readCell(visit));
+  return parameters;
 }
 
 /** Each size is a statement that stays prepared, so there are few. */
-const BATCH_SIZES = [100, 10];
+const BATCH_SIZES = [1000, 100, 10];
 
 /** Without a `seq`, a new visit is entered after all others. */
 export type VisitToStore = Omit<StoredVisit, "seq"> & { seq?: number };
@@ -90,7 +100,7 @@ export type VisitToStore = Omit<StoredVisit, "seq"> & { seq?: number };
 export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
   for (let start = 0; start < visits.length;) {
     const size = BATCH_SIZES.find((rows) => start + rows <= visits.length) ?? 1;
-    await sql.run(upsertOf(size), ...visits.slice(start, (start += size)).flatMap(parametersOf));
+    await sql.run(upsertOf(size), ...parametersOf(visits.slice(start, (start += size))));
   }
 }
 
