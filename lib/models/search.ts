@@ -3,7 +3,8 @@ export const SEARCH_PAUSE_MS = 150;
 
 const UNACCENTED: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ð: "d", þ: "th", ı: "i" };
 export const APOSTROPHES = /['`´‘’ʻʼ]/g;
-const SEPARATORS = /[\s!-/:-@[-`{-~¡-¿\u2000-\u206f]+/g;
+// A lone space between words is left as it is, which spares most replacements in a long note.
+const SEPARATORS = /(?! [a-z\d])[\s!-/:-@[-`{-~¡-¿\u2000-\u206f]+/g;
 
 /** Lower case without accents. Plain text skips `normalize`, which on Android is a call into Java. */
 export function fold(text: string) {

@@ -58,7 +58,7 @@ export function parseSnapshot(json: string): Snapshot {
   if (Number(input.version) > SNAPSHOT_HEADER.version)
     throw new UserFacingError("This backup was made by a newer version of the app. Update the app to restore it.");
 
-  const { data: snapshot, error } = snapshotSchema.safeParse(input);
+  const { data: snapshot, error } = z.compile(snapshotSchema).safeParse(input);
   if (!snapshot) throw damaged(`“${error.issues[0]?.path.join(" ")}” is not valid`);
   if (new Set(snapshot.visits.map(({ id }) => id)).size < snapshot.visits.length) throw damaged("two visits have the same id");
   const unlisted = placeIdsIn(snapshot);

@@ -37,11 +37,10 @@ const TIME_RULE = "Enter up to 24 hours, like 4, 4.5 or 4:30.";
 export const minutesServedSchema = z.int(TIME_RULE).min(0, TIME_RULE).max(MOST_MINUTES_SERVED, TIME_RULE);
 
 const DATE_RULE = "Enter a complete date, or only a month or year.";
-const daySchema = z.iso.date();
 
 export const visitDateSchema = z
   .string(DATE_RULE)
-  .refine((date) => /^\d{4}(-\d\d){0,2}$/.test(date) && daySchema.safeParse(firstDayOf(date)).success, DATE_RULE)
+  .refine((date) => /^\d{4}(-\d\d){0,2}$/.test(date) && z.regexes.date.test(firstDayOf(date)), DATE_RULE)
   .refine((date) => yearOf(date) >= EARLIEST_YEAR, `Check the year. The earliest is ${EARLIEST_YEAR}.`);
 
 // SQLite would end the text at a NUL.
