@@ -32,3 +32,10 @@ test("an excerpt marks the word itself, not one that holds it", () => {
       .join("")
   ).toBe("We planned it. [Ann] came");
 });
+
+test.each([
+  ["Mom’s Straße… it’s Rene\u0301e’s farm", ["renee", "farm"], ["Rene\u0301e’", "farm"]],
+  ["ﬁne 😊 O'Neil in Großdorf", ["oneil", "grossdorf"], ["O'Neil", "Großdorf"]],
+])("in %p, the words are marked where they stand", (notes, words, marked) => {
+  expect(excerptOf(notes, words).flatMap(({ text, found }) => (found ? text : []))).toEqual(marked);
+});

@@ -25,17 +25,21 @@ export const mustStartWord = (word: string) => /^[a-z\d]/.test(word);
 
 /** Where each word first stands in the text, in order, ignoring case and accents. */
 function findWords(text: string, words: string[]) {
-  let folded = "";
-  const origins: number[] = [];
-  for (const { 0: piece, index } of text.matchAll(/[a-z\d ]+|[^]/gi)) {
-    const plain = fold(piece.replace(APOSTROPHES, ""));
-    for (let at = 0; at < plain.length; at++) origins.push(index + Math.min(at, piece.length - 1));
-    folded += plain;
-  }
+  /** Where folding changed the length: from that position of the folded text on, the original is this far ahead. */
+  const shifts = [{ from: 0, by: 0 }];
+  const folded = text
+    .replace(/[^ -&(-_a-~]/g, (character, index: number) => {
+      const plain = fold(character.replace(APOSTROPHES, ""));
+      const by = (shifts.at(-1)?.by ?? 0) + 1 - plain.length;
+      if (plain.length !== 1) shifts.push({ from: index + 1 - by, by });
+      return plain;
+    })
+    .toLowerCase();
+  const originOf = (position: number) => position + (shifts.findLast(({ from }) => from <= position)?.by ?? 0);
   return words
     .flatMap((word) => {
       const at = mustStartWord(word) ? folded.search(`\\b${word}`) : folded.indexOf(word);
-      return at < 0 ? [] : { start: origins[at] ?? 0, end: origins[at + word.length] ?? text.length };
+      return at < 0 ? [] : { start: originOf(at), end: originOf(at + word.length) };
     })
     .sort((a, b) => a.start - b.start);
 }
