@@ -1,17 +1,21 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useDebounce } from "use-debounce";
 import { wordsOfPlace } from "@/models/places/searchWords";
 import { SEARCH_PAUSE_MS } from "@/models/search";
 import { usePlacesById } from "./places/usePlaces";
 
-/** What was typed, once typing pauses. Clearing takes effect at once. */
-export function useSettledSearch(typed: string) {
+/** What was typed, once typing pauses. Clearing takes effect at once. The pause is idle time, in which `prepare` is called. */
+export function useSettledSearch(typed: string, prepare?: (typed: string) => void) {
   const [settled] = useDebounce(typed, SEARCH_PAUSE_MS);
   const places = usePlacesById();
-  const typing = typed !== "";
-  // Every search needs the places' words, and the first pause is idle time in which to work them out.
+  const prepareSearch = useEffectEvent(() => {
+    places?.forEach(wordsOfPlace);
+    prepare?.(typed);
+  });
   useEffect(() => {
-    if (typing) setTimeout(() => places?.forEach(wordsOfPlace));
-  }, [typing, places]);
+    if (typed === "") return;
+    const timer = setTimeout(prepareSearch);
+    return () => clearTimeout(timer);
+  }, [typed]);
   return typed === "" ? "" : settled;
 }

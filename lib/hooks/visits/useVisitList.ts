@@ -2,35 +2,44 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { selectReadingPage, selectVisitWindow } from "@/db/visits/list";
 import type { Period } from "@/models/calendar";
+import { SEARCH_PAUSE_MS } from "@/models/search";
 import type { VisitSelection } from "@/models/visits/visitList";
 import { searchTermsOf } from "@/models/visits/visitSearch";
+import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";
 import { useVisitListStore } from "@/stores/visitListStore";
 import { usePlacesById } from "../places/usePlaces";
 import { useSettledSearch } from "../useSettledSearch";
-
-/** What the Visits tab's search and filter select within a period. */
-export function useVisitSelection(period: Period): VisitSelection {
-  const search = useSettledSearch(useVisitListStore(({ typed }) => typed));
-  const filter = useVisitListStore((state) => state.filter);
-  const places = usePlacesById();
-  return { ...filter, period, terms: searchTermsOf(search, [...(places?.values() ?? [])]) };
-}
 
 const SHORT_LIVED = { placeholderData: keepPreviousData, gcTime: 0 };
 
 /** The window moves by this many visits, and holds three times as many. */
 const STEP = 20;
 
+const windowQuery = (selection: VisitSelection, start: number) =>
+  sqlQueryOptions("visitList/window", selectVisitWindow, selection, start, 3 * STEP);
+
+/** What the Visits tab's search and filter select within a period. */
+export function useVisitSelection(period: Period): VisitSelection {
+  const { typed, filter } = useVisitListStore();
+  const places = usePlacesById();
+  const selectionFor = (search: string) => ({ ...filter, period, terms: searchTermsOf(search, [...(places?.values() ?? [])]) });
+
+  function readAhead(search: string) {
+    // Not while SQLite is busy, or fast typing would queue a search for every letter.
+    if (appQueryClient.isFetching({ queryKey: ["visitList"] }) > 0) return;
+    void appQueryClient.prefetchQuery({ ...windowQuery(selectionFor(search), 0), gcTime: 4 * SEARCH_PAUSE_MS });
+  }
+
+  return selectionFor(useSettledSearch(typed, readAhead));
+}
+
 /** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */
 export function useVisitWindow(selection: VisitSelection) {
   const key = JSON.stringify(selection);
   const [window, setWindow] = useState({ key, start: 0 });
   if (window.key !== key) setWindow({ key, start: 0 });
-  const { data } = useQuery({
-    ...sqlQueryOptions("visitList/window", selectVisitWindow, selection, window.start, 3 * STEP),
-    ...SHORT_LIVED,
-  });
+  const { data } = useQuery({ ...windowQuery(selection, window.start), ...SHORT_LIVED });
 
   function moveTo(position: number) {
     const start = Math.max(0, Math.floor(position / STEP) - 1) * STEP;
