@@ -1,6 +1,4 @@
 import { router } from "expo-router";
-import { View } from "react-native";
-import { Icon } from "../ui/Icon";
 import { PlaceRow } from "./PlaceRow";
 import { AppText } from "../ui/AppText";
 import { placeRoute } from "@/hooks/routes";
@@ -35,12 +33,9 @@ export function CatalogueRow({ place, visited, here, order }: Props) {
       onPress={() => router.push(placeRoute(place.id))}
     >
       {visited && (
-        <View className="flex-row items-center gap-1">
-          <Icon name="checkmark-circle" size={20} />
-          <AppText kind="label" tone="emphasis">
-            Visited
-          </AppText>
-        </View>
+        <AppText kind="label" tone="emphasis">
+          ✓ Visited
+        </AppText>
       )}
     </PlaceRow>
   );

@@ -40,7 +40,8 @@ export interface PlaceFilter {
 const by =
   (keyOf: (place: KeyedPlace) => string | number | null) =>
   (one: KeyedPlace, other: KeyedPlace): number => {
-    const [a, b] = [keyOf(one), keyOf(other)];
+    const a = keyOf(one);
+    const b = keyOf(other);
     if (a === b) return 0;
     return a === null || (b !== null && a > b) ? 1 : -1;
   };
@@ -100,24 +101,15 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
   return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
 }
 
-export interface CountryHeading {
-  heading: string;
-  visited: number;
-  total: number;
-}
-
-/** Puts a heading before each country's first place. It counts among `counted`, so that listing only the visited does not read "5 of 5". */
-export function withCountryHeadings(sorted: KeyedPlace[], counted: KeyedPlace[], visits: VisitsPerPlace) {
-  const headings = new Map<string, CountryHeading>();
+/** A heading for each country's first place. It counts among `counted`, so that listing only the visited does not read "5 of 5". */
+export function countryHeadingsOf(sorted: KeyedPlace[], counted: KeyedPlace[], visits: VisitsPerPlace) {
+  const byCountry = new Map<string, { title: string; visited: number; total: number }>();
   for (const place of counted) {
-    const { visited = 0, total = 0 } = headings.get(place.countryKey) ?? {};
-    headings.set(place.countryKey, {
-      heading: (!place.own && place.country) || "Elsewhere",
-      visited: visited + Number(visits.has(place.id)),
-      total: total + 1,
-    });
+    const heading = byCountry.get(place.countryKey) ?? { title: (!place.own && place.country) || "Elsewhere", visited: 0, total: 0 };
+    heading.visited += Number(visits.has(place.id));
+    heading.total++;
+    byCountry.set(place.countryKey, heading);
   }
-  return sorted.flatMap((place, index) =>
-    place.countryKey === sorted[index - 1]?.countryKey ? [place] : [headings.get(place.countryKey)!, place]
-  );
+  const firsts = sorted.filter((place, index) => place.countryKey !== sorted[index - 1]?.countryKey);
+  return new Map(firsts.map((place) => [place, byCountry.get(place.countryKey)]));
 }

@@ -1,18 +1,17 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { ChoiceRow } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
 import { useChooseOrder } from "@/hooks/places/useChooseOrder";
-import type { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { NEAREST_HINTS, ORDER_NAMES, ordersFor, type PlaceOrder } from "@/models/places/placeList";
+import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
+import { NEAREST_HINTS, ORDER_NAMES, ordersFor } from "@/models/places/placeList";
 import { usePlaceListStore } from "@/stores/placeListStore";
 
-interface Props extends SheetControl {
-  order: PlaceOrder;
-  location: ReturnType<typeof useLocationStatus>;
-}
-
-export function SortSheet({ order, location, ...sheet }: Props) {
+export function SortSheet(sheet: SheetControl) {
+  const { order, location } = usePlaceOrder();
+  // The list is redrawn first; the tick follows as the sheet slides away.
+  const ticked = useDeferredValue(order);
   const { state } = location;
   const orders = usePlaceListStore(ordersFor);
   const choose = useChooseOrder(location, sheet);
@@ -24,7 +23,7 @@ export function SortSheet({ order, location, ...sheet }: Props) {
           <ChoiceRow
             key={option}
             label={ORDER_NAMES[option]}
-            chosen={option === order}
+            chosen={option === ticked}
             disabled={option === "nearest" && state === "denied"}
             hint={option === "nearest" && state !== "unasked" ? NEAREST_HINTS[state] : undefined}
             onPress={() => void choose(option)}

@@ -1,0 +1,16 @@
+import { useShallow } from "zustand/react/shallow";
+import { filterPlaces } from "@/models/places/placeList";
+import { searchPlaces } from "@/models/places/placeSearch";
+import { usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
+import { useSettledSearch } from "../useSettledSearch";
+import { useListedPlaces } from "./usePlaces";
+
+/** What the Places tab's search and filter find among the listed places. */
+export function useFoundPlaces() {
+  const listed = useListedPlaces();
+  const filter = usePlaceListStore(useShallow(({ categories, statuses, visited }) => ({ categories, statuses, visited })));
+  const search = useSettledSearch(usePlaceSearchStore(({ typed }) => typed));
+  return listed && { listed, filter, search, places: searchPlaces(filterPlaces(listed.places, filter, listed.visits), search) };
+}
+
+export type FoundPlaces = NonNullable<ReturnType<typeof useFoundPlaces>>;
