@@ -12,6 +12,7 @@ import { onForeground } from "@/device/lifecycle";
 import { askToKeepStorage, reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
+import { today, yearOf } from "@/models/calendar";
 import { refreshAfter } from "@/query/topics";
 import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
@@ -19,6 +20,7 @@ import { useDraftStore } from "@/stores/draftStore";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { useTroubleStore } from "@/stores/troubleStore";
+import { readSummaryAhead } from "./useSummary";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,6 +31,7 @@ const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftSto
 async function openEverything() {
   await Promise.all([openJournal(), ...STORES.map((store) => store.load())]);
   if (await isJournalLost()) useTroubleStore.setState({ trouble: "lost" });
+  else await readSummaryAhead(yearOf(today()));
   return true;
 }
 

@@ -6,10 +6,11 @@ import type { Period } from "@/models/calendar";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";
 import { useThisYear } from "./useToday";
-import { useVisitsPerYear } from "./visits/useVisits";
+import { useVisitsPerYear, usualVisitQuery } from "./visits/useVisits";
 
 const summaryQuery = (period: Period) => sqlQueryOptions("summary/period", selectSummary, period);
 const goalsQuery = (year: number) => sqlQueryOptions("goals/ofYear", selectGoals, year);
+const quotesQuery = sqlQueryOptions("once/quotes", selectQuotes);
 
 export const useSummary = (period: Period) => useQuery({ ...summaryQuery(period), placeholderData: keepPreviousData }).data;
 
@@ -25,7 +26,16 @@ export async function readPeriodsAhead(periods: Period[]) {
   }
 }
 
-export const useQuotes = () => useQuery(sqlQueryOptions("once/quotes", selectQuotes)).data;
+export const useQuotes = () => useQuery(quotesQuery).data;
+
+/** Lets Summary be drawn once at launch, and not again as each read arrives. */
+export const readSummaryAhead = (year: number) =>
+  Promise.all([
+    readPeriodsAhead([year]),
+    appQueryClient.prefetchQuery(quotesQuery),
+    appQueryClient.prefetchQuery(goalsQuery(year - 1)),
+    appQueryClient.prefetchQuery(usualVisitQuery),
+  ]);
 
 /** This year and last, every year with a visit or a goal, and any others given, newest first. */
 export function useJournalYears(others?: number[]) {

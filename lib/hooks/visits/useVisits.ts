@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { selectPlace } from "@/db/places";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
 import { selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVisit } from "@/db/visits/visits";
@@ -18,7 +19,13 @@ export const useRecentlyEntered = () => useQuery(sqlQueryOptions("visits/recentl
 
 export const useStarredVisits = () => useQuery(sqlQueryOptions("visits/starred", selectStarredVisits)).data;
 
-export const useUsualVisit = () => useQuery(sqlQueryOptions("summary/usual", selectUsualVisit)).data;
+export const usualVisitQuery = sqlQueryOptions("summary/usual", async (sql) => {
+  const visit = await selectUsualVisit(sql);
+  const place = visit && (await selectPlace(sql, visit.placeId));
+  return visit && place ? { visit, place } : null;
+});
+
+export const useUsualVisit = () => useQuery(usualVisitQuery).data;
 
 export const useOnThisDay = (today: Day) => useQuery(sqlQueryOptions("summary/onThisDay", selectOnThisDay, today)).data;
 

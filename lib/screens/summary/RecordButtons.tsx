@@ -1,14 +1,12 @@
 import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
-import { usePlace } from "@/hooks/places/usePlaces";
 import { recordRoute } from "@/hooks/routes";
 import { useUsualVisit } from "@/hooks/visits/useVisits";
+import type { Place } from "@/models/places/place";
 import { shortNameOf } from "@/models/places/wording";
 import { describeWork, type Visit } from "@/models/visits/visit";
 
-function AgainButton({ visit }: { visit: Visit }) {
-  const place = usePlace(visit.placeId);
-  if (!place) return null;
+function AgainButton({ visit, place }: { visit: Visit; place: Place }) {
   const label = [`${shortNameOf(place)} again`, describeWork(visit)].filter(Boolean).join(": ");
   return <Button label={label} icon="repeat" look="tinted" onPress={() => router.navigate(recordRoute({ again: visit.id }))} />;
 }
@@ -18,7 +16,7 @@ export function RecordButtons() {
   return (
     <>
       <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />
-      {usual && <AgainButton visit={usual} />}
+      {usual && <AgainButton {...usual} />}
     </>
   );
 }
