@@ -1,8 +1,7 @@
 import { useId } from "react";
-import { View } from "react-native";
-import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text } from "react-native-svg";
+import { Text, View } from "react-native";
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from "react-native-svg";
 import { BEADS, EMBLEM_GLYPHS, ENGRAVING, laurelOf, STAR } from "@/config/emblemDrawings";
-import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import { METRICS } from "@/models/achievements/metrics";
 import { gradeOf, type AchievementRule } from "@/models/achievements/rules";
@@ -14,12 +13,14 @@ export function Emblem({ achievement, unlocked, size }: { achievement: Achieveme
   const palette = usePalette();
   const sheen = useId();
   const grade = gradeOf(achievement);
+  const reach = grade >= 3 ? 51 : 44;
+  const unit = size / (2 * reach);
   const [metal, face, mark] = unlocked
     ? [`url(#${sheen})`, palette.enamel, palette["gold-light"]]
     : [palette.line, palette.tint, palette.muted];
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox={grade >= 3 ? "-51 -51 102 102" : "-44 -44 88 88"}>
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Svg width={size} height={size} viewBox={`${-reach} ${-reach} ${2 * reach} ${2 * reach}`}>
         {unlocked && (
           <Defs>
             <LinearGradient id={sheen} x1="0" y1="0" x2="1" y2="1">
@@ -43,10 +44,15 @@ export function Emblem({ achievement, unlocked, size }: { achievement: Achieveme
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <Text y={21.5} fontSize={15} fontFamily={`${FONTS.strong}, sans-serif`} textAnchor="middle" fill={mark}>
-          {achievement.year ?? achievement.threshold}
-        </Text>
       </Svg>
+      {/* Outside the drawing, whose text loses its font when a browser makes a picture of it. */}
+      <Text
+        allowFontScaling={false}
+        className="absolute w-full text-center font-strong"
+        style={{ top: size / 2 + 6 * unit, fontSize: 15 * unit, lineHeight: 20 * unit, color: mark }}
+      >
+        {achievement.year ?? achievement.threshold}
+      </Text>
     </View>
   );
 }
