@@ -5,6 +5,37 @@ import { appOn, expect, MANTI, test, yearlyVisits } from "./support/app";
 import { chooseFile, downloadBy, importFile, textFile } from "./support/files";
 import { choosePhoto, storedPhotos } from "./support/photos";
 
+async function openNewPhone(browser) {
+  const context = await browser.newContext({ timezoneId: "Pacific/Kiritimati" });
+  await blockOutside(context);
+  const newPage = await context.newPage();
+  const newPhone = appOn(newPage);
+  await newPhone.open("/visits");
+  return { newPhone, newPage, context };
+}
+
+test("a newcomer imports, records, searches, backs up, and finds it all on a new phone", async ({ app, page, browser }) => {
+  await app.open("/visits");
+  await chooseFile(app, page, importFile("ios-english.xml"));
+  await app.tap("Add 6 visits");
+  await app.tap("See your visits");
+  await app.dismissCard();
+  await app.record("Manti Utah Temple", { Notes: "Zoë’s first time" });
+  await app.fill({ "Search visits": "manti zoe" });
+  await expect(app.rows("visit-row")).toHaveText([/Zoë’s first time/]);
+  await app.tab("settings");
+  const backup = await downloadBy(app, page, "Back up now");
+
+  const { newPhone, newPage, context } = await openNewPhone(browser);
+  await chooseFile(newPhone, newPage, backup);
+  await newPhone.tap("Add 7 visits");
+  await newPhone.tap("See your visits");
+  await expect(newPhone.visit("Zoë’s first time")).toBeVisible();
+  await expect(newPhone.visit("31 December 2025").locator("img")).toBeVisible();
+  await expect(newPhone.card).toHaveCount(0);
+  await context.close();
+});
+
 test("a reminded backup moves the journal to a new phone across the date line, once", async ({ app, page, browser }) => {
   const notes = 'Mom & Dad <3 "yes" ]]> 😊';
   await app.seed(yearlyVisits(9), "/visit/v1");
@@ -17,11 +48,7 @@ test("a reminded backup moves the journal to a new phone across the date line, o
   await expect(app.text(/Last backup: 6 January 2027.* 0 visits added or changed since/)).toBeVisible();
   await expect(page.getByTestId("backup-reminder")).toHaveCount(0);
 
-  const context = await browser.newContext({ timezoneId: "Pacific/Kiritimati" });
-  await blockOutside(context);
-  const newPage = await context.newPage();
-  const newPhone = appOn(newPage);
-  await newPhone.open("/visits");
+  const { newPhone, newPage, context } = await openNewPhone(browser);
   await chooseFile(newPhone, newPage, backup);
   await newPhone.tap("Add 9 visits");
   await expect(newPhone.heading("9 visits added")).toBeVisible();
