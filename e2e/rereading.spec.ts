@@ -1,4 +1,5 @@
-import { expect, LOGAN, MANTI, test, yearlyVisits } from "./support/app";
+import { lifetimeOf } from "../scripts/sampleJournal";
+import { expect, LOGAN, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 import { choosePhoto } from "./support/photos";
 
 const STORY = `${"A long morning. ".repeat(100)}Then Renée’s wedding lunch.`;
@@ -74,4 +75,36 @@ test("On this day brings back the starred visit, whose note grows in the form an
         .evaluate((image) => image.naturalWidth)
     )
     .toBe(441);
+});
+
+test("after a leap far down the journal, a save leaves the reader where they were, and a search starts at the top", async ({
+  app,
+  page,
+}) => {
+  // The oldest rows are the tallest, so the list revises its guess at all those that were skipped.
+  const visits = lifetimeOf(3000, { places: placesIn("temple").slice(0, 1), mostOrdinances: 0 });
+  // A second heading at the top, which the save will push down.
+  visits.push({ place: MANTI, date: "2027-01-02" });
+  const story = { title: "With the family", notes: "A long day. ".repeat(20) };
+  await app.seed(
+    visits.map((visit) => ({ ...visit, notes: "", ...(visit.date < "2007" && story) })),
+    "/visits"
+  );
+  const monthsInView = async () => {
+    const texts = await app
+      .rows("visit-row")
+      .evaluateAll((rows) => rows.flatMap((row) => (Math.abs(row.getBoundingClientRect().top - 400) < 300 ? row.innerText : [])));
+    return texts.map((text) => /\w+ \d{4}/.exec(text)[0]);
+  };
+  await app.rows("visit-row").first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1e7);
+    expect(await monthsInView()).toContain("January 2006");
+  }).toPass();
+  await app.record("Manti Utah Temple");
+  await expect(app.text(/^Saved/).or(app.card)).toBeVisible();
+  await page.waitForTimeout(1000);
+  expect(await monthsInView()).toContain("January 2006");
+  await app.fill({ "Search visits": "temple" });
+  await expect(page.getByTestId("visit-count")).toBeInViewport();
 });

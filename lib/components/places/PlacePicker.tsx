@@ -92,7 +92,6 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
         <LongList
           scrollResetKey={search}
           data={rows}
-          keyExtractor={(row) => (typeof row === "string" ? `heading ${row}` : row.id)}
           getItemType={(row) => typeof row}
           contentContainerStyle={{ paddingVertical: 8 }}
           renderItem={({ item }) =>

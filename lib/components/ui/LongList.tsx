@@ -45,8 +45,9 @@ export function LongList<Item>({ scrollResetKey, renderItem, ...rest }: Props<It
           drawDistance={120}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          // Left on, it would follow a row through a new sort order, and hide a visit added at the top.
-          maintainVisibleContentPosition={{ disabled: true }}
+          // The list holds its first key in view steady while it revises the heights of rows that were skipped. With a row's
+          // position as its key, that neither follows a row through a new order nor hides a visit added at the top.
+          keyExtractor={(_row, index) => String(index)}
           renderItem={(row) => <Row inSight={isInSight(row.index)}>{renderItem?.(row)}</Row>}
           {...rest}
         />
