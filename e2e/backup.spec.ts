@@ -15,7 +15,7 @@ async function openNewPhone(browser) {
 }
 
 test("a newcomer imports, records, searches, backs up, and finds it all on a new phone", async ({ app, page, browser }) => {
-  await app.open("/visits");
+  await app.open();
   await chooseFile(app, page, importFile("ios-english.xml"));
   await app.tap("Add 6 visits");
   await app.tap("See your visits");

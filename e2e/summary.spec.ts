@@ -1,4 +1,4 @@
-import { expect, LOGAN, MANTI, placesIn, test } from "./support/app";
+import { expect, LOGAN, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 
 test("check 1: a fresh install shows nothing visited, the true totals, and no visits", async ({ app }) => {
   await app.open();
@@ -109,4 +109,10 @@ test("last year's goals return in one tap, say what remains, and have their mome
   await app.tap("Manti again");
   await app.save();
   await expect(page.getByTestId("goal-card")).toContainText(/You met your goal.*2 temple visits in 2027/);
+});
+
+test("a year with no visit yet recalls the whole journal", async ({ app, page }) => {
+  await app.seed(yearlyVisits(12));
+  await expect(page.getByTestId("year-figure")).toContainText("12 visits in all, since 2001");
+  await expect(app.button("Restore or import")).toHaveCount(0);
 });

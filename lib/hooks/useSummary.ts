@@ -6,7 +6,7 @@ import type { Period } from "@/models/calendar";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";
 import { useThisYear } from "./useToday";
-import { useVisitsPerYear, usualVisitQuery } from "./visits/useVisits";
+import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
 
 const summaryQuery = (period: Period) => sqlQueryOptions("summary/period", selectSummary, period);
 const goalsQuery = (year: number) => sqlQueryOptions("goals/ofYear", selectGoals, year);
@@ -35,6 +35,7 @@ export const readSummaryAhead = (year: number) =>
     appQueryClient.prefetchQuery(quotesQuery),
     appQueryClient.prefetchQuery(goalsQuery(year - 1)),
     appQueryClient.prefetchQuery(usualVisitQuery),
+    appQueryClient.prefetchQuery(visitsPerYearQuery),
   ]);
 
 /** This year and last, every year with a visit or a goal, and any others given, newest first. */

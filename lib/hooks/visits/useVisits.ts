@@ -8,7 +8,9 @@ import { locateThumbnail } from "@/device/photos/thumbnails";
 import type { Day } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/topics";
 
-export const useVisitsPerYear = () => useQuery(sqlQueryOptions("visits/perYear", selectVisitsPerYear)).data;
+export const visitsPerYearQuery = sqlQueryOptions("visits/perYear", selectVisitsPerYear);
+
+export const useVisitsPerYear = () => useQuery(visitsPerYearQuery).data;
 
 export const useVisit = (id: string) => useQuery(sqlQueryOptions("visits/one", selectVisit, id)).data;
 
