@@ -127,6 +127,16 @@ test("renaming a place on one phone does not undo an earlier edit of its visit o
   expect(await wholeJournal(app)).toMatchObject({ visits: [{ notes: "Her story" }], places: [{ name: "Renamed" }] });
 });
 
+test("a place that two phones imported keeps the category that it has here", async () => {
+  await emptyJournal();
+  await importFrom("Date,Place\n2019,Zzyzx");
+  const backup = await backUp();
+  const app = await emptyJournal();
+  await importFrom("Date,Place,Baptisms\n2020,Zzyzx,5");
+  await restoreFrom(backup);
+  expect((await wholeJournal(app)).places).toMatchObject([{ category: "temple" }]);
+});
+
 describe("with a backup of two visits", () => {
   let app, backup, original;
   beforeEach(async () => {

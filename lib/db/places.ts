@@ -81,8 +81,8 @@ const UPSERT_OWN_PLACES = `
   SELECT 1, value ->> 'id', value ->> 'name', value ->> 'category', value ->> 'editedAt' FROM json_each(?) WHERE true
   ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category, updatedAt = excluded.updatedAt WHERE own = 1`;
 
-export const storeOwnPlace = (sql: Sql, place: OwnPlace) => sql.run(UPSERT_OWN_PLACES, JSON.stringify([place]));
+export const storeOwnPlaces = (sql: Sql, places: OwnPlace[]) => sql.run(UPSERT_OWN_PLACES, JSON.stringify(places));
 
-/** Leaves alone those that were edited later here. */
+/** Replaces a stored one only with one that was edited later. */
 export const mergeOwnPlaces = (sql: Sql, places: OwnPlace[]) =>
-  sql.run(`${UPSERT_OWN_PLACES} AND (updatedAt IS NULL OR excluded.updatedAt > updatedAt)`, JSON.stringify(places));
+  sql.run(`${UPSERT_OWN_PLACES} AND excluded.updatedAt > coalesce(updatedAt, '')`, JSON.stringify(places));

@@ -1,6 +1,6 @@
 import { eraseUnlock, mergeUnlocks, selectAchievements, selectUnlocks } from "@/db/achievements/unlocks";
 import { storeLastImport, takeLastImport } from "@/db/lastImport";
-import { mergeOwnPlaces } from "@/db/places";
+import { storeOwnPlaces } from "@/db/places";
 import { eraseVisits, storeVisits } from "@/db/visits/visits";
 import { newlyKept } from "@/models/achievements/status";
 import type { OwnPlace } from "@/models/places/place";
@@ -15,7 +15,7 @@ export const commitImport = (visits: Visit[], ownPlaces: OwnPlace[], withNewPhot
     const now = new Date().toISOString();
     if (visits.length > 0)
       await storeLastImport(sql, now, { visitIds: visits.map(({ id }) => id), unlocksBefore: await selectUnlocks(sql) });
-    await mergeOwnPlaces(sql, ownPlaces);
+    await storeOwnPlaces(sql, ownPlaces);
     await storeVisits(
       sql,
       [...visits, ...withNewPhoto].map((visit) => ({ ...visit, createdAt: now, editedAt: now }))

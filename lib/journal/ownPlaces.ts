@@ -1,5 +1,5 @@
 import { moveUnlocks } from "@/db/achievements/unlocks";
-import { selectPlace, selectPlaces, storeOwnPlace } from "@/db/places";
+import { selectPlace, selectPlaces, storeOwnPlaces } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
@@ -17,7 +17,7 @@ export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "ca
     );
     const editedAt = new Date().toISOString();
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category, editedAt });
-    await storeOwnPlace(sql, place);
+    await storeOwnPlaces(sql, [place]);
     await reevaluate(sql);
     return place.id;
   });
