@@ -16,6 +16,14 @@ export async function takeLastImport(sql: Sql): Promise<ImportChanges | null> {
   return row ? JSON.parse(row.changes) : null;
 }
 
+const SPARE_VISITS = `
+  UPDATE lastImport SET changes = json_set(changes, '$.visitIds', json(
+    (SELECT json_group_array(value) FROM json_each(changes, '$.visitIds') WHERE value NOT IN (SELECT value FROM json_each(?)))
+  ))`;
+
+/** Undoing the last import will leave these visits. */
+export const spareFromUndo = (sql: Sql, visitIds: string[]) => sql.run(SPARE_VISITS, JSON.stringify(visitIds));
+
 const LAST_IMPORT = `
   SELECT importedAt, count(*) AS visits, sum(editedAt > importedAt) AS edited
   FROM lastImport, json_each(changes, '$.visitIds') AS imported CROSS JOIN visits ON visits.id = imported.value GROUP BY importedAt`;

@@ -1,6 +1,8 @@
 import { mergeUnlocks, selectUnlocks } from "@/db/achievements/unlocks";
+import { storeAliases } from "@/db/aliases";
 import { read } from "@/db/connection";
 import { selectAllGoals, storeMissingGoals } from "@/db/goals";
+import { spareFromUndo } from "@/db/lastImport";
 import { mergeOwnPlaces, selectPlaces, storeMissingPlaces } from "@/db/places";
 import { selectVisitsAfter, selectVisitStamps, storeVisits } from "@/db/visits/visits";
 import { compareVisits, placeIdsIn, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
@@ -30,7 +32,7 @@ export async function takeSnapshot(): Promise<Snapshot> {
 }
 
 /** Adds what the journal lacks, in one commit, and deletes nothing. The visits' photos must be in the store already. */
-export const mergeSnapshot = ({ visits, goals, achievements, places }: Snapshot) =>
+export const mergeSnapshot = ({ visits, goals, achievements, places }: Snapshot, aliases = new Map<string, string>()) =>
   commit("places", async (sql) => {
     const { added, newer } = compareVisits(visits, await selectVisitStamps(sql));
     await mergeOwnPlaces(
@@ -42,6 +44,8 @@ export const mergeSnapshot = ({ visits, goals, achievements, places }: Snapshot)
       places.filter((place) => !place.own)
     );
     await storeVisits(sql, [...newer, ...added]);
+    await storeAliases(sql, aliases);
+    await spareFromUndo(sql, [...aliases.values(), ...newer.map(({ id }) => id)]);
     await storeMissingGoals(sql, goals);
     await mergeUnlocks(sql, achievements);
     await reevaluate(sql);

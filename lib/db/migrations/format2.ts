@@ -123,6 +123,9 @@ export const FORMAT_2 = [
   // What undoing the last import takes, as JSON.
   "CREATE TABLE lastImport (single INTEGER PRIMARY KEY CHECK (single = 1), importedAt TEXT NOT NULL, changes TEXT NOT NULL) STRICT",
 
+  // The ids under which a restored backup holds visits and places that were here already under others.
+  "CREATE TABLE aliases (alias TEXT PRIMARY KEY, id TEXT NOT NULL) STRICT, WITHOUT ROWID",
+
   `CREATE TRIGGER visitsFollowCategory AFTER UPDATE OF category ON places WHEN new.category <> old.category BEGIN
     UPDATE visits SET category = new.category WHERE placeId = new.id;
   END`,

@@ -53,12 +53,12 @@ export const selectVisitsAt = async (sql: Sql, placeId: string) =>
 export const selectVisitsAfter = async (sql: Sql, seq: number) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE seq > ? ORDER BY seq LIMIT 500`, seq)).map(toVisit);
 
-export const selectVisitStamps = async (sql: Sql) =>
-  new Map(
-    (await sql.all<Pick<VisitRow, "id" | "createdAt" | "editedAt" | "photo">>("SELECT id, createdAt, editedAt, photo FROM visits")).map(
-      (row) => [row.id, row]
-    )
-  );
+/** What a merge compares, by each visit's id. */
+export async function selectVisitStamps(sql: Sql) {
+  type Row = Pick<VisitRow, "id" | "createdAt" | "editedAt" | "photo" | "starred">;
+  const rows = await sql.all<Row>("SELECT id, createdAt, editedAt, photo, starred FROM visits");
+  return new Map(rows.map((row) => [row.id, { ...row, starred: row.starred === 1 }]));
+}
 
 export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM visits LIMIT 1")).length > 0;
 

@@ -74,13 +74,13 @@ type Stamps = Pick<SnapshotVisit, "createdAt" | "editedAt">;
 /** Being entered is no edit: importing one file on two phones gives the same visit two times of entry. */
 export const lastEditOf = ({ createdAt, editedAt }: Stamps) => (editedAt === createdAt ? "" : editedAt);
 
-type Version = Stamps & Pick<SnapshotVisit, "photo">;
+type Version = Stamps & Pick<SnapshotVisit, "photo" | "starred">;
 
-/** The later edit wins. With no edit on either side, the one that has a photo does, since a spreadsheet brings none. */
+/** The later edit wins. In a tie, the one with a photo or star does, since not every import brings those. */
 function compareVersions(incoming: Version, stored: Version) {
   const [theirs, ours] = [lastEditOf(incoming), lastEditOf(stored)];
   if (theirs !== ours) return theirs > ours ? "newer" : "older";
-  return incoming.photo && !stored.photo ? "newer" : "same";
+  return (incoming.photo && !stored.photo) || (incoming.starred && !stored.starred) ? "newer" : "same";
 }
 
 /** Sorts a snapshot's visits by what a merge does with them. */
