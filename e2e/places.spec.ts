@@ -1,4 +1,4 @@
-import { catalogue, expect, LOGAN, MANTI, placesIn, test } from "./support/app";
+import { catalogue, expect, LOGAN, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 
 const TEMPLE_SQUARE = { latitude: 40.7705, longitude: -111.892 };
 const nameIn = (text) => text.split("\n")[0];
@@ -214,4 +214,16 @@ test("search leads with the temple, a site tells its story and its neighbours, a
   for (const fact of ["Historical site", about, scripture]) await expect(app.text(fact)).toBeVisible();
   await app.tap(/^Carthage Jail Visitors.* ft$/);
   await expect(app.text("Visitors’ center · Operating")).toBeVisible();
+});
+
+test("a list that was scrolled a little takes a whole typed name, and shows its best match", async ({ app, page }) => {
+  await app.seed(yearlyVisits(3));
+  await app.tap("Record Visit");
+  await app.rows("place-choice").first().hover();
+  await page.mouse.wheel(0, 600);
+  await expect(app.rows("place-choice").filter({ hasText: "Aba Nigeria" })).not.toBeInViewport();
+  await app.field("Search places").click();
+  await page.keyboard.type("salt lake", { delay: 300 });
+  await expect(app.field("Search places")).toHaveValue("salt lake");
+  await expect(app.text("Salt Lake Temple")).toBeInViewport();
 });

@@ -108,3 +108,13 @@ test("after a leap far down the journal, a save leaves the reader where they wer
   await app.fill({ "Search visits": "temple" });
   await expect(page.getByTestId("visit-count")).toBeInViewport();
 });
+
+test("a list that was scrolled a little returns to its top, though its rows change height", async ({ app, page }) => {
+  await app.seed(lifetimeOf(900, { places: placesIn("temple").slice(0, 9), mostOrdinances: 1 }), "/visits");
+  await app.rows("visit-row").first().hover();
+  await page.mouse.wheel(0, 600);
+  await expect(app.heading("2025")).not.toBeInViewport();
+  await app.fill({ "Search visits": "peaches" });
+  await page.waitForTimeout(1000);
+  await expect(page.getByTestId("visit-count")).toBeInViewport();
+});

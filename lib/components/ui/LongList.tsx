@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { createContext, memo, use, useEffect, useRef, type ReactNode } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useAfterPaint } from "@/hooks/useAfterPaint";
+import { useSteadyRows } from "@/hooks/useSteadyRows";
 
 const Pausable = memo(
   function Pausable({ children }: { paused: boolean; children: ReactNode }) {
@@ -28,6 +29,7 @@ interface Props<Item> extends FlashListProps<Item> {
 /** A list that mounts only the rows near the screen. */
 export function LongList<Item>({ scrollResetKey, renderItem, ...rest }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  const steadyRows = useSteadyRows(scrollResetKey);
   const justReset = useAfterPaint(scrollResetKey) !== scrollResetKey;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
@@ -44,10 +46,9 @@ export function LongList<Item>({ scrollResetKey, renderItem, ...rest }: Props<It
           // About a row each way. Every extra one is redrawn by a sort or search.
           drawDistance={120}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          // The list holds its first key in view steady while it revises the heights of rows that were skipped. With a row's
-          // position as its key, that neither follows a row through a new order nor hides a visit added at the top.
-          keyExtractor={(_row, index) => String(index)}
+          // Not keyboardDismissMode, which a browser also applies to the return to the top, in the middle of a word.
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+          {...steadyRows}
           renderItem={(row) => <Row inSight={isInSight(row.index)}>{renderItem?.(row)}</Row>}
           {...rest}
         />
