@@ -6,7 +6,11 @@ let app;
 beforeAll(async () => {
   app = await emptyJournal(bundledPlaces);
   await app.save(
-    { id: "hague", place: placeNamed("The Hague Netherlands Temple").id, notes: "We planned every moment" },
+    {
+      id: "hague",
+      place: placeNamed("The Hague Netherlands Temple").id,
+      notes: "We planned every moment with the O’Briens, and had a Q & A",
+    },
     { id: "paz", place: placeNamed("La Paz Bolivia Temple").id, title: "Our sealing", notes: "家族と神殿へ" },
     { id: "manti", place: MANTI.id, notes: "Mom cried.😊Ann and Zoë came from D.C." }
   );
@@ -15,6 +19,8 @@ beforeAll(async () => {
 test.each([
   ["the hague", "hague"],
   ["La Paz Bolivia Temple", "paz"],
+  ["brien", "hague"],
+  ["O'Brien Q&A", "hague"],
   ["SEALING", "paz"],
   ["神殿", "paz"],
   ["ann", "manti"],
@@ -34,7 +40,8 @@ test("an excerpt marks the word itself, not one that holds it", () => {
 });
 
 test.each([
-  ["Mom’s Straße… it’s Rene\u0301e’s farm", ["renee", "farm"], ["Rene\u0301e’", "farm"]],
+  ["Mom’s Straße… it’s Rene\u0301e’s farm", ["renee", "farm"], ["Rene\u0301e", "farm"]],
+  ["We drove, and read D&C 110 with O’Brien", ["dc", "brien"], ["D&C", "Brien"]],
   ["ﬁne 😊 O'Neil in Großdorf", ["oneil", "grossdorf"], ["O'Neil", "Großdorf"]],
 ])("in %p, the words are marked where they stand", (notes, words, marked) => {
   expect(excerptOf(notes, words).flatMap(({ text, found }) => (found ? text : []))).toEqual(marked);

@@ -39,12 +39,12 @@ const USUAL_FORMS = new Map(
 
 const FILLER = new Set(["the", "in", "of", "at", "and", "near", "lds", "de", "do", "di"]);
 
-const INITIALS = /(?:^|[\s,])[a-z](?:\. ?[a-z](?![a-zÀ-ɏ]))+/gi;
+const INITIALS = /(?:^|[\s,])[a-z](?:(?:\.| ?&) ?[a-z](?![a-zÀ-ɏ]))+/gi;
 const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
 
 /** Without case, accents, punctuation or possessives. "D.C." is one word. */
 export const plainWordsOf = (text: string) =>
-  sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/\. ?/g, "")))
+  sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/(\.| ?&) ?/g, "")))
     .split(" ")
     .filter(Boolean);
 

@@ -5,9 +5,13 @@ import type { Visit } from "./visit";
 
 const MOST_WORDS = 12;
 
-/** Each word follows a space, even one that followed an emoji. "D.C." is one word, as it is when typed. */
-export const searchTextOf = ({ title, notes }: Visit) =>
-  ` ${sortKeyOf(`${title} ${notes}`.replace(/\b([a-z])\.(?=[a-z]\b)/gi, "$1")).replace(/([^ -~])(?=[a-z\d])/g, "$1 ")}`;
+const ELIDED = new RegExp(`\\b[a-z]${APOSTROPHES.source}(\\S{3,})`, "gi");
+
+/** Each word follows a space, even one that followed an emoji. "D.C." and "D&C" are one word, as they are when typed. "O'Brien" is also "Brien". */
+export function searchTextOf({ title, notes }: Visit) {
+  const text = `${title} ${notes}`.replace(/\b([a-z])(?:\.| ?& ?)(?=[a-z]\b)/gi, "$1").replace(ELIDED, "$& $1");
+  return ` ${sortKeyOf(text).replace(/([^ -~])(?=[a-z\d])/g, "$1 ")}`;
+}
 
 /** A visit matches if, for every term, its text holds the word or its place is among these. */
 export interface SearchTerm {
@@ -28,8 +32,8 @@ function findWords(text: string, words: string[]) {
   /** Where folding changed the length: from that position of the folded text on, the original is this far ahead. */
   const shifts = [{ from: 0, by: 0 }];
   const folded = text
-    .replace(/[^ -&(-_a-~]/g, (character, index: number) => {
-      const plain = fold(character.replace(APOSTROPHES, ""));
+    .replace(/[^ -_a-~]/g, (character, index: number) => {
+      const plain = fold(character.replace(APOSTROPHES, "'"));
       const by = (shifts.at(-1)?.by ?? 0) + 1 - plain.length;
       if (plain.length !== 1) shifts.push({ from: index + 1 - by, by });
       return plain;
@@ -38,8 +42,8 @@ function findWords(text: string, words: string[]) {
   const originOf = (position: number) => position + (shifts.findLast(({ from }) => from <= position)?.by ?? 0);
   return words
     .flatMap((word) => {
-      const at = mustStartWord(word) ? folded.search(`\\b${word}`) : folded.indexOf(word);
-      return at < 0 ? [] : { start: originOf(at), end: originOf(at + word.length) };
+      const found = new RegExp((mustStartWord(word) ? "\\b" : "") + [...word].join("(?:['.]| ?& ?)?")).exec(folded);
+      return found ? { start: originOf(found.index), end: originOf(found.index + found[0].length) } : [];
     })
     .sort((a, b) => a.start - b.start);
 }
