@@ -7,14 +7,15 @@ import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import type { FoundPlaces } from "@/hooks/places/useFoundPlaces";
 import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
+import { useLargeText } from "@/hooks/useAppearance";
 import { countryHeadingsOf, describeFilter, filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces } from "@/models/places/placeList";
 import { countOf } from "@/models/wording";
 import { showAllPlaces, usePlaceSearchStore } from "@/stores/placeListStore";
 import { PhotoOffer } from "./PhotoOffer";
 
-const Header = ({ searching, text }: { searching: boolean; text: string }) => (
+const Header = ({ offersPhotos, text }: { offersPhotos: boolean; text: string }) => (
   <View className="gap-2 px-4 pb-1 pt-3">
-    {!searching && <PhotoOffer />}
+    {offersPhotos && <PhotoOffer />}
     <AppText testID="place-count" kind="caption" tone="muted" aria-live="polite" className="px-1">
       {text}
     </AppText>
@@ -25,6 +26,7 @@ export function PlaceList({ listed, filter, search, places }: FoundPlaces) {
   const resets = usePlaceSearchStore((state) => state.resets);
   const { order, lacksPosition, location } = usePlaceOrder();
   const { here } = location;
+  const largeText = useLargeText();
   const searching = search.trim() !== "";
   const description = [...describeFilter(filter), order === "alphabetical" && searching ? "Best match first" : ORDER_NAMES[order]].join(
     " · "
@@ -47,11 +49,19 @@ export function PlaceList({ listed, filter, search, places }: FoundPlaces) {
           <>
             {heading && <ListHeading title={heading.title} count={`${heading.visited} of ${heading.total} visited`} />}
             <CatalogueRow place={item} visited={listed.visits.get(item.id)} here={here} order={order} />
+            {/* At the top, it would leave no room for a place. */}
+            {largeText && !searching && item === sorted[0] && (
+              <View className="px-4 py-1">
+                <PhotoOffer />
+              </View>
+            )}
           </>
         );
       }}
       contentContainerStyle={{ paddingBottom: 12 }}
-      ListHeaderComponent={<Header searching={searching} text={`${countOf(places.length, "place")} · ${description}${hint}`} />}
+      ListHeaderComponent={
+        <Header offersPhotos={!searching && !largeText} text={`${countOf(places.length, "place")} · ${description}${hint}`} />
+      }
       ListEmptyComponent={
         <EmptyState icon="search" title="No places match" message="Try fewer words, or clear the search and filter.">
           <Button label="Clear search and filter" onPress={showAllPlaces} />
