@@ -66,7 +66,7 @@ function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> })
           label="Show my location"
           icon="locate"
           look="raised"
-          className="absolute bottom-8 right-4"
+          className="absolute bottom-8 right-4 border border-edge"
           style={FLOATING_SHADOW}
           onPress={() => void locate()}
         />

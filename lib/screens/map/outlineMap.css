@@ -3,6 +3,10 @@
   background: var(--tone-card);
 }
 
+.leaflet-container .leaflet-bar.leaflet-control {
+  border: 1px solid var(--tone-edge);
+}
+
 .leaflet-container .leaflet-bar.leaflet-control a {
   width: 44px;
   height: 44px;
