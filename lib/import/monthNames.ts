@@ -1,3 +1,4 @@
+import { cs } from "date-fns/locale/cs";
 import { da } from "date-fns/locale/da";
 import { de } from "date-fns/locale/de";
 import { deAT } from "date-fns/locale/de-AT";
@@ -11,6 +12,7 @@ import { id } from "date-fns/locale/id";
 import { it } from "date-fns/locale/it";
 import { nb } from "date-fns/locale/nb";
 import { nl } from "date-fns/locale/nl";
+import { pl } from "date-fns/locale/pl";
 import { pt } from "date-fns/locale/pt";
 import { ro } from "date-fns/locale/ro";
 import { ru } from "date-fns/locale/ru";
@@ -19,7 +21,7 @@ import { th } from "date-fns/locale/th";
 import { uk } from "date-fns/locale/uk";
 import { fold } from "@/models/search";
 
-const LOCALES = [enUS, es, pt, fr, de, deAT, it, nl, da, nb, sv, fi, hu, ro, ru, uk, el, id, th];
+const LOCALES = [enUS, es, pt, fr, de, deAT, it, nl, da, nb, sv, fi, hu, pl, cs, ro, ru, uk, el, id, th];
 const MONTH_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
 
 const namesOf = (width: "wide" | "abbreviated") =>

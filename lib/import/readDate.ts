@@ -11,15 +11,21 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DateReadings = Record<DateOrder, VisitDate | null>;
 
 const TIME = /t?\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.? ?m\.?)?\s*(z\b|(utc|gmt)?[+-]\d\d:?\d\d|utc|gmt)?/;
+/** "10am", "10h30", and "10.30" after a year. */
+const SHORT_TIME = /\b\d\d? ?([ap]\.?m\b\.?|h(\d\d)?$)|(\d{4}),? \d\d?\.\d\d$/;
 const WORD = /[^\s!-@[-`{-~\u2000-\u206f]+/g;
 const YEAR_SIGN = /[年년]/;
 /** Korea's short form, "26. 3. 7." */
 const KOREAN_SHORT = /^\d\d\. \d\d?\. \d\d?\.$/;
-const RANGE_OF_DAYS = /[a-z]\.? \d\d?\s*([-–&]|and|to)\s*\d\d?$/;
+/** Two days with no year, after their month or before it. */
+const RANGE_OF_DAYS = /[a-z]\.? \d\d?(st|nd|rd|th)?\s*([-–&/]|and|to)\s*\d\d?$|(^|\D)\d\d?[^\da-z]*[a-z]{2}\D*$/;
 const JOINING_WORDS = ["de", "del", "of", "di"];
 
 /** Thai phones count years from this much earlier. */
 const BUDDHIST_ERA = 543;
+/** The year before each era's first, which is written 元. */
+const JAPANESE_ERAS: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988, 昭和: 1925, s: 1925 };
+const JAPANESE_ERA = new RegExp(`^(${Object.keys(JAPANESE_ERAS).join("|")})(\\d\\d?|元)(?=[年/.])`);
 /** A two-digit year up to this far ahead is a future date, not one of a century ago. */
 const YEARS_AHEAD = 10;
 
@@ -34,6 +40,9 @@ export function readDate(written: string, today: Day): DateReadings {
   const text = fold(written)
     .replace(TIME, " ")
     .trim()
+    .replace(SHORT_TIME, "$3")
+    .trim()
+    .replace(JAPANESE_ERA, (_, era: string, year: string) => String(Number(JAPANESE_ERAS[era]) + (Number(year) || 1)))
     .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
   const numbers: string[] = text.match(/\d+/g) ?? [];
   const words = (text.match(WORD) ?? []).filter((word) => !JOINING_WORDS.includes(word));
@@ -45,7 +54,7 @@ export function readDate(written: string, today: Day): DateReadings {
     return { dmy: date, mdy: date };
   };
 
-  if (month && !anotherMonth && !RANGE_OF_DAYS.test(text)) {
+  if (month && !anotherMonth && (yearFirst || !RANGE_OF_DAYS.test(text))) {
     if (numbers.length === 2) return yearFirst ? surely(first, month, second) : surely(second, month, first);
     // "Jun-05" could lack its year instead of its day.
     if (numbers.length === 1 && words.length === 1 && Number(first) > 31) return surely(first, month);
