@@ -57,6 +57,7 @@ describe("with the bundled places", () => {
   test("another visit at the same place and date is new, even in a file that shares a row", async () => {
     await importFrom(table("2020-03-15,Draper,0,", "1998,Logan,0,My endowment"));
     expect((await importFrom(table("2020-03-15,Draper,0,", "1998,Logan,12,Youth trip"))).added).toBe(1);
+    expect((await importFrom(table("2020-03-15,Draper,0,", "1998,Logan,0,Open house"))).added).toBe(1);
   });
 
   test("an export with photos, after one without, brings only the photos", async () => {

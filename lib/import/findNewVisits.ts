@@ -1,4 +1,5 @@
 import type { SnapshotVisit } from "@/models/backup/snapshot";
+import { isDay } from "@/models/calendar";
 import { describeOrdinances, type Visit } from "@/models/visits/visit";
 import { contentKeyOf, identify, wasImported } from "./importedIds";
 import { startPairing } from "./pairing";
@@ -12,7 +13,9 @@ function isEditOf({ place: { match }, content }: NewVisit, visit: Visit) {
   const sameOpening = visit.notes !== "" && content.notes.startsWith(visit.notes);
   return (
     wasImported(visit) &&
-    (match ? match.id === visit.placeId && (sameCounts || sameOpening || content.notes === visit.notes) : sameCounts && sameOpening)
+    (match
+      ? match.id === visit.placeId && ((sameCounts && isDay(visit.date)) || sameOpening || content.notes === visit.notes)
+      : sameCounts && sameOpening)
   );
 }
 

@@ -1,5 +1,5 @@
 import type { OwnCategory, Place } from "@/models/places/place";
-import { searchPlaces } from "@/models/places/placeSearch";
+import { nicknameIn, searchPlaces } from "@/models/places/placeSearch";
 import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "@/models/places/searchWords";
 
 const MOST_SUGGESTIONS = 3;
@@ -10,7 +10,9 @@ export function matchPlace(places: Place[], written: string, category: OwnCatego
   const candidates = placesWith(places, words);
   const whose = (some: Place[], fits: (words: ReturnType<typeof wordsOfPlace>) => boolean) =>
     some.filter((place) => fits(wordsOfPlace(place)));
-  const temples = candidates.filter((place) => place.category === "temple" && !place.own && (category ?? "temple") === "temple");
+  // "LA" is a word of La Paz, and far more often Los Angeles.
+  const mayBeShortened = (category ?? "temple") === "temple" && !nicknameIn(words);
+  const temples = candidates.filter((place) => mayBeShortened && place.category === "temple" && !place.own);
   const short = withoutTemple(words);
 
   const fitting = [

@@ -66,7 +66,7 @@ function searchCorrected<Kind extends Place>(places: Kind[], words: string[]) {
   return [...new Set(found)];
 }
 
-/** Temples that are known by a region or a neighbouring city. Too loose for import, so only search uses them. */
+/** Temples that are known by a region or a neighbouring city. Import only suggests them. */
 const NICKNAMES = new Map(
   Object.entries({
     la: "los angeles",
@@ -85,6 +85,8 @@ const NICKNAMES = new Map(
   })
 );
 
+export const nicknameIn = (words: string[]) => NICKNAMES.get(withoutTemple(words).join(" "))?.split(" ");
+
 const searchWithOneWordLess = <Kind extends Place>(places: Kind[], words: string[]) =>
   words
     .map((_, index) => withoutTemple([...words.slice(0, index), ...words.slice(index + 1)]))
@@ -98,7 +100,7 @@ export function searchPlaces<Kind extends Place>(places: Kind[], typed: string) 
   if (words.length === 0) return places;
   // A short form may also be the start of another word: "st" on the way to "stockholm".
   const literal = sortKeyOf(typed).split(" ");
-  const nickname = NICKNAMES.get(withoutTemple(words).join(" "))?.split(" ");
+  const nickname = nicknameIn(words);
   const ranked = (nickname ? [nickname, words] : [words]).flatMap((meant) => bestFirst(placesWith(places, meant), meant));
   const found = [...new Set([...ranked, ...placesWith(places, literal)])];
   if (found.length > 0) return found;
