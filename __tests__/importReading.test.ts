@@ -40,14 +40,13 @@ test.each([
   expect(spawnSync(process.execPath, [...command, pathOf(name), ...options], { encoding: "utf8" })).toMatchObject(outcome);
 });
 
-test.each("en-US en-GB es-MX pt-BR fr-FR de-DE it-IT nl-NL sv-SE fi-FI es-PE de-AT ru-RU hu-HU id-ID th-TH zh-CN ja-JP ko-KR".split(" "))(
-  "a phone's full date in %s is read, in every month",
-  (locale) => {
-    const days = Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2026, month, 3 + month)));
-    const written = days.map((day) => day.toLocaleDateString(locale, { dateStyle: "full", timeZone: "UTC" }));
-    expect(written.map((text) => readDate(text, TODAY).mdy ?? text)).toEqual(days.map((day) => day.toISOString().slice(0, 10)));
-  }
-);
+test.each(
+  "en-US en-GB es-MX pt-BR fr-FR de-DE it-IT nl-NL sv-SE fi-FI es-PE de-AT ru-RU hu-HU pl-PL cs-CZ id-ID th-TH zh-CN ja-JP ko-KR".split(" ")
+)("a phone's full date in %s is read, in every month", (locale) => {
+  const days = Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2026, month, 3 + month)));
+  const written = days.map((day) => day.toLocaleDateString(locale, { dateStyle: "full", timeZone: "UTC" }));
+  expect(written.map((text) => readDate(text, TODAY).mdy ?? text)).toEqual(days.map((day) => day.toISOString().slice(0, 10)));
+});
 
 test.each([
   ["2017-09-20 23:04:05 +0000", "2017-09-20"],
@@ -61,6 +60,18 @@ test.each([
   ["Jun-98", "1998-06"],
   ["20260307", "2026-03-07"],
   ["1/1/28", "2028-01-01"],
+  ["平成25年5月15日", "2013-05-15"],
+  ["令和元年5月15日", "2019-05-15"],
+  ["H30/04/12", "2018-04-12"],
+  ["March 3, 2019 10am", "2019-03-03"],
+  ["3 mars 2019 10h30", "2019-03-03"],
+  ["3.3.2019 10.30", "2019-03-03"],
+  ["3-Mar-19", "2019-03-03"],
+  ["3 March 2019 (Sunday)", "2019-03-03"],
+  ["14-15 March", null],
+  ["March 14th-15th", null],
+  ["14 y 15 de marzo", null],
+  ["March 3 10am", null],
   ["Jun-05", null],
   ["June 12-14", null],
   ["7 Machi 2026", null],
@@ -87,6 +98,7 @@ test.each([
 
 test.each([
   ["Provo", "Provo City Center Temple"],
+  ["L.A. Temple", "Los Angeles California Temple"],
   ["Portland", "Portland Oregon Temple"],
   ["Bountifull", "Bountiful Utah Temple"],
   ["Manti pageant", "Manti Utah Temple"],
@@ -128,6 +140,8 @@ test.each([
   ["Date,Name,Location\n2020,Ruth Ann Lee,Manti", { place: MANTI.id }, ["Name"]],
   ["Fecha,Hora,Templo\n15/03/2020,18:30,Madrid", { hours: 0 }, ["Hora"]],
   ["Date,Temple,Type\n2020,Manti,Endowment", { place: MANTI.id }, ["Type"]],
+  ["Date,Temple,Time served (minutes)\n2020,Manti,20", { hours: 1 / 3 }, []],
+  ["Date,Temple,Total baptisms,Baptisms\n2020,Manti,10,5", { ordinances: [5, 0, 0, 0, 0] }, ["Total baptisms"]],
   ["日付,神殿\n24/03/07,Tokyo", { date: "2024-03-07" }, []],
 ])("a heading's meaning is not taken on trust: %p", async (content, visit, ignoredColumns) => {
   expect(await read(content)).toMatchObject({ visits: [visit], ignoredColumns });
@@ -137,6 +151,22 @@ test("Holy Places' CSV, saved again with a cleared row, loses no visit", async (
   const header = "holyPlace,type,dateVisited,comments,sealings,endowments,initiatories,confirmations,baptisms";
   const row = 'Manti Utah Temple,T,3/17/20,"a, b",0,1,0,0,0';
   expect((await read([header, row, ",,,,,,,,", row].join("\r\n"))).visits).toMatchObject([{ notes: "a, b" }, { notes: "a, b" }]);
+});
+
+const HOLY_PLACES = "holyPlace,type,dateVisited,comments,hoursWorked,sealings,endowments,initiatories,confirmations,baptisms,isFavorite";
+
+test.each([
+  ["Fecha de visita,Nombre del templo,Bautismos,Investiduras\n2020,Manti,FALSO,VERDADERO", { ordinances: [0, 0, 0, 1, 0] }],
+  ["Date de la visite;Temple;Heures;Baptêmes\n2020;Paris;4h30;non", { hours: 4.5 }],
+  ["Timestamp,Temple\n3/15/2019 10:04:11,Manti", { date: "2019-03-15" }],
+  ['Date\tTemple\tNotes\n2020\tManti\t"Be still" was the theme', { notes: '"Be still" was the theme' }],
+  ['Date\tTemple\tNotes\n2020\tManti\t"He said ""go"" twice"', { notes: 'He said "go" twice' }],
+  [`${HOLY_PLACES}\nManti Utah Temple,T,3/15/19,"Snow was 6", so cold",0.0,2,1,0,0,0,false`, { notes: 'Snow was 6", so cold' }],
+  [`${HOLY_PLACES}\nManti Utah Temple,T,7/3/69,"",0.0,0,1,0,0,0,false`, { date: "2026-03-07" }],
+  [`${HOLY_PLACES}\nSacred Grove,H,17/3/69,"",false\nSacred Grove,H,17/3/19,"",false`, { date: "1969-03-17" }],
+  [`${HOLY_PLACES.replaceAll(",", ";")}\nSacred Grove;H;17.03.2019;;WAHR;;;;;;`, { starred: true }],
+])("as people save it, table %# is read", async (content, visit) => {
+  expect((await read(content)).visits[0]).toMatchObject(visit);
 });
 
 test("a space after each comma changes nothing", async () => {

@@ -1,6 +1,7 @@
 // Holy Places' CSV is not quite CSV: a name's commas are never quoted, and older versions do not double the quotes in a note.
 import Papa from "papaparse";
 import { UserFacingError } from "@/models/errors";
+import type { Row } from "./rows";
 
 const HEADER = /^\s*holyPlace,type,dateVisited,comments,[\w,]*baptisms(,isFavorite)?\n/;
 const START = /^(.*?),([A-Z]|(?=,[^,\n]*,")),([^,\n]*),/;
@@ -22,7 +23,7 @@ function partsOf(row: string) {
 /** As it is once a spreadsheet program has saved it. */
 function isTrueCsv(text: string) {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: "," });
-  return errors.length === 0 && data.slice(1).every(([, type = ""]) => type.length <= 1);
+  return errors.length === 0 && data.slice(1).every((row) => (row[1] ?? "").length <= 1 && row.length <= Number(data[0]?.length));
 }
 
 /** Turns that app's CSV into true CSV. Any other text comes back as it is. */
@@ -40,4 +41,13 @@ export function mendHolyPlacesCsv(text: string) {
   }
   const doubled = rows.every(({ note }) => !note?.replaceAll('""', "").includes('"'));
   return rows.map(({ before, note, after }) => `${before}${note === null ? "" : doubled ? `"${note}"` : quoted(note)}${after}`).join("\n");
+}
+
+const THAI_SHORT_DATE = /^(\d\d?)\/(\d\d?)\/([0-7]\d)$/;
+
+/** A Thai phone writes 2026, the Buddhist 2569, as "69". No journal kept on a phone lies wholly between 1940 and 1979. */
+export function mendThaiYears(rows: Row[]) {
+  const years = rows.map(({ cells }) => Number(THAI_SHORT_DATE.exec(cells.date ?? "")?.[3]));
+  if (!years.every((year) => year >= 40)) return;
+  for (const { cells } of rows) cells.date = cells.date?.replace(THAI_SHORT_DATE, "25$3-$2-$1");
 }

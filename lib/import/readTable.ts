@@ -4,9 +4,9 @@ import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
 import type { Place } from "@/models/places/place";
 import { sortKeyOf } from "@/models/search";
 import { unguardCell } from "@/models/visits/spreadsheet";
-import { mendHolyPlacesCsv } from "./holyPlacesCsv";
+import { mendHolyPlacesCsv, mendThaiYears } from "./holyPlacesCsv";
 import { matchPlace } from "./matchPlace";
-import { checkRowCount, createDecoder, fieldsUnder, placeColumnsUnder, readCategory, type Row } from "./rows";
+import { checkRowCount, createDecoder, FALSE_WORDS, fieldsUnder, placeColumnsUnder, readCategory, TRUE_WORDS, type Row } from "./rows";
 
 const LARGEST_TABLE_MB = 100;
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -27,6 +27,12 @@ function findHeader(text: string) {
   );
 }
 
+/** Tab-separated text is often saved with no quoting, so a cell there may just begin with a quotation. */
+const quoteQuotations = (text: string) =>
+  text.replace(/(^|\t)("[^"\t\n]+"[^"\t\n][^\t\n]*)/gm, (_, before: string, cell: string) => `${before}"${cell.replaceAll('"', '""')}"`);
+
+const TRUE_OR_FALSE = new RegExp(`^(${TRUE_WORDS}|${FALSE_WORDS})$`, "i");
+
 const SAMPLE_ROWS = 200;
 
 /** "Name" may hold the place and "Location" its town, or an ancestor and the temple. The column that names places best is the place. */
@@ -46,10 +52,8 @@ export async function readTable(file: ReadableFile, places: Place[]) {
   const { delimiter, index: headerIndex, headings, fields } = findHeader(text);
   // Typed by hand, a table may have a space after each delimiter, which would hide a quote that follows.
   const spaced = headings.slice(1).every((heading) => heading.startsWith(" "));
-  const { data, errors } = Papa.parse<string[]>(`${spaced ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text}\n`, {
-    delimiter,
-    newline: "\n",
-  });
+  const tidy = spaced ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text;
+  const { data, errors } = Papa.parse<string[]>(`${delimiter === "\t" ? quoteQuotations(tidy) : tidy}\n`, { delimiter, newline: "\n" });
   // A stray quote swallows the rows after it.
   if (errors[0])
     throw new UserFacingError(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed, or the file is cut off there.`);
@@ -61,6 +65,9 @@ export async function readTable(file: ReadableFile, places: Place[]) {
   }
 
   const yearFirst = headings.some((heading) => /^(日付|日期|날짜)$/.test(heading.trim()));
+  const inMinutes = headings.some(
+    (heading, column) => fields.get(column) === "minutesServed" && /\(.*\bmin/i.test(heading) && !/\(.*\bh/i.test(heading)
+  );
   const rows: Row[] = [];
   const ignoredColumns = new Set<string>();
   for (const [index, written] of data.entries()) {
@@ -77,10 +84,11 @@ export async function readTable(file: ReadableFile, places: Place[]) {
     }
     // Under a Chinese, Japanese or Korean heading, even a year of two digits comes first.
     if (yearFirst) cells.date = cells.date?.replace(/^(\d\d)[/.-](?=\d+[/.-]\d\d?$)/, "$1年");
+    if (inMinutes) cells.minutesServed = cells.minutesServed?.replace(/^\s*\d+\s*$/, (minutes) => String(Number(minutes) / 60));
     // In Holy Places' short rows, the favorite stands under the hours.
-    if (/^(true|false)$/i.test(cells.minutesServed?.trim() ?? ""))
-      Object.assign(cells, { starred: cells.minutesServed, minutesServed: "" });
+    if (TRUE_OR_FALSE.test(cells.minutesServed?.trim() ?? "")) Object.assign(cells, { starred: cells.minutesServed, minutesServed: "" });
     checkRowCount(rows.push({ number: index + 1, cells }));
   }
+  if (headings[0] === "holyPlace") mendThaiYears(rows);
   return { rows, ignoredColumns: [...ignoredColumns] };
 }

@@ -8,7 +8,7 @@ import { memoize } from "@/utils/memoize";
 import { ownPlaceIdOf, type VisitContent } from "./importedIds";
 import { matchPlace } from "./matchPlace";
 import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
-import { readCategory, type Row } from "./rows";
+import { FALSE_WORDS, readCategory, TRUE_WORDS, type Row } from "./rows";
 
 /** A place as the file writes it. The rows that write it alike share one of these. */
 export interface WrittenPlace {
@@ -33,12 +33,15 @@ export interface RowProblem {
   reason: string;
 }
 
-const isYes = (cell = "") => /^(true|yes|y|x|1|s[ií]|sim|oui|ja|wahr|vrai|vero|verdadero|verdadeiro|[*★⭐✓✔✅]\uFE0F?)$/i.test(cell.trim());
+const YES = new RegExp(`^(${TRUE_WORDS}|yes|y|x|1|s[iíì]|sim|oui|ja|[*★⭐✓✔✅]\uFE0F?)$`, "i");
+const NO = new RegExp(`^(${FALSE_WORDS}|no?|n[aã]o|non|nein|n/a|none|[-–—]?)$`, "i");
+
+const isYes = (cell = "") => YES.test(cell.trim());
 
 /** A tick counts as one. */
 function readCount(cell = "") {
   const text = cell.normalize("NFKC").trim();
-  if (/^([-–—]?|no?|false|n\/a|none)$/i.test(text)) return 0;
+  if (NO.test(text)) return 0;
   return isYes(text) ? 1 : /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : NaN;
 }
 

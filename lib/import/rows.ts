@@ -17,7 +17,7 @@ export interface Row {
 
 /** A field's usual names, the surest first. A final "s" makes no difference, but that "Hora" is a time of day. */
 const HEADINGS: Record<Field, string> = {
-  date: "datevisited visitdate dateofvisit dateattended date fecha data datum 日付 日期 날짜 when visited visitedon day year",
+  date: "datevisited visitdate dateofvisit dateattended date fecha data datum 日付 日期 날짜 besuchsdatum when visited visitedon day year timestamp",
   place:
     "holyplace place placename temple templename templevisited templeattended templo tempel tempio lugar lieu ort luogo local 神殿 圣殿 聖殿 성전 場所 地点 장소 site sitename location where name",
   placeId: "placeid",
@@ -37,6 +37,8 @@ const HEADINGS: Record<Field, string> = {
 const keyOf = (heading: string) =>
   sortKeyOf(heading.replace(/\(.*\)/, ""))
     .replace(/^(number |no )?of |^total | count$/g, "")
+    // "Nombre del templo", "Fecha de visita"
+    .replace(/^nom(e|bre)? d[aeou]l? | d[aei](lla| la)? visit[ae]$/g, "")
     .replace(/^(hour|hora|heure)$| |s$/g, "");
 
 const FIELD_KEYS = Object.entries(HEADINGS).map(([field, names]) => [field as Field, names.split(" ").map(keyOf)] as const);
@@ -47,7 +49,10 @@ export function fieldsUnder(headings: string[]) {
   const fields = new Map<number, Field>();
   for (const [field, names] of FIELD_KEYS) {
     const name = names.find((one) => keys.includes(one));
-    if (name) fields.set(keys.indexOf(name), field);
+    const columns = [...keys.keys()].filter((column) => keys[column] === name);
+    // Beside "Baptisms", "Total baptisms" is a running total.
+    const column = columns.find((one) => !/total/i.test(headings[one] ?? "")) ?? columns[0];
+    if (column !== undefined) fields.set(column, field);
   }
   return fields;
 }
@@ -68,6 +73,10 @@ const CATEGORY_WORDS = Object.entries({
 
 export const readCategory = (cell: string) =>
   (CATEGORY_WORDS.find(([, words]) => words.test(sortKeyOf(cell)))?.[0] ?? null) as OwnCategory | null;
+
+/** As spreadsheet programs write them. */
+export const TRUE_WORDS = "true|wahr|vrai|vero|verdadero|verdadeiro";
+export const FALSE_WORDS = "false|falsch|faux|falso";
 
 const MOST_ROWS = 200_000;
 

@@ -6,7 +6,7 @@ export function readTimeServed(typed: string) {
     .normalize("NFKC")
     .replace(/(\d)\s*(h|hrs?|hours?)\s*$/i, "$1")
     .trim();
-  const clock = /^(\d*):([0-5]\d)(:00)?$/.exec(text);
+  const clock = /^(\d*)[:h]([0-5]\d)(:00)?$/.exec(text);
   if (clock) return Number(clock[1]) * 60 + Number(clock[2]);
   return /^\d*([.,]\d*)?$/.test(text) ? Math.round(Number(text.replace(",", ".")) * 60) : NaN;
 }
