@@ -3,18 +3,7 @@ import { storage } from "expo-file-system";
 import * as fc from "fast-check";
 import { isBackupDue } from "@/models/backup/reminder";
 import { anyJournal, enterJournal } from "./support/anyJournal";
-import {
-  addPhoto,
-  backUp,
-  exportCsv,
-  importFrom,
-  noProgress,
-  previewImport,
-  previewOf,
-  restoreFrom,
-  tools,
-  wholeJournal,
-} from "./support/files";
+import { addPhoto, backUp, noProgress, previewOf, restoreFrom, tools, wholeJournal } from "./support/files";
 import { emptyJournal, entry, everythingStored, failEveryStatement, freezeClock, restart } from "./support/journal";
 
 zip.configure({ useWebWorkers: false });
