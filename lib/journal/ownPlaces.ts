@@ -1,5 +1,5 @@
 import { moveUnlocks } from "@/db/achievements/unlocks";
-import { selectPlace, selectPlaces, storeOwnPlaces } from "@/db/places";
+import { selectOwnPlaces, selectPlace, storeOwnPlaces } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
@@ -12,9 +12,7 @@ import { commit } from "./commit";
 /** Renames or recategorises the place with that id, or adds one. Adding the same place again finds the first. Returns its id. */
 export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "category"> & { id?: string }) =>
   commit("places", async (sql) => {
-    const twin = (await selectPlaces(sql)).find(
-      (other) => other.own && other.category === category && sortKeyOf(other.name) === sortKeyOf(name)
-    );
+    const twin = (await selectOwnPlaces(sql)).find((other) => other.category === category && sortKeyOf(other.name) === sortKeyOf(name));
     const editedAt = new Date().toISOString();
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category, editedAt });
     await storeOwnPlaces(sql, [place]);
