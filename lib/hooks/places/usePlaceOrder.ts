@@ -8,3 +8,5 @@ export function usePlaceOrder() {
   const lacksPosition = chosen === "nearest" && !location.here;
   return { order: lacksPosition ? ("alphabetical" as const) : chosen, lacksPosition, location };
 }
+
+export type PlaceOrdering = ReturnType<typeof usePlaceOrder>;

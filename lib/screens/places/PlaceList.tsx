@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import type { FoundPlaces } from "@/hooks/places/useFoundPlaces";
-import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
+import type { PlaceOrdering } from "@/hooks/places/usePlaceOrder";
 import { useLargeText } from "@/hooks/useAppearance";
 import { countryHeadingsOf, describeFilter, filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces } from "@/models/places/placeList";
 import { countOf } from "@/models/wording";
@@ -22,9 +22,8 @@ const Header = ({ offersPhotos, text }: { offersPhotos: boolean; text: string })
   </View>
 );
 
-export function PlaceList({ listed, filter, search, places }: FoundPlaces) {
+export function PlaceList({ listed, filter, search, places, order, lacksPosition, location }: FoundPlaces & PlaceOrdering) {
   const resets = usePlaceSearchStore((state) => state.resets);
-  const { order, lacksPosition, location } = usePlaceOrder();
   const { here } = location;
   const largeText = useLargeText();
   const searching = search.trim() !== "";

@@ -6,6 +6,7 @@ import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { SearchField } from "@/components/ui/SearchField";
 import { useFoundPlaces } from "@/hooks/places/useFoundPlaces";
+import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
 import { usePlaceSearchStore } from "@/stores/placeListStore";
 import { PlaceList } from "./PlaceList";
 import { SortSheet } from "./SortSheet";
@@ -18,6 +19,7 @@ function PlaceSearchField() {
 
 export function PlacesScreen() {
   const found = useFoundPlaces();
+  const ordering = usePlaceOrder();
   const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
 
   return (
@@ -32,14 +34,14 @@ export function PlacesScreen() {
       toolbar={<PlaceSearchField />}
     >
       {found ? (
-        <PlaceList {...found} />
+        <PlaceList {...found} {...ordering} />
       ) : (
         <Page>
           <Placeholder blocks={6} />
         </Page>
       )}
       <PlaceFilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={found?.places.length ?? 0} />
-      <SortSheet open={sheet === "sort"} onClose={() => setSheet(null)} />
+      <SortSheet ordering={ordering} open={sheet === "sort"} onClose={() => setSheet(null)} />
     </ScreenFrame>
   );
 }

@@ -4,12 +4,11 @@ import { ChoiceRow } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
 import { SystemSettingsButton } from "@/components/ui/SystemSettingsButton";
 import { useChooseOrder } from "@/hooks/places/useChooseOrder";
-import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
+import type { PlaceOrdering } from "@/hooks/places/usePlaceOrder";
 import { NEAREST_HINTS, ORDER_NAMES, ordersFor } from "@/models/places/placeList";
 import { usePlaceListStore } from "@/stores/placeListStore";
 
-export function SortSheet(sheet: SheetControl) {
-  const { order, location } = usePlaceOrder();
+export function SortSheet({ ordering: { order, location }, ...sheet }: SheetControl & { ordering: PlaceOrdering }) {
   // The list is redrawn first; the tick follows as the sheet slides away.
   const ticked = useDeferredValue(order);
   const { state } = location;
