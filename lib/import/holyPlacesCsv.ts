@@ -7,7 +7,7 @@ const HEADER = /^\s*holyPlace,type,dateVisited,comments,[\w,]*baptisms(,isFavori
 const START = /^(.*?),([A-Z]|(?=,[^,\n]*,")),([^,\n]*),/;
 const AFTER_NOTE = /"((?:,(?:-?[\d.]*|true|false))*)\s*$/i;
 
-const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+export const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
 
 /** The parts of a whole row, or null while its note is still open. */
 function partsOf(row: string) {

@@ -4,7 +4,7 @@ import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
 import type { Place } from "@/models/places/place";
 import { sortKeyOf } from "@/models/search";
 import { unguardCell } from "@/models/visits/spreadsheet";
-import { mendHolyPlacesCsv, mendThaiYears } from "./holyPlacesCsv";
+import { mendHolyPlacesCsv, mendThaiYears, quoted } from "./holyPlacesCsv";
 import { matchPlace } from "./matchPlace";
 import { checkRowCount, createDecoder, FALSE_WORDS, fieldsUnder, placeColumnsUnder, readCategory, TRUE_WORDS, type Row } from "./rows";
 
@@ -29,7 +29,7 @@ function findHeader(text: string) {
 
 /** Tab-separated text is often saved with no quoting, so a cell there may just begin with a quotation. */
 const quoteQuotations = (text: string) =>
-  text.replace(/(^|\t)("[^"\t\n]+"[^"\t\n][^\t\n]*)/gm, (_, before: string, cell: string) => `${before}"${cell.replaceAll('"', '""')}"`);
+  text.replace(/(^|\t)("[^"\t\n]+"[^"\t\n][^\t\n]*)/gm, (_, before: string, cell: string) => before + quoted(cell));
 
 const TRUE_OR_FALSE = new RegExp(`^(${TRUE_WORDS}|${FALSE_WORDS})$`, "i");
 

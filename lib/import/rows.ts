@@ -41,7 +41,9 @@ const keyOf = (heading: string) =>
     .replace(/^nom(e|bre)? d[aeou]l? | d[aei](lla| la)? visit[ae]$/g, "")
     .replace(/^(hour|hora|heure)$| |s$/g, "");
 
-const FIELD_KEYS = Object.entries(HEADINGS).map(([field, names]) => [field as Field, names.split(" ").map(keyOf)] as const);
+const keysOf = (names: string) => names.split(" ").map(keyOf);
+
+const FIELD_KEYS = Object.entries(HEADINGS).map(([field, names]) => [field as Field, keysOf(names)] as const);
 
 /** The field under each heading, by its position. Where two headings could be one field, the surer takes it. */
 export function fieldsUnder(headings: string[]) {
@@ -58,11 +60,12 @@ export function fieldsUnder(headings: string[]) {
 }
 
 /** Every column that could hold the place, the surest first. */
-export const placeColumnsUnder = (headings: string[]) =>
-  HEADINGS.place
-    .split(" ")
-    .map((name) => headings.map(keyOf).indexOf(keyOf(name)))
+export function placeColumnsUnder(headings: string[]) {
+  const keys = headings.map(keyOf);
+  return keysOf(HEADINGS.place)
+    .map((name) => keys.indexOf(name))
     .filter((column) => column >= 0);
+}
 
 const CATEGORY_WORDS = Object.entries({
   temple: /^(t|c|a|temple)$/,
