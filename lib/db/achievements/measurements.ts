@@ -1,16 +1,16 @@
 import { EVERYTHING, type Scope } from "@/models/achievements/crossings";
 import { byMetric, highestThreshold, isYearly, METRICS, type Metric } from "@/models/achievements/metrics";
-import { tallyOfAmounts, tallyOfCount, type Measurement, type Measurements, type Tally } from "@/models/achievements/rules";
+import { offsetsForAmounts, offsetsForCount, type Measurement, type Measurements, type CrossingOffsets } from "@/models/achievements/rules";
 import type { Sql } from "../sql";
 import { FOUND_BY_OFFSET, METRIC_LISTS, SEQS_BY_OFFSET } from "./metricQueries";
 
-type Reading = Tally & { list: number[] };
+type Reading = CrossingOffsets & { list: number[] };
 
 function readingOf(metric: Metric, list: number[]): Reading {
   const { kind } = METRICS[metric].measure;
   return {
     list,
-    ...(kind === "sum" ? tallyOfAmounts(metric, list) : tallyOfCount(metric, kind === "visits" ? (list[0] ?? 0) : list.length)),
+    ...(kind === "sum" ? offsetsForAmounts(metric, list) : offsetsForCount(metric, kind === "visits" ? (list[0] ?? 0) : list.length)),
   };
 }
 

@@ -11,19 +11,19 @@ export interface Measurement {
 export type Measurements = Record<Metric, Measurement>;
 
 /** A measurement before its visits are known. */
-export interface Tally extends Pick<Measurement, "progress"> {
+export interface CrossingOffsets extends Pick<Measurement, "progress"> {
   /** For each threshold that is reached, how many contributions come before the one that crosses it. */
   offsets: number[];
 }
 
 /** For contributions that each add one. */
-export const tallyOfCount = (metric: Metric, count: number): Tally => ({
+export const offsetsForCount = (metric: Metric, count: number): CrossingOffsets => ({
   progress: Math.min(count, highestThreshold(metric)),
   offsets: METRICS[metric].thresholds.filter((threshold) => threshold <= count).map((threshold) => threshold - 1),
 });
 
 /** For contributions of these amounts, in journal order. */
-export function tallyOfAmounts(metric: Metric, amounts: number[]): Tally {
+export function offsetsForAmounts(metric: Metric, amounts: number[]): CrossingOffsets {
   const { measure, thresholds } = METRICS[metric];
   const unit = measure.kind === "sum" ? measure.unit : 1;
   const offsets: number[] = [];
