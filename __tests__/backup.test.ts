@@ -130,6 +130,13 @@ describe("with a backup of two visits", () => {
     expect((await previewOf(damaged)).counts).toMatchObject({ added: 2, photos: 1, damagedPhotos: 1 });
     await restoreFrom(damaged);
     expect((await wholeJournal(app)).visits.map(({ photo }) => photo)).toEqual([undefined, "second photo"]);
+    await restoreFrom(backup);
+    expect(await wholeJournal(app)).toEqual(original);
+  });
+
+  test("a good copy fills a photo in though its visit was edited meanwhile", async () => {
+    app = await emptyJournal();
+    await restoreFrom(flipBitIn(backup, "first photo"));
     await app.saveVisits([{ ...(await app.visit("a")), starred: true }]);
     await restoreFrom(backup);
     expect((await wholeJournal(app)).visits[0]).toMatchObject({ starred: true, photo: "first photo" });

@@ -237,7 +237,8 @@ test("no feed touches a place of one's own, and an “other” one counts toward
   expect(await app.save({ id: "a", place: other })).toEqual([]);
   expect(await app.save({ id: "b", place: temple })).toEqual(["visits-1"]);
   await app.publish([entry("h1", { id: temple })]);
-  expect(await app.read((sql) => app.selectPlace(sql, temple))).toMatchObject({
+  expect(await app.read((sql) => app.selectPlace(sql, temple))).toEqual({
+    editedAt: expect.any(String),
     own: true,
     id: temple,
     name: "The hill",
