@@ -1,5 +1,5 @@
 import { disk } from "expo-sqlite";
-import { announcementOf, remainderOf, titleOf } from "@/models/achievements/wording";
+import { formatAnnouncement, formatRemainder, formatTitle } from "@/models/achievements/wording";
 import { ordinal } from "@/models/wording";
 import { emptyJournal, freezeClock, outcomeOf, play, restart } from "./support/journal";
 
@@ -91,24 +91,24 @@ test("the nearest next achievement is the one with the largest share done, and t
   await app.save({ id: "a", place: "t1", date: "2020-05-05" });
   for (let n = 1; n <= 5; n++) await app.save({ id: `h${n}`, place: `h${n}`, date: "2010-01-01" });
   const achievements = await app.achievements();
-  expect(app.timelineOf(achievements).map(({ id }) => id)).toEqual(["historic_distinct-5", "visits-1"]);
-  expect(remainderOf(app.nearestNext(achievements))).toBe("5 more historical sites to go");
+  expect(app.buildTimeline(achievements).map(({ id }) => id)).toEqual(["historic_distinct-5", "visits-1"]);
+  expect(formatRemainder(app.nearestNext(achievements))).toBe("5 more historical sites to go");
 });
 
 test("an old crossing reads as a memory, and today's as news", () => {
   const unlocked = { metric: "visits", threshold: 10, unlock: { date: "2006-03-11", placeName: "Manti Utah Temple" } };
-  expect(titleOf(unlocked)).toBe("10 temple visits");
-  expect(announcementOf(unlocked, "2027-01-06")).toBe("Your 10th temple visit was on 11 March 2006 at Manti Utah Temple.");
-  expect(announcementOf(unlocked, "2006-03-11")).toBe("Reached today, 11 March 2006, at Manti Utah Temple.");
+  expect(formatTitle(unlocked)).toBe("10 temple visits");
+  expect(formatAnnouncement(unlocked, "2027-01-06")).toBe("Your 10th temple visit was on 11 March 2006 at Manti Utah Temple.");
+  expect(formatAnnouncement(unlocked, "2006-03-11")).toBe("Reached today, 11 March 2006, at Manti Utah Temple.");
   expect([2, 11, 13, 23, 101, 112, 1000].map(ordinal)).toEqual(["2nd", "11th", "13th", "23rd", "101st", "112th", "1,000th"]);
 });
 
 test("the latest achievement follows the order of entry within a day, and is never a kept one", async () => {
   const app = await emptyJournal();
   await app.save(...[1, 2, 3, 4, 5].map((n) => ({ id: `h${n}`, place: `h${n}` })), { id: "a", place: "t1" });
-  expect(app.latestOf(await app.achievements()).id).toBe("visits-1");
+  expect(app.findLatest(await app.achievements()).id).toBe("visits-1");
   await app.save({ id: "a", place: "t1", ordinances: { endowment: 500 } });
   await app.save({ id: "a", place: "t1", ordinances: { endowment: 5 } });
   const achievements = await app.achievements();
-  expect([app.latestOf(achievements), ...app.unlockedByVisit(achievements, "a")].map(({ id }) => id)).toEqual(["visits-1", "visits-1"]);
+  expect([app.findLatest(achievements), ...app.unlockedByVisit(achievements, "a")].map(({ id }) => id)).toEqual(["visits-1", "visits-1"]);
 });

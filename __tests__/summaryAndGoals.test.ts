@@ -1,4 +1,4 @@
-import { goalReading, primaryOf } from "@/models/goals/goal";
+import { goalReading, findPrimaryGoal } from "@/models/goals/goal";
 import { emptyJournal, entry } from "./support/journal";
 
 let app;
@@ -64,7 +64,7 @@ test.each([0, 1000, 2.5, -3, NaN])("a target of %p is refused", async (target) =
 });
 
 test("the primary goal is the year's marked one, else its visits goal, else its first", async () => {
-  const primary = async (year) => primaryOf(await goals(year))?.type;
+  const primary = async (year) => findPrimaryGoal(await goals(year))?.type;
   const idOf = async (year, type) => (await goals(year)).find((goal) => goal.type === type).id;
   await app.setGoal({ year: 2020, type: "sealing", target: 5 });
   await app.setGoal({ year: 2020, type: "baptism", target: 5 });

@@ -1,4 +1,4 @@
-import { excerptOf, searchTermsOf } from "@/models/visits/visitSearch";
+import { buildExcerpt, parseSearchTerms } from "@/models/visits/visitSearch";
 import { emptyJournal } from "./support/journal";
 import { bundledPlaces, MANTI, placeNamed } from "./support/places";
 
@@ -27,13 +27,13 @@ test.each([
   ["zoe at manti", "manti"],
   ["Ann’s d.c.", "manti"],
 ])("%p finds only the visit %p", async (typed, id) => {
-  const selection = { ...app.WHOLE_JOURNAL, terms: searchTermsOf(typed, bundledPlaces) };
+  const selection = { ...app.WHOLE_JOURNAL, terms: parseSearchTerms(typed, bundledPlaces) };
   expect(await app.read((sql) => app.selectVisitWindow(sql, selection, 0, 10))).toMatchObject({ years: [{ visits: 1 }], visits: [{ id }] });
 });
 
 test("an excerpt marks the word itself, not one that holds it", () => {
   expect(
-    excerptOf("We planned it. Ann came", ["ann"])
+    buildExcerpt("We planned it. Ann came", ["ann"])
       .map(({ text, found }) => (found ? `[${text}]` : text))
       .join("")
   ).toBe("We planned it. [Ann] came");
@@ -44,5 +44,5 @@ test.each([
   ["We drove, and read D&C 110 with O’Brien", ["dc", "brien"], ["D&C", "Brien"]],
   ["ﬁne 😊 O'Neil in Großdorf", ["oneil", "grossdorf"], ["O'Neil", "Großdorf"]],
 ])("in %p, the words are marked where they stand", (notes, words, marked) => {
-  expect(excerptOf(notes, words).flatMap(({ text, found }) => (found ? text : []))).toEqual(marked);
+  expect(buildExcerpt(notes, words).flatMap(({ text, found }) => (found ? text : []))).toEqual(marked);
 });

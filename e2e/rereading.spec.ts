@@ -1,4 +1,4 @@
-import { lifetimeOf } from "../scripts/sampleJournal";
+import { generateLifetime } from "../scripts/sampleJournal";
 import { expect, LOGAN, MANTI, placesIn, test, yearlyVisits } from "./support/app";
 import { choosePhoto } from "./support/photos";
 
@@ -82,7 +82,7 @@ test("after a leap far down the journal, a save leaves the reader where they wer
   page,
 }) => {
   // The oldest rows are the tallest, so the list revises its guess at all those that were skipped.
-  const visits = lifetimeOf(3000, { places: placesIn("temple").slice(0, 1), mostOrdinances: 0 });
+  const visits = generateLifetime(3000, { places: placesIn("temple").slice(0, 1), mostOrdinances: 0 });
   // A second heading at the top, which the save will push down.
   visits.push({ place: MANTI, date: "2027-01-02" });
   const story = { title: "With the family", notes: "A long day. ".repeat(20) };
@@ -110,7 +110,7 @@ test("after a leap far down the journal, a save leaves the reader where they wer
 });
 
 test("a list that was scrolled a little returns to its top, though its rows change height", async ({ app, page }) => {
-  await app.seed(lifetimeOf(900, { places: placesIn("temple").slice(0, 9), mostOrdinances: 1 }), "/visits");
+  await app.seed(generateLifetime(900, { places: placesIn("temple").slice(0, 9), mostOrdinances: 1 }), "/visits");
   await app.rows("visit-row").first().hover();
   await page.mouse.wheel(0, 600);
   await expect(app.heading("2025")).not.toBeInViewport();

@@ -68,7 +68,7 @@ export interface JournalShape {
 }
 
 /** Visits in no order of date. One in 20 has a note of nearly 2,000 characters, and one in 100 a title and a star. */
-export function lifetimeOf(count: number, { places, mostOrdinances, mostHours = 0 }: JournalShape, seed = 1830): SampleVisit[] {
+export function generateLifetime(count: number, { places, mostOrdinances, mostHours = 0 }: JournalShape, seed = 1830): SampleVisit[] {
   const random = seededRandom(seed);
   const any = <Item>(items: readonly Item[]) => items[random(items.length)] as Item;
   return Array.from({ length: count }, () => {

@@ -3,14 +3,14 @@ import { chromium } from "@playwright/test";
 import catalogue from "../assets/data/catalogue.json";
 import { editDatabase } from "./browserStorage";
 import { blockOutside, LAUNCH_OPTIONS } from "./chromium";
-import { insertVisits, lifetimeOf } from "./sampleJournal";
+import { insertVisits, generateLifetime } from "./sampleJournal";
 import { addressOfBuild, serveBuild } from "./webBuilds";
 
 const SETTLE_MS = 1500;
 
 const inUtah = catalogue.places.filter(({ region }) => region === "Utah");
 const oldTemples = inUtah.filter(({ category, dedicationDate }) => category === "temple" && dedicationDate && dedicationDate < "2006");
-const journal = lifetimeOf(44, {
+const journal = generateLifetime(44, {
   places: [...oldTemples.slice(0, 7), ...inUtah.filter(({ category }) => category === "historic").slice(0, 2)],
   mostOrdinances: 4,
 });

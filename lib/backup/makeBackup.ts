@@ -5,10 +5,10 @@ import { takeSnapshot } from "@/journal/snapshot";
 import { serializeSnapshot, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
-import { spreadsheetOf } from "@/models/visits/spreadsheet";
-import { stageOf, type ReportProgress } from "@/utils/progress";
+import { buildSpreadsheet } from "@/models/visits/spreadsheet";
+import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
-import { checkEntry, JOURNAL_ENTRY, listZip, photoEntryOf, writeZip } from "./zip";
+import { checkEntry, JOURNAL_ENTRY, listZip, getPhotoEntryName, writeZip } from "./zip";
 
 /** A work file that is ready for the user to keep. */
 export interface MadeFile {
@@ -26,12 +26,12 @@ async function pack(name: string, snapshot: Snapshot, report: ReportProgress) {
   const withoutPhoto: SnapshotVisit[] = [];
   await writeZip(name, async (add) => {
     await add(JOURNAL_ENTRY, new TextEncoder().encode(serializeSnapshot(snapshot)));
-    await add("visits.csv", spreadsheetOf(snapshot));
+    await add("visits.csv", buildSpreadsheet(snapshot));
     for (const [index, visit] of snapshot.visits.entries()) {
       if (!visit.photo) continue;
       await report(index / snapshot.visits.length);
       const bytes = await readPhoto(visit.photo).catch(() => null);
-      if (bytes) await add(photoEntryOf(visit.photo), bytes);
+      if (bytes) await add(getPhotoEntryName(visit.photo), bytes);
       else withoutPhoto.push(visit);
     }
   });
@@ -54,9 +54,9 @@ export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
   const snapshot = await takeSnapshot();
   const name = datedName("zip");
   try {
-    const withoutPhoto = await pack(name, snapshot, stageOf(report, 0, 0.6));
+    const withoutPhoto = await pack(name, snapshot, reportStage(report, 0, 0.6));
     const file = await openWorkFile(name);
-    await readBack(file, stageOf(report, 0.6, 1));
+    await readBack(file, reportStage(report, 0.6, 1));
     return { file, savedAt: snapshot.savedAt, visits: snapshot.visits.length, withoutPhoto };
   } catch (error) {
     await runIgnoringErrors(() => eraseWorkFile(name));
@@ -67,6 +67,6 @@ export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
 export async function makeSpreadsheet(): Promise<MadeFile> {
   const snapshot = await takeSnapshot();
   const name = datedName("csv");
-  await writeWorkFile(name, async (append) => append(spreadsheetOf(snapshot)));
+  await writeWorkFile(name, async (append) => append(buildSpreadsheet(snapshot)));
   return { file: await openWorkFile(name), savedAt: snapshot.savedAt, visits: snapshot.visits.length, withoutPhoto: [] };
 }

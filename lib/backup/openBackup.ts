@@ -2,7 +2,7 @@ import { NOT_OUR_BACKUP, parseSnapshot } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
 import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
 import { formatCount } from "@/models/wording";
-import { JOURNAL_ENTRY, listZip, photoEntryOf, readEntry } from "./zip";
+import { JOURNAL_ENTRY, listZip, getPhotoEntryName, readEntry } from "./zip";
 
 const LARGEST_BACKUP_MB = 50_000;
 const LARGEST_JOURNAL_MB = 200;
@@ -38,7 +38,7 @@ export async function openBackup(file: ReadableFile) {
   const folder = withSlashes(journal.filename).slice(0, -JOURNAL_ENTRY.length);
 
   function findPhoto(photo: string) {
-    const entry = byName.get(folder + photoEntryOf(photo));
+    const entry = byName.get(folder + getPhotoEntryName(photo));
     if (entry) refuseOver(LARGEST_PHOTO_MB, entry.uncompressedSize, "A photo in this backup");
     return entry;
   }

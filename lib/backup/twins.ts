@@ -1,12 +1,12 @@
 // Twins are one visit or place under two ids: a spreadsheet holds none, so what reached this journal through one has another in a backup.
 import { selectAliases } from "@/db/aliases";
 import { read } from "@/db/connection";
-import { contentKeyOf, identify, wasImported } from "@/import/importedIds";
+import { toContentKey, identify, wasImported } from "@/import/importedIds";
 import { startPairing } from "@/import/pairing";
 import { readAllVisits } from "@/journal/snapshot";
-import { lastEditOf, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
+import { getLastEdit, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
 import type { OwnPlace } from "@/models/places/place";
-import { sortKeyOf } from "@/models/search";
+import { toSortKey } from "@/models/search";
 
 const idOf = ({ id }: { id: string }) => id;
 
@@ -40,7 +40,7 @@ function aliasesUsedBy({ places, visits }: Snapshot, known: Map<string, string>)
 }
 
 function pairPlaces({ places }: Snapshot, stored: OwnPlace[]) {
-  const keyOf = ({ name, category }: OwnPlace) => `${category}|${sortKeyOf(name) || name}`;
+  const keyOf = ({ name, category }: OwnPlace) => `${category}|${toSortKey(name) || name}`;
   const { pairs, pairBy } = startPairing(
     lackedBy(
       stored,
@@ -57,7 +57,7 @@ async function pairVisits({ visits, places }: Snapshot, storedIds: Set<string>) 
   const unknown = visits.filter(({ id }) => !storedIds.has(id));
   if (unknown.length === 0 || visits.length - unknown.length === storedIds.size) return new Map<string, SnapshotVisit>();
 
-  const keyOf = (visit: SnapshotVisit) => `${visit.placeId}|${contentKeyOf(visit)}`;
+  const keyOf = (visit: SnapshotVisit) => `${visit.placeId}|${toContentKey(visit)}`;
   const placesById = new Map(places.map((place) => [place.id, place]));
   const asRows = identify(unknown.map((content) => ({ content, place: placesById.get(content.placeId)! })));
   const { pairs, pairBy } = startPairing(asRows, lackedBy(visits, await readAllVisits()));
@@ -72,7 +72,7 @@ async function pairVisits({ visits, places }: Snapshot, storedIds: Set<string>) 
 
 /** Neither has seen the other's star or photo, so neither has removed it. */
 const mergeTwins = (theirs: SnapshotVisit, ours: SnapshotVisit): SnapshotVisit => ({
-  ...(lastEditOf(ours) > lastEditOf(theirs) ? ours : theirs),
+  ...(getLastEdit(ours) > getLastEdit(theirs) ? ours : theirs),
   starred: theirs.starred || ours.starred,
   photo: ours.photo ? null : theirs.photo,
 });

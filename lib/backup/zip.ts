@@ -8,7 +8,7 @@ configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 export type ZipEntry = FileEntry;
 
 export const JOURNAL_ENTRY = "journal.json";
-export const photoEntryOf = (photo: string) => `photos/${photo}`;
+export const getPhotoEntryName = (photo: string) => `photos/${photo}`;
 
 /** Entries are stored as they are, since photos are nearly all of a backup and do not compress. */
 export const writeZip = (name: string, fill: (add: (entry: string, bytes: Uint8Array) => Promise<unknown>) => Promise<void>) =>

@@ -40,7 +40,7 @@ export const STAR = `M${steps(10)
   .join("L")}z`;
 
 /** Two branches that climb from the bottom, each with that many pairs of leaves. */
-export const laurelOf = (pairs: number) =>
+export const drawLaurel = (pairs: number) =>
   steps(pairs)
     .flatMap((step) =>
       [1, -1].map((side) => {

@@ -118,7 +118,7 @@ const SUBJECTS: Record<string, Shape[]> = {
 const SOBER = ["jail", "cemetery", "monument"];
 
 /** A subject that this version does not know is drawn as a landscape. */
-export const drawingOf = (subject: string) => ({
+export const getDrawing = (subject: string) => ({
   background: SOBER.includes(subject) ? QUIET_LANDSCAPE : LANDSCAPE,
   foreground: SUBJECTS[Object.keys(SUBJECTS).includes(subject) ? subject : "landscape"] ?? [],
 });

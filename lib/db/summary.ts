@@ -1,4 +1,4 @@
-import { MONTH_NUMBERS, spanOf, yearOf, type Period, type VisitDate } from "@/models/calendar";
+import { MONTH_NUMBERS, getSpan, getYear, type Period, type VisitDate } from "@/models/calendar";
 import { CATEGORIES, type Category } from "@/models/places/place";
 import { byOrdinance, ORDINANCE_TYPES, type Ordinances } from "@/models/visits/visit";
 import type { Sql } from "./sql";
@@ -16,7 +16,7 @@ const TALLY = `
   GROUP BY category`;
 
 export async function selectTally(sql: Sql, period: Period) {
-  const rows = await sql.all<TallyRow>(TALLY, ...spanOf(period));
+  const rows = await sql.all<TallyRow>(TALLY, ...getSpan(period));
   const sumOf = (column: Exclude<keyof TallyRow, "category">, category?: Category) =>
     rows.reduce((sum, row) => sum + (!category || row.category === category ? row[column] : 0), 0);
   return {
@@ -47,8 +47,8 @@ async function partsOf(sql: Sql, period: Period) {
     "SELECT (SELECT min(date) FROM visits) AS first, (SELECT max(date) FROM visits) AS last"
   );
   if (!span?.first) return [];
-  const first = yearOf(span.first);
-  return Array.from({ length: yearOf(span.last) - first + 1 }, (_, index) => String(first + index));
+  const first = getYear(span.first);
+  return Array.from({ length: getYear(span.last) - first + 1 }, (_, index) => String(first + index));
 }
 
 export async function selectSummary(sql: Sql, period: Period) {
@@ -59,7 +59,7 @@ export async function selectSummary(sql: Sql, period: Period) {
     visited: visitedIn(category),
     total: totals.find((row) => row.category === category)?.total ?? 0,
   }));
-  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(MOST_VISITED, ...spanOf(period));
+  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(MOST_VISITED, ...getSpan(period));
   const overTime = await sql.all<{ date: VisitDate; visits: number }>(VISITS_WITHIN, JSON.stringify(await partsOf(sql, period)));
   return { period, ...tally, places, mostVisited, overTime };
 }

@@ -4,7 +4,7 @@ import type { Point, LocationStatus } from "@/models/geo";
 const FIX_TIMEOUT_MS = 10_000;
 const FRESH_MS = 60_000;
 
-export const pointOf = ({ coords }: Location.LocationObject): Point => ({ lat: coords.latitude, lon: coords.longitude });
+export const toPoint = ({ coords }: Location.LocationObject): Point => ({ lat: coords.latitude, lon: coords.longitude });
 
 async function takeFix() {
   // The web module passes `maximumAge` on to the browser, and otherwise accepts a position of any age.
@@ -16,7 +16,7 @@ async function takeFix() {
 export function currentPoint() {
   let timer: ReturnType<typeof setTimeout>;
   const timeout = new Promise<null>((resolve) => (timer = setTimeout(resolve, FIX_TIMEOUT_MS, null)));
-  return Promise.race([takeFix().then(pointOf, () => null), timeout]).finally(() => clearTimeout(timer));
+  return Promise.race([takeFix().then(toPoint, () => null), timeout]).finally(() => clearTimeout(timer));
 }
 
 /** Shows the system's permission prompt only when `ask` is set. */

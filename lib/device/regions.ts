@@ -2,7 +2,7 @@ import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import type { Point } from "@/models/geo";
 import { REGION_RADIUS_M } from "@/models/reminders/outings";
-import { pointOf } from "./location";
+import { toPoint } from "./location";
 
 const REGION_TASK = "place-regions";
 const MOVEMENT_TASK = "significant-movement";
@@ -25,7 +25,7 @@ export function defineRegionTasks({ onCrossing, onLost, onMovement }: RegionHand
   );
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(MOVEMENT_TASK, async ({ data, error }) => {
     const latest = error ? undefined : data.locations.at(-1);
-    if (latest) await onMovement(pointOf(latest));
+    if (latest) await onMovement(toPoint(latest));
   });
 }
 

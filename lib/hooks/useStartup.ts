@@ -12,7 +12,7 @@ import { onForeground } from "@/device/lifecycle";
 import { askToKeepStorage, reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
-import { today, yearOf } from "@/models/calendar";
+import { today, getYear } from "@/models/calendar";
 import { refreshAfter } from "@/query/topics";
 import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
@@ -31,7 +31,7 @@ const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftSto
 async function openEverything() {
   await Promise.all([openJournal(), ...STORES.map((store) => store.load())]);
   if (await isJournalLost()) useTroubleStore.setState({ trouble: "lost" });
-  else await readSummaryAhead(yearOf(today()));
+  else await readSummaryAhead(getYear(today()));
   return true;
 }
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { onForeground } from "@/device/lifecycle";
-import { today, yearOf } from "@/models/calendar";
+import { today, getYear } from "@/models/calendar";
 
 // Polled, because a timer set for midnight would miss a change of clock or time zone.
 const POLL_MS = 10_000;
@@ -16,4 +16,4 @@ function subscribe(recheck: () => void) {
 
 export const useToday = () => useSyncExternalStore(subscribe, today);
 
-export const useThisYear = () => yearOf(useToday());
+export const useThisYear = () => getYear(useToday());

@@ -1,7 +1,7 @@
 import type { SnapshotVisit } from "@/models/backup/snapshot";
 import { isDay } from "@/models/calendar";
 import { describeOrdinances, type Visit } from "@/models/visits/visit";
-import { contentKeyOf, identify, wasImported } from "./importedIds";
+import { toContentKey, identify, wasImported } from "./importedIds";
 import { startPairing } from "./pairing";
 import type { ReadVisit } from "./readVisits";
 
@@ -29,8 +29,8 @@ export function findNewVisits(visits: ReadVisit[], stored: SnapshotVisit[]) {
   );
   const isLaterExport = pairs.size > 0;
   pairBy(
-    ({ place, content }) => `${place.match?.id}|${contentKeyOf(content)}`,
-    (visit) => `${visit.placeId}|${contentKeyOf(visit)}`
+    ({ place, content }) => `${place.match?.id}|${toContentKey(content)}`,
+    (visit) => `${visit.placeId}|${toContentKey(visit)}`
   );
   if (isLaterExport)
     pairBy(

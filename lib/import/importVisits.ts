@@ -4,7 +4,7 @@ import { scalePhoto } from "@/device/photos/scalePhoto";
 import { commitImport } from "@/journal/imports";
 import { addPhoto, discardPhotos } from "@/journal/photos";
 import { readAllVisits } from "@/journal/snapshot";
-import { lastEditOf } from "@/models/backup/snapshot";
+import { getLastEdit } from "@/models/backup/snapshot";
 import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
@@ -53,7 +53,7 @@ export async function openImport(file: ReadableFile, report: ReportProgress) {
     const { question, visits, skipped } = readVisits(rows, places, today(), answer);
     const { added, known } = findNewVisits(visits, stored);
     // As when an export with photos follows one without. An edited visit may have had its photo removed.
-    const gainingPhoto = known.filter(({ row, visit }) => row.photo === "readable" && !visit.photo && !lastEditOf(visit));
+    const gainingPhoto = known.filter(({ row, visit }) => row.photo === "readable" && !visit.photo && !getLastEdit(visit));
     const suggestionsFor = (name: string): Place[] => suggestPlaces(places, name);
     return {
       file,

@@ -1,12 +1,12 @@
 import type { OwnCategory, Place } from "@/models/places/place";
 import { nicknameIn, searchPlaces } from "@/models/places/placeSearch";
-import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "@/models/places/searchWords";
+import { includesAll, placesWith, withoutTemple, toSearchWords, wordsOfPlace } from "@/models/places/searchWords";
 
 const MOST_SUGGESTIONS = 3;
 
 /** The one place that a written name surely means, or null. The first way of fitting that any place passes must be passed by only one. */
 export function matchPlace(places: Place[], written: string, category: OwnCategory | null) {
-  const words = wordsOf(written);
+  const words = toSearchWords(written);
   const candidates = placesWith(places, words);
   const whose = (some: Place[], fits: (words: ReturnType<typeof wordsOfPlace>) => boolean) =>
     some.filter((place) => fits(wordsOfPlace(place)));
@@ -32,7 +32,7 @@ export function suggestPlaces(places: Place[], written: string) {
   const found = searchPlaces(places, written);
   if (found.length > 0) return found.slice(0, MOST_SUGGESTIONS);
   const scores = new Map<Place, number>();
-  for (const word of withoutTemple(wordsOf(written))) {
+  for (const word of withoutTemple(toSearchWords(written))) {
     const sharing = placesWith(places, [`${word} `]);
     for (const place of sharing) scores.set(place, (scores.get(place) ?? 0) + 1 / sharing.length);
   }
@@ -44,7 +44,7 @@ export function suggestPlaces(places: Place[], written: string) {
 
 /** It says so, or is the short name of several. */
 export function seemsTemple(written: string, places: Place[]) {
-  const words = wordsOf(written);
+  const words = toSearchWords(written);
   return (
     words.includes("temple") ||
     placesWith(places, words).some((place) => place.category === "temple" && wordsOfPlace(place).names[0]?.[0] === words[0])

@@ -1,5 +1,5 @@
 // Dates are read as text, never through a Date, so that a day is the same in every time zone.
-import { yearOf, type Day, type VisitDate } from "@/models/calendar";
+import { getYear, type Day, type VisitDate } from "@/models/calendar";
 import { fold } from "@/models/search";
 import { visitDateSchema } from "@/models/visits/visit";
 import { monthsAmong } from "./monthNames";
@@ -31,7 +31,7 @@ const YEARS_AHEAD = 10;
 
 function dateOf(today: Day, year = "", ...rest: (string | number | undefined)[]) {
   let number = Number(year);
-  if (year.length === 2) number += 2000 + number <= yearOf(today) + YEARS_AHEAD ? 2000 : 1900;
+  if (year.length === 2) number += 2000 + number <= getYear(today) + YEARS_AHEAD ? 2000 : 1900;
   else if (number > 2400 && number < 2700) number -= BUDDHIST_ERA;
   return visitDateSchema.safeParse([number, ...rest.map((part) => String(part).padStart(2, "0"))].join("-")).data ?? null;
 }

@@ -2,7 +2,7 @@ import Papa from "papaparse";
 import { UserFacingError } from "@/models/errors";
 import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
 import type { Place } from "@/models/places/place";
-import { sortKeyOf } from "@/models/search";
+import { toSortKey } from "@/models/search";
 import { unguardCell } from "@/models/visits/spreadsheet";
 import { mendHolyPlacesCsv, mendThaiYears, quoted } from "./holyPlacesCsv";
 import { matchPlace } from "./matchPlace";
@@ -39,7 +39,7 @@ const SAMPLE_ROWS = 200;
 function choosePlaceColumn(columns: number[], sample: string[][], places: Place[]) {
   function scoreOf(cell = "") {
     const match = matchPlace(places, cell, null);
-    return match ? 1 + Number(sortKeyOf(match.name) === sortKeyOf(cell)) : 0;
+    return match ? 1 + Number(toSortKey(match.name) === toSortKey(cell)) : 0;
   }
   const scores = columns.map((column) => sample.reduce((sum, row) => sum + scoreOf(row[column]), 0));
   return columns[scores.indexOf(Math.max(...scores))];

@@ -5,7 +5,7 @@ import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
 import { readTimeServed } from "@/models/visits/timeServed";
 import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType } from "@/models/visits/visit";
 import { memoize } from "@/utils/memoize";
-import { ownPlaceIdOf, type VisitContent } from "./importedIds";
+import { deriveOwnPlaceId, type VisitContent } from "./importedIds";
 import { matchPlace } from "./matchPlace";
 import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
 import { FALSE_WORDS, readCategory, TRUE_WORDS, type Row } from "./rows";
@@ -78,7 +78,7 @@ function placeOf(places: Place[], written: string, type: string, id: string): Wr
   const named = places.find((place) =>
     own ? place.own && place.name === name && place.category === category : place.id === id && place.name === name
   );
-  const ownId = ownPlaceIdOf({ own, name, category });
+  const ownId = deriveOwnPlaceId({ own, name, category });
   const match = named ?? (own ? null : matchPlace(places, name, category)) ?? places.find((place) => place.id === ownId) ?? null;
   return { name, category, own, ownId, match };
 }

@@ -1,7 +1,7 @@
 import { UserFacingError } from "@/models/errors";
 import { SAVE_AS_CSV } from "@/models/files";
 import type { OwnCategory } from "@/models/places/place";
-import { sortKeyOf } from "@/models/search";
+import { toSortKey } from "@/models/search";
 import type { OrdinanceType, Visit } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
 
@@ -35,7 +35,7 @@ const HEADINGS: Record<Field, string> = {
 };
 
 const keyOf = (heading: string) =>
-  sortKeyOf(heading.replace(/\(.*\)/, ""))
+  toSortKey(heading.replace(/\(.*\)/, ""))
     .replace(/^(number |no )?of |^total | count$/g, "")
     // "Nombre del templo", "Fecha de visita"
     .replace(/^nom(e|bre)? d[aeou]l? | d[aei](lla| la)? visit[ae]$/g, "")
@@ -75,7 +75,7 @@ const CATEGORY_WORDS = Object.entries({
 } satisfies Record<OwnCategory, RegExp>);
 
 export const readCategory = (cell: string) =>
-  (CATEGORY_WORDS.find(([, words]) => words.test(sortKeyOf(cell)))?.[0] ?? null) as OwnCategory | null;
+  (CATEGORY_WORDS.find(([, words]) => words.test(toSortKey(cell)))?.[0] ?? null) as OwnCategory | null;
 
 /** As spreadsheet programs write them. */
 export const TRUE_WORDS = "true|wahr|vrai|vero|verdadero|verdadeiro";

@@ -4,7 +4,7 @@ import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import { ownPlaceSchema, type OwnPlace } from "@/models/places/place";
-import { sortKeyOf } from "@/models/search";
+import { toSortKey } from "@/models/search";
 import { ordinancesAt } from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
@@ -12,7 +12,7 @@ import { commit } from "./commit";
 /** Renames or recategorises the place with that id, or adds one. Adding the same place again finds the first. Returns its id. */
 export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "category"> & { id?: string }) =>
   commit("places", async (sql) => {
-    const twin = (await selectOwnPlaces(sql)).find((other) => other.category === category && sortKeyOf(other.name) === sortKeyOf(name));
+    const twin = (await selectOwnPlaces(sql)).find((other) => other.category === category && toSortKey(other.name) === toSortKey(name));
     const editedAt = new Date().toISOString();
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category, editedAt });
     await storeOwnPlaces(sql, [place]);

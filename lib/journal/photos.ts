@@ -3,7 +3,7 @@ import { read, write } from "@/db/connection";
 import { forgetStrayPhotos, selectStrayPhotos, storeStrayPhotos } from "@/db/visits/strayPhotos";
 import { newId } from "@/device/ids";
 import { erasePhoto, writePhoto } from "@/device/photos/photoStore";
-import { thumbnailNameOf, type EncodedPhoto } from "@/models/visits/photo";
+import { getThumbnailName, type EncodedPhoto } from "@/models/visits/photo";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
 /** Call before writing files of these names, so that they are swept up if their visits are never stored. */
@@ -13,7 +13,7 @@ const eraseStrays = (isDue: (name: string) => boolean) =>
   runIgnoringErrors(() =>
     read(async (sql) => {
       const names = (await selectStrayPhotos(sql)).filter(isDue);
-      for (const name of names) await Promise.all([erasePhoto(name), erasePhoto(thumbnailNameOf(name))]);
+      for (const name of names) await Promise.all([erasePhoto(name), erasePhoto(getThumbnailName(name))]);
       if (names.length > 0) await forgetStrayPhotos(sql, names);
     })
   );

@@ -3,7 +3,7 @@ import { selectCategory } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
 import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/visits/visits";
-import { scopeOf } from "@/models/achievements/crossings";
+import { findScope } from "@/models/achievements/crossings";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import type { OwnCategory } from "@/models/places/place";
@@ -17,7 +17,7 @@ async function reevaluateFor(sql: Sql, changed: (Visit | null)[]) {
   const visits = changed.filter((visit) => visit !== null);
   const categories: (OwnCategory | undefined)[] = [];
   for (const placeId of new Set(visits.map((visit) => visit.placeId))) categories.push(await selectCategory(sql, placeId));
-  return reevaluate(sql, scopeOf(visits, categories));
+  return reevaluate(sql, findScope(visits, categories));
 }
 
 /** Records typed visits, or replaces those with their ids, in one commit. Returns the ids of the achievements that this newly unlocks. */

@@ -14,4 +14,4 @@ export function fold(text: string) {
 }
 
 /** Compares with `<`, since Hermes' `localeCompare` is too slow to sort with. */
-export const sortKeyOf = (text: string) => fold(text.replace(APOSTROPHES, "")).replace(SEPARATORS, " ").trim();
+export const toSortKey = (text: string) => fold(text.replace(APOSTROPHES, "")).replace(SEPARATORS, " ").trim();

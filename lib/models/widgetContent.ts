@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { formatDate, type Day } from "./calendar";
-import { goalName, percentOf, type TrackedGoal } from "./goals/goal";
+import { goalName, getPercent, type TrackedGoal } from "./goals/goal";
 import { formatCount } from "./wording";
 
 // Finished strings and numbers, and never null: the iOS widget runs apart from the app's code.
@@ -15,12 +15,12 @@ export const widgetSummarySchema = z.object({
 
 export type WidgetSummary = z.infer<typeof widgetSummarySchema>;
 
-export const widgetSummaryOf = (goals: TrackedGoal[], lastTemple: { name: string; date: Day } | null): WidgetSummary => ({
+export const buildWidgetSummary = (goals: TrackedGoal[], lastTemple: { name: string; date: Day } | null): WidgetSummary => ({
   goals: goals.map((goal) => ({
     year: goal.year,
     label: `${goalName(goal.type)} in ${goal.year}`,
     reading: `${formatCount(goal.progress)} / ${goal.target}`,
-    percent: percentOf(goal),
+    percent: getPercent(goal),
   })),
   templeName: lastTemple?.name ?? "",
   templeDate: lastTemple ? formatDate(lastTemple.date) : "",

@@ -3,9 +3,9 @@ import { selectPlace, selectPlaces } from "@/db/places";
 import { hasVisit } from "@/db/visits/visits";
 import { cancelAllNotifications, scheduleNotification, withdrawNotification } from "@/device/notifications";
 import { stopWatching, watchRegions } from "@/device/regions";
-import { dayOf } from "@/models/calendar";
+import { toDay } from "@/models/calendar";
 import type { Point } from "@/models/geo";
-import { arrive, depart, placesToWatch, subjectOf, visitsThatSettle, type Outings, type Reminder } from "@/models/reminders/outings";
+import { arrive, depart, placesToWatch, findMainStop, visitsThatSettle, type Outings, type Reminder } from "@/models/reminders/outings";
 import { canBeArrivedAt } from "@/models/places/place";
 import { createQueue } from "@/utils/queue";
 import { useOutingStore } from "@/stores/outingStore";
@@ -40,8 +40,8 @@ async function advanceTo({ stops, reminders: proposed }: Outings) {
 
   for (const reminder of before) if (!reminders.includes(reminder)) await withdrawNotification(reminder.id);
   for (const reminder of reminders.filter((one) => !before.includes(one))) {
-    const { placeId, name, arrivedAt } = subjectOf(reminder);
-    await scheduleNotification(reminder.id, `Record your visit to ${name}?`, { place: placeId, date: dayOf(arrivedAt) }, delayMs() / 1000);
+    const { placeId, name, arrivedAt } = findMainStop(reminder);
+    await scheduleNotification(reminder.id, `Record your visit to ${name}?`, { place: placeId, date: toDay(arrivedAt) }, delayMs() / 1000);
   }
   await useOutingStore.save({ stops, reminders });
 }

@@ -7,7 +7,7 @@ import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { useRescue } from "@/hooks/backup/useRescue";
 import { formatMoment } from "@/models/calendar";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import type { Trouble } from "@/stores/troubleStore";
 
 const TITLES: Record<Trouble, string> = { damaged: "Your journal’s file is damaged", lost: "Your journal’s file is missing or empty" };
@@ -21,7 +21,7 @@ const BACKUP_QUESTION = {
 
 export function RescueScreen({ trouble }: { trouble: Trouble }) {
   const { found, rebuilding } = useRescue();
-  const visits = countOf(found?.snapshot.visits.length ?? 0, "visit");
+  const visits = pluralize(found?.snapshot.visits.length ?? 0, "visit");
   return (
     <ScreenFrame title="Temple Visit Tracker">
       <Page>

@@ -6,7 +6,7 @@ export class CancelledError extends Error {}
 export const ignoreProgress: ReportProgress = async () => undefined;
 
 /** Reports one stage's progress as that stretch of the whole. */
-export const stageOf =
+export const reportStage =
   (report: ReportProgress, from: number, to: number): ReportProgress =>
   (share) =>
     report(from + share * (to - from));

@@ -1,12 +1,12 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
 import { WIDGET_NAME } from "@/config/widgetName";
-import { today, yearOf } from "@/models/calendar";
+import { today, getYear } from "@/models/calendar";
 import { widgetContentFor } from "@/models/widgetContent";
 import { useWidgetStore } from "@/stores/widgetStore";
 import { androidLayouts } from "./AndroidLayout";
 import type { HomeWidget } from "./homeWidget";
 
-const draw = () => androidLayouts(widgetContentFor(yearOf(today()), useWidgetStore.getState()));
+const draw = () => androidLayouts(widgetContentFor(getYear(today()), useWidgetStore.getState()));
 
 export const homeWidget: HomeWidget = {
   register: () =>

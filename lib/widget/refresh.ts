@@ -2,10 +2,10 @@ import { read } from "@/db/connection";
 import { selectGoals } from "@/db/goals";
 import { selectLastTemple } from "@/db/visits/counts";
 import { onCommit } from "@/journal/commit";
-import { today, yearOf } from "@/models/calendar";
-import { primaryOf } from "@/models/goals/goal";
+import { today, getYear } from "@/models/calendar";
+import { findPrimaryGoal } from "@/models/goals/goal";
 import { createQueue } from "@/utils/queue";
-import { widgetSummaryOf } from "@/models/widgetContent";
+import { buildWidgetSummary } from "@/models/widgetContent";
 import { homeWidget } from "./homeWidget";
 
 const enqueue = createQueue();
@@ -13,11 +13,11 @@ const enqueue = createQueue();
 export const refreshWidget = () =>
   enqueue(async () => {
     if (!homeWidget) return;
-    const year = yearOf(today());
+    const year = getYear(today());
     const summary = await read(async (sql) => {
       const years = [await selectGoals(sql, year), await selectGoals(sql, year + 1)];
-      return widgetSummaryOf(
-        years.flatMap((goals) => primaryOf(goals) ?? []),
+      return buildWidgetSummary(
+        years.flatMap((goals) => findPrimaryGoal(goals) ?? []),
         await selectLastTemple(sql)
       );
     });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { achievementRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
-import { progressOf, titleOf, whenAndWhere } from "@/models/achievements/wording";
+import { formatProgress, formatTitle, whenAndWhere } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 import { Tappable } from "../ui/Tappable";
 import { Emblem } from "./Emblem";
@@ -26,7 +26,7 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
     <>
       <AppText kind="caption" tone="muted">
         {achievement.kept && "Kept · "}
-        {caption ?? (unlocked ? whenAndWhere(achievement) : progressOf(achievement))}
+        {caption ?? (unlocked ? whenAndWhere(achievement) : formatProgress(achievement))}
       </AppText>
       <AchievementProgress achievement={achievement} />
     </>
@@ -41,7 +41,7 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
               {eyebrow}
             </AppText>
           )}
-          <AppText kind="strong">{titleOf(achievement)}</AppText>
+          <AppText kind="strong">{formatTitle(achievement)}</AppText>
           {!largeText && detail}
         </View>
         {!largeText && children}

@@ -1,18 +1,18 @@
 import { useId } from "react";
 import { Text, View } from "react-native";
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from "react-native-svg";
-import { BEADS, EMBLEM_GLYPHS, ENGRAVING, laurelOf, STAR } from "@/config/emblemDrawings";
+import { BEADS, EMBLEM_GLYPHS, ENGRAVING, drawLaurel, STAR } from "@/config/emblemDrawings";
 import { usePalette } from "@/hooks/useAppearance";
 import { METRICS } from "@/models/achievements/metrics";
-import { gradeOf, type AchievementRule } from "@/models/achievements/rules";
+import { getGrade, type AchievementRule } from "@/models/achievements/rules";
 
-const [HALF_LAUREL, FULL_LAUREL] = [laurelOf(7), laurelOf(12)];
+const [HALF_LAUREL, FULL_LAUREL] = [drawLaurel(7), drawLaurel(12)];
 
 /** A medallion of gold and enamel. Grade by grade it gains beads, laurel, engraving and a star. */
 export function Emblem({ achievement, unlocked, size }: { achievement: AchievementRule; unlocked: boolean; size: number }) {
   const palette = usePalette();
   const sheen = useId();
-  const grade = gradeOf(achievement);
+  const grade = getGrade(achievement);
   const reach = grade >= 3 ? 51 : 44;
   const unit = size / (2 * reach);
   const [metal, face, mark] = unlocked

@@ -4,7 +4,7 @@ import { useLargeText } from "@/hooks/useAppearance";
 import { useSpoken } from "@/hooks/useSpoken";
 import { useToday } from "@/hooks/useToday";
 import { toAnnounce, type UnlockedAchievement } from "@/models/achievements/status";
-import { announcementOf, titleOf } from "@/models/achievements/wording";
+import { formatAnnouncement, formatTitle } from "@/models/achievements/wording";
 import { MomentCard } from "../messages/MomentCard";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -16,7 +16,9 @@ export function UnlockCard({ achievements, onDismiss }: { achievements: Unlocked
   const titlesOnly = useLargeText() && !only;
   const heading = only ? "Achievement reached" : `${achievements.length}\u00a0achievements`;
   const listed = toAnnounce(achievements);
-  useSpoken([`${heading}.`, ...listed.map((achievement) => `${titleOf(achievement)}. ${announcementOf(achievement, today)}`)].join(" "));
+  useSpoken(
+    [`${heading}.`, ...listed.map((achievement) => `${formatTitle(achievement)}. ${formatAnnouncement(achievement, today)}`)].join(" ")
+  );
 
   function open() {
     onDismiss();
@@ -29,10 +31,10 @@ export function UnlockCard({ achievements, onDismiss }: { achievements: Unlocked
       {listed.map((achievement) =>
         titlesOnly ? (
           <AppText key={achievement.id} kind="label">
-            {titleOf(achievement)}
+            {formatTitle(achievement)}
           </AppText>
         ) : (
-          <AchievementLine key={achievement.id} achievement={achievement} caption={announcementOf(achievement, today)} />
+          <AchievementLine key={achievement.id} achievement={achievement} caption={formatAnnouncement(achievement, today)} />
         )
       )}
     </MomentCard>

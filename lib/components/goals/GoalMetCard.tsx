@@ -1,14 +1,14 @@
 import { View } from "react-native";
 import { useSpoken } from "@/hooks/useSpoken";
 import { describeTarget, type Goal } from "@/models/goals/goal";
-import { listOf } from "@/models/wording";
+import { formatList } from "@/models/wording";
 import { MomentCard } from "../messages/MomentCard";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 
 export function GoalMetCard({ goals, onDismiss }: { goals: Goal[]; onDismiss: () => void }) {
   const heading = goals.length === 1 ? "You met your goal" : "You met your goals";
-  const targets = listOf(goals.map(describeTarget));
+  const targets = formatList(goals.map(describeTarget));
   useSpoken(`${heading}: ${targets}`);
   return (
     <MomentCard testID="goal-card" heading={heading} onDismiss={onDismiss}>

@@ -1,5 +1,5 @@
 import Svg, { Path } from "react-native-svg";
-import { drawingOf, type Shape } from "@/config/placeDrawings";
+import { getDrawing, type Shape } from "@/config/placeDrawings";
 import { usePalette } from "@/hooks/useAppearance";
 
 function Shapes({ shapes }: { shapes: Shape[] }) {
@@ -14,7 +14,7 @@ function Shapes({ shapes }: { shapes: Shape[] }) {
 }
 
 export function PlaceDrawing({ subject }: { subject: string }) {
-  const { background, foreground } = drawingOf(subject);
+  const { background, foreground } = getDrawing(subject);
   return (
     <Svg width="100%" height="100%" viewBox="0 0 200 100" preserveAspectRatio="xMidYMid slice">
       <Shapes shapes={background} />

@@ -4,13 +4,13 @@ import { Sheet, type SheetControl } from "../ui/Sheet";
 import { Heading } from "../ui/AppText";
 import { CATEGORIES, CATEGORY_NAMES, SHOWN_STATUSES, STATUS_NAMES } from "@/models/places/place";
 import { VISITED_NAMES, VISITED_STATES } from "@/models/places/placeList";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { arrangePlaces, usePlaceListStore } from "@/stores/placeListStore";
 
 export function PlaceFilterSheet({ matches, ...sheet }: SheetControl & { matches: number }) {
   const { categories, statuses, visited } = usePlaceListStore();
   return (
-    <Sheet title="Filter places" {...sheet} footer={<Button label={`Show ${countOf(matches, "place")}`} onPress={sheet.onClose} />}>
+    <Sheet title="Filter places" {...sheet} footer={<Button label={`Show ${pluralize(matches, "place")}`} onPress={sheet.onClose} />}>
       <Heading kind="strong">Category</Heading>
       <PillChecks
         label="Category"

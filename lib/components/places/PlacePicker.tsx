@@ -4,9 +4,9 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useSettledSearch } from "@/hooks/useSettledSearch";
-import { pickerRowsOf } from "@/models/places/pickerRows";
+import { buildPickerRows } from "@/models/places/pickerRows";
 import type { Place } from "@/models/places/place";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { Heading } from "../ui/AppText";
 import { Button, IconButton } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -50,7 +50,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   }
 
   const places = visitedOnly ? listed.places.filter(({ id }) => listed.visits.has(id)) : listed.places;
-  const { rows, near } = pickerRowsOf(places, search, listed.visits, visitedOnly ? null : here);
+  const { rows, near } = buildPickerRows(places, search, listed.visits, visitedOnly ? null : here);
   const ticking = ticked.length > 0;
 
   function renderPlace(place: Place) {
@@ -112,7 +112,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
         />
       </View>
       {ticking && (
-        <Button label={`Continue with ${countOf(ticked.length, "place")}`} className="mx-4 my-3" onPress={() => pickWithTicked()} />
+        <Button label={`Continue with ${pluralize(ticked.length, "place")}`} className="mx-4 my-3" onPress={() => pickWithTicked()} />
       )}
     </KeyboardAvoidingView>
   );

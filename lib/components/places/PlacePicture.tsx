@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { buildSettings } from "@/config/build";
 import { permittedPhoto } from "@/models/places/links";
 import type { Place } from "@/models/places/place";
-import { drawingSubjectOf } from "@/models/places/wording";
+import { getDrawingSubject } from "@/models/places/wording";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { CoverPhoto, Thumbnail } from "../visits/Thumbnail";
 import { PlaceDrawing } from "./PlaceDrawing";
@@ -22,7 +22,7 @@ export function PlacePicture({ place, ownPhoto, large, className }: Props) {
   const uri = place.own ? null : permittedPhoto(place, buildSettings().feedUrl, churchAllowed);
   return (
     <View aria-hidden className={`overflow-hidden ${className}`}>
-      <PlaceDrawing subject={drawingSubjectOf(place)} />
+      <PlaceDrawing subject={getDrawingSubject(place)} />
       {!uri && ownPhoto && (large ? <CoverPhoto photo={ownPhoto} /> : <Thumbnail photo={ownPhoto} />)}
       {uri && <Image source={{ uri }} recyclingKey={uri} cachePolicy="memory-disk" accessibilityLabel="" style={StyleSheet.absoluteFill} />}
     </View>

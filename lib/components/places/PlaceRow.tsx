@@ -4,7 +4,7 @@ import { CARD_SHADOW } from "@/config/palette";
 import { useLargeText } from "@/hooks/useAppearance";
 import { formatDistance, haversineKm, type Point } from "@/models/geo";
 import type { Place } from "@/models/places/place";
-import { conditionOf, localityOf } from "@/models/places/wording";
+import { formatCondition, formatLocality } from "@/models/places/wording";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { Tappable } from "../ui/Tappable";
 import { PlacePicture } from "./PlacePicture";
@@ -26,8 +26,8 @@ interface Props {
 export function PlaceRow({ place, from, ownPhoto, fact, children, testID, onPress }: Props) {
   const largeText = useLargeText();
   const units = useSettingsStore((settings) => settings.units);
-  const facts = [from && !place.own && formatDistance(haversineKm(from, place), units), fact, conditionOf(place)];
-  const caption = [localityOf(place), facts.filter(Boolean).join(" · ")].filter(Boolean).join("\n");
+  const facts = [from && !place.own && formatDistance(haversineKm(from, place), units), fact, formatCondition(place)];
+  const caption = [formatLocality(place), facts.filter(Boolean).join(" · ")].filter(Boolean).join("\n");
   return (
     <Tappable
       testID={testID}

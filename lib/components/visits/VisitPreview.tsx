@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useLargeText } from "@/hooks/useAppearance";
 import { formatDate } from "@/models/calendar";
 import { describeWork, type Visit } from "@/models/visits/visit";
-import { excerptOf } from "@/models/visits/visitSearch";
+import { buildExcerpt } from "@/models/visits/visitSearch";
 import { AppText } from "../ui/AppText";
 import { Thumbnail } from "./Thumbnail";
 import { VisitDateLine } from "./VisitDateLine";
@@ -12,7 +12,7 @@ import { VisitDateLine } from "./VisitDateLine";
 const OPENING_LENGTH = 240;
 
 function NoteExcerpt({ notes, words }: { notes: string; words: string[] }) {
-  const pieces = excerptOf(notes, words);
+  const pieces = buildExcerpt(notes, words);
   if (pieces.length === 0) return <AppText numberOfLines={2}>{notes.trim().slice(0, OPENING_LENGTH).replace(/\s+/g, " ")}</AppText>;
   return (
     <AppText>

@@ -1,6 +1,6 @@
 import { EVERYTHING, type CrossingUpdate, type Scope, type StoredCrossing, type Unlock } from "@/models/achievements/crossings";
 import { METRICS } from "@/models/achievements/metrics";
-import { isUnlocked, statusesOf } from "@/models/achievements/status";
+import { isUnlocked, buildStatuses } from "@/models/achievements/status";
 import type { Snapshot } from "@/models/backup/snapshot";
 import type { OwnCategory } from "@/models/places/place";
 import type { Sql } from "../sql";
@@ -50,7 +50,7 @@ export async function selectAchievements(sql: Sql) {
       { visitId, date, placeId, placeName, announced: announced === 1, seq },
     ])
   );
-  return statusesOf(await selectMeasurements(sql), unlocks);
+  return buildStatuses(await selectMeasurements(sql), unlocks);
 }
 
 const UPSERT_UNLOCKS = `

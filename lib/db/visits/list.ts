@@ -1,6 +1,6 @@
 // A selection of visits runs newest first. Only a stretch of it is ever read.
-import { spanOf, yearOf, type Day } from "@/models/calendar";
-import { totalOf, type VisitSelection, type YearCount } from "@/models/visits/visitList";
+import { getSpan, getYear, type Day } from "@/models/calendar";
+import { sumVisits, type VisitSelection, type YearCount } from "@/models/visits/visitList";
 import { mustStartWord } from "@/models/visits/visitSearch";
 import type { Sql } from "../sql";
 import { selectVisitsPerYear } from "./counts";
@@ -21,7 +21,7 @@ function whereOf({ period, placeId, ordinance, starred, withPhoto, terms }: Visi
   return {
     narrowed: conditions.length > 0,
     where: ["date BETWEEN ? AND ?", ...conditions.map(([source]) => source)].join(" AND "),
-    parameters: [...spanOf(period), ...conditions.flatMap(([, ...values]) => values)],
+    parameters: [...getSpan(period), ...conditions.flatMap(([, ...values]) => values)],
   };
 }
 
@@ -41,7 +41,7 @@ export async function selectVisitRange(sql: Sql, selection: VisitSelection, star
 /** Read together, so that the headings always count what is shown. */
 export async function selectVisitWindow(sql: Sql, selection: VisitSelection, start: number, count: number) {
   const years = await selectYearCounts(sql, selection);
-  const wanted = Math.min(count, totalOf(years) - start);
+  const wanted = Math.min(count, sumVisits(years) - start);
   return { selection, years, start, visits: wanted > 0 ? await selectVisitRange(sql, selection, start, wanted) : [] };
 }
 
@@ -50,7 +50,7 @@ export async function selectReadingPage(sql: Sql, selection: VisitSelection, wan
   const { where, parameters } = whereOf(selection);
   const source = `SELECT (SELECT count(*) FROM visits WHERE ${where} AND (date, seq) > (page.date, page.seq)) AS position FROM visits AS page WHERE ${where} AND id = ?`;
   const [found] = wanted.id ? await sql.all<{ position: number }>(source, ...parameters, ...parameters, wanted.id) : [];
-  const total = totalOf(await selectYearCounts(sql, selection));
+  const total = sumVisits(await selectYearCounts(sql, selection));
   const position = found?.position ?? Math.max(0, Math.min(wanted.position, total - 1));
   const [visit] = await selectVisitRange(sql, selection, position, 1);
   return visit ? { visit, position, total } : null;
@@ -65,4 +65,4 @@ const ON_THIS_DAY = `
 
 /** The most memorable visit on this day of an earlier year. */
 export const selectOnThisDay = async (sql: Sql, today: Day) =>
-  (await sql.all<VisitRow>(ON_THIS_DAY, yearOf(today) - 1, today.slice(4))).map(toVisit)[0] ?? null;
+  (await sql.all<VisitRow>(ON_THIS_DAY, getYear(today) - 1, today.slice(4))).map(toVisit)[0] ?? null;

@@ -1,7 +1,7 @@
 import type { Day } from "@/models/calendar";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
-import { searchTextOf } from "@/models/visits/visitSearch";
+import { buildSearchText } from "@/models/visits/visitSearch";
 import { memoize } from "@/utils/memoize";
 import type { Parameter, Sql } from "../sql";
 
@@ -70,7 +70,7 @@ function cellReaderOf(column: keyof VisitRow): (visit: VisitToStore) => Paramete
   return column === "starred" ? ({ starred }) => Number(starred) : (visit) => visit[column] ?? null;
 }
 
-const DERIVED = { searchText: searchTextOf, ordinances: ({ ordinances }: VisitToStore) => sumOfOrdinances(ordinances) };
+const DERIVED = { searchText: buildSearchText, ordinances: ({ ordinances }: VisitToStore) => sumOfOrdinances(ordinances) };
 const WRITTEN = [...COLUMNS, ...Object.keys(DERIVED), "category"];
 const CELL_READERS = [...COLUMNS.map(cellReaderOf), ...Object.values(DERIVED)];
 

@@ -1,12 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
 import type { ReadableFile } from "@/models/files";
-import { locateWorkFile, readableOf } from "./workFiles.web";
+import { locateWorkFile, toReadableFile } from "./workFiles.web";
 
 export const forgetPickedFile = async () => undefined;
 
 export async function pickFile() {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  return file ? readableOf(file) : null;
+  return file ? toReadableFile(file) : null;
 }
 
 export const download = (href: string, name: string) => Object.assign(document.createElement("a"), { href, download: name }).click();

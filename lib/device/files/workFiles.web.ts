@@ -4,7 +4,7 @@ const FOLDER = "work";
 
 const folder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(FOLDER, { create: true });
 
-export const readableOf = (file: File): ReadableFile => ({
+export const toReadableFile = (file: File): ReadableFile => ({
   name: file.name,
   size: file.size,
   read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
@@ -12,7 +12,7 @@ export const readableOf = (file: File): ReadableFile => ({
 
 export const locateWorkFile = async (name: string) => (await folder()).getFileHandle(name, { create: true });
 
-export const openWorkFile = async (name: string) => readableOf(await (await locateWorkFile(name)).getFile());
+export const openWorkFile = async (name: string) => toReadableFile(await (await locateWorkFile(name)).getFile());
 
 export async function writeWorkFile(name: string, fill: (append: (bytes: Bytes) => unknown) => Promise<unknown>) {
   const writable = await (await locateWorkFile(name)).createWritable();

@@ -1,4 +1,4 @@
-import { thumbnailNameOf } from "@/models/visits/photo";
+import { getThumbnailName } from "@/models/visits/photo";
 import { createQueue } from "@/utils/queue";
 import { hasPhoto, locatePhoto, writePhoto } from "./photoStore";
 import { scalePhoto } from "./scalePhoto";
@@ -9,7 +9,7 @@ const enqueue = createQueue();
 
 /** A thumbnail is made when it is first shown, one at a time, and not at all if its row has scrolled away by its turn. */
 export async function locateThumbnail(photo: string, signal: AbortSignal) {
-  const name = thumbnailNameOf(photo);
+  const name = getThumbnailName(photo);
   return (
     (await locatePhoto(name)) ??
     enqueue(async () => {

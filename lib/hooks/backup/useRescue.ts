@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Snapshot } from "@/models/backup/snapshot";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { appQueryClient } from "@/query/client";
 import { useBackupStore } from "@/stores/backupStore";
 import { showToast } from "@/stores/toastStore";
@@ -14,7 +14,7 @@ async function rebuild(snapshot: Snapshot | null) {
   appQueryClient.removeQueries({ type: "inactive" });
   appQueryClient.setQueryData(["startup"], true);
   useTroubleStore.setState({ trouble: null });
-  if (snapshot) showToast(`Your journal was rebuilt, with ${countOf(snapshot.visits.length, "visit")}.`);
+  if (snapshot) showToast(`Your journal was rebuilt, with ${pluralize(snapshot.visits.length, "visit")}.`);
 }
 
 export function useRescue() {

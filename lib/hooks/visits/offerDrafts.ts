@@ -4,7 +4,7 @@ import { selectPlace } from "@/db/places";
 import { selectVisit } from "@/db/visits/visits";
 import { recoverPickedPhoto } from "@/device/photos/photoPicker";
 import { addPhoto, discardPhotos, sweepPhotos } from "@/journal/photos";
-import { draftOf, draftsDiffer, type VisitDraft } from "@/models/visits/visitDraft";
+import { toDraft, draftsDiffer, type VisitDraft } from "@/models/visits/visitDraft";
 import { findDraft, forgetDraft, keepDraft, useDraftStore } from "@/stores/draftStore";
 import { removeOffer, showOffer } from "@/stores/toastStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
@@ -24,7 +24,7 @@ async function offer(draft: VisitDraft) {
   const { id, placeId } = draft;
   const stored = await read((sql) => selectVisit(sql, id));
   // The app may have ended between saving the visit and forgetting its draft.
-  if (stored && !draftsDiffer(draft, draftOf(stored))) return void (await forgetDraft(id));
+  if (stored && !draftsDiffer(draft, toDraft(stored))) return void (await forgetDraft(id));
   const place = await read((sql) => selectPlace(sql, placeId ?? ""));
   // A new visit opens over any form that is on screen, so that neither takes the other's place.
   const resume = () => (stored ? router.navigate(visitRoute(id)) : router.push({ pathname: "/record", params: { draft: id } }));

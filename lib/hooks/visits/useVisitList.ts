@@ -4,7 +4,7 @@ import { selectReadingPage, selectVisitWindow } from "@/db/visits/list";
 import type { Period } from "@/models/calendar";
 import { SEARCH_PAUSE_MS } from "@/models/search";
 import type { VisitSelection } from "@/models/visits/visitList";
-import { searchTermsOf } from "@/models/visits/visitSearch";
+import { parseSearchTerms } from "@/models/visits/visitSearch";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/topics";
 import { useVisitListStore } from "@/stores/visitListStore";
@@ -23,7 +23,7 @@ const windowQuery = (selection: VisitSelection, start: number) =>
 export function useVisitSelection(period: Period): VisitSelection {
   const { typed, filter } = useVisitListStore();
   const places = usePlacesById();
-  const selectionFor = (search: string) => ({ ...filter, period, terms: searchTermsOf(search, [...(places?.values() ?? [])]) });
+  const selectionFor = (search: string) => ({ ...filter, period, terms: parseSearchTerms(search, [...(places?.values() ?? [])]) });
 
   function readAhead(search: string) {
     // Not while SQLite is busy, or fast typing would queue a search for every letter.

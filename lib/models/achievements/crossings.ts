@@ -1,4 +1,4 @@
-import { yearOf, type VisitDate } from "../calendar";
+import { getYear, type VisitDate } from "../calendar";
 import type { OwnCategory } from "../places/place";
 import { sumOfOrdinances, type Visit } from "../visits/visit";
 import { METRIC_IDS, METRICS, type Amount, type Metric } from "./metrics";
@@ -49,12 +49,12 @@ export interface Scope {
 export const EVERYTHING: Scope = { metrics: METRIC_IDS, years: [] };
 
 /** What adding or removing these visits, at places of these categories, can move. */
-export const scopeOf = (visits: Visit[], categories: (OwnCategory | undefined)[]): Scope => ({
+export const findScope = (visits: Visit[], categories: (OwnCategory | undefined)[]): Scope => ({
   metrics: METRIC_IDS.filter((metric) => {
     const { measure } = METRICS[metric];
     return measure.kind === "sum" ? visits.some((visit) => adds(visit, measure.of)) : categories.includes(measure.category);
   }),
-  years: visits.map(({ date }) => yearOf(date)),
+  years: visits.map(({ date }) => getYear(date)),
 });
 
 /** Decides the achievements in scope. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */

@@ -79,7 +79,7 @@ const GRADES = 5;
 const YEARLY_GRADE = 3;
 
 /** From 1 for a metric's lowest threshold to 5 for its highest. */
-export function gradeOf({ metric, threshold }: AchievementRule) {
+export function getGrade({ metric, threshold }: AchievementRule) {
   const { thresholds } = METRICS[metric];
   return isYearly(metric) ? YEARLY_GRADE : 1 + Math.round(((GRADES - 1) * thresholds.indexOf(threshold)) / (thresholds.length - 1));
 }

@@ -1,8 +1,8 @@
-import { yearOf } from "../calendar";
+import { getYear } from "../calendar";
 import { inJournalOrder, type StoredVisit } from "../visits/visit";
 import type { Unlock } from "./crossings";
 import { isYearly, METRIC_IDS, METRICS } from "./metrics";
-import { applyRules, gradeOf, type AchievementRule, type Measurements } from "./rules";
+import { applyRules, getGrade, type AchievementRule, type Measurements } from "./rules";
 
 /** An achievement as the screens show it. */
 export interface AchievementStatus extends AchievementRule {
@@ -17,7 +17,7 @@ export interface AchievementStatus extends AchievementRule {
 
 export type UnlockedAchievement = AchievementStatus & { unlock: Unlock };
 
-export function statusesOf(measurements: Measurements, unlocks: Map<string, Unlock>): AchievementStatus[] {
+export function buildStatuses(measurements: Measurements, unlocks: Map<string, Unlock>): AchievementStatus[] {
   const rules = applyRules(measurements, [...unlocks.keys()]);
   return rules.map(({ crossingSeq, ...rule }) => ({
     ...rule,
@@ -30,11 +30,11 @@ export function statusesOf(measurements: Measurements, unlocks: Map<string, Unlo
 export const isUnlocked = (achievement: AchievementStatus): achievement is UnlockedAchievement => achievement.unlock !== null;
 
 /** In the order of their visits in the journal; the table's order within one visit. */
-export const timelineOf = (achievements: AchievementStatus[]) =>
+export const buildTimeline = (achievements: AchievementStatus[]) =>
   achievements.filter(isUnlocked).sort(({ unlock: a }, { unlock: b }) => inJournalOrder(a, b));
 
-export const latestOf = (achievements: AchievementStatus[]) =>
-  timelineOf(achievements)
+export const findLatest = (achievements: AchievementStatus[]) =>
+  buildTimeline(achievements)
     .filter(({ kept }) => !kept)
     .pop();
 
@@ -46,7 +46,7 @@ export const newlyKept = (before: AchievementStatus[], after: AchievementStatus[
   after.filter(({ id, kept }) => kept && !before.some((earlier) => earlier.id === id && earlier.kept));
 
 export const unlockedAtPlace = (achievements: AchievementStatus[], placeId: string) =>
-  timelineOf(achievements).filter(({ unlock }) => unlock.placeId === placeId);
+  buildTimeline(achievements).filter(({ unlock }) => unlock.placeId === placeId);
 
 export const unannounced = (achievements: AchievementStatus[]) => achievements.filter(isUnlocked).filter(({ unlock }) => !unlock.announced);
 
@@ -63,7 +63,7 @@ const GREATEST_FEW = 3;
 export function toAnnounce(unlocked: UnlockedAchievement[]) {
   if (unlocked.length <= MOST_ANNOUNCED) return unlocked;
   const greatestOfEach = new Map(unlocked.map((achievement) => [achievement.metric, achievement]));
-  return [...greatestOfEach.values()].sort((a, b) => gradeOf(b) - gradeOf(a)).slice(0, GREATEST_FEW);
+  return [...greatestOfEach.values()].sort((a, b) => getGrade(b) - getGrade(a)).slice(0, GREATEST_FEW);
 }
 
 /** Each metric with its achievements. One that this person has not begun is `folded`. */
@@ -78,13 +78,13 @@ export const groupByMetric = (all: AchievementStatus[]) =>
   });
 
 /** Achievements and starred visits in journal order, each visit before what it reached, and each year before its first entry. */
-export function lifeStoryOf(achievements: AchievementStatus[], starred: StoredVisit[]) {
+export function buildLifeStory(achievements: AchievementStatus[], starred: StoredVisit[]) {
   const entries = [
     ...starred.map((visit) => ({ at: visit, visit })),
-    ...timelineOf(achievements).map((achievement) => ({ at: achievement.unlock, achievement })),
+    ...buildTimeline(achievements).map((achievement) => ({ at: achievement.unlock, achievement })),
   ];
   let year: number | undefined;
   return entries
     .sort((a, b) => inJournalOrder(a.at, b.at))
-    .flatMap((entry) => (yearOf(entry.at.date) === year ? [entry] : [(year = yearOf(entry.at.date)), entry]));
+    .flatMap((entry) => (getYear(entry.at.date) === year ? [entry] : [(year = getYear(entry.at.date)), entry]));
 }

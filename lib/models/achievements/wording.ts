@@ -1,20 +1,20 @@
 import { formatDate, onDate, type Day } from "../calendar";
-import { formatCount, listOf, ordinal } from "../wording";
+import { formatCount, formatList, ordinal } from "../wording";
 import { isYearly, METRICS, type Metric } from "./metrics";
 import type { AchievementRule } from "./rules";
 import type { AchievementStatus, UnlockedAchievement } from "./status";
 
 const nounFor = (metric: Metric, count: number) => METRICS[metric].nouns[count === 1 ? 0 : 1];
 
-export function titleOf({ metric, threshold, year }: AchievementRule) {
+export function formatTitle({ metric, threshold, year }: AchievementRule) {
   if (isYearly(metric)) return `Every month of ${year ?? "a year"}`;
   return `${threshold === 1 ? "First" : formatCount(threshold)} ${nounFor(metric, threshold)}`;
 }
 
-export const progressOf = ({ metric, progress, threshold }: AchievementStatus) =>
+export const formatProgress = ({ metric, progress, threshold }: AchievementStatus) =>
   isYearly(metric) ? "Any year counts" : `${formatCount(progress)} of ${formatCount(threshold)}`;
 
-export function remainderOf({ metric, progress, threshold }: AchievementStatus) {
+export function formatRemainder({ metric, progress, threshold }: AchievementStatus) {
   const left = threshold - progress;
   return isYearly(metric) ? "Past years too" : `${formatCount(left)} ${progress > 0 ? "more " : ""}${nounFor(metric, left)} to go`;
 }
@@ -22,7 +22,7 @@ export function remainderOf({ metric, progress, threshold }: AchievementStatus) 
 export const whenAndWhere = ({ unlock }: UnlockedAchievement) => `${formatDate(unlock.date)} · ${unlock.placeName}`;
 
 /** An unlock as it is announced: news when it happened today, otherwise a memory. */
-export function announcementOf({ metric, threshold, year, unlock }: UnlockedAchievement, today: Day) {
+export function formatAnnouncement({ metric, threshold, year, unlock }: UnlockedAchievement, today: Day) {
   if (unlock.date >= today) return `Reached today, ${formatDate(unlock.date)}, at ${unlock.placeName}.`;
   if (year) return `Completed ${onDate(unlock.date)} at ${unlock.placeName}.`;
   return `Your ${threshold === 1 ? "first" : ordinal(threshold)} ${nounFor(metric, 1)} was ${onDate(unlock.date)} at ${unlock.placeName}.`;
@@ -30,8 +30,10 @@ export function announcementOf({ metric, threshold, year, unlock }: UnlockedAchi
 
 const MOST_NAMED = 3;
 
-export function resetOfferOf(kept: AchievementStatus[]) {
+export function formatResetOffer(kept: AchievementStatus[]) {
   const named =
-    kept.length > MOST_NAMED ? `${kept.length} of your achievements` : listOf(kept.map((achievement) => `“${titleOf(achievement)}”`));
+    kept.length > MOST_NAMED
+      ? `${kept.length} of your achievements`
+      : formatList(kept.map((achievement) => `“${formatTitle(achievement)}”`));
   return `Your journal no longer reaches ${named}. Reset ${kept.length === 1 ? "it" : "them"}?`;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, type Day } from "../calendar";
+import { DAY_MS, toDay, type Day } from "../calendar";
 
 const MOST_VISITS = 10;
 const MOST_DAYS = 90;
@@ -14,5 +14,5 @@ export interface ChangedVisits {
 export function isBackupDue(sinceBackup: ChangedVisits, sinceDismissal: ChangedVisits, dismissedAt: string, today: Day) {
   if (!sinceBackup.earliest) return false;
   const waitingSince = Math.max(Date.parse(sinceBackup.earliest), Date.parse(dismissedAt) || 0);
-  return Math.min(sinceBackup.count, sinceDismissal.count) >= MOST_VISITS || dayOf(waitingSince + MOST_DAYS * DAY_MS) <= today;
+  return Math.min(sinceBackup.count, sinceDismissal.count) >= MOST_VISITS || toDay(waitingSince + MOST_DAYS * DAY_MS) <= today;
 }

@@ -72,13 +72,13 @@ export const serializeSnapshot = (snapshot: Snapshot) => JSON.stringify({ ...SNA
 type Stamps = Pick<SnapshotVisit, "createdAt" | "editedAt">;
 
 /** Being entered is no edit: importing one file on two phones gives the same visit two times of entry. */
-export const lastEditOf = ({ createdAt, editedAt }: Stamps) => (editedAt === createdAt ? "" : editedAt);
+export const getLastEdit = ({ createdAt, editedAt }: Stamps) => (editedAt === createdAt ? "" : editedAt);
 
 type Version = Stamps & Pick<SnapshotVisit, "photo" | "starred">;
 
 /** The later edit wins. In a tie, the one with a photo or star does, since not every import brings those. */
 function compareVersions(incoming: Version, stored: Version) {
-  const [theirs, ours] = [lastEditOf(incoming), lastEditOf(stored)];
+  const [theirs, ours] = [getLastEdit(incoming), getLastEdit(stored)];
   if (theirs !== ours) return theirs > ours ? "newer" : "older";
   return (incoming.photo && !stored.photo) || (incoming.starred && !stored.starred) ? "newer" : "same";
 }

@@ -27,13 +27,13 @@ export const describeTarget = ({ type, target, year }: Goal) =>
   `${target} ${GOAL_NAMES[type][target === 1 ? "one" : "many"].toLowerCase()} in ${year}`;
 
 /** Rounded, though never up to 100. */
-export const percentOf = ({ progress, target }: TrackedGoal) =>
+export const getPercent = ({ progress, target }: TrackedGoal) =>
   Math.min(progress < target ? 99 : 100, Math.round((progress * 100) / target));
 
-export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}/${goal.target} (${percentOf(goal)}%)`;
+export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}/${goal.target} (${getPercent(goal)}%)`;
 
 /** Among one year's goals, in the order they were added. */
-export const primaryOf = <Kind extends Goal>(goals: Kind[]): Kind | undefined =>
+export const findPrimaryGoal = <Kind extends Goal>(goals: Kind[]): Kind | undefined =>
   goals.find(({ isPrimary }) => isPrimary) ?? goals.find(({ type }) => type === "visits") ?? goals[0];
 
 export const isMet = ({ progress, target }: TrackedGoal) => progress >= target;

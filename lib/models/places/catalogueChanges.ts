@@ -1,4 +1,4 @@
-import { formatCount, listOf } from "../wording";
+import { formatCount, formatList } from "../wording";
 import type { CatalogueEntry } from "./place";
 
 const latestUpdate = (places: CatalogueEntry[]) => places.reduce((latest, { updatedAt }) => Math.max(latest, Date.parse(updatedAt)), 0);
@@ -24,5 +24,5 @@ export function changesBetween(before: CatalogueEntry[], after: CatalogueEntry[]
 
 export function describeChanges(changes: ReturnType<typeof changesBetween>) {
   const parts = Object.entries(changes).flatMap(([what, ids]) => (ids.length > 0 ? `${formatCount(ids.length)} ${what}` : []));
-  return parts.length > 0 ? `Places were updated: ${listOf(parts)}.` : "Places are up to date.";
+  return parts.length > 0 ? `Places were updated: ${formatList(parts)}.` : "Places are up to date.";
 }

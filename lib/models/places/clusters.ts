@@ -1,9 +1,9 @@
 import Supercluster from "supercluster";
 import type { Point } from "../geo";
-import { countOf } from "../wording";
+import { pluralize } from "../wording";
 import type { Camera } from "./mapView";
 import { CATEGORY_NAMES, type CataloguePlace, type Category } from "./place";
-import { conditionOf } from "./wording";
+import { formatCondition } from "./wording";
 import type { VisitsPerPlace } from "./placeList";
 
 export interface Pin extends Point {
@@ -33,7 +33,7 @@ function pinOf(place: CataloguePlace, visited: boolean): Pin {
   const facts = [
     CATEGORY_NAMES[category].one,
     visited && "Visited",
-    conditionOf(place),
+    formatCondition(place),
     place.locationApproximate && "Approximate location",
   ];
   return { id, name, category, lat, lon, visited, caption: facts.filter(Boolean).join(" · ") };
@@ -69,7 +69,7 @@ export function clusterPlaces(places: CataloguePlace[], visits: VisitsPerPlace) 
             lon: clusterLon,
             anyVisited: visited > 0,
             label,
-            caption: `${countOf(total, "place")}, ${visited} visited`,
+            caption: `${pluralize(total, "place")}, ${visited} visited`,
           };
         });
     },

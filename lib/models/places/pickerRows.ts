@@ -7,7 +7,7 @@ import { searchPlaces } from "./placeSearch";
 const MOST_RECENT = 5;
 
 /** A search's matches, or else the places near the user, the recently visited, and the rest. Among the rows, headings are text. */
-export function pickerRowsOf(places: Place[], typed: string, visits: VisitsPerPlace, here: Point | null) {
+export function buildPickerRows(places: Place[], typed: string, visits: VisitsPerPlace, here: Point | null) {
   const near = new Set<Place>(here ? placesNear(places, here) : []);
   if (typed.trim() !== "") return { near, rows: searchPlaces(places, typed) };
 

@@ -23,7 +23,7 @@ export const CATEGORY_NAMES: Record<OwnCategory, { one: string; many: string }> 
 export const SHOWN_STATUSES = ["operating", "closed", "construction", "announced", "historic"] as const;
 export type ShownStatus = (typeof SHOWN_STATUSES)[number];
 
-export const statusOf = ({ closed, status }: CatalogueEntry): ShownStatus => (closed ? "closed" : status);
+export const getShownStatus = ({ closed, status }: CatalogueEntry): ShownStatus => (closed ? "closed" : status);
 
 export const STATUS_NAMES: Record<ShownStatus, string> = {
   closed: "Temporarily closed",

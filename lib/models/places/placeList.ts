@@ -1,7 +1,7 @@
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
-import { CATEGORY_NAMES, isInCatalogue, STATUS_NAMES, statusOf, type Category, type Place, type ShownStatus } from "./place";
-import { sortKeyOf } from "../search";
+import { CATEGORY_NAMES, isInCatalogue, STATUS_NAMES, getShownStatus, type Category, type Place, type ShownStatus } from "./place";
+import { toSortKey } from "../search";
 
 type KeyedPlace = Place & { nameKey: string; countryKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
@@ -51,8 +51,8 @@ export const keyPlaces = (places: Place[]): KeyedPlace[] =>
   places
     .map((place) => ({
       ...place,
-      nameKey: sortKeyOf(place.name),
-      countryKey: place.own ? "" : sortKeyOf(place.country),
+      nameKey: toSortKey(place.name),
+      countryKey: place.own ? "" : toSortKey(place.country),
     }))
     .sort(by(({ nameKey }) => nameKey));
 
@@ -65,7 +65,7 @@ export const filterPlaces = (places: KeyedPlace[], { categories, statuses, visit
   places.filter(
     (place) =>
       allows(categories, place.category) &&
-      allows(statuses, place.own ? "" : statusOf(place)) &&
+      allows(statuses, place.own ? "" : getShownStatus(place)) &&
       (visited === "all" || visits.has(place.id) === (visited === "visited"))
   );
 
@@ -102,7 +102,7 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
 }
 
 /** A heading for each country's first place. It counts among `counted`, so that listing only the visited does not read "5 of 5". */
-export function countryHeadingsOf(sorted: KeyedPlace[], counted: KeyedPlace[], visits: VisitsPerPlace) {
+export function buildCountryHeadings(sorted: KeyedPlace[], counted: KeyedPlace[], visits: VisitsPerPlace) {
   const byCountry = new Map<string, { title: string; visited: number; total: number }>();
   for (const place of counted) {
     const heading = byCountry.get(place.countryKey) ?? { title: (!place.own && place.country) || "Elsewhere", visited: 0, total: 0 };

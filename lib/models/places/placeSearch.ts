@@ -1,7 +1,7 @@
 import damerauLevenshtein from "damerau-levenshtein";
-import { sortKeyOf } from "../search";
+import { toSortKey } from "../search";
 import type { Place } from "./place";
-import { includesAll, placesWith, withoutTemple, wordsOf, wordsOfPlace } from "./searchWords";
+import { includesAll, placesWith, withoutTemple, toSearchWords, wordsOfPlace } from "./searchWords";
 
 const SHORTEST_CORRECTED = 4;
 
@@ -50,7 +50,7 @@ function correctionsOf(word: string, vocabulary: Set<string>) {
   if (word.length < SHORTEST_CORRECTED) return [];
   if (word.endsWith("s") && vocabulary.has(word.slice(0, -1))) return [[word.slice(0, -1)]];
   return [...vocabulary].flatMap((known) => {
-    const halves = word.endsWith(known) ? [...wordsOf(word.slice(0, -known.length)), known] : [];
+    const halves = word.endsWith(known) ? [...toSearchWords(word.slice(0, -known.length)), known] : [];
     if (halves.length > 1 && halves.every((half) => vocabulary.has(half))) return [halves];
     return Math.abs(known.length - word.length) <= 1 && damerauLevenshtein(word, known).steps === 1 ? [[known]] : [];
   });
@@ -96,10 +96,10 @@ const searchWithOneWordLess = <Kind extends Place>(places: Kind[], words: string
 
 /** The places that the typed text finds, best first. Only when it finds none is it read more loosely. */
 export function searchPlaces<Kind extends Place>(places: Kind[], typed: string) {
-  const words = wordsOf(typed.replace(/\bmormon(?=.*\btemple)/i, ""));
+  const words = toSearchWords(typed.replace(/\bmormon(?=.*\btemple)/i, ""));
   if (words.length === 0) return places;
   // A short form may also be the start of another word: "st" on the way to "stockholm".
-  const literal = sortKeyOf(typed).split(" ");
+  const literal = toSortKey(typed).split(" ");
   const nickname = nicknameIn(words);
   const ranked = (nickname ? [nickname, words] : [words]).flatMap((meant) => bestFirst(placesWith(places, meant), meant));
   const found = [...new Set([...ranked, ...placesWith(places, literal)])];

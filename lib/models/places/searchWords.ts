@@ -1,6 +1,6 @@
 // How names and typed text become words. Place search and the import's matcher both stand on this.
 import { memoize } from "@/utils/memoize";
-import { APOSTROPHES, sortKeyOf } from "../search";
+import { APOSTROPHES, toSortKey } from "../search";
 import { CATEGORY_NAMES, type Place } from "./place";
 import { STATE_CODES } from "./stateCodes";
 
@@ -43,8 +43,8 @@ const INITIALS = /(?:^|[\s,])[a-z](?:(?:\.| ?&) ?[a-z](?![a-zÀ-ɏ]))+/gi;
 const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
 
 /** Without case, accents, punctuation or possessives. "D.C." is one word. */
-export const plainWordsOf = (text: string) =>
-  sortKeyOf(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/(\.| ?&) ?/g, "")))
+export const toPlainWords = (text: string) =>
+  toSortKey(text.replace(POSSESSIVE, "").replace(INITIALS, (initials) => initials.replace(/(\.| ?&) ?/g, "")))
     .split(" ")
     .filter(Boolean);
 
@@ -54,9 +54,10 @@ export function withoutFiller(words: string[]) {
   return telling.length > 0 ? telling : words;
 }
 
-export const wordsOf = (text: string) => withoutFiller(plainWordsOf(text).flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word));
+export const toSearchWords = (text: string) =>
+  withoutFiller(toPlainWords(text).flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word));
 
-const wordsOfArea = memoize(wordsOf);
+const wordsOfArea = memoize(toSearchWords);
 
 export const withoutTemple = (words: string[]) => words.filter((word) => word !== "temple");
 
@@ -67,7 +68,7 @@ function withoutEnding(words: string[], ending: string[]) {
 
 function describe(place: Place) {
   const { city = "", region = null, country = "", formerNames = [], otherNames = [] } = place.own ? {} : place;
-  const names = [place.name, ...formerNames, ...otherNames].map(wordsOf);
+  const names = [place.name, ...formerNames, ...otherNames].map(toSearchWords);
   const [cityWords, regionWords, countryWords] = [wordsOfArea(city), wordsOfArea(region ?? ""), wordsOfArea(country)];
   const others = [STATE_CODES.get(region ?? "") ?? "", CATEGORY_NAMES[place.category].one];
   return {

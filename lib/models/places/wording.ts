@@ -1,11 +1,11 @@
 import { formatCount } from "../wording";
-import { CATEGORY_NAMES, isUnbuilt, STATUS_NAMES, statusOf, type CataloguePlace, type Place } from "./place";
+import { CATEGORY_NAMES, isUnbuilt, STATUS_NAMES, getShownStatus, type CataloguePlace, type Place } from "./place";
 
 const joinKnown = (parts: (string | null)[]) => parts.filter((part, index) => part && part !== parts[index - 1]).join(", ");
 
 const COUNTRIES_OF_STATES = ["United States", "Canada", "Australia"];
 
-export const localityOf = (place: Place) =>
+export const formatLocality = (place: Place) =>
   place.own
     ? "Your own place"
     : joinKnown([
@@ -15,26 +15,26 @@ export const localityOf = (place: Place) =>
       ]);
 
 /** "Bountiful" for the Bountiful Utah Temple. */
-export const shortNameOf = (place: Place) =>
+export const formatShortName = (place: Place) =>
   (place.own ? [] : ["Temple", place.country, place.region]).reduce<string>(
     (name, ending) => (ending && name.endsWith(` ${ending}`) ? name.slice(0, -ending.length - 1) : name),
     place.name
   );
 
-export const addressOf = (place: CataloguePlace) => joinKnown([place.address, place.city, place.region, place.country]);
+export const formatAddress = (place: CataloguePlace) => joinKnown([place.address, place.city, place.region, place.country]);
 
 const SQUARE_METRES_PER_SQUARE_FOOT = 0.09290304;
 
 export const formatFloorArea = (sqFt: number) => `${formatCount(sqFt)} sq ft (${formatCount(sqFt * SQUARE_METRES_PER_SQUARE_FOOT)} m²)`;
 
 /** What a traveller must know before setting out, if anything. */
-export function conditionOf(place: Place) {
+export function formatCondition(place: Place) {
   if (place.own) return null;
   if (place.retired) return "Retired";
-  return place.closed || isUnbuilt(place) ? STATUS_NAMES[statusOf(place)] : null;
+  return place.closed || isUnbuilt(place) ? STATUS_NAMES[getShownStatus(place)] : null;
 }
 
-export function drawingSubjectOf(place: Place) {
+export function getDrawingSubject(place: Place) {
   if (place.category === "temple") return isUnbuilt(place) ? place.status : "temple";
   const kind = place.own ? null : place.kind;
   return place.category === "visitors_center" && (kind ?? "museum") === "museum" ? place.category : (kind ?? "landscape");
@@ -42,6 +42,10 @@ export function drawingSubjectOf(place: Place) {
 
 /** "Temple · Operating". A historical site is not also called historical. */
 export function describeKind(place: Place) {
-  const status = place.own ? "Your own place" : place.status === place.category && !place.closed ? null : STATUS_NAMES[statusOf(place)];
+  const status = place.own
+    ? "Your own place"
+    : place.status === place.category && !place.closed
+      ? null
+      : STATUS_NAMES[getShownStatus(place)];
   return [CATEGORY_NAMES[place.category].one, status].filter(Boolean).join(" · ");
 }

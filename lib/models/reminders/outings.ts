@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { dayOf } from "../calendar";
+import { toDay } from "../calendar";
 import { haversineKm, nearestFirst, type Point } from "../geo";
 import { canBeArrivedAt, type CataloguePlace, type Place } from "../places/place";
 
@@ -44,12 +44,12 @@ export function placesToWatch(places: Place[], here: Point) {
 }
 
 /** The stop that a reminder names: the first temple, else the first place. */
-export const subjectOf = ({ stops }: Pick<Reminder, "stops">) => stops.find(({ temple }) => temple) ?? stops[0];
+export const findMainStop = ({ stops }: Pick<Reminder, "stops">) => stops.find(({ temple }) => temple) ?? stops[0];
 
 /** The visits of which any one, once recorded, makes the reminder needless. Recording a site does not settle a temple. */
 export function visitsThatSettle(reminder: Reminder) {
-  const { temple } = subjectOf(reminder);
-  return reminder.stops.filter((stop) => stop.temple === temple).map(({ placeId, arrivedAt }) => ({ placeId, date: dayOf(arrivedAt) }));
+  const { temple } = findMainStop(reminder);
+  return reminder.stops.filter((stop) => stop.temple === temple).map(({ placeId, arrivedAt }) => ({ placeId, date: toDay(arrivedAt) }));
 }
 
 /** Leaves the stops that `left` picks. Leaving the last one ends the outing, and adds its reminder. */
@@ -60,7 +60,7 @@ export function depart({ stops: before, reminders }: Outings, left: (stop: Stop)
   const ended: Reminder["stops"] = [first, ...rest];
   return {
     stops: [],
-    reminders: [...reminders, { id: `${subjectOf({ stops: ended }).placeId}@${now}`, dueAt: now + delayMs, stops: ended }],
+    reminders: [...reminders, { id: `${findMainStop({ stops: ended }).placeId}@${now}`, dueAt: now + delayMs, stops: ended }],
   };
 }
 

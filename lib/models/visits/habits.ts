@@ -1,12 +1,12 @@
 // What a person's latest entries say about the next one.
-import { dayOf, isDay, type Day } from "../calendar";
+import { toDay, isDay, type Day } from "../calendar";
 import { describeWork, type StoredVisit, type Visit } from "./visit";
 
 export const RECENT_VISITS = 10;
 
 /** Someone copying in an old diary carries on from the previous entry, not from today each time. */
 export const dateToContinueFrom = ([last]: StoredVisit[], today: Day) =>
-  last && last.date < today && dayOf(new Date(last.createdAt)) === today ? last.date : undefined;
+  last && last.date < today && toDay(new Date(last.createdAt)) === today ? last.date : undefined;
 
 /** Which of the form's rare parts these visits use. */
 export const extrasUsedBy = (visits: Pick<Visit, "date" | "title" | "starred" | "minutesServed">[]) => ({

@@ -21,4 +21,4 @@ export function sizeWithin({ width, height }: { width: number; height: number },
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
-export const thumbnailNameOf = (photo: string) => `small-${photo}`;
+export const getThumbnailName = (photo: string) => `small-${photo}`;

@@ -30,7 +30,7 @@ const COLUMNS: Record<Exclude<keyof Visit, "id" | "photo">, Column[]> = {
 };
 
 /** Oldest first. The byte-order mark is what makes Excel read it as UTF-8. */
-export function spreadsheetOf({ visits, places }: Snapshot) {
+export function buildSpreadsheet({ visits, places }: Snapshot) {
   const columns = Object.values(COLUMNS).flat();
   const placesById = new Map(places.map((place) => [place.id, place]));
   const rows = [...visits]

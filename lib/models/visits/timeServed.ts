@@ -1,4 +1,4 @@
-import { countOf } from "../wording";
+import { pluralize } from "../wording";
 
 /** Minutes, from hours as a person types them: 4, 4.5, 4,5 or 4:30. Nothing typed is 0, and anything else is NaN. */
 export function readTimeServed(typed: string) {
@@ -19,6 +19,6 @@ export function typeTimeServed(minutes: number) {
 
 /** "4 hours 30 minutes served", or nothing for none. */
 export function describeTimeServed(minutes: number) {
-  const parts = [minutes >= 60 && countOf(Math.floor(minutes / 60), "hour"), minutes % 60 > 0 && countOf(minutes % 60, "minute")];
+  const parts = [minutes >= 60 && pluralize(Math.floor(minutes / 60), "hour"), minutes % 60 > 0 && pluralize(minutes % 60, "minute")];
   return minutes > 0 ? `${parts.filter(Boolean).join(" ")} served` : "";
 }

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { firstDayOf, yearOf, type Day, type VisitDate } from "../calendar";
+import { getFirstDay, getYear, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Place } from "../places/place";
-import { countOf, formatCount } from "../wording";
+import { pluralize, formatCount } from "../wording";
 import { describeTimeServed } from "./timeServed";
 
 export const ORDINANCE_TYPES = ["baptism", "confirmation", "initiatory", "endowment", "sealing"] as const;
@@ -40,8 +40,8 @@ const DATE_RULE = "Enter a complete date, or only a month or year.";
 
 export const visitDateSchema = z
   .string(DATE_RULE)
-  .refine((date) => /^\d{4}(-\d\d){0,2}$/.test(date) && z.regexes.date.test(firstDayOf(date)), DATE_RULE)
-  .refine((date) => yearOf(date) >= EARLIEST_YEAR, `Check the year. The earliest is ${EARLIEST_YEAR}.`);
+  .refine((date) => /^\d{4}(-\d\d){0,2}$/.test(date) && z.regexes.date.test(getFirstDay(date)), DATE_RULE)
+  .refine((date) => getYear(date) >= EARLIEST_YEAR, `Check the year. The earliest is ${EARLIEST_YEAR}.`);
 
 // SQLite would end the text at a NUL.
 const textSchema = z.string().overwrite((text) => text.replaceAll("\0", ""));
@@ -99,7 +99,7 @@ export function problemWithLength(field: TextField, text: string, stored: Visit 
   const longest = longestAllowed(field, stored);
   const excess = lengthOfText(text) - longest;
   if (excess > 0)
-    return `${TYPING_LIMITS[field].subject} can hold ${formatCount(longest)} characters. Remove ${countOf(excess, "character")} to save.`;
+    return `${TYPING_LIMITS[field].subject} can hold ${formatCount(longest)} characters. Remove ${pluralize(excess, "character")} to save.`;
 }
 
 /** A stored date may lie in the future: flying east to west can turn yesterday's "today" into tomorrow. */

@@ -36,7 +36,7 @@ export const visitDraftSchema = z
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
 
-export const draftOf = (visit: Visit): VisitDraft =>
+export const toDraft = (visit: Visit): VisitDraft =>
   visitDraftSchema.parse({
     ...visit,
     alsoAt: [],
@@ -45,13 +45,13 @@ export const draftOf = (visit: Visit): VisitDraft =>
   } satisfies VisitDraft);
 
 export const blankDraft = (id: string, placeId: string | null, date: VisitDate): VisitDraft => ({
-  ...draftOf({ ...NO_DETAILS, id, placeId: "", date }),
+  ...toDraft({ ...NO_DETAILS, id, placeId: "", date }),
   placeId,
 });
 
 /** The same place, ordinances and hours, on another day. */
 export const draftRepeating = ({ placeId, ordinances, minutesServed }: Visit, id: string, date: Day) =>
-  draftOf({ ...NO_DETAILS, id, placeId, date, ordinances, minutesServed });
+  toDraft({ ...NO_DETAILS, id, placeId, date, ordinances, minutesServed });
 
 /** An emptied field means none. */
 export const readCount = (typed: string) => (typed.trim() === "" ? 0 : readWholeNumber(typed));

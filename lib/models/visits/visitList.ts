@@ -25,7 +25,7 @@ export interface YearCount {
 }
 
 /** The list's rows: each year's heading, then its visits as their positions in the selection. */
-export function rowsOf(years: YearCount[]) {
+export function buildVisitRows(years: YearCount[]) {
   const rows: (YearCount | number)[] = [];
   let position = 0;
   for (const year of years) {
@@ -35,4 +35,4 @@ export function rowsOf(years: YearCount[]) {
   return rows;
 }
 
-export const totalOf = (years: YearCount[]) => years.reduce((sum, { visits }) => sum + visits, 0);
+export const sumVisits = (years: YearCount[]) => years.reduce((sum, { visits }) => sum + visits, 0);

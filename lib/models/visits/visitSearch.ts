@@ -1,6 +1,6 @@
 import type { Place } from "../places/place";
-import { placesWith, plainWordsOf, withoutFiller, wordsOf } from "../places/searchWords";
-import { APOSTROPHES, fold, sortKeyOf } from "../search";
+import { placesWith, toPlainWords, withoutFiller, toSearchWords } from "../places/searchWords";
+import { APOSTROPHES, fold, toSortKey } from "../search";
 import type { Visit } from "./visit";
 
 const MOST_WORDS = 12;
@@ -8,9 +8,9 @@ const MOST_WORDS = 12;
 const ELIDED = new RegExp(`\\b[a-z]${APOSTROPHES.source}(\\S{3,})`, "gi");
 
 /** Each word follows a space, even one that followed an emoji. "D.C." and "D&C" are one word, as they are when typed. "O'Brien" is also "Brien". */
-export function searchTextOf({ title, notes }: Visit) {
+export function buildSearchText({ title, notes }: Visit) {
   const text = `${title} ${notes}`.replace(/\b([a-z])(?:\.| ?& ?)(?=[a-z]\b)/gi, "$1").replace(ELIDED, "$& $1");
-  return ` ${sortKeyOf(text).replace(/([^ -~])(?=[a-z\d])/g, "$1 ")}`;
+  return ` ${toSortKey(text).replace(/([^ -~])(?=[a-z\d])/g, "$1 ")}`;
 }
 
 /** A visit matches if, for every term, its text holds the word or its place is among these. */
@@ -19,10 +19,10 @@ export interface SearchTerm {
   placeIds: string[];
 }
 
-export const searchTermsOf = (typed: string, places: Place[]): SearchTerm[] =>
-  withoutFiller(plainWordsOf(typed))
+export const parseSearchTerms = (typed: string, places: Place[]): SearchTerm[] =>
+  withoutFiller(toPlainWords(typed))
     .slice(0, MOST_WORDS)
-    .map((word) => ({ word, placeIds: placesWith(places, wordsOf(word)).map(({ id }) => id) }));
+    .map((word) => ({ word, placeIds: placesWith(places, toSearchWords(word)).map(({ id }) => id) }));
 
 /** "ann" must start a word, or it would find "planned". Other scripts may have no spaces between words. */
 export const mustStartWord = (word: string) => /^[a-z\d]/.test(word);
@@ -55,7 +55,7 @@ const headOf = (text: string) => text.slice(0, CONTEXT).replace(/ \S*$|[\ud800-\
 const tailOf = (text: string) => text.slice(-CONTEXT).replace(/^\S* |^[\udc00-\udfff]/, "");
 
 /** The words that a search found in a note, with a little of what surrounds each. Empty if it found none there. */
-export function excerptOf(notes: string, words: string[]) {
+export function buildExcerpt(notes: string, words: string[]) {
   if (words.length === 0) return [];
   const text = notes.trim().replace(/\s+/g, " ");
   const pieces: { text: string; found: boolean }[] = [];

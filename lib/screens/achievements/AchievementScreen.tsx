@@ -10,7 +10,7 @@ import { recordRoute } from "@/hooks/routes";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { METRICS } from "@/models/achievements/metrics";
 import { formatDateWithWeekday } from "@/models/calendar";
-import { progressOf, remainderOf, titleOf } from "@/models/achievements/wording";
+import { formatProgress, formatRemainder, formatTitle } from "@/models/achievements/wording";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { CrossingCard } from "./CrossingCard";
@@ -32,13 +32,13 @@ export function AchievementScreen() {
           <View className="items-center">
             <Emblem achievement={achievement} unlocked={unlock !== null} size={176} />
           </View>
-          <Heading className="text-center">{titleOf(achievement)}</Heading>
+          <Heading className="text-center">{formatTitle(achievement)}</Heading>
           <AppText kind="strong" tone={unlock ? "gold-ink" : "emphasis"} className="text-center">
-            {unlock ? formatDateWithWeekday(unlock.date) : progressOf(achievement)}
+            {unlock ? formatDateWithWeekday(unlock.date) : formatProgress(achievement)}
           </AppText>
           <AchievementProgress achievement={achievement} />
           <AppText tone="muted" className="text-center">
-            {unlock ? unlock.placeName : remainderOf(achievement)}
+            {unlock ? unlock.placeName : formatRemainder(achievement)}
           </AppText>
         </View>
         {achievement.kept && <KeptCard achievement={achievement} />}

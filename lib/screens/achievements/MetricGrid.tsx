@@ -10,7 +10,7 @@ import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
 import { formatDate } from "@/models/calendar";
 import { METRICS, type Metric } from "@/models/achievements/metrics";
-import { progressOf, titleOf } from "@/models/achievements/wording";
+import { formatProgress, formatTitle } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 
 const NARROWEST_TILE = 140;
@@ -28,7 +28,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
     >
       <Emblem achievement={achievement} unlocked={unlocked} size={96} />
       <AppText kind="strong" tone={unlocked || achievement.next ? "ink" : "muted"} className="max-w-full text-center">
-        {titleOf(achievement)}
+        {formatTitle(achievement)}
       </AppText>
       {unlocked ? (
         <View className="w-full">
@@ -43,7 +43,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
       ) : (
         <View className="w-full grow justify-end gap-1.5">
           <AppText kind={achievement.next ? "label" : "caption"} tone={achievement.next ? "emphasis" : "muted"} className="text-center">
-            {`${achievement.next ? "Next · " : ""}${progressOf(achievement)}`}
+            {`${achievement.next ? "Next · " : ""}${formatProgress(achievement)}`}
           </AppText>
           <AchievementProgress achievement={achievement} />
         </View>

@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SHARE_PICTURE_LABEL, sharePicture } from "@/device/files/sharePicture";
 import { useWrite } from "@/hooks/mutations/useWrite";
 import type { UnlockedAchievement } from "@/models/achievements/status";
-import { titleOf } from "@/models/achievements/wording";
+import { formatTitle } from "@/models/achievements/wording";
 import { formatDate } from "@/models/calendar";
 
 /** Shows the picture first. It holds the emblem, title, date and place, and nothing that the user wrote about the visit. */
@@ -31,7 +31,7 @@ export function ShareButton({ achievement }: { achievement: UnlockedAchievement 
           <View className="items-center gap-1 border border-gold px-2 py-6">
             <Emblem achievement={achievement} unlocked size={190} />
             <AppText kind="title" className="text-center">
-              {titleOf(achievement)}
+              {formatTitle(achievement)}
             </AppText>
             <AppText kind="control" tone="gold-ink" className="text-center">
               {formatDate(achievement.unlock.date)}

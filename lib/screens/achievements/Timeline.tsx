@@ -5,7 +5,7 @@ import { Heading } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { LongList } from "@/components/ui/LongList";
 import { VisitLink } from "@/components/visits/VisitLink";
-import { lifeStoryOf, type AchievementStatus } from "@/models/achievements/status";
+import { buildLifeStory, type AchievementStatus } from "@/models/achievements/status";
 import type { StoredVisit } from "@/models/visits/visit";
 
 interface Props {
@@ -18,7 +18,7 @@ export const Timeline = ({ header, achievements, starred }: Props) => (
   <LongList
     testID="timeline"
     scrollResetKey=""
-    data={lifeStoryOf(achievements, starred)}
+    data={buildLifeStory(achievements, starred)}
     getItemType={(entry) => (typeof entry === "number" ? "year" : "visit" in entry ? "visit" : "achievement")}
     contentContainerStyle={{ paddingBottom: 16 }}
     ListHeaderComponent={<View className="px-4 pt-4">{header}</View>}

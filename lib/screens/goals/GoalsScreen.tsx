@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { useGoals, useJournalYears } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
-import { GOAL_TYPES, primaryOf, type Goal } from "@/models/goals/goal";
+import { GOAL_TYPES, findPrimaryGoal, type Goal } from "@/models/goals/goal";
 import { GoalRow } from "./GoalRow";
 import { GoalSheet } from "./GoalSheet";
 
@@ -47,7 +47,7 @@ export function GoalsScreen() {
           </EmptyState>
         )}
         {goals?.map((goal) => (
-          <GoalRow key={goal.id} goal={goal} primary={goal === primaryOf(goals)} onEdit={() => edit(goal)} />
+          <GoalRow key={goal.id} goal={goal} primary={goal === findPrimaryGoal(goals)} onEdit={() => edit(goal)} />
         ))}
         {!!goals?.length && (
           <AppText kind="caption" tone="muted">

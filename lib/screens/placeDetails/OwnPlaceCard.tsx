@@ -12,7 +12,7 @@ import { useMoveVisits } from "@/hooks/mutations/places/useMoveVisits";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { placeRoute } from "@/hooks/routes";
 import type { OwnPlace } from "@/models/places/place";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 
 export function OwnPlaceCard({ place, visits }: { place: OwnPlace; visits: number }) {
   const [sheet, setSheet] = useState<"rename" | "pick" | "confirm" | null>(null);
@@ -45,7 +45,7 @@ export function OwnPlaceCard({ place, visits }: { place: OwnPlace; visits: numbe
       <ConfirmSheet
         open={sheet === "confirm"}
         onClose={close}
-        title={`Move ${countOf(visits, "visit")}?`}
+        title={`Move ${pluralize(visits, "visit")}?`}
         message={`They will be at ${target?.name}.${target?.category === "temple" ? "" : " It is not a temple, so any ordinances will be cleared."}`}
         confirmLabel="Move"
         cancelLabel="Leave them"

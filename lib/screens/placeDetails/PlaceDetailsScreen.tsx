@@ -12,7 +12,7 @@ import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { formatDate, onDate } from "@/models/calendar";
 import { describeKind } from "@/models/places/wording";
 import { unlockedAtPlace } from "@/models/achievements/status";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { showOnlyVisits } from "@/stores/visitListStore";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
@@ -65,7 +65,7 @@ export function PlaceDetailsScreen() {
         </Card>
         <Card title="Your visits">
           <AppText>
-            {tally ? `${countOf(tally.visits, "visit")}, most recently ${onDate(tally.lastDate)}` : "You have not recorded a visit here."}
+            {tally ? `${pluralize(tally.visits, "visit")}, most recently ${onDate(tally.lastDate)}` : "You have not recorded a visit here."}
           </AppText>
           {tally && <Button label="See your visits here" icon="book-outline" look="tinted" onPress={() => showVisitsAt(id)} />}
         </Card>

@@ -2,13 +2,13 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { formatDate } from "@/models/calendar";
 import type { CataloguePlace } from "@/models/places/place";
-import { addressOf, formatFloorArea } from "@/models/places/wording";
+import { formatAddress, formatFloorArea } from "@/models/places/wording";
 
 export function PlaceFacts({ place }: { place: CataloguePlace }) {
   const isTemple = place.category === "temple";
   const facts = {
     "In the scriptures": place.scripture,
-    Address: addressOf(place),
+    Address: formatAddress(place),
     Dedicated: isTemple && place.dedicationDate && formatDate(place.dedicationDate),
     "Floor area": isTemple && place.sizeSqFt !== null && formatFloorArea(place.sizeSqFt),
     Progress: place.progressNote,

@@ -8,8 +8,8 @@ import { LongList } from "@/components/ui/LongList";
 import type { FoundPlaces } from "@/hooks/places/useFoundPlaces";
 import type { PlaceOrdering } from "@/hooks/places/usePlaceOrder";
 import { useLargeText } from "@/hooks/useAppearance";
-import { countryHeadingsOf, describeFilter, filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces } from "@/models/places/placeList";
-import { countOf } from "@/models/wording";
+import { buildCountryHeadings, describeFilter, filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces } from "@/models/places/placeList";
+import { pluralize } from "@/models/wording";
 import { showAllPlaces, usePlaceSearchStore } from "@/stores/placeListStore";
 import { PhotoOffer } from "./PhotoOffer";
 
@@ -34,7 +34,7 @@ export function PlaceList({ listed, filter, search, places, order, lacksPosition
   const sorted = sortPlaces(places, order, here);
   const headings =
     order === "country"
-      ? countryHeadingsOf(sorted, filterPlaces(listed.places, { ...filter, visited: "all" }, listed.visits), listed.visits)
+      ? buildCountryHeadings(sorted, filterPlaces(listed.places, { ...filter, visited: "all" }, listed.visits), listed.visits)
       : null;
 
   return (
@@ -59,7 +59,7 @@ export function PlaceList({ listed, filter, search, places, order, lacksPosition
       }}
       contentContainerStyle={{ paddingBottom: 12 }}
       ListHeaderComponent={
-        <Header offersPhotos={!searching && !largeText} text={`${countOf(places.length, "place")} · ${description}${hint}`} />
+        <Header offersPhotos={!searching && !largeText} text={`${pluralize(places.length, "place")} · ${description}${hint}`} />
       }
       ListEmptyComponent={
         <EmptyState icon="search" title="No places match" message="Try fewer words, or clear the search and filter.">

@@ -2,16 +2,16 @@ import type { RestorePreview } from "@/backup/restore";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { formatMoment } from "@/models/calendar";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { PreviewFrame, type PreviewProps } from "./PreviewFrame";
 
 export function BackupPreview({ preview, ...frame }: PreviewProps & { preview: RestorePreview }) {
   const { added, newer, older, same, photos, damagedPhotos, renamedPlaces, goals, achievements } = preview.counts;
-  const label = added > 0 ? `Add ${countOf(added, "visit")}` : "Update my journal";
+  const label = added > 0 ? `Add ${pluralize(added, "visit")}` : "Update my journal";
   return (
     <PreviewFrame
       {...frame}
-      title={`A backup of ${countOf(preview.snapshot.visits.length, "visit")}, from ${formatMoment(new Date(preview.snapshot.savedAt))}`}
+      title={`A backup of ${pluralize(preview.snapshot.visits.length, "visit")}, from ${formatMoment(new Date(preview.snapshot.savedAt))}`}
       counts={{
         "Visits to add": added,
         "Already here": same,
@@ -25,7 +25,7 @@ export function BackupPreview({ preview, ...frame }: PreviewProps & { preview: R
       action={added + newer + photos + renamedPlaces + goals + achievements > 0 ? { label, addition: { backup: preview } } : null}
     >
       {damagedPhotos > 0 && (
-        <Card title={`${countOf(damagedPhotos, "photo")} damaged or missing`}>
+        <Card title={`${pluralize(damagedPhotos, "photo")} damaged or missing`}>
           <AppText>
             Everything else can be restored. If you have another copy of this backup, restoring it later fills in the photos.
           </AppText>

@@ -8,7 +8,7 @@ import { ChoiceRow } from "@/components/ui/Choices";
 import { ShortList } from "@/components/ui/ShortList";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import type { ImportPreview, UnmatchedName } from "@/import/importVisits";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 
 interface NameProps extends Pick<ImportPreview, "suggestionsFor"> {
   unmatched: UnmatchedName;
@@ -23,7 +23,7 @@ function DoubtfulName({ unmatched: { ownPlace, visits }, suggestionsFor, chosenI
   const searched = chosen && !suggestions.some(({ id }) => id === chosenId) ? [chosen] : [];
   return (
     <View className="gap-1 border-t border-line pt-3">
-      <AppText kind="strong">{`“${ownPlace.name}”, ${countOf(visits.length, "visit")}`}</AppText>
+      <AppText kind="strong">{`“${ownPlace.name}”, ${pluralize(visits.length, "visit")}`}</AppText>
       <View role="radiogroup" aria-label={ownPlace.name}>
         {[{ ...ownPlace, name: "Keep as a place of my own" }, ...suggestions, ...searched].map(({ id, name }) => (
           <ChoiceRow key={id} label={name} chosen={id === chosenId} onPress={() => onChoose(id)} />
@@ -66,7 +66,7 @@ export function DoubtfulNames({ preview, choices, onChoose }: Props) {
   }
 
   return (
-    <Card title={`${countOf(names.length, "name")} to check`}>
+    <Card title={`${pluralize(names.length, "name")} to check`}>
       <AppText tone="muted">The app is not sure which places these are. Their visits are added either way.</AppText>
       <ShortList items={names} render={renderName} />
       <PlacePicker

@@ -6,7 +6,7 @@ import { ShortList } from "@/components/ui/ShortList";
 import type { openImport } from "@/import/importVisits";
 import type { DateOrder } from "@/import/readDate";
 import { formatDate } from "@/models/calendar";
-import { countOf, listOf } from "@/models/wording";
+import { pluralize, formatList } from "@/models/wording";
 import { DoubtfulNames } from "./DoubtfulNames";
 import { PreviewFrame, RestoreFrame, type PreviewProps } from "./PreviewFrame";
 
@@ -40,7 +40,7 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
     <PreviewFrame
       {...frame}
       name={`${frame.name}\n${span}`.trim()}
-      title={`A file of ${countOf(rows, "visit")}`}
+      title={`A file of ${pluralize(rows, "visit")}`}
       counts={{
         "Visits to add": added.length,
         "Already here": alreadyHere,
@@ -51,7 +51,7 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
       action={
         added.length + gainingPhoto.length > 0
           ? {
-              label: `Add ${added.length > 0 ? countOf(added.length, "visit") : countOf(gainingPhoto.length, "photo")}`,
+              label: `Add ${added.length > 0 ? pluralize(added.length, "visit") : pluralize(gainingPhoto.length, "photo")}`,
               addition: { table: preview, choices },
             }
           : null
@@ -60,7 +60,7 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
       {answer && <Button label={`${answer === "dmy" ? "Day" : "Month"} first. Change`} look="tinted" onPress={() => answerWith()} />}
       {ignoredColumns.length > 0 && (
         <Card title="Columns left out">
-          <AppText>{listOf(ignoredColumns)}</AppText>
+          <AppText>{formatList(ignoredColumns)}</AppText>
         </Card>
       )}
       <DoubtfulNames preview={preview} choices={choices} onChoose={(ownId, placeId) => setChoices({ ...choices, [ownId]: placeId })} />

@@ -8,17 +8,17 @@ import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import { useIncomingFile, type AdditionResult } from "@/hooks/backup/useIncomingFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { useSpoken } from "@/hooks/useSpoken";
-import { countOf, listOf } from "@/models/wording";
+import { pluralize, formatList } from "@/models/wording";
 import { BackupPreview } from "./BackupPreview";
 import { ImportPreview } from "./ImportPreview";
 import { RestoreFrame } from "./PreviewFrame";
 
 function Done({ added, updated = 0, rowsWithoutPhoto = [] }: AdditionResult) {
-  const title = added > 0 ? `${countOf(added, "visit")} added` : "Your journal was updated";
+  const title = added > 0 ? `${pluralize(added, "visit")} added` : "Your journal was updated";
   const lines = [
-    updated > 0 && `${countOf(updated, "visit")} updated.`,
+    updated > 0 && `${pluralize(updated, "visit")} updated.`,
     rowsWithoutPhoto.length > 0 &&
-      `A photo could not be read in ${rowsWithoutPhoto.length === 1 ? "row" : "rows"} ${listOf(rowsWithoutPhoto.map(String))}.`,
+      `A photo could not be read in ${rowsWithoutPhoto.length === 1 ? "row" : "rows"} ${formatList(rowsWithoutPhoto.map(String))}.`,
   ];
   useSpoken(title);
   return (

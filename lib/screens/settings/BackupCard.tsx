@@ -8,7 +8,7 @@ import { useBackupStatus } from "@/hooks/backup/useBackupStatus";
 import { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { formatMoment } from "@/models/calendar";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { MadeFileNote } from "./MadeFileNote";
 import { UndoImportButton } from "./UndoImportButton";
 
@@ -32,7 +32,7 @@ export function BackupCard() {
       {status && (
         <AppText tone="muted">
           {status.lastBackupAt
-            ? `Last backup: ${formatMoment(new Date(status.lastBackupAt))}. ${countOf(status.changed, "visit")} added or changed since.`
+            ? `Last backup: ${formatMoment(new Date(status.lastBackupAt))}. ${pluralize(status.changed, "visit")} added or changed since.`
             : "No backup yet. A backup is one file with your whole journal and its photos, which you keep wherever you choose."}
         </AppText>
       )}

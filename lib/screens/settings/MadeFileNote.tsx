@@ -4,13 +4,13 @@ import { Button } from "@/components/ui/Button";
 import type { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useSpoken } from "@/hooks/useSpoken";
 import { formatDate } from "@/models/calendar";
-import { countOf, listOf } from "@/models/wording";
+import { pluralize, formatList } from "@/models/wording";
 
 const MOST_DATES = 5;
 
 /** What became of the file that was just made, and on a phone, where it can go. */
 export function MadeFileNote({ making: { data: made }, saving, sharing }: ReturnType<typeof useMakeFile>) {
-  const heading = made && `Your ${made.kind} of ${countOf(made.visits, "visit")} is ${saving.data ? "saved" : "ready to save"}.`;
+  const heading = made && `Your ${made.kind} of ${pluralize(made.visits, "visit")} is ${saving.data ? "saved" : "ready to save"}.`;
   useSpoken(heading);
   if (!made) return null;
   const dates = made.withoutPhoto.map(({ date }) => formatDate(date));
@@ -21,7 +21,7 @@ export function MadeFileNote({ making: { data: made }, saving, sharing }: Return
       <AppText kind="strong">{heading}</AppText>
       <AppText kind="caption">{`${made.file.name} is not encrypted: anyone who has it can read it. Keep a copy away from this device.`}</AppText>
       {dates.length > 0 && (
-        <AppText kind="label">{`It lacks ${countOf(dates.length, "photo")} that this device no longer has, from ${listOf(named)}.`}</AppText>
+        <AppText kind="label">{`It lacks ${pluralize(dates.length, "photo")} that this device no longer has, from ${formatList(named)}.`}</AppText>
       )}
       {sharing && (
         <>

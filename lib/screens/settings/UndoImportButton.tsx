@@ -3,14 +3,14 @@ import { InlineError } from "@/components/ui/InlineError";
 import { useLastImport } from "@/hooks/backup/useBackupStatus";
 import { useUndoImport } from "@/hooks/mutations/visits/useUndoImport";
 import { formatMoment } from "@/models/calendar";
-import { countOf, formatCount } from "@/models/wording";
+import { pluralize, formatCount } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
 
 export function UndoImportButton() {
   const last = useLastImport();
   const undoing = useUndoImport();
   if (!last) return null;
-  const visits = countOf(last.visits, "visit");
+  const visits = pluralize(last.visits, "visit");
   const edited = last.edited > 0 ? ` You have since edited ${formatCount(last.edited)} of them.` : "";
   return (
     <>

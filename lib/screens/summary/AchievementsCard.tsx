@@ -4,12 +4,12 @@ import { Card } from "@/components/ui/Card";
 import { AchievementRow } from "@/components/achievements/AchievementRow";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { latestOf, nearestNext } from "@/models/achievements/status";
+import { findLatest, nearestNext } from "@/models/achievements/status";
 
 export function AchievementsCard() {
   const achievements = useAchievements();
   if (!achievements) return <Placeholder blocks={1} />;
-  const latest = latestOf(achievements);
+  const latest = findLatest(achievements);
   const next = nearestNext(achievements);
   return (
     <Card

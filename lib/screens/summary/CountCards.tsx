@@ -8,10 +8,10 @@ import { placeRoute } from "@/hooks/routes";
 import { duringPeriod } from "@/models/calendar";
 import { CATEGORY_NAMES } from "@/models/places/place";
 import { ORDINANCE_NAMES, ORDINANCE_TYPES, sumOfOrdinances } from "@/models/visits/visit";
-import { countOf, formatCount } from "@/models/wording";
+import { pluralize, formatCount } from "@/models/wording";
 
 export const PlacesCard = ({ places, visits, period }: Summary) => (
-  <Card title="Places visited" aside={<AppText tone="muted">{`${countOf(visits, "visit")} ${duringPeriod(period)}`}</AppText>}>
+  <Card title="Places visited" aside={<AppText tone="muted">{`${pluralize(visits, "visit")} ${duringPeriod(period)}`}</AppText>}>
     {places.map(({ category, visited, total }) => (
       <StatRow key={category} name={CATEGORY_NAMES[category].many} reading={`${formatCount(visited)} / ${formatCount(total)}`} />
     ))}

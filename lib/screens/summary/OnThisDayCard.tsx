@@ -3,8 +3,8 @@ import { Card } from "@/components/ui/Card";
 import { VisitLink } from "@/components/visits/VisitLink";
 import { useToday } from "@/hooks/useToday";
 import { useOnThisDay } from "@/hooks/visits/useVisits";
-import { yearOf } from "@/models/calendar";
-import { countOf } from "@/models/wording";
+import { getYear } from "@/models/calendar";
+import { pluralize } from "@/models/wording";
 
 export function OnThisDayCard() {
   const today = useToday();
@@ -14,7 +14,7 @@ export function OnThisDayCard() {
     <Card
       testID="on-this-day"
       title="On this day"
-      aside={<AppText tone="muted">{`${countOf(yearOf(today) - yearOf(visit.date), "year")} ago`}</AppText>}
+      aside={<AppText tone="muted">{`${pluralize(getYear(today) - getYear(visit.date), "year")} ago`}</AppText>}
     >
       <VisitLink visit={visit} />
     </Card>

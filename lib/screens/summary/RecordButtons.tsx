@@ -3,11 +3,11 @@ import { Button } from "@/components/ui/Button";
 import { recordRoute } from "@/hooks/routes";
 import { useUsualVisit } from "@/hooks/visits/useVisits";
 import type { Place } from "@/models/places/place";
-import { shortNameOf } from "@/models/places/wording";
+import { formatShortName } from "@/models/places/wording";
 import { describeWork, type Visit } from "@/models/visits/visit";
 
 function AgainButton({ visit, place }: { visit: Visit; place: Place }) {
-  const label = [`${shortNameOf(place)} again`, describeWork(visit)].filter(Boolean).join(": ");
+  const label = [`${formatShortName(place)} again`, describeWork(visit)].filter(Boolean).join(": ");
   return <Button label={label} icon="repeat" look="tinted" onPress={() => router.navigate(recordRoute({ again: visit.id }))} />;
 }
 

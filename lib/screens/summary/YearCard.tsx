@@ -8,8 +8,8 @@ import { useVisitsPerYear } from "@/hooks/visits/useVisits";
 import { duringPeriod } from "@/models/calendar";
 import { describeTimeServed } from "@/models/visits/timeServed";
 import { sumOfOrdinances } from "@/models/visits/visit";
-import { totalOf } from "@/models/visits/visitList";
-import { countOf, formatCount } from "@/models/wording";
+import { sumVisits } from "@/models/visits/visitList";
+import { pluralize, formatCount } from "@/models/wording";
 import { RecordButtons } from "./RecordButtons";
 
 export function YearCard({ templeVisits, ordinances, minutesServed, period }: Summary) {
@@ -19,8 +19,8 @@ export function YearCard({ templeVisits, ordinances, minutesServed, period }: Su
   const years = useVisitsPerYear();
   const first = years?.at(-1);
   // So that a new year does not greet a lifetime's journal with a bare zero.
-  const lifetime = templeVisits === 0 && years && first && `${countOf(totalOf(years), "visit")} in all, since ${first.year}`;
-  const more = [total > 0 && countOf(total, "ordinance"), describeTimeServed(minutesServed), lifetime].filter(Boolean).join("\n");
+  const lifetime = templeVisits === 0 && years && first && `${pluralize(sumVisits(years), "visit")} in all, since ${first.year}`;
+  const more = [total > 0 && pluralize(total, "ordinance"), describeTimeServed(minutesServed), lifetime].filter(Boolean).join("\n");
   return (
     <Card>
       <View accessible testID="year-figure" className={largeText ? "" : "flex-row items-center gap-4 px-1"}>

@@ -4,7 +4,7 @@ import { Card } from "@/components/ui/Card";
 import { PillToggle } from "@/components/ui/Choices";
 import { InlineError } from "@/components/ui/InlineError";
 import { useToday } from "@/hooks/useToday";
-import { DATE_PRECISIONS, formatDate, precisionOf, withPrecision, type DatePrecision } from "@/models/calendar";
+import { DATE_PRECISIONS, formatDate, getPrecision, withPrecision, type DatePrecision } from "@/models/calendar";
 import { dateToContinueFrom, extrasUsedBy } from "@/models/visits/habits";
 import type { StoredVisit } from "@/models/visits/visit";
 import { DayInput } from "./DayInput";
@@ -13,7 +13,7 @@ import type { FormProps } from "./useVisitForm";
 
 export function DateCard({ form: { draft, stored, review, change }, recent }: FormProps & { recent: StoredVisit[] }) {
   const today = useToday();
-  const [precision, setPrecision] = useState(precisionOf(draft.date));
+  const [precision, setPrecision] = useState(getPrecision(draft.date));
   const [open, setOpen] = useState(precision !== "Day" || extrasUsedBy(recent).roughDate);
   const previous = !stored && draft.date === today && dateToContinueFrom(recent, today);
 
@@ -43,7 +43,7 @@ export function DateCard({ form: { draft, stored, review, change }, recent }: Fo
       {precision === "Day" ? <DayInput value={draft.date} onChange={setDate} /> : <RoughDateInput value={draft.date} onChange={setDate} />}
       <InlineError text={review.problems.date} />
       {previous && (
-        <Button label={`Continue from ${formatDate(previous)}`} look="tinted" onPress={() => setDate(previous, precisionOf(previous))} />
+        <Button label={`Continue from ${formatDate(previous)}`} look="tinted" onPress={() => setDate(previous, getPrecision(previous))} />
       )}
     </Card>
   );

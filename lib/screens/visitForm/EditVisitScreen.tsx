@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useVisitToEdit } from "@/hooks/visits/useVisits";
-import { draftOf } from "@/models/visits/visitDraft";
+import { toDraft } from "@/models/visits/visitDraft";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { VisitForm } from "./VisitForm";
@@ -10,5 +10,5 @@ export function EditVisitScreen() {
   const visit = useVisitToEdit(id);
   if (visit === undefined) return <WaitingScreen title="Edit Visit" />;
   if (visit === null) return <NotFoundScreen what="Visit" />;
-  return <VisitForm key={id} title="Edit Visit" initial={draftOf(visit)} stored={visit} />;
+  return <VisitForm key={id} title="Edit Visit" initial={toDraft(visit)} stored={visit} />;
 }

@@ -9,7 +9,7 @@ import { newId } from "@/device/ids";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useLargeText } from "@/hooks/useAppearance";
 import { templeBeside } from "@/models/places/nearby";
-import { listOf } from "@/models/wording";
+import { formatList } from "@/models/wording";
 import { PlacePicker } from "@/components/places/PlacePicker";
 import type { FormProps } from "./useVisitForm";
 
@@ -38,7 +38,7 @@ export function PlaceCard({ form: { draft, stored, place, change } }: FormProps)
       )}
       {temple && <Button label={`At the ${temple.name} instead`} look="tinted" onPress={() => pick(temple.id)} />}
       {others.length > 0 && (
-        <AppText tone="muted">{`Also a visit each to ${listOf(others.map(({ name }) => name))}. Notes and the rest go with the place above.`}</AppText>
+        <AppText tone="muted">{`Also a visit each to ${formatList(others.map(({ name }) => name))}. Notes and the rest go with the place above.`}</AppText>
       )}
       <PlacePicker
         several={stored ? undefined : place && others.length > 0 ? [place, ...others] : []}

@@ -10,7 +10,7 @@ import { useToday } from "@/hooks/useToday";
 import { formatDate } from "@/models/calendar";
 import type { Visit } from "@/models/visits/visit";
 import { blankDraft, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
 import { useDraft } from "./useDraft";
 
@@ -44,7 +44,7 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     deleting.reset();
     saving.mutate(visits, {
       onSuccess(unlocked) {
-        const saved = `Saved: ${visits.length > 1 ? countOf(visits.length, "visit") : place?.name}, ${formatDate(draft.date)}`;
+        const saved = `Saved: ${visits.length > 1 ? pluralize(visits.length, "visit") : place?.name}, ${formatDate(draft.date)}`;
         if (addAnother) {
           setJustSaved(saved);
           return close(blankDraft(newId(), draft.placeId, draft.date));

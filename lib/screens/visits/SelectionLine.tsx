@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { ORDINANCE_NAMES } from "@/models/visits/visit";
 import type { VisitSelection } from "@/models/visits/visitList";
-import { countOf } from "@/models/wording";
+import { pluralize } from "@/models/wording";
 import { showOnlyVisits } from "@/stores/visitListStore";
 
 /** Says that the list is narrowed, and how. */
@@ -23,7 +23,7 @@ export function SelectionLine({
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-5 pr-2 pt-1">
       <AppText testID="visit-count" kind="caption" tone="muted" aria-live="polite" className="shrink">
-        {[`${countOf(total, "visit")} found`, ...filters].join(" · ")}
+        {[`${pluralize(total, "visit")} found`, ...filters].join(" · ")}
       </AppText>
       <Button label="Show all" look="bare" onPress={() => showOnlyVisits()} />
     </View>

@@ -7,8 +7,8 @@ import { Page } from "@/components/ui/ScreenFrame";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
-import { rowsOf, totalOf, type VisitSelection } from "@/models/visits/visitList";
-import { countOf } from "@/models/wording";
+import { buildVisitRows, sumVisits, type VisitSelection } from "@/models/visits/visitList";
+import { pluralize } from "@/models/wording";
 import { SelectionLine } from "./SelectionLine";
 import { VisitRow } from "./VisitRow";
 
@@ -36,10 +36,10 @@ export function VisitList({ selection, onScrolledTo }: Props) {
   return (
     <LongList
       scrollResetKey={JSON.stringify(window.selection)}
-      data={rowsOf(window.years)}
+      data={buildVisitRows(window.years)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => {
-        if (typeof item !== "number") return <ListHeading title={String(item.year)} count={countOf(item.visits, "visit")} />;
+        if (typeof item !== "number") return <ListHeading title={String(item.year)} count={pluralize(item.visits, "visit")} />;
         const visit = window.visits[item - window.start];
         if (!visit) return <View className="mx-4 my-1 h-24 rounded-card bg-line" />;
         return <VisitRow visit={visit} placeName={places.get(visit.placeId)?.name} words={words} achievements={achievements} />;
@@ -51,7 +51,7 @@ export function VisitList({ selection, onScrolledTo }: Props) {
         moveTo(position);
         onScrolledTo(position);
       }}
-      ListHeaderComponent={<SelectionLine selection={window.selection} total={totalOf(window.years)} />}
+      ListHeaderComponent={<SelectionLine selection={window.selection} total={sumVisits(window.years)} />}
       ListEmptyComponent={<EmptyState icon="search" title="No visits match" message="Try fewer words, or clear the search and filter." />}
       ListFooterComponent={<View className="h-24" />}
     />

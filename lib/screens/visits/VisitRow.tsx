@@ -7,7 +7,7 @@ import { VisitPreview } from "@/components/visits/VisitPreview";
 import { CARD_SHADOW } from "@/config/palette";
 import { visitRoute } from "@/hooks/routes";
 import { unlockedByVisit, type AchievementStatus } from "@/models/achievements/status";
-import { titleOf } from "@/models/achievements/wording";
+import { formatTitle } from "@/models/achievements/wording";
 import type { Visit } from "@/models/visits/visit";
 
 interface Props {
@@ -29,7 +29,7 @@ export const VisitRow = ({ achievements, ...preview }: Props) => (
         <View key={achievement.id} className="mt-1 flex-row items-center gap-2">
           <Emblem achievement={achievement} unlocked size={32} />
           <AppText kind="label" tone="gold-ink" className="flex-1">
-            {titleOf(achievement)}
+            {formatTitle(achievement)}
           </AppText>
         </View>
       ))}

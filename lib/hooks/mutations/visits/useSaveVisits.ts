@@ -1,8 +1,8 @@
 import { resetAchievements } from "@/journal/achievements";
 import { saveVisits } from "@/journal/visits";
 import { newlyKept, type AchievementStatus } from "@/models/achievements/status";
-import { resetOfferOf } from "@/models/achievements/wording";
-import { yearOf } from "@/models/calendar";
+import { formatResetOffer } from "@/models/achievements/wording";
+import { getYear } from "@/models/calendar";
 import { newlyMet } from "@/models/goals/goal";
 import type { Visit } from "@/models/visits/visit";
 import { showMetGoals, showOffer } from "@/stores/toastStore";
@@ -16,7 +16,7 @@ function offerReset(kept: AchievementStatus[]) {
   if (kept.length === 0) return;
   const reset = () => resetAchievements(kept.map(({ id }) => id));
   showOffer({
-    text: resetOfferOf(kept),
+    text: formatResetOffer(kept),
     choices: [
       { label: "Reset", run: reset },
       { label: "Keep", run: () => undefined },
@@ -25,7 +25,7 @@ function offerReset(kept: AchievementStatus[]) {
 }
 
 async function saveAndCompare(visits: Visit[]) {
-  const load = () => Promise.all([loadAchievements(), loadGoals(yearOf(visits[0]?.date ?? ""))]);
+  const load = () => Promise.all([loadAchievements(), loadGoals(getYear(visits[0]?.date ?? ""))]);
   const [achievementsBefore, goalsBefore] = await load();
   const unlocked = await saveVisits(visits);
   void runIgnoringErrors(async () => {
