@@ -13,7 +13,7 @@ import { askToKeepStorage, reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
 import { today, getYear } from "@/models/calendar";
-import { refreshAfter } from "@/query/topics";
+import { refreshAfter } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
 import { useDraftStore } from "@/stores/draftStore";

@@ -4,7 +4,7 @@ import { selectQuotes } from "@/db/quotes";
 import { selectSummary } from "@/db/summary";
 import type { Period } from "@/models/calendar";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/invalidation";
 import { useThisYear } from "./useToday";
 import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { achievementRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { useToday } from "@/hooks/useToday";
 import { toAnnounce, type UnlockedAchievement } from "@/models/achievements/status";
 import { formatAnnouncement, formatTitle } from "@/models/achievements/wording";
@@ -16,7 +16,7 @@ export function UnlockCard({ achievements, onDismiss }: { achievements: Unlocked
   const titlesOnly = useLargeText() && !only;
   const heading = only ? "Achievement reached" : `${achievements.length}\u00a0achievements`;
   const listed = toAnnounce(achievements);
-  useSpoken(
+  useAnnounce(
     [`${heading}.`, ...listed.map((achievement) => `${formatTitle(achievement)}. ${formatAnnouncement(achievement, today)}`)].join(" ")
   );
 

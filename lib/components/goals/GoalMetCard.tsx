@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { describeTarget, type Goal } from "@/models/goals/goal";
 import { formatList } from "@/models/wording";
 import { MomentCard } from "../messages/MomentCard";
@@ -9,7 +9,7 @@ import { Icon } from "../ui/Icon";
 export function GoalMetCard({ goals, onDismiss }: { goals: Goal[]; onDismiss: () => void }) {
   const heading = goals.length === 1 ? "You met your goal" : "You met your goals";
   const targets = formatList(goals.map(describeTarget));
-  useSpoken(`${heading}: ${targets}`);
+  useAnnounce(`${heading}: ${targets}`);
   return (
     <MomentCard testID="goal-card" heading={heading} onDismiss={onDismiss}>
       <View className="items-center gap-2 pb-2">

@@ -1,6 +1,6 @@
 import { ScrollView, View } from "react-native";
 import { FLOATING_SHADOW } from "@/config/palette";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { explain } from "@/models/errors";
 import { removeOffer, showOffer, type Offer } from "@/stores/toastStore";
 import { AppText } from "../ui/AppText";
@@ -16,7 +16,7 @@ async function choose(offer: Offer, { label, run }: Offer["choices"][number]) {
 }
 
 export function OfferToast({ offer, onDismiss }: { offer: Offer; onDismiss: () => void }) {
-  useSpoken(offer.text);
+  useAnnounce(offer.text);
   return (
     <View role="alert" testID="offer" className="shrink gap-2 rounded-card border-2 border-emphasis bg-card p-3" style={FLOATING_SHADOW}>
       <ScrollView tabIndex={0} persistentScrollbar>

@@ -1,11 +1,11 @@
 import { View } from "react-native";
 import { FLOATING_SHADOW } from "@/config/palette";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { AppText } from "../ui/AppText";
 import { Tappable } from "../ui/Tappable";
 
 export function TextToast({ text, onDismiss }: { text: string; onDismiss: () => void }) {
-  useSpoken(text);
+  useAnnounce(text);
   return (
     <View role="alert">
       <Tappable onPress={onDismiss} className="min-h-12 rounded-card bg-emphasis p-4" style={FLOATING_SHADOW}>

@@ -3,7 +3,7 @@ import { Keyboard, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
-import { useSettledSearch } from "@/hooks/useSettledSearch";
+import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
 import { buildPickerRows } from "@/models/places/pickerRows";
 import type { Place } from "@/models/places/place";
 import { pluralize } from "@/models/wording";
@@ -31,7 +31,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
   const [ticked, setTicked] = useState(several ?? []);
-  const search = useSettledSearch(typed);
+  const search = useDebouncedSearch(typed);
 
   function pickWithTicked(...more: string[]) {
     // A temple leads, since the first place gets the ordinances.

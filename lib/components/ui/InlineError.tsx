@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 /** What went wrong, beside the thing that it concerns. Nothing without text. */
 export function InlineError({ text }: { text: string | undefined }) {
-  useSpoken(text);
+  useAnnounce(text);
   if (!text) return null;
   return (
     <View role="alert" className="flex-row items-start gap-2">

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { selectAchievements } from "@/db/achievements/unlocks";
 import { unannounced } from "@/models/achievements/status";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/invalidation";
 
 const achievementsQuery = sqlQueryOptions("achievements/all", selectAchievements);
 

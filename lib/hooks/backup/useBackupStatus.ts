@@ -4,7 +4,7 @@ import type { Sql } from "@/db/sql";
 import { selectChangedSince } from "@/db/visits/counts";
 import { isBackupDue } from "@/models/backup/reminder";
 import type { Day } from "@/models/calendar";
-import { sqlQueryOptions } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
 import { useToday } from "../useToday";
 

@@ -2,14 +2,14 @@ import { useShallow } from "zustand/react/shallow";
 import { filterPlaces } from "@/models/places/placeList";
 import { searchPlaces } from "@/models/places/placeSearch";
 import { usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
-import { useSettledSearch } from "../useSettledSearch";
+import { useDebouncedSearch } from "../useDebouncedSearch";
 import { useListedPlaces } from "./usePlaces";
 
 /** What the Places tab's search and filter find among the listed places. */
 export function useFoundPlaces() {
   const listed = useListedPlaces();
   const filter = usePlaceListStore(useShallow(({ categories, statuses, visited }) => ({ categories, statuses, visited })));
-  const search = useSettledSearch(usePlaceSearchStore(({ typed }) => typed));
+  const search = useDebouncedSearch(usePlaceSearchStore(({ typed }) => typed));
   return listed && { listed, filter, search, places: searchPlaces(filterPlaces(listed.places, filter, listed.visits), search) };
 }
 

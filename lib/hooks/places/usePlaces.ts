@@ -4,7 +4,7 @@ import type { Sql } from "@/db/sql";
 import { selectVisitsPerPlace } from "@/db/visits/counts";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/invalidation";
 
 async function selectKeyedPlaces(sql: Sql) {
   const all = keyPlaces(await selectPlaces(sql));

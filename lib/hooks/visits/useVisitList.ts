@@ -6,10 +6,10 @@ import { SEARCH_PAUSE_MS } from "@/models/search";
 import type { VisitSelection } from "@/models/visits/visitList";
 import { parseSearchTerms } from "@/models/visits/visitSearch";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/invalidation";
 import { useVisitListStore } from "@/stores/visitListStore";
 import { usePlacesById } from "../places/usePlaces";
-import { useSettledSearch } from "../useSettledSearch";
+import { useDebouncedSearch } from "../useDebouncedSearch";
 
 const SHORT_LIVED = { placeholderData: keepPreviousData, gcTime: 0 };
 
@@ -31,7 +31,7 @@ export function useVisitSelection(period: Period): VisitSelection {
     void appQueryClient.prefetchQuery({ ...windowQuery(selectionFor(search), 0), gcTime: 4 * SEARCH_PAUSE_MS });
   }
 
-  return selectionFor(useSettledSearch(typed, readAhead));
+  return selectionFor(useDebouncedSearch(typed, readAhead));
 }
 
 /** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */

@@ -6,7 +6,7 @@ import { selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVis
 import { locatePhoto } from "@/device/photos/photoStore";
 import { locateThumbnail } from "@/device/photos/thumbnails";
 import type { Day } from "@/models/calendar";
-import { sqlQueryOptions } from "@/query/topics";
+import { sqlQueryOptions } from "@/query/invalidation";
 
 export const visitsPerYearQuery = sqlQueryOptions("visits/perYear", selectVisitsPerYear);
 

@@ -7,7 +7,7 @@ import { InlineError } from "@/components/ui/InlineError";
 import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import { useIncomingFile, type AdditionResult } from "@/hooks/backup/useIncomingFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { pluralize, formatList } from "@/models/wording";
 import { BackupPreview } from "./BackupPreview";
 import { ImportPreview } from "./ImportPreview";
@@ -20,7 +20,7 @@ function Done({ added, updated = 0, rowsWithoutPhoto = [] }: AdditionResult) {
     rowsWithoutPhoto.length > 0 &&
       `A photo could not be read in ${rowsWithoutPhoto.length === 1 ? "row" : "rows"} ${formatList(rowsWithoutPhoto.map(String))}.`,
   ];
-  useSpoken(title);
+  useAnnounce(title);
   return (
     <RestoreFrame>
       <EmptyState

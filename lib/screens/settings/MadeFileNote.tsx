@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import type { useMakeFile } from "@/hooks/backup/useMakeFile";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { formatDate } from "@/models/calendar";
 import { pluralize, formatList } from "@/models/wording";
 
@@ -11,7 +11,7 @@ const MOST_DATES = 5;
 /** What became of the file that was just made, and on a phone, where it can go. */
 export function MadeFileNote({ making: { data: made }, saving, sharing }: ReturnType<typeof useMakeFile>) {
   const heading = made && `Your ${made.kind} of ${pluralize(made.visits, "visit")} is ${saving.data ? "saved" : "ready to save"}.`;
-  useSpoken(heading);
+  useAnnounce(heading);
   if (!made) return null;
   const dates = made.withoutPhoto.map(({ date }) => formatDate(date));
   const named = dates.length > MOST_DATES ? [...dates.slice(0, MOST_DATES), "others"] : dates;

@@ -1,7 +1,7 @@
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { AppText } from "@/components/ui/AppText";
 import { buildSettings } from "@/config/build";
 import { useCheckForUpdates } from "@/hooks/mutations/places/useCheckForUpdates";
@@ -12,7 +12,7 @@ export function UpdatesCard() {
   const { feedUrl } = buildSettings();
   const stamp = useCatalogueStamp();
   const { mutate: check, data: outcome, isPending } = useCheckForUpdates();
-  useSpoken(outcome?.succeeded ? outcome.message : undefined);
+  useAnnounce(outcome?.succeeded ? outcome.message : undefined);
 
   return (
     <Card title="Place updates">

@@ -6,7 +6,7 @@ import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { recordRoute } from "@/hooks/routes";
-import { useSpoken } from "@/hooks/useSpoken";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { useRecentlyEntered } from "@/hooks/visits/useVisits";
 import type { Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
@@ -21,7 +21,7 @@ import { SaveBar } from "./SaveBar";
 import { useVisitForm } from "./useVisitForm";
 
 function JustSaved({ text }: { text: string }) {
-  useSpoken(text);
+  useAnnounce(text);
   return (
     <AppText role="status" kind="label" tone="emphasis" className="-my-1 px-1">
       {text}

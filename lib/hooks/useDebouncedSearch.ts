@@ -5,7 +5,7 @@ import { SEARCH_PAUSE_MS } from "@/models/search";
 import { usePlacesById } from "./places/usePlaces";
 
 /** What was typed, once typing pauses. Clearing takes effect at once. The pause is idle time, in which `prepare` is called. */
-export function useSettledSearch(typed: string, prepare?: (typed: string) => void) {
+export function useDebouncedSearch(typed: string, prepare?: (typed: string) => void) {
   const [settled] = useDebounce(typed, SEARCH_PAUSE_MS);
   const places = usePlacesById();
   const prepareSearch = useEffectEvent(() => {
