@@ -5,7 +5,7 @@ import { commit } from "./commit";
 
 /** Makes this the current catalogue. Places that it lacks are flagged as retired. Returns the newly unlocked achievement ids. */
 export const applyCatalogue = (catalogue: Catalogue, origin: CatalogueOrigin) =>
-  commit("places", async (sql) => {
+  commit("all", async (sql) => {
     await storeCatalogue(sql, catalogue, origin);
     return reevaluate(sql);
   });

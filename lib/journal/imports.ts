@@ -11,7 +11,7 @@ import { discardPhotos } from "./photos";
 
 /** Adds the visits in that order, with one re-evaluation. Returns the ids of the achievements that this newly unlocks. */
 export const commitImport = (visits: Visit[], ownPlaces: OwnPlace[], withNewPhoto: Visit[] = []) =>
-  commit("places", async (sql) => {
+  commit("all", async (sql) => {
     const now = new Date().toISOString();
     if (visits.length > 0)
       await storeLastImport(sql, now, { visitIds: visits.map(({ id }) => id), unlocksBefore: await selectUnlocks(sql) });

@@ -11,7 +11,7 @@ import { commit } from "./commit";
 
 /** Renames or recategorises the place with that id, or adds one. Adding the same place again finds the first. Returns its id. */
 export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "category"> & { id?: string }) =>
-  commit("places", async (sql) => {
+  commit("all", async (sql) => {
     const twin = (await selectOwnPlaces(sql)).find((other) => other.category === category && toSortKey(other.name) === toSortKey(name));
     const editedAt = new Date().toISOString();
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category, editedAt });

@@ -33,7 +33,7 @@ export async function takeSnapshot(): Promise<Snapshot> {
 
 /** Adds what the journal lacks, in one commit, and deletes nothing. The visits' photos must be in the store already. */
 export const mergeSnapshot = ({ visits, goals, achievements, places }: Snapshot, aliases = new Map<string, string>()) =>
-  commit("places", async (sql) => {
+  commit("all", async (sql) => {
     const { added, newer } = compareVisits(visits, await selectVisitStamps(sql));
     await mergeOwnPlaces(
       sql,

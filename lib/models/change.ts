@@ -1,2 +1,2 @@
-/** What a committed write touched. "places" is the widest, so a restore or import, which can touch anything, reports that. */
-export type Change = "visits" | "goals" | "places" | "achievements";
+/** What a committed write touched. A change to places, a restore and an import can touch anything. */
+export type Change = "visits" | "goals" | "achievements" | "all";

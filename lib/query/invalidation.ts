@@ -6,12 +6,12 @@ import { appQueryClient } from "./client";
 
 /** Each topic, with the writes that outdate its queries. They refresh in this order, so what a save usually returns to comes first. */
 const OUTDATED_BY = {
-  places: ["places"],
-  visitList: ["visits", "places"],
-  achievements: ["visits", "places", "achievements"],
-  visits: ["visits", "places"],
-  summary: ["visits", "places"],
-  goals: ["visits", "places", "goals"],
+  places: ["all"],
+  visitList: ["visits", "all"],
+  achievements: ["visits", "all", "achievements"],
+  visits: ["visits", "all"],
+  summary: ["visits", "all"],
+  goals: ["visits", "all", "goals"],
   once: [],
 } satisfies Record<string, Change[]>;
 
