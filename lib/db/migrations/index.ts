@@ -2,9 +2,10 @@ import { UserFacingError } from "@/models/errors";
 import { inTransaction, type Sql } from "../sql";
 import { FORMAT_1 } from "./format1";
 import { FORMAT_1_VIEWS, FORMAT_2 } from "./format2";
+import { FORMAT_3 } from "./format3";
 
 /** Entry n is the scripts that take the database from format n to n + 1. A released one never changes; add a file. */
-export const MIGRATIONS = [FORMAT_1, FORMAT_2];
+export const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3];
 
 const formatOf = async (sql: Sql) => (await sql.all<{ user_version: number }>("PRAGMA user_version"))[0]?.user_version ?? 0;
 
