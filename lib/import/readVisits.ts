@@ -18,6 +18,8 @@ export interface WrittenPlace {
   match: Place | null;
   /** The file itself says that it is a place of one's own. */
   own: boolean;
+  /** The id that the file gives a place of one's own. */
+  writtenId: string | null;
   /** Its id, should it become a place of one's own. */
   ownId: string;
 }
@@ -74,13 +76,13 @@ function placeOf(places: Place[], written: string, type: string, id: string): Wr
   const name = ownPlaceSchema.shape.name.safeParse(written).data;
   if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : "It has no place.";
   const category = readCategory(type);
-  const own = id === OWN_PLACE_MARK;
-  const named = places.find((place) =>
-    own ? place.own && place.name === name && place.category === category : place.id === id && place.name === name
-  );
+  const own = id.split(":")[0] === OWN_PLACE_MARK;
+  const writtenId = (own && id.slice(OWN_PLACE_MARK.length + 1)) || null;
+  const namesakes = places.filter((place) => place.name === name && (own ? place.own && place.category === category : place.id === id));
+  const named = namesakes.find((place) => place.id === writtenId) ?? namesakes[0];
   const ownId = deriveOwnPlaceId({ own, name, category });
   const match = named ?? (own ? null : matchPlace(places, name, category)) ?? places.find((place) => place.id === ownId) ?? null;
-  return { name, category, own, ownId, match };
+  return { name, category, own, writtenId, ownId, match };
 }
 
 /**

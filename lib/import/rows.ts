@@ -5,7 +5,7 @@ import { toSortKey } from "@/models/search";
 import type { OrdinanceType, Visit } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
 
-export type Field = Exclude<keyof Visit, "id" | "ordinances" | "photo"> | OrdinanceType | "place" | "category";
+export type Field = Exclude<keyof Visit, "ordinances" | "photo"> | OrdinanceType | "place" | "category";
 
 /** One visit as a file writes it. */
 export interface Row {
@@ -20,6 +20,7 @@ const HEADINGS: Record<Field, string> = {
   date: "datevisited visitdate dateofvisit dateattended date fecha data datum 日付 日期 날짜 besuchsdatum when visited visitedon day year timestamp",
   place:
     "holyplace place placename temple templename templevisited templeattended templo tempel tempio lugar lieu ort luogo local 神殿 圣殿 聖殿 성전 場所 地点 장소 site sitename location where name",
+  id: "visitid",
   placeId: "placeid",
   category: "category placetype type",
   title: "title occasion event titulo titre titel titolo",
