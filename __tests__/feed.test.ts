@@ -46,6 +46,14 @@ test("the spec's example is read, with a byte-order mark, unknown fields, and bl
     imageUrl: null,
     dedicationDate: null,
     sizeSqFt: null,
+    countryCode: null,
+    announcedDate: null,
+    groundbreakingDate: null,
+    dedicatedBy: null,
+    scheduled: null,
+    form: null,
+    stone: null,
+    setting: null,
     kind: null,
     about: null,
     scripture: null,
@@ -94,6 +102,24 @@ test("capitals in a category or status, and a time as a database writes it, read
   expect(await place("t1")).toMatchObject({ category: "temple", status: "operating", updatedAt: "2025-01-10T08:00:00-07:00" });
 });
 
+test("a form, stone, setting or event of a later release does not refuse the feed", async () => {
+  const labels = { form: "ziggurat", stone: "basalt", setting: "moon" };
+  serve(feedOf([entry("t1", { ...labels, scheduled: { event: "cornerstone", date: "2030-01-01" } })]));
+  await check();
+  expect(await place("t1")).toMatchObject({ ...labels, scheduled: null });
+});
+
+test("a temple's milestones are stored, and a moved date counts as a change", async () => {
+  const facts = { countryCode: "US", announcedDate: "2021-10-03", groundbreakingDate: "2023-10-28", dedicatedBy: "Henry B. Eyring" };
+  const setFor = (date) => serve(feedOf([entry("t1", { ...facts, scheduled: { event: "open_house", date } })]));
+  setFor("2027-04-05");
+  await check();
+  expect((await check()).message).toBe("Places are up to date.");
+  setFor("2027-05-05");
+  expect((await check()).message).toBe("Places were updated: 1 changed.");
+  expect(await place("t1")).toMatchObject({ ...facts, scheduled: { event: "open_house", date: "2027-05-05" } });
+});
+
 test.each([
   ["A web page came instead", "\n<!DOCTYPE html><title>Hotel Wi-Fi</title>"],
   ["cut off or is not valid JSON", feedOf([entry("t1")]).slice(0, -9)],
@@ -103,6 +129,7 @@ test.each([
   ["Place 2 (t1) repeats the id", withFault({ id: "t1" })],
   ['Place 2 (t2): "lat" must be a number from -90 to 90, but is 91', withFault({ lat: 91 })],
   ['Place 2 (t2): "dedicationDate" must be a real date', withFault({ dedicationDate: "2021-02-29" })],
+  ['Place 2 (t2): "scheduled" must hold an "event"', withFault({ scheduled: { event: "dedication", date: "soon" } })],
   ['Place 2 (t2): "updatedAt" must be a real time', withFault({ updatedAt: "2025-13-01T00:00:00Z" })],
   ['Place 2 (t2): "lon" is missing', withFault({ lon: undefined })],
   ["more than 20,000 places", feedOf(Array(20_001).fill({}))],

@@ -4,7 +4,9 @@ import type { Sql } from "./sql";
 
 type Flag = "own" | "retired" | "closed" | "locationApproximate";
 type List = "formerNames" | "otherNames";
-type PlaceRow = Omit<CataloguePlace, Flag | List> & Record<Flag, number> & Record<List, string>;
+type PlaceRow = Omit<CataloguePlace, Flag | List | "scheduled"> &
+  Record<Flag, number> &
+  Record<List, string> & { scheduled: string | null };
 
 const toOwnPlace = ({ id, name, category, updatedAt }: PlaceRow): OwnPlace => ({
   own: true,
@@ -24,6 +26,7 @@ function toPlace(row: PlaceRow): Place {
     locationApproximate: row.locationApproximate === 1,
     formerNames: JSON.parse(row.formerNames),
     otherNames: JSON.parse(row.otherNames),
+    scheduled: row.scheduled ? JSON.parse(row.scheduled) : null,
   };
 }
 

@@ -6,7 +6,9 @@ const latestUpdate = (places: CatalogueEntry[]) => places.reduce((latest, { upda
 export const isNewerThan = (places: CatalogueEntry[], others: CatalogueEntry[]) => latestUpdate(places) > latestUpdate(others);
 
 const differs = (before: CatalogueEntry, after: CatalogueEntry) =>
-  (Object.keys(after) as (keyof CatalogueEntry)[]).some((field) => field !== "updatedAt" && String(before[field]) !== String(after[field]));
+  (Object.keys(after) as (keyof CatalogueEntry)[]).some(
+    (field) => field !== "updatedAt" && JSON.stringify(before[field]) !== JSON.stringify(after[field])
+  );
 
 /** The ids that one catalogue adds to another, changes and removes. */
 export function changesBetween(before: CatalogueEntry[], after: CatalogueEntry[]) {

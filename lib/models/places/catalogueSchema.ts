@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { UserFacingError } from "../errors";
-import { CATEGORIES, STATUSES, type Catalogue } from "./place";
+import { CATEGORIES, SCHEDULED_EVENTS, STATUSES, type Catalogue } from "./place";
 import { formatCount } from "../wording";
 
 const MOST_PLACES = 20_000;
@@ -24,6 +24,20 @@ function within(least: number, most: number) {
 const oneOf = <const Values extends readonly string[]>(values: Values) =>
   text.toLowerCase().pipe(z.enum(values, `must be one of ${values.join(", ")}`));
 
+const day = optional(z.iso.date("must be a real date, written like 2005-08-07"));
+
+const label = optional(text.toLowerCase());
+
+const SCHEDULED_RULE = 'must hold an "event", and a "date" written like 2005-08-07';
+
+/** An event that this release does not know is left out. */
+const scheduled = optional(
+  z.object({ event: z.string(SCHEDULED_RULE).trim().toLowerCase(), date: z.iso.date(SCHEDULED_RULE) }, SCHEDULED_RULE)
+).transform((written) => {
+  const event = SCHEDULED_EVENTS.find((known) => known === written?.event);
+  return written && event ? { event, date: written.date } : null;
+});
+
 export const entrySchema = z.object(
   {
     id: name,
@@ -37,16 +51,24 @@ export const entrySchema = z.object(
     city: text,
     region: optional(text),
     country: text,
+    countryCode: optional(text.toUpperCase().regex(/^[A-Z]{2}$/, "must be two letters, like US")),
     phone: optional(text),
     website: optional(text),
     imageUrl: optional(text),
-    dedicationDate: optional(z.iso.date("must be a real date, written like 2005-08-07")),
+    announcedDate: day,
+    groundbreakingDate: day,
+    dedicationDate: day,
+    dedicatedBy: optional(text),
+    scheduled,
     sizeSqFt: optional(z.number("must be a number above 0").positive("must be a number above 0")),
     progressNote: optional(text),
     closed: flag,
     formerNames: names,
     otherNames: names,
-    kind: optional(text.toLowerCase()),
+    kind: label,
+    form: label,
+    stone: label,
+    setting: label,
     about: optional(text),
     scripture: optional(text),
     // Databases write a space for the T, and an offset without its colon.

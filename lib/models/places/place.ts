@@ -33,6 +33,8 @@ export const STATUS_NAMES: Record<ShownStatus, string> = {
   historic: "Historical",
 };
 
+export const SCHEDULED_EVENTS = ["groundbreaking", "open_house", "dedication", "rededication"] as const;
+
 /** A place as a catalogue lists it. */
 export interface CatalogueEntry extends Point {
   id: string;
@@ -44,10 +46,17 @@ export interface CatalogueEntry extends Point {
   city: string;
   region: string | null;
   country: string;
+  /** ISO 3166-1, in capitals. */
+  countryCode: string | null;
   phone: string | null;
   website: string | null;
   imageUrl: string | null;
+  announcedDate: Day | null;
+  groundbreakingDate: Day | null;
   dedicationDate: Day | null;
+  dedicatedBy: string | null;
+  /** What was next when the catalogue was written. Its date may have passed. */
+  scheduled: { event: (typeof SCHEDULED_EVENTS)[number]; date: Day } | null;
   sizeSqFt: number | null;
   progressNote: string | null;
   updatedAt: string;
@@ -57,6 +66,10 @@ export interface CatalogueEntry extends Point {
   otherNames: string[];
   /** Which drawing suits a site. */
   kind: string | null;
+  /** How to draw a temple. A feed may name a form, stone or setting that this release does not know. */
+  form: string | null;
+  stone: string | null;
+  setting: string | null;
   about: string | null;
   scripture: string | null;
 }

@@ -1,4 +1,5 @@
 import { MERGING } from "./merging";
+import { PLACE_FACTS } from "./placeFacts";
 
 /** One file for each feature. */
-export const FORMAT_3 = [...MERGING];
+export const FORMAT_3 = [...MERGING, ...PLACE_FACTS];
