@@ -25,7 +25,7 @@ function completeYears(category: string) {
 /** The visits that contribute, in journal order. Those of later categories follow, since an upper bound would cost a comparison at each step. */
 const contributing = (measure: Measure) =>
   measure.kind === "sum"
-    ? `FROM visits WHERE ${measure.of} > 0 ORDER BY date, seq`
+    ? `FROM visits WHERE ${measure.of} > 0 AND category <> 'other' ORDER BY date, seq`
     : `FROM visits WHERE category >= '${measure.category}' ORDER BY category, date, seq`;
 
 function itemsOf(metric: Metric): string {

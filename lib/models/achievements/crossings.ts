@@ -30,7 +30,7 @@ export interface CrossingUpdate {
 
 function stillCounts(visit: NonNullable<StoredCrossing["visit"]>, { metric, year }: AchievementRule) {
   const { measure } = METRICS[metric];
-  if (measure.kind === "sum") return visit.amount > 0;
+  if (measure.kind === "sum") return visit.amount > 0 && visit.category !== "other";
   return visit.category === measure.category && (!year || visit.date.startsWith(`${year}-`));
 }
 

@@ -1,5 +1,6 @@
+import { COUNTED_AMOUNTS } from "./countedAmounts";
 import { MERGING } from "./merging";
 import { PLACE_FACTS } from "./placeFacts";
 
 /** One file for each feature. */
-export const FORMAT_3 = [...MERGING, ...PLACE_FACTS];
+export const FORMAT_3 = [...MERGING, ...PLACE_FACTS, ...COUNTED_AMOUNTS];
