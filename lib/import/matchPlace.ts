@@ -1,30 +1,58 @@
+import { today, type VisitDate } from "@/models/calendar";
 import type { OwnCategory, Place } from "@/models/places/place";
-import { nicknameIn, searchPlaces } from "@/models/places/placeSearch";
-import { includesAll, placesWith, withoutTemple, toSearchWords, wordsOfPlace } from "@/models/places/searchWords";
+import { searchPlaces } from "@/models/places/placeSearch";
+import { placesWith, toPlainWords, toSearchWords, toWordSetKey, withoutTemple, wordsOfPlace } from "@/models/places/searchWords";
+import { memoize } from "@/utils/memoize";
+import { chooseTemple, indexShortNames } from "./shortNames";
 
 const MOST_SUGGESTIONS = 3;
 
-/** The one place that a written name surely means, or null. The first way of fitting that any place passes must be passed by only one. */
-export function matchPlace(places: Place[], written: string, category: OwnCategory | null) {
-  const words = toSearchWords(written);
-  const candidates = placesWith(places, words);
-  const whose = (some: Place[], fits: (words: ReturnType<typeof wordsOfPlace>) => boolean) =>
-    some.filter((place) => fits(wordsOfPlace(place)));
-  // "LA" is a word of La Paz, and far more often Los Angeles.
-  const mayBeShortened = (category ?? "temple") === "temple" && !nicknameIn(words);
-  const temples = candidates.filter((place) => mayBeShortened && place.category === "temple" && !place.own);
-  const short = withoutTemple(words);
+/** As in "El Templo de Lima" and "Boise Mormon Temple". */
+const BEFORE_TEMPLE = /^(el|le|o)\s(?=templ)|\bmormon(?=\s+temple)/i;
 
-  const fitting = [
-    whose(candidates, ({ names }) => String(names[0]) === String(words)),
-    whose(candidates, ({ names }) => names.some((name) => String(name) === String(words))),
-    whose(temples, ({ names }) => String(withoutTemple(names[0] ?? [])) === String(short)),
-    // "Draper"
-    whose(temples, ({ names }) => names.some((name) => includesAll(name, short))),
-    // "Salt Lake City Utah Temple"
-    whose(temples, ({ shortNames }) => shortNames.some((name) => includesAll(short, name))),
-  ].find((some) => some.length > 0);
-  return fitting?.length === 1 ? (fitting[0] ?? null) : null;
+/** Search drops these as filler, but "near Logan" is not Logan, and "Columbus, IN" is not in Ohio. */
+const findTellingFiller = (words: string[]) =>
+  words.filter((word, index) => word === "near" || (index === words.length - 1 && ["in", "de"].includes(word)));
+
+/** Returns the function that finds what a written name may mean. */
+function indexNames(places: Place[]) {
+  const byName = new Map<string, { current: Set<Place>; other: Set<Place> }>();
+  for (const place of places) {
+    for (const [index, name] of wordsOfPlace(place).names.entries()) {
+      const key = toWordSetKey(name);
+      const bearers = byName.get(key) ?? { current: new Set(), other: new Set() };
+      bearers[index === 0 ? "current" : "other"].add(place);
+      if (key) byName.set(key, bearers);
+    }
+  }
+  const findTemples = indexShortNames(places.filter((place) => !place.own));
+  return memoize((written: string) => {
+    const words = [...toSearchWords(written.replace(BEFORE_TEMPLE, "")), ...findTellingFiller(toPlainWords(written))];
+    const bearers = byName.get(toWordSetKey(words));
+    return {
+      saysTemple: words.includes("temple"),
+      byWholeName: [...((bearers?.current.size ? bearers.current : bearers?.other) ?? [])],
+      temples: findTemples(withoutTemple(words)),
+    };
+  });
+}
+
+const indexes = new WeakMap<Place[], ReturnType<typeof indexNames>>();
+
+function lookUp(places: Place[], written: string) {
+  const findMeanings = indexes.get(places) ?? indexNames(places);
+  indexes.set(places, findMeanings);
+  return findMeanings(written);
+}
+
+/**
+ * The one place that a written name surely means on a date, or null.
+ * Pass the same list for every row of a file: it is indexed once, and each name is read once.
+ */
+export function matchPlace(places: Place[], written: string, category: OwnCategory | null, date: VisitDate = today()): Place | null {
+  const { byWholeName, temples } = lookUp(places, written);
+  if (byWholeName.length > 1) return null;
+  return byWholeName[0] ?? ((category ?? "temple") === "temple" ? chooseTemple(temples, date) : null);
 }
 
 /** What search finds, or else the places that share the name's rarest words. */
@@ -44,9 +72,6 @@ export function suggestPlaces(places: Place[], written: string) {
 
 /** It says so, or is the short name of several. */
 export function seemsTemple(written: string, places: Place[]) {
-  const words = toSearchWords(written);
-  return (
-    words.includes("temple") ||
-    placesWith(places, words).some((place) => place.category === "temple" && wordsOfPlace(place).names[0]?.[0] === words[0])
-  );
+  const { saysTemple, temples } = lookUp(places, written);
+  return saysTemple || new Set([...temples.named, ...temples.namesakes, ...temples.inTown]).size > 1;
 }

@@ -1,4 +1,4 @@
-import type { Day } from "@/models/calendar";
+import type { Day, VisitDate } from "@/models/calendar";
 import { problemWith } from "@/models/errors";
 import { ownPlaceSchema, type OwnCategory, type Place } from "@/models/places/place";
 import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
@@ -10,11 +10,11 @@ import { matchPlace } from "./matchPlace";
 import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
 import { FALSE_WORDS, readCategory, TRUE_WORDS, type Row } from "./rows";
 
-/** A place as the file writes it. The rows that write it alike share one of these. */
+/** A place as a row writes it. */
 export interface WrittenPlace {
   name: string;
   category: OwnCategory | null;
-  /** Null unless the name surely means one place. */
+  /** Null unless the name surely means one place on the row's date. */
   match: Place | null;
   /** The file itself says that it is a place of one's own. */
   own: boolean;
@@ -71,18 +71,26 @@ function contentOf({ cells }: Row, date: string | null, today: Day) {
     : `Its hours, ${shown(cells.minutesServed)}, are not a time of up to 24 hours.`;
 }
 
-/** The place, or why the row has none. */
-function placeOf(places: Place[], written: string, type: string, id: string): WrittenPlace | string {
+function indexPlaces(places: Place[]) {
+  const byName = new Map(places.map(({ name }): [string, Place[]] => [name, []]));
+  for (const place of places) byName.get(place.name)?.push(place);
+  return { places, byName, byId: new Map(places.map((place) => [place.id, place])) };
+}
+
+/** The place as it reads on a date, or why the row has none. */
+function readPlace({ places, byId, byName }: ReturnType<typeof indexPlaces>, written: string, type: string, id: string) {
   const name = ownPlaceSchema.shape.name.safeParse(written).data;
   if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : "It has no place.";
   const category = readCategory(type);
   const own = id.split(":")[0] === OWN_PLACE_MARK;
   const writtenId = (own && id.slice(OWN_PLACE_MARK.length + 1)) || null;
-  const namesakes = places.filter((place) => place.name === name && (own ? place.own && place.category === category : place.id === id));
+  const namesakes = (byName.get(name) ?? []).filter((place) => (own ? place.own && place.category === category : place.id === id));
   const named = namesakes.find((place) => place.id === writtenId) ?? namesakes[0];
   const ownId = deriveOwnPlaceId({ own, name, category });
-  const match = named ?? (own ? null : matchPlace(places, name, category)) ?? places.find((place) => place.id === ownId) ?? null;
-  return { name, category, own, writtenId, ownId, match };
+  return (date: VisitDate): WrittenPlace => {
+    const match = named ?? (own ? null : matchPlace(places, name, category, date)) ?? byId.get(ownId) ?? null;
+    return { name, category, own, writtenId, ownId, match };
+  };
 }
 
 /**
@@ -98,14 +106,15 @@ export function readVisits(rows: Row[], places: Place[], today: Day, answer?: Da
   const question: (DateReadings & { written: string }) | undefined = order ? undefined : dates.find(isAmbiguous);
   if (question) return { question, visits, skipped };
 
-  const findPlace = memoize((written: string, type: string, id: string) => placeOf(places, written, type, id));
+  const index = indexPlaces(places);
+  const findPlace = memoize((written: string, type: string, id: string) => readPlace(index, written, type, id));
   for (const row of rows) {
     const readings = datesOf(row.cells.date ?? "");
     const content = contentOf(row, (order && readings[order]) ?? readings.dmy ?? readings.mdy, today);
     const place = findPlace(row.cells.place ?? "", row.cells.category ?? "", row.cells.placeId?.trim() ?? "");
     if (typeof content === "string") skipped.push({ row: row.number, reason: content });
     else if (typeof place === "string") skipped.push({ row: row.number, reason: place });
-    else visits.push({ row, place, content });
+    else visits.push({ row, place: place(content.date), content });
   }
   return { question, visits, skipped };
 }

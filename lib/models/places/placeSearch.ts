@@ -7,12 +7,12 @@ const SHORTEST_CORRECTED = 4;
 
 /** How well the words name the place. Lower is better. */
 function closenessOf(place: Place, words: string[]) {
-  const { names, shortNames, city } = wordsOfPlace(place);
+  const { names, shortNames, cities } = wordsOfPlace(place);
   const starts = withoutTemple(words);
   if (starts.length === 0) return 0;
   if (shortNames.some((short) => includesAll(words, short))) return 0;
   const holding = names.filter((name) => starts.every((start) => name.some((word) => word.startsWith(start))));
-  if (holding.some((name) => name[0] === starts[0]) || includesAll([...words, "city"], city)) return 1;
+  if (holding.some((name) => name[0] === starts[0]) || cities.some((city) => includesAll([...words, "city"], city))) return 1;
   if (holding.some((name) => includesAll(name, starts))) return 2;
   if (holding.some((name) => name[0]?.startsWith(starts[0] ?? ""))) return 3;
   return holding.length > 0 ? 4 : 5;

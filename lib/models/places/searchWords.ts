@@ -20,7 +20,7 @@ const USUAL_FORMS = new Map(
     tempio: "temple",
     slc: "salt lake",
     sl: "salt lake",
-    nyc: "new york",
+    nyc: "manhattan",
     okc: "oklahoma city",
     kc: "kansas city",
     philly: "philadelphia",
@@ -37,7 +37,7 @@ const USUAL_FORMS = new Map(
   })
 );
 
-const FILLER = new Set(["the", "in", "of", "at", "and", "near", "lds", "de", "do", "di"]);
+const FILLER = new Set(["the", "in", "of", "at", "and", "near", "lds", "de", "do", "da", "di"]);
 
 const INITIALS = /(?:^|[\s,])[a-z](?:(?:\.| ?&) ?[a-z](?![a-zÀ-ɏ]))+/gi;
 const POSSESSIVE = new RegExp(`${APOSTROPHES.source}s(?![a-zÀ-ɏ])`, "gi");
@@ -54,16 +54,23 @@ export function withoutFiller(words: string[]) {
   return telling.length > 0 ? telling : words;
 }
 
+/** As in "Temple d’Accra". */
+const ELIDED_DE = new RegExp(`(^|\\s)d${APOSTROPHES.source}`, "gi");
+
 export const toSearchWords = (text: string) =>
-  withoutFiller(toPlainWords(text).flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word));
+  withoutFiller(toPlainWords(text.replace(ELIDED_DE, " ")).flatMap((word) => USUAL_FORMS.get(word)?.split(" ") ?? word));
 
 const wordsOfArea = memoize(toSearchWords);
 
 export const withoutTemple = (words: string[]) => words.filter((word) => word !== "temple");
 
-function withoutEnding(words: string[], ending: string[]) {
-  const start = words.length - ending.length;
-  return start > 0 && ending.every((word, index) => words[start + index] === word) ? words.slice(0, start) : words;
+/** The same for the same words in any order. */
+export const toWordSetKey = (words: string[]) => [...words].sort().join(" ");
+
+/** Without the area's last mention, unless the name starts with it, as Idaho Falls does. */
+function withoutArea(words: string[], area: string[]) {
+  const start = words.findLastIndex((_, at) => area.every((word, index) => words[at + index] === word));
+  return start > 0 ? [...words.slice(0, start), ...words.slice(start + area.length)] : words;
 }
 
 function describe(place: Place) {
@@ -75,8 +82,10 @@ function describe(place: Place) {
     /** The current name first. */
     names,
     /** As people shorten them: "draper" for the Draper Utah Temple. */
-    shortNames: names.map((name) => [["temple"], countryWords, regionWords].reduce(withoutEnding, name)),
-    city: cityWords,
+    shortNames: names.map((name) => [countryWords, regionWords].reduce(withoutArea, name.at(-1) === "temple" ? withoutTemple(name) : name)),
+    cities: [cityWords],
+    region: regionWords,
+    country: countryWords,
     /** Every word that finds the place, each between spaces. */
     key: ` ${[...names, cityWords, regionWords, countryWords, others].flat().join(" ").toLowerCase()} `,
   };
