@@ -11,14 +11,41 @@ export const reportStage =
   (share) =>
     report(from + share * (to - from));
 
+/** Awaiting after every item would cost more than most items do. */
+const ITEMS_PER_REPORT = 20;
+
+/** `forEach` for a list as long as a journal. */
+export async function forEachInTurns<Item>(items: readonly Item[], report: ReportProgress, take: (item: Item, index: number) => unknown) {
+  for (let start = 0; start < items.length; start += ITEMS_PER_REPORT) {
+    await report(start / items.length);
+    items.slice(start, start + ITEMS_PER_REPORT).forEach((item, offset) => take(item, start + offset));
+  }
+}
+
+/** `map` for a list as long as a journal. */
+export async function mapInTurns<Item, Result>(
+  items: readonly Item[],
+  report: ReportProgress,
+  convert: (item: Item, index: number) => Result
+) {
+  const results: Result[] = [];
+  await forEachInTurns(items, report, (item, index) => results.push(convert(item, index)));
+  return results;
+}
+
 /** A phone's file calls are synchronous, so work that never waited for a timer would freeze the screen. */
-const LONGEST_TURN_MS = 50;
+const LONGEST_TURN_MS = 12;
+const SHOWN_EVERY_MS = 100;
 
 export function trackProgress(show: (share: number) => void, signal: AbortSignal): ReportProgress {
   let turnStart = Date.now();
+  let lastShown = 0;
   return async (share) => {
     if (Date.now() - turnStart > LONGEST_TURN_MS) {
-      show(share);
+      if (Date.now() - lastShown > SHOWN_EVERY_MS) {
+        show(share);
+        lastShown = Date.now();
+      }
       await new Promise((resolve) => setTimeout(resolve));
       turnStart = Date.now();
     }
