@@ -1,24 +1,20 @@
 import { NOT_OUR_BACKUP, parseSnapshot } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
 import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
-import { formatCount } from "@/models/wording";
+import { ignoreProgress } from "@/utils/progress";
 import { JOURNAL_ENTRY, listZip, getPhotoEntryName, readEntry } from "./zip";
 
 const LARGEST_BACKUP_MB = 50_000;
 const LARGEST_JOURNAL_MB = 200;
 const LARGEST_PHOTO_MB = 50;
-const MOST_ENTRIES = 250_000;
 
 /** Excel, OpenDocument and Numbers files are zips too. */
 const WORKBOOK_ENTRY = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 
 /** Reads a backup's journal, or refuses the file with the cause. */
-export async function openBackup(file: ReadableFile) {
+export async function openBackup(file: ReadableFile, report = ignoreProgress) {
   refuseOver(LARGEST_BACKUP_MB, file.size, "This file");
-  const entries = await listZip(file).catch(() => {
-    throw new UserFacingError("This zip file is cut off or damaged. Copy or download it again.");
-  });
-  if (entries.length > MOST_ENTRIES) throw new UserFacingError(`This zip file holds more than ${formatCount(MOST_ENTRIES)} files.`);
+  const entries = await listZip(file, report);
 
   // Zipped again by a computer, the backup lies in a folder.
   const [journal, another] = entries.filter(({ filename }) => filename.split(/[\\/]/).at(-1) === JOURNAL_ENTRY);

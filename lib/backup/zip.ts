@@ -1,7 +1,10 @@
 // zip.js over the app's own files. A phone has no workers, and its Blob cannot hold bytes.
 import { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter, type FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { writeWorkFile } from "@/device/files/workFiles";
+import { UserFacingError } from "@/models/errors";
 import { CHUNK_BYTES, type Bytes, type ReadableFile } from "@/models/files";
+import { formatCount } from "@/models/wording";
+import { CancelledError, ignoreProgress } from "@/utils/progress";
 
 configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
@@ -18,13 +21,28 @@ export const writeZip = (name: string, fill: (add: (entry: string, bytes: Uint8A
     await zip.close();
   });
 
-export async function listZip(file: ReadableFile) {
+const MOST_ENTRIES = 250_000;
+
+/** The zip's files, or the `most` that come first. */
+export async function listZip(file: ReadableFile, report = ignoreProgress, most = Infinity) {
   const reader = Object.assign(new Reader(file), { size: file.size, readUint8Array: file.read });
-  return (await new ZipReader(reader).getEntries()).filter((entry) => !entry.directory);
+  const files: ZipEntry[] = [];
+  let total = 0;
+  try {
+    for await (const entry of new ZipReader(reader).getEntriesGenerator({ onprogress: (_, count) => void (total = count) })) {
+      if (total > MOST_ENTRIES || files.length === most) break;
+      if (!entry.directory) files.push(entry);
+      await report(files.length / total);
+    }
+  } catch (error) {
+    throw error instanceof CancelledError ? error : new UserFacingError("This zip file is cut off or damaged. Copy or download it again.");
+  }
+  if (total > MOST_ENTRIES) throw new UserFacingError(`This zip file holds more than ${formatCount(MOST_ENTRIES)} files.`);
+  return files;
 }
 
 /** Throws if the entry does not match its checksum. */
-export const checkEntry = (entry: ZipEntry, write?: (bytes: Bytes) => void) =>
+export const checkEntry = (entry: ZipEntry, write?: (bytes: Bytes) => void | Promise<void>) =>
   entry.getData(new WritableStream({ write }), { checkCrc32: true });
 
 /** Also throws if the entry unpacks to more than it declares. */
