@@ -80,14 +80,21 @@ async function readPieces(file: ReadableFile, report: ReportProgress, isLast: (p
   throw new UserFacingError("This file is cut off. Export it again, or copy it again.");
 }
 
+/** How much text beside a tag is looked at, to tell whether it is within CDATA. */
+const MARGIN = 200;
+
+interface OpenField {
+  field: Field | "picture";
+  closingTag: string;
+  /** The content that has been searched already. Only its first piece shows whether it is CDATA. */
+  pieces: string[];
+}
+
 /** Where a field's content ends, or -1 if that has not arrived. Within CDATA, a closing tag is only text. */
-function endOfField(text: string, start: number, closingTag: string) {
-  const inCdata = text
-    .slice(start, start + 200)
-    .trimStart()
-    .startsWith(CDATA_START);
-  let end = text.indexOf(closingTag, start);
-  while (inCdata && end >= 0 && !/]]>(&#\w+;|\s)*$/.test(text.slice(Math.max(start, end - 200), end)))
+function findEnd({ closingTag, pieces }: OpenField, text: string) {
+  const inCdata = (pieces[0] ?? text).slice(0, MARGIN).trimStart().startsWith(CDATA_START);
+  let end = text.indexOf(closingTag);
+  while (inCdata && end >= 0 && !/]]>(&#\w+;|\s)*$/.test(text.slice(Math.max(0, end - MARGIN), end)))
     end = text.indexOf(closingTag, end + 1);
   return end;
 }
@@ -95,12 +102,14 @@ function endOfField(text: string, start: number, closingTag: string) {
 /** Hands over one visit at a time, with its picture in base64, and keeps none. */
 export async function readXml(file: ReadableFile, report: ReportProgress, onVisit: (row: Row, picture: string) => unknown) {
   refuseOver(LARGEST_FILE_MB, file.size, "This file");
-  const tag = /<(\/?\w+)>/g;
   let text = "";
+  let open: OpenField | null = null;
+  let visitLength = 0;
   let number = 0;
   let fields: Partial<Record<Field | "picture", string>> | null = null;
 
   async function finishVisit() {
+    visitLength = 0;
     if (!fields) return;
     const { picture: written = "", ...cells } = fields;
     const picture = written.trim();
@@ -112,24 +121,32 @@ export async function readXml(file: ReadableFile, report: ReportProgress, onVisi
 
   await readPieces(file, report, async (piece) => {
     text += piece;
-    refuseOver(LARGEST_VISIT_MB, text.length, "One visit in this file");
-    let position = (tag.lastIndex = 0);
-    for (let match = tag.exec(text); match; match = tag.exec(text)) {
-      const name = match[1] ?? "";
-      const field = FIELDS.get(name);
-      if (field && fields) {
-        const end = endOfField(text, tag.lastIndex, `</${name}>`);
+    refuseOver(LARGEST_VISIT_MB, (visitLength += piece.length), "One visit in this file");
+    for (;;) {
+      if (open && fields) {
+        const end = findEnd(open, text);
         if (end < 0) break;
-        fields[field] = textOf(text.slice(tag.lastIndex, end));
-        tag.lastIndex = end;
-      } else if (["Visit", "/Visit", "/Document"].includes(name)) {
+        fields[open.field] = textOf(open.pieces.join("") + text.slice(0, end));
+        text = text.slice(end + open.closingTag.length);
+        open = null;
+      }
+      const match = /<(\/?\w+)>/.exec(text);
+      if (!match) break;
+      const [tag, name = ""] = match;
+      text = text.slice(match.index + tag.length);
+      const field = FIELDS.get(name);
+      if (field && fields) open = { field, closingTag: `</${name}>`, pieces: [] };
+      else if (["Visit", "/Visit", "/Document"].includes(name)) {
         await finishVisit();
         if (name === "/Document") return true;
         fields = name === "Visit" ? {} : null;
       }
-      position = tag.lastIndex;
     }
-    text = text.slice(position);
+    // What has been searched is set aside, so that a field that never closes is not searched again with each piece.
+    if (text.length > 3 * MARGIN) {
+      open?.pieces.push(text.slice(0, -2 * MARGIN));
+      text = text.slice(-2 * MARGIN);
+    }
     return false;
   });
 }
