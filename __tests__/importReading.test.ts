@@ -75,7 +75,7 @@ test.each([
   ["June 12-14", null],
   ["7 Machi 2026", null],
   ["Summer 1998", null],
-  ["3-5 March 2012", null],
+  ["3-5 March 2012", "2012-03-03"],
   ["2021-02-29", null],
 ])("%p is %p", (written, date) => {
   expect(readDate(written, TODAY)).toEqual({ dmy: date, mdy: date });

@@ -1,5 +1,5 @@
 // Dates are read as text, never through a Date, so that a day is the same in every time zone.
-import { getYear, type Day, type VisitDate } from "@/models/calendar";
+import { getYear, isDay, type Day, type VisitDate } from "@/models/calendar";
 import { fold } from "@/models/search";
 import { visitDateSchema } from "@/models/visits/visit";
 import { monthsAmong } from "./monthNames";
@@ -18,7 +18,7 @@ const YEAR_SIGN = /[年년]/;
 /** Korea's short form, "26. 3. 7." */
 const KOREAN_SHORT = /^\d\d\. \d\d?\. \d\d?\.$/;
 /** Two days with no year, after their month or before it. */
-const RANGE_OF_DAYS = /[a-z]\.? \d\d?(st|nd|rd|th)?\s*([-–&/]|and|to)\s*\d\d?$|(^|\D)\d\d?[^\da-z]*[a-z]{2}\D*$/;
+const RANGE_OF_DAYS = /[a-z]\.? \d\d?(st|nd|rd|th)?\s*([-–&/]|and|to)\s*([a-z]+\.? )?\d\d?$|(^|\D)\d\d?[^\da-z]*[a-z]{2}\D*$/;
 const JOINING_WORDS = ["de", "del", "of", "di"];
 
 /** Thai phones count years from this much earlier. */
@@ -36,7 +36,7 @@ function dateOf(today: Day, year = "", ...rest: (string | number | undefined)[])
   return visitDateSchema.safeParse([number, ...rest.map((part) => String(part).padStart(2, "0"))].join("-")).data ?? null;
 }
 
-export function readDate(written: string, today: Day): DateReadings {
+function readOneDate(written: string, today: Day): DateReadings {
   const text = fold(written)
     .replace(TIME, " ")
     .trim()
@@ -69,6 +69,42 @@ export function readDate(written: string, today: Day): DateReadings {
     if (numbers.length === 2 && second.length === 4) return surely(second, first);
   }
   return surely();
+}
+
+const NO_DATE: DateReadings = { dmy: null, mdy: null };
+const LONGEST_DATE = 200;
+
+export const isReadable = ({ dmy, mdy }: DateReadings) => dmy !== null || mdy !== null;
+
+const UNTIL = /\s*[-–—~〜&]\s*| (?:to|thru|through|and|al?|au|y|e|et|bis|und) /g;
+/** "June 6-8, 2019", "6th to 8th June 2019" and "6.-8.6.2019" */
+const SECOND_DAY = new RegExp(`(^|[a-z]\\.? )(\\d\\d?)(?:st|nd|rd|th|\\.)?(?:${UNTIL.source})(\\d\\d?)(?![\\d-])(?=.*\\d{4})`);
+
+/** The first day of a range, which may leave its month or year to the last day. */
+function readRange(written: string, today: Day): DateReadings {
+  const text = fold(written).trim();
+  const [days, before, firstDay, lastDay] = SECOND_DAY.exec(text) ?? [];
+  if (days && Number(firstDay) < Number(lastDay) && monthsAmong(text.match(WORD) ?? []).length < 2)
+    return readOneDate(text.replace(days, `${before}${firstDay}`), today);
+
+  for (const { 0: until, index } of text.matchAll(UNTIL)) {
+    const last = readOneDate(text.slice(index + until.length), today);
+    const [dmy = null, mdy = null] = DATE_ORDERS.map((order) => {
+      const end = last[order];
+      if (!end || !isDay(end)) return null;
+      return ["", ` ${getYear(end)}`, ` ${getYear(end) - 1}`]
+        .map((year) => readOneDate(text.slice(0, index) + year, today)[order])
+        .find((start) => start && isDay(start) && start <= end);
+    });
+    if (dmy ?? mdy) return { dmy, mdy };
+  }
+  return NO_DATE;
+}
+
+export function readDate(written: string, today: Day) {
+  if (written.trim().length > LONGEST_DATE) return NO_DATE;
+  const readings = readOneDate(written, today);
+  return isReadable(readings) ? readings : readRange(written, today);
 }
 
 export const isAmbiguous = ({ dmy, mdy }: DateReadings) => dmy !== null && mdy !== null && dmy !== mdy;
