@@ -10,5 +10,9 @@ export const loadAchievements = () => appQueryClient.fetchQuery(achievementsQuer
 
 export const useAchievements = () => useQuery(achievementsQuery).data;
 
-/** Used above the screens, where there is no error page to show. */
-export const useUnannounced = () => useQuery({ ...achievementsQuery, select: unannounced, throwOnError: false }).data;
+/** For use above the screens, where there is no error page to show. */
+const quietQuery = { ...achievementsQuery, throwOnError: false };
+
+export const useUnannounced = () => useQuery({ ...quietQuery, select: unannounced }).data;
+
+export const useKeptAchievements = () => useQuery({ ...quietQuery, select: (all) => all.filter(({ kept }) => kept) }).data;

@@ -48,7 +48,9 @@ export const newlyKept = (before: AchievementStatus[], after: AchievementStatus[
 export const unlockedAtPlace = (achievements: AchievementStatus[], placeId: string) =>
   buildTimeline(achievements).filter(({ unlock }) => unlock.placeId === placeId);
 
-export const unannounced = (achievements: AchievementStatus[]) => achievements.filter(isUnlocked).filter(({ unlock }) => !unlock.announced);
+/** Leaves out kept ones, such as a corrected slip's. They wait until the journal reaches them. */
+export const unannounced = (achievements: AchievementStatus[]) =>
+  achievements.filter(isUnlocked).filter(({ unlock, kept }) => !unlock.announced && !kept);
 
 /** The locked achievement with the largest share done. */
 export const nearestNext = (achievements: AchievementStatus[]): AchievementStatus | undefined =>
