@@ -1,4 +1,4 @@
-import { eraseGoal, selectGoals, storeGoal, storeMissingGoals, storePrimaryGoal } from "@/db/goals";
+import { eraseGoal, selectGoals, storeAnnouncedGoals, storeGoal, storeMissingGoals, storePrimaryGoal } from "@/db/goals";
 import { newId } from "@/device/ids";
 import { parseOrRefuse } from "@/models/errors";
 import { goalTargetSchema, type Goal } from "@/models/goals/goal";
@@ -13,10 +13,12 @@ export const repeatGoals = (year: number) =>
   commit("goals", async (sql) =>
     storeMissingGoals(
       sql,
-      (await selectGoals(sql, year - 1)).map((goal) => ({ ...goal, id: newId(), year }))
+      (await selectGoals(sql, year - 1)).map(({ type, target, isPrimary }) => ({ id: newId(), year, type, target, isPrimary }))
     )
   );
 
 export const setPrimaryGoal = (id: string) => commit("goals", (sql) => storePrimaryGoal(sql, id));
+
+export const acknowledgeGoals = (ids: string[]) => commit("goals", (sql) => storeAnnouncedGoals(sql, ids));
 
 export const removeGoal = (id: string) => commit("goals", (sql) => eraseGoal(sql, id));

@@ -12,6 +12,8 @@ export interface Goal {
   target: number;
   /** Chosen by the user as the year's primary goal. */
   isPrimary: boolean;
+  /** The user has been told that it was met. Older backups and databases do not say. */
+  announced?: boolean;
 }
 
 export type TrackedGoal = Goal & { progress: number };
