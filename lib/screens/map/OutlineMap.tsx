@@ -30,7 +30,11 @@ export default function OutlineMap({ ref, markers, here, initialCamera, onCamera
     if (!frame.current) return;
     const shown = layers.current;
     const created = (map.current = create(frame.current));
+    // Leaflet follows only the window's size, and a docked message takes some of the frame's.
+    const resizes = new ResizeObserver(() => created.invalidateSize());
+    resizes.observe(frame.current);
     return () => {
+      resizes.disconnect();
       shown.clear();
       created.remove();
     };
