@@ -1,4 +1,4 @@
-import { startTransition, useDeferredValue, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import type { Period } from "@/models/calendar";
 import { Tappable } from "./Tappable";
@@ -21,7 +21,6 @@ interface Props<Value> {
 export function YearPicker<Value extends Period>({ options, value, onChange, onOpen, overallName = "Overall" }: Props<Value>) {
   const [open, setOpen] = useState(false);
   const list = useRef<ScrollView>(null);
-  const ticked = useDeferredValue(value);
   const nameOf = (period: Period) => (period === "overall" ? overallName : String(period));
 
   function show() {
@@ -31,8 +30,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
 
   function choose(period: Value) {
     onChange(period);
-    // The new year is drawn before the sheet moves its tick and starts to slide.
-    startTransition(() => setOpen(false));
+    setOpen(false);
   }
 
   return (
@@ -54,12 +52,12 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
               <View
                 key={period}
                 onLayout={
-                  period === ticked
+                  period === value
                     ? ({ nativeEvent }) => list.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_CHOSEN), animated: false })
                     : undefined
                 }
               >
-                <ChoiceRow label={nameOf(period)} chosen={period === ticked} onPress={() => choose(period)} />
+                <ChoiceRow label={nameOf(period)} chosen={period === value} onPress={() => choose(period)} />
               </View>
             ))}
           </View>

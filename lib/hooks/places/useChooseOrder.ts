@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import type { PlaceOrder } from "@/models/places/placeList";
 import { arrangePlaces } from "@/stores/placeListStore";
 import type { useLocationStatus } from "./useLocationStatus";
@@ -18,7 +18,6 @@ export function useChooseOrder({ here, ask }: ReturnType<typeof useLocationStatu
       if (!here && ((await finding).state !== "known" || wanted.current !== order)) return;
     }
     arrangePlaces({ order });
-    // The new order is drawn before the menu starts to slide.
-    startTransition(menu.onClose);
+    menu.onClose();
   };
 }

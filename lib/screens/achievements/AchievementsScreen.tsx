@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -17,17 +17,15 @@ const VIEWS = ["Grid", "Timeline"] as const;
 
 function Grid({ achievements }: { achievements: AchievementStatus[] }) {
   const [unfolded, setUnfolded] = useState(false);
-  // A lifetime has dozens of emblems. The first metric's are drawn at once, and the rest just after.
-  const drawsAll = useDeferredValue(true, false);
   const groups = groupByMetric(achievements);
   const folded = groups.filter((group) => group.folded);
   const shown = [...groups.filter((group) => !group.folded), ...(unfolded ? folded : [])];
   return (
     <>
-      {shown.slice(0, drawsAll ? undefined : 1).map((group) => (
+      {shown.map((group) => (
         <MetricGrid key={group.metric} metric={group.metric} achievements={group.achievements} />
       ))}
-      {drawsAll && !unfolded && folded.length > 0 && (
+      {!unfolded && folded.length > 0 && (
         <Button label="Show other achievements" icon="chevron-down" look="tinted" onPress={() => setUnfolded(true)} />
       )}
     </>

@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { ChoiceRow } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
@@ -9,8 +8,6 @@ import { NEAREST_HINTS, ORDER_NAMES, ordersFor } from "@/models/places/placeList
 import { usePlaceListStore } from "@/stores/placeListStore";
 
 export function SortSheet({ ordering: { order, location }, ...sheet }: SheetControl & { ordering: PlaceOrdering }) {
-  // The list is redrawn first; the tick follows as the sheet slides away.
-  const ticked = useDeferredValue(order);
   const { state } = location;
   const orders = usePlaceListStore(ordersFor);
   const choose = useChooseOrder(location, sheet);
@@ -22,7 +19,7 @@ export function SortSheet({ ordering: { order, location }, ...sheet }: SheetCont
           <ChoiceRow
             key={option}
             label={ORDER_NAMES[option]}
-            chosen={option === ticked}
+            chosen={option === order}
             disabled={option === "nearest" && state === "denied"}
             hint={option === "nearest" && state !== "unasked" ? NEAREST_HINTS[state] : undefined}
             onPress={() => void choose(option)}
