@@ -53,7 +53,7 @@ test("visits on one date keep their order of entry when the clock goes back and 
   expect((await outcomeOf(app)).unlocked["visits-1"].visit).toBe("z");
 });
 
-test("5,000 single ordinances cross at the last visit of the first read, and half-hour shifts far beyond it", async () => {
+test("5,000 single ordinances cross at the last visit of a page, and half-hour shifts far beyond it", async () => {
   const app = await emptyJournal();
   const visits = Array.from({ length: 10_002 }, (_, index) => ({
     id: `v${index + 1}`,
@@ -70,7 +70,8 @@ test("no statement of a save or delete scans the visits", async () => {
   const app = await emptyJournal();
   const sources = new Set();
   disk.beforeStatement = (source) => sources.add(source);
-  await app.save({ id: "a", place: "t1" });
+  const ordinances = { baptism: 20, confirmation: 20, initiatory: 20, endowment: 20, sealing: 20 };
+  await app.save({ id: "a", place: "t1", ordinances, minutesServed: 60 });
   await app.deleteVisit("a");
   const plans = [...sources].flatMap((source) => disk.database.exec(`EXPLAIN QUERY PLAN ${source}`)[0]?.values.map((row) => row[3]) ?? []);
   // Each of those indexes holds only the visits with that amount, in order, and its query stops at a limit.

@@ -46,7 +46,13 @@ export function sqlOver(database: SQLiteDatabase): Sql & { close: () => Promise<
   };
 }
 
+const rollbackTasks = new WeakMap<Sql, (() => unknown)[]>();
+
+/** Runs the task if the transaction in progress fails, to take back what it changed outside the database. */
+export const onRollback = (sql: Sql, task: () => unknown) => void rollbackTasks.get(sql)?.push(task);
+
 export async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  rollbackTasks.set(sql, []);
   try {
     await sql.exec("BEGIN IMMEDIATE");
     const result = await work(sql);
@@ -55,6 +61,7 @@ export async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promis
   } catch (error) {
     // After some failures, such as a full disk, SQLite has rolled back already and refuses a second time.
     await sql.exec("ROLLBACK").catch(() => undefined);
+    rollbackTasks.get(sql)?.forEach((task) => task());
     throw error;
   }
 }

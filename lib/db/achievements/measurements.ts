@@ -1,56 +1,86 @@
-import { EVERYTHING, type Scope } from "@/models/achievements/crossings";
-import { byMetric, highestThreshold, isYearly, METRICS, type Metric } from "@/models/achievements/metrics";
-import { offsetsForAmounts, offsetsForCount, type Measurement, type Measurements, type CrossingOffsets } from "@/models/achievements/rules";
-import type { Sql } from "../sql";
-import { FOUND_BY_OFFSET, METRIC_LISTS, SEQS_BY_OFFSET } from "./metricQueries";
+import type { Scope } from "@/models/achievements/crossings";
+import { byMetric, highestThreshold, METRIC_IDS, METRICS, type Amount, type Metric } from "@/models/achievements/metrics";
+import { buildMeasurement, measureCount, offsetsForAmounts, type Measurement, type Measurements } from "@/models/achievements/rules";
+import type { Category } from "@/models/places/place";
+import { onRollback, type Sql } from "../sql";
+import { selectVisitsPerYear } from "../visits/counts";
+import {
+  AMOUNTS_PER_PAGE,
+  selectAmountsPage,
+  selectCompleteYears,
+  selectEarliestSeqs,
+  selectFirstVisits,
+  selectSeqsAtOffsets,
+  type FirstVisit,
+} from "./metricQueries";
 
-type Reading = CrossingOffsets & { list: number[] };
-
-function readingOf(metric: Metric, list: number[]): Reading {
-  const { kind } = METRICS[metric].measure;
-  return {
-    list,
-    ...(kind === "sum" ? offsetsForAmounts(metric, list) : offsetsForCount(metric, kind === "visits" ? (list[0] ?? 0) : list.length)),
-  };
-}
-
-const MARGIN = 50;
-
-/** How long a list each metric needed last time. Only a guess: a read that falls short is repeated, further. */
-const guesses = byMetric(highestThreshold);
-
-async function selectReadings(sql: Sql, { metrics, years }: Scope) {
-  const readings = byMetric((metric) => readingOf(metric, []));
-  for (let wanted = metrics; wanted.length > 0;) {
-    const limits = byMetric((metric) => (!wanted.includes(metric) ? 0 : isYearly(metric) ? -1 : guesses[metric] + MARGIN));
-    const [lists] = await sql.all<Record<Metric, string | null>>(METRIC_LISTS, years.join(), ...Object.values(limits));
-    wanted = wanted.filter((metric) => {
-      const { list, offsets } = (readings[metric] = readingOf(metric, JSON.parse(`[${lists?.[metric] ?? ""}]`)));
-      const needed = offsets[METRICS[metric].thresholds.length - 1];
-      const fellShort = needed === undefined && list.length === limits[metric];
-      guesses[metric] = needed ?? guesses[metric] * (fellShort ? 4 : 1);
-      return fellShort;
-    });
+async function measureSum(sql: Sql, metric: Metric, amount: Amount) {
+  const amounts: number[] = [];
+  for (;;) {
+    const page = await selectAmountsPage(sql, amount, amounts.length);
+    amounts.push(...page);
+    const { progress, offsets } = offsetsForAmounts(metric, amounts);
+    const isDone = page.length < AMOUNTS_PER_PAGE || progress === highestThreshold(metric);
+    if (isDone) return buildMeasurement(metric, progress, await selectSeqsAtOffsets(sql, amount, offsets));
   }
-  return readings;
 }
 
-async function selectSeqsByOffset(sql: Sql, readings: Record<Metric, Reading>) {
-  const offsets = FOUND_BY_OFFSET.flatMap((metric) => METRICS[metric].thresholds.map((_, rank) => readings[metric].offsets[rank]));
-  if (offsets.every((offset) => offset === undefined)) return {};
-  const parameters = offsets.flatMap((offset) => (offset === undefined ? [0, 0] : [1, offset]));
-  return (await sql.all<Partial<Record<Metric, string>>>(SEQS_BY_OFFSET, ...parameters))[0] ?? {};
+function findFirstSeqPerCountry(visits: FirstVisit[]) {
+  const seqs = new Map<string, number>();
+  for (const { country, seq } of visits) if (country !== "" && !seqs.has(country)) seqs.set(country, seq);
+  return [...seqs.values()];
 }
 
-function measurementOf(metric: Metric, { list, progress, offsets }: Reading, seqsJson: string | undefined): Measurement {
-  if (isYearly(metric)) return { progress: 0, crossings: new Map(list.flatMap((year, at) => (at % 2 ? [] : [[year, list[at + 1]!]]))) };
-  const seqs: number[] = seqsJson ? JSON.parse(seqsJson) : offsets.map((offset) => list[offset]);
-  return { progress, crossings: new Map(offsets.map((_, rank) => [METRICS[metric].thresholds[rank]!, seqs[rank]!])) };
+async function measureYears(sql: Sql, category: Category, years: number[], before: Measurement): Promise<Measurement> {
+  const crossings = new Map([...before.crossings].filter(([year]) => !years.includes(year)));
+  for (const { year, seq } of await selectCompleteYears(sql, category, years)) crossings.set(year, seq);
+  return { progress: 0, crossings };
 }
 
-/** What is out of scope is left at nothing. */
-export async function selectMeasurements(sql: Sql, scope = EVERYTHING): Promise<Measurements> {
-  const readings = await selectReadings(sql, scope);
-  const seqs = await selectSeqsByOffset(sql, readings);
-  return byMetric((metric) => measurementOf(metric, readings[metric], seqs[metric]));
+/** Measures what is in scope, and takes the rest from before. */
+async function measureScope(sql: Sql, { metrics, years }: Scope, before: Measurements) {
+  const firstVisits: Partial<Record<Category, FirstVisit[]>> = {};
+
+  async function measureMetric(metric: Metric) {
+    const { measure } = METRICS[metric];
+    switch (measure.kind) {
+      case "visits":
+        return measureCount(metric, await selectEarliestSeqs(sql, measure.category, highestThreshold(metric)));
+      case "places":
+      case "countries": {
+        const visits = (firstVisits[measure.category] ??= await selectFirstVisits(sql, measure.category));
+        return measureCount(metric, measure.kind === "places" ? visits.map(({ seq }) => seq) : findFirstSeqPerCountry(visits));
+      }
+      case "sum":
+        return measureSum(sql, metric, measure.of);
+      case "months":
+        return measureYears(sql, measure.category, years, before[metric]);
+    }
+  }
+
+  const measurements = { ...before };
+  for (const metric of metrics) measurements[metric] = await measureMetric(metric);
+  return measurements;
 }
+
+const EMPTY_JOURNAL = byMetric((metric) => buildMeasurement(metric, 0, []));
+
+export async function measureEverything(sql: Sql) {
+  const years = (await selectVisitsPerYear(sql)).map(({ year }) => year);
+  return measureScope(sql, { metrics: METRIC_IDS, years }, EMPTY_JOURNAL);
+}
+
+/** By connection. Every write that can move a metric measures it again, so these stay true until the next. */
+const lastMeasured = new WeakMap<Sql, Measurements>();
+
+/** For a write, once it has made its changes. Without a scope, anything may have moved. */
+export async function remeasure(sql: Sql, scope?: Scope) {
+  const before = lastMeasured.get(sql);
+  const measurements = await (scope && before ? measureScope(sql, scope, before) : measureEverything(sql));
+  lastMeasured.set(sql, measurements);
+  onRollback(sql, () => lastMeasured.delete(sql));
+  return measurements;
+}
+
+/** For a read: what the last write measured, if there was one. */
+export const loadMeasurements = async (sql: Sql) => lastMeasured.get(sql) ?? measureEverything(sql);

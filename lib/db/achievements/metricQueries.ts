@@ -1,69 +1,52 @@
-// No counter is stored. Each metric reads the start of one index, so its cost stops growing at its highest threshold.
-import { highestThreshold, METRIC_IDS, METRICS, type Measure, type Metric } from "@/models/achievements/metrics";
+// What each kind of metric reads. Visits come in journal order (date, then seq) from an index, and only as far as they are needed.
+// A category or limit is written into the query, since SQLite would compile it anew at each run if that were a parameter.
+import type { Amount } from "@/models/achievements/metrics";
 import { MONTH_NUMBERS } from "@/models/calendar";
-import { CATEGORIES } from "@/models/places/place";
+import type { Category } from "@/models/places/place";
+import type { Sql } from "../sql";
+import { selectList } from "./selectList";
 
-// A subquery gives one value, so a first visit's date and seq travel as one text that sorts. That spares reading its row.
-const firstVisitsTo = (category: string) => `
-  SELECT country, (SELECT format('%-10s%12d', date, seq) FROM visits WHERE placeId = places.id ORDER BY date, seq LIMIT 1) AS position
-  FROM places WHERE category = '${category}' AND id BETWEEN (SELECT min(placeId) FROM visits) AND (SELECT max(placeId) FROM visits)`;
+/** The seqs of the category's earliest visits. */
+export const selectEarliestSeqs = (sql: Sql, category: Category, limit: number) =>
+  selectList<number>(sql, "seq", `(SELECT seq FROM visits WHERE category = '${category}' ORDER BY date, seq LIMIT ${limit})`);
 
-const SEQ_AT_POSITION = "CAST(substr(position, -12) AS INTEGER) AS item";
-
-function completeYears(category: string) {
-  const visits = `FROM visits WHERE category = '${category}'`;
-  const inMonth = (month: string) => `${visits} AND date BETWEEN year || '-${month}' AND year || '-${month}-31'`;
-  return `
-    WITH RECURSIVE years (year) AS (
-      SELECT substr(min(date), 1, 4) ${visits}
-      UNION ALL SELECT (SELECT substr(min(date), 1, 4) ${visits} AND date > year || '-13') FROM years WHERE year IS NOT NULL
-    )
-    SELECT year || ',' || (SELECT seq ${inMonth("12")} ORDER BY date, seq LIMIT 1) AS item
-    FROM years WHERE (?1 = '' OR instr(?1, year)) AND ${MONTH_NUMBERS.map((month) => `(SELECT 1 ${inMonth(month)})`).join(" AND ")}`;
+export interface FirstVisit {
+  seq: number;
+  country: string;
 }
 
-/** The visits that contribute, in journal order. Those of later categories follow, since an upper bound would cost a comparison at each step. */
-const contributing = (measure: Measure) =>
-  measure.kind === "sum"
-    ? `FROM visits WHERE ${measure.of} > 0 AND category <> 'other' ORDER BY date, seq`
-    : `FROM visits WHERE category >= '${measure.category}' ORDER BY category, date, seq`;
-
-function itemsOf(metric: Metric): string {
-  const { measure } = METRICS[metric];
-  const most = highestThreshold(metric);
-  switch (measure.kind) {
-    case "visits":
-      return `SELECT iif((SELECT category ${contributing(measure)} LIMIT 1 OFFSET ${most - 1}) = '${measure.category}',
-        ${most}, (SELECT count(*) FROM visits WHERE category = '${measure.category}')) AS item`;
-    case "sum":
-      return `SELECT ${measure.of} AS item ${contributing(measure)}`;
-    case "places":
-      return `SELECT ${SEQ_AT_POSITION} FROM firsts_${measure.category} WHERE position IS NOT NULL ORDER BY position`;
-    case "countries":
-      return `SELECT ${SEQ_AT_POSITION} FROM (
-        SELECT min(position) AS position FROM firsts_${measure.category} WHERE position IS NOT NULL AND country <> '' GROUP BY country
-      ) ORDER BY position`;
-    case "months":
-      return completeYears(measure.category);
-  }
+/** The first visit to each place of the category. */
+export function selectFirstVisits(sql: Sql, category: Category) {
+  const firstVisits = `
+    SELECT seq, country
+    FROM places JOIN visits ON seq = (SELECT seq FROM visits WHERE placeId = places.id ORDER BY date, seq LIMIT 1)
+    WHERE places.category = '${category}' ORDER BY date, seq`;
+  return selectList<FirstVisit>(sql, "json_object('seq', seq, 'country', country)", `(${firstVisits})`);
 }
 
-// Each query is one row, since every statement costs three trips to SQLite's thread and every cell a conversion.
-// "+ 0" keeps SQLite from compiling a statement anew for each limit.
+const fromVisitsThatAdd = (amount: Amount) => `FROM visits WHERE ${amount} > 0 AND category <> 'other' ORDER BY date, seq`;
 
-/**
- * A list of numbers for each metric: its count of visits, each visit's amount, each first visit's seq, or each complete year and its
- * crossing's seq. Takes the years to look at, then each metric's limit.
- */
-export const METRIC_LISTS = `
-  WITH ${CATEGORIES.map((category) => `firsts_${category} AS MATERIALIZED (${firstVisitsTo(category)})`).join(", ")}
-  SELECT ${METRIC_IDS.map((metric, index) => `(SELECT group_concat(item) FROM (${itemsOf(metric)} LIMIT ?${index + 2} + 0)) AS ${metric}`).join(", ")}`;
+export const AMOUNTS_PER_PAGE = 1000;
 
-/** The metrics whose lists name no visit. Theirs run to thousands, and stepping over an index entry costs a tenth of reading it. */
-export const FOUND_BY_OFFSET = METRIC_IDS.filter((metric) => ["visits", "sum"].includes(METRICS[metric].measure.kind));
+/** What each visit adds to a sum, for the page that starts at this offset. Reading each seq too would nearly double the cost. */
+export const selectAmountsPage = (sql: Sql, amount: Amount, offset: number) =>
+  selectList<number>(sql, amount, `(SELECT ${amount} ${fromVisitsThatAdd(amount)} LIMIT ${AMOUNTS_PER_PAGE} OFFSET ?)`, offset);
 
-const seqsByOffset = (metric: Metric) =>
-  METRICS[metric].thresholds.map(() => `(SELECT seq ${contributing(METRICS[metric].measure)} LIMIT ? + 0 OFFSET ? + 0)`);
+/** The seqs of the visits whose amounts stand at these offsets. */
+export async function selectSeqsAtOffsets(sql: Sql, amount: Amount, offsets: number[]) {
+  if (offsets.length === 0) return [];
+  const seqAtOffset = `SELECT (SELECT seq ${fromVisitsThatAdd(amount)} LIMIT 1 OFFSET ?) AS seq`;
+  return selectList<number>(sql, "seq", `(${offsets.map(() => seqAtOffset).join(" UNION ALL ")})`, ...offsets);
+}
 
-/** For each of those, a JSON list of seqs. Takes a limit of 0 or 1 and an offset for each of their thresholds. */
-export const SEQS_BY_OFFSET = `SELECT ${FOUND_BY_OFFSET.map((metric) => `json_array(${seqsByOffset(metric).join(", ")}) AS ${metric}`).join(", ")}`;
+/** Those of these years that have a visit of the category in every month. December's first visit is the one that completes a year. */
+export function selectCompleteYears(sql: Sql, category: Category, years: number[]) {
+  const firstSeqIn = (month: string) => `(
+    SELECT seq FROM visits WHERE category = '${category}' AND date BETWEEN year || '-${month}' AND year || '-${month}-31'
+    ORDER BY date, seq LIMIT 1
+  )`;
+  const completeYears = `
+    SELECT year, ${firstSeqIn("12")} AS seq FROM (SELECT value AS year FROM json_each(?))
+    WHERE ${MONTH_NUMBERS.map((month) => `${firstSeqIn(month)} IS NOT NULL`).join(" AND ")}`;
+  return sql.all<{ year: number; seq: number }>(completeYears, JSON.stringify(years));
+}

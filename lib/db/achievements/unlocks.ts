@@ -1,16 +1,12 @@
-import { EVERYTHING, type CrossingUpdate, type Scope, type StoredCrossing, type Unlock } from "@/models/achievements/crossings";
+import type { CrossingUpdate, StoredCrossing, Unlock } from "@/models/achievements/crossings";
 import { METRICS } from "@/models/achievements/metrics";
+import type { Measurements } from "@/models/achievements/rules";
 import { isUnlocked, buildStatuses } from "@/models/achievements/status";
 import type { Snapshot } from "@/models/backup/snapshot";
 import type { OwnCategory } from "@/models/places/place";
 import type { Sql } from "../sql";
-import { selectMeasurements } from "./measurements";
-
-/** The rows as one cell of JSON, which costs far less than a conversion for each of theirs. */
-async function selectTuples<Tuple>(sql: Sql, columns: string, from: string, ...parameters: string[]): Promise<Tuple[]> {
-  const [row] = await sql.all<{ tuples: string }>(`SELECT json_group_array(json_array(${columns})) AS tuples FROM ${from}`, ...parameters);
-  return JSON.parse(row?.tuples ?? "[]");
-}
+import { loadMeasurements, measureEverything } from "./measurements";
+import { selectList } from "./selectList";
 
 const WITH_VISITS = "achievements a LEFT JOIN visits v ON v.id = a.visitId";
 
@@ -21,13 +17,12 @@ const AMOUNT = `CASE ${METRIC}
     .map(([metric, { measure }]) => (measure.kind === "sum" ? `WHEN '${metric}' THEN v.${measure.of} ` : ""))
     .join("")} END`;
 
-export async function selectCrossings(sql: Sql, { metrics }: Scope = EVERYTHING) {
+export async function selectCrossings(sql: Sql) {
   type Tuple = [string, string, string, number | null, string, string, OwnCategory, number];
-  const tuples = await selectTuples<Tuple>(
+  const tuples = await selectList<Tuple>(
     sql,
-    `a.id, a.date, a.placeId, v.seq, v.date, v.placeId, v.category, ${AMOUNT}`,
-    `${WITH_VISITS} WHERE instr(?, ${METRIC})`,
-    metrics.join()
+    `json_array(a.id, a.date, a.placeId, v.seq, v.date, v.placeId, v.category, ${AMOUNT})`,
+    WITH_VISITS
   );
   return new Map<string, StoredCrossing>(
     tuples.map(([id, storedDate, storedPlaceId, seq, date, placeId, category, amount]) => [
@@ -37,11 +32,11 @@ export async function selectCrossings(sql: Sql, { metrics }: Scope = EVERYTHING)
   );
 }
 
-export async function selectAchievements(sql: Sql) {
+async function selectStatuses(sql: Sql, measurements: Measurements) {
   type Tuple = [string, string | null, string, string, string, number, number | null];
-  const tuples = await selectTuples<Tuple>(
+  const tuples = await selectList<Tuple>(
     sql,
-    "a.id, a.visitId, a.date, a.placeId, p.name, a.announced, v.seq",
+    "json_array(a.id, a.visitId, a.date, a.placeId, p.name, a.announced, v.seq)",
     `${WITH_VISITS} JOIN places p ON p.id = a.placeId`
   );
   const unlocks = new Map<string, Unlock>(
@@ -50,8 +45,14 @@ export async function selectAchievements(sql: Sql) {
       { visitId, date, placeId, placeName, announced: announced === 1, seq },
     ])
   );
-  return buildStatuses(await selectMeasurements(sql), unlocks);
+  return buildStatuses(measurements, unlocks);
 }
+
+/** As the last re-evaluation left them, without measuring again. This is what the screens read. */
+export const selectEvaluatedAchievements = async (sql: Sql) => selectStatuses(sql, await loadMeasurements(sql));
+
+/** Measures the journal anew, so it is also right halfway through a write. */
+export const selectAchievements = async (sql: Sql) => selectStatuses(sql, await measureEverything(sql));
 
 const UPSERT_UNLOCKS = `
   INSERT INTO achievements (id, visitId, date, placeId, announced)

@@ -40,13 +40,11 @@ const isLinkedTo = ({ visit, date, placeId }: StoredCrossing, seq: number | null
 const adds = ({ ordinances, minutesServed }: Visit, amount: Amount) =>
   ({ ...ordinances, ordinances: sumOfOrdinances(ordinances), minutesServed })[amount] > 0;
 
-/** What a re-evaluation must look at. No years means all. */
+/** What a write must measure again: these metrics, and of a yearly one, these years. */
 export interface Scope {
   metrics: Metric[];
   years: number[];
 }
-
-export const EVERYTHING: Scope = { metrics: METRIC_IDS, years: [] };
 
 /** What adding or removing these visits, at places of these categories, can move. */
 export const findScope = (visits: Visit[], categories: (OwnCategory | undefined)[]): Scope => ({
@@ -57,11 +55,11 @@ export const findScope = (visits: Visit[], categories: (OwnCategory | undefined)
   years: visits.map(({ date }) => getYear(date)),
 });
 
-/** Decides the achievements in scope. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */
-export function evaluateAchievements(measurements: Measurements, storedById: Map<string, StoredCrossing>, { metrics }: Scope = EVERYTHING) {
+/** Decides the achievements. Returns the updates to store, and the ids of those newly unlocked, both in the table's order. */
+export function evaluateAchievements(measurements: Measurements, storedById: Map<string, StoredCrossing>) {
   const updates: CrossingUpdate[] = [];
   const unlocked: string[] = [];
-  for (const rule of applyRules(measurements, [...storedById.keys()], metrics)) {
+  for (const rule of applyRules(measurements, [...storedById.keys()])) {
     const stored = storedById.get(rule.id);
     const seq = rule.crossingSeq ?? (stored?.visit && stillCounts(stored.visit, rule) ? stored.visit.seq : null);
     if (stored ? isLinkedTo(stored, seq) : seq === null) continue;

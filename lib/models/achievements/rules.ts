@@ -10,17 +10,23 @@ export interface Measurement {
 
 export type Measurements = Record<Metric, Measurement>;
 
+/** Takes the crossing visit of each threshold that is reached, lowest first. */
+export const buildMeasurement = (metric: Metric, progress: number, crossingSeqs: number[]): Measurement => ({
+  progress,
+  crossings: new Map(crossingSeqs.map((seq, rank) => [METRICS[metric].thresholds[rank]!, seq])),
+});
+
+/** For visits that each add one, in journal order. */
+export function measureCount(metric: Metric, seqs: number[]) {
+  const crossingSeqs = METRICS[metric].thresholds.flatMap((threshold) => seqs[threshold - 1] ?? []);
+  return buildMeasurement(metric, Math.min(seqs.length, highestThreshold(metric)), crossingSeqs);
+}
+
 /** A measurement before its visits are known. */
-export interface CrossingOffsets extends Pick<Measurement, "progress"> {
+interface CrossingOffsets extends Pick<Measurement, "progress"> {
   /** For each threshold that is reached, how many contributions come before the one that crosses it. */
   offsets: number[];
 }
-
-/** For contributions that each add one. */
-export const offsetsForCount = (metric: Metric, count: number): CrossingOffsets => ({
-  progress: Math.min(count, highestThreshold(metric)),
-  offsets: METRICS[metric].thresholds.filter((threshold) => threshold <= count).map((threshold) => threshold - 1),
-});
 
 /** For contributions of these amounts, in journal order. */
 export function offsetsForAmounts(metric: Metric, amounts: number[]): CrossingOffsets {
@@ -70,8 +76,8 @@ function applyYears(metric: Metric, { crossings }: Measurement, unlockedIds: str
 }
 
 /** Every rule against the journal, in the table's order. */
-export const applyRules = (measurements: Measurements, unlockedIds: string[], metrics = METRIC_IDS) =>
-  metrics.flatMap((metric) =>
+export const applyRules = (measurements: Measurements, unlockedIds: string[]) =>
+  METRIC_IDS.flatMap((metric) =>
     isYearly(metric) ? applyYears(metric, measurements[metric], unlockedIds) : applyThresholds(metric, measurements[metric])
   );
 
