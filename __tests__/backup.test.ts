@@ -78,6 +78,10 @@ describe("with a backup of two visits", () => {
       goals: [{ target: 52 }],
       achievements: [{ id: "visits-1", announced: true }],
     });
+    // The photo that was replaced is kept for as long as Undo could bring it back.
+    expect(everythingStored().files).toHaveLength(3);
+    await app.saveVisits([{ ...(await app.visit("a")), starred: true }]);
+    await app.sweepPhotos();
     expect(everythingStored().files).toHaveLength(2);
   });
 
@@ -105,7 +109,7 @@ describe("with a backup of two visits", () => {
     ["not a backup from Temple Visit Tracker", () => zipOf({ "notes.txt": "Someone else's" })],
     ["not a backup from Temple Visit Tracker", () => zipOf({ "journal.json": "[]" })],
     ["CSV UTF-8", () => zipOf({ "xl/workbook.xml": "" })],
-    ["newer version", () => withJournal(backup, (json) => json.replace('"version":1', '"version":2'))],
+    ["newer version", () => withJournal(backup, (json) => json.replace('"version":2', '"version":3'))],
     ["“visits 0 date” is not valid", () => withJournal(backup, (json) => json.replace("2020-01-01", "2020-13-01"))],
   ])("a bad file is refused with: %s", async (cause, make) => {
     await expect(previewOf(await make())).rejects.toThrow(cause);
@@ -170,5 +174,5 @@ test.each([
   [12, "2026-01-01", "2026-10-01", true],
   [0, null, "", false],
 ])("%i visits waiting since %s, last dismissed %p: reminding is %p", (count, earliest, dismissedAt, due) => {
-  expect(isBackupDue({ count, earliest }, { count: dismissedAt ? 0 : count }, dismissedAt, "2027-01-06")).toBe(due);
+  expect(isBackupDue({ count, earliest }, { at: dismissedAt, count: dismissedAt ? count : 0 }, "2027-01-06")).toBe(due);
 });

@@ -74,7 +74,7 @@ test.each(["journal.db", "backup.zip"])("release 2's %s opens whole", async (nam
     places: expect.arrayContaining([expect.objectContaining({ own: true, name: "The old ward house", category: "other" })]),
   });
   // That last visit was imported from this row, and then edited.
-  expect((await previewImport("Date,Place\n2010-05-05,Place h1")).alreadyHere).toBe(1);
+  expect((await previewImport("Date,Place\n2010-05-05,Place h1")).counts.same).toBe(1);
 });
 
 test.each([

@@ -55,7 +55,7 @@ test("undoing a delete returns the visit, its photo, its order within the day an
 
 test("overlapping writes all land, and a read among them never sees one that fails", async () => {
   const doomed = app.write(async (sql) => {
-    await app.storeVisits(sql, [{ ...app.NO_DETAILS, id: "x", placeId: "t1", date: "2020-01-01", createdAt: "", editedAt: "" }]);
+    await app.storeVisits(sql, [app.startRecord({ ...app.NO_DETAILS, id: "x", placeId: "t1", date: "2020-01-01" }, "")]);
     await new Promise((resolve) => setTimeout(resolve, 5));
     throw new Error("late failure");
   });
@@ -238,7 +238,7 @@ test("no feed touches a place of one's own, and an “other” one counts toward
   expect(await app.save({ id: "b", place: temple })).toEqual(["visits-1"]);
   await app.publish([entry("h1", { id: temple })]);
   expect(await app.read((sql) => app.selectPlace(sql, temple))).toEqual({
-    editedAt: expect.any(String),
+    edits: {},
     own: true,
     id: temple,
     name: "The hill",

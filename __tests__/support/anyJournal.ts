@@ -27,15 +27,17 @@ export const anyJournal = fc.record({
   deleted: fc.nat(),
 });
 
+const toUuid = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, "0")}`;
+
 export async function enterJournal({ visits, goals, deleted }) {
   const app = await emptyJournal();
   for (const [index, { place, photo, ...rest }] of visits.entries()) {
     // One of these has a catalogue place's very name.
     const placeId = place.length > 2 ? await app.saveOwnPlace({ name: "Place t1", category: place }) : place;
-    const unlocked = await app.save({ ...rest, id: `v${index}`, place: placeId, photo: photo && (await addPhoto(app, photo)) });
+    const unlocked = await app.save({ ...rest, id: toUuid(index), place: placeId, photo: photo && (await addPhoto(app, photo)) });
     if (rest.starred) await app.acknowledgeUnlocks(unlocked);
   }
-  await app.deleteVisit(`v${deleted % visits.length}`);
+  await app.deleteVisit(toUuid(deleted % visits.length));
   for (const goal of goals) await app.setGoal(goal);
   for (const { id } of (await app.read(app.selectAllGoals)).slice(-1)) await app.setPrimaryGoal(id);
   return app;

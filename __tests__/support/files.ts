@@ -16,13 +16,26 @@ export const backUp = () => tools().makeBackup(noProgress).then(bytesOf);
 
 export const exportCsv = () => tools().makeSpreadsheet().then(bytesOf);
 
-export const previewOf = (bytes) => tools().previewRestore(fileOf(bytes), noProgress);
+const LEFT_ALONE = { isSameVisit: {}, sides: {} };
 
-export const restoreFrom = async (bytes, report = noProgress) => tools().restore(await previewOf(bytes), report);
+/** With what the preview shows when it is left alone. */
+function withPlan(preview) {
+  const plan = jest.requireActual("@/models/merge/planMerge").planMerge(preview.comparison, LEFT_ALONE);
+  return { ...preview, plan, counts: jest.requireActual("@/models/merge/countChanges").countChanges(preview.comparison, plan) };
+}
 
-export const previewImport = async (content, order = undefined) => (await tools().openImport(fileOf(content), noProgress))(order);
+export const previewOf = (bytes) => tools().previewRestore(fileOf(bytes), noProgress).then(withPlan);
 
-export const importFrom = async (content, choices = {}) => tools().importVisits(await previewImport(content), choices, noProgress);
+export const restoreFrom = async (bytes, report = noProgress, choices = {}) =>
+  tools().restore(await previewOf(bytes), { ...LEFT_ALONE, ...choices }, report);
+
+export const previewImport = async (content, answers = {}) =>
+  withPlan(await (await tools().openImport(fileOf(content), noProgress))(answers, noProgress));
+
+export const acceptImport = (preview, choices = {}, report = noProgress) =>
+  tools().importVisits(preview, { ...LEFT_ALONE, ...choices }, report);
+
+export const importFrom = async (content, answers = {}) => acceptImport(await previewImport(content, answers));
 
 export const addPhoto = (app, content) => app.addPhoto({ bytes: Buffer.from(content), extension: "jpg" });
 

@@ -74,10 +74,15 @@ export async function outcomeOf(app) {
 
 const fromCase = ({ minutes = 0, ...visit }) => ({ ...visit, minutesServed: minutes });
 
+async function importAtOnce(app, visits) {
+  const records = visits.map((visit) => app.startRecord(visit, new Date().toISOString()));
+  return (await app.mergeSnapshot({ visits: records, goals: [], achievements: [], places: [], placeAliases: {} })).unlocked;
+}
+
 /** Plays one step of the cases' format. Returns what it newly unlocks. */
 export function play(app, step, places) {
   if (step.save ?? step.edit) return app.save(fromCase(step.save ?? step.edit));
-  if (step.import) return app.commitImport(step.import.map(fromCase).map(toVisit), []);
+  if (step.import) return importAtOnce(app, step.import.map(fromCase).map(toVisit));
   if (step.delete) return app.deleteVisit(step.delete).then(() => []);
   if (!step.recategorise) throw new Error(`Unknown step: ${JSON.stringify(step)}`);
   places.find(({ id }) => id === step.recategorise.place).category = step.recategorise.category;

@@ -1,4 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
+import { toVisitVersion, type VisitVersion } from "@/db/visits/backedUp";
 import { eraseWorkFile, openWorkFile, writeWorkFile } from "@/device/files/workFiles";
 import { readPhoto } from "@/device/photos/photoStore";
 import { takeSnapshot } from "@/journal/snapshot";
@@ -8,13 +9,14 @@ import type { ReadableFile } from "@/models/files";
 import { buildSpreadsheet } from "@/models/visits/spreadsheet";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { openBackup } from "./openBackup";
 import { checkEntry, JOURNAL_ENTRY, listZip, getPhotoEntryName, writeZip } from "./zip";
 
 /** A work file that is ready for the user to keep. */
 export interface MadeFile {
   file: ReadableFile;
   savedAt: string;
-  visits: number;
+  visits: VisitVersion[];
   /** The visits whose photo is missing from the device. */
   withoutPhoto: SnapshotVisit[];
 }
@@ -48,6 +50,9 @@ async function readBack(file: ReadableFile, report: ReportProgress) {
     await report(index / entries.length);
     await checkEntry(entry).catch(refuseUnreadable);
   }
+  // A file that a restore would refuse is no backup.
+  const { snapshot, findPhoto } = await openBackup(file);
+  for (const { photo } of snapshot.visits) if (photo) findPhoto(photo);
 }
 
 export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
@@ -57,7 +62,7 @@ export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
     const withoutPhoto = await pack(name, snapshot, reportStage(report, 0, 0.6));
     const file = await openWorkFile(name);
     await readBack(file, reportStage(report, 0.6, 1));
-    return { file, savedAt: snapshot.savedAt, visits: snapshot.visits.length, withoutPhoto };
+    return { file, savedAt: snapshot.savedAt, visits: snapshot.visits.map(toVisitVersion), withoutPhoto };
   } catch (error) {
     await runIgnoringErrors(() => eraseWorkFile(name));
     throw error;
@@ -68,5 +73,5 @@ export async function makeSpreadsheet(): Promise<MadeFile> {
   const snapshot = await takeSnapshot();
   const name = datedName("csv");
   await writeWorkFile(name, async (append) => append(buildSpreadsheet(snapshot)));
-  return { file: await openWorkFile(name), savedAt: snapshot.savedAt, visits: snapshot.visits.length, withoutPhoto: [] };
+  return { file: await openWorkFile(name), savedAt: snapshot.savedAt, visits: snapshot.visits.map(toVisitVersion), withoutPhoto: [] };
 }

@@ -4,7 +4,8 @@ import { selectAllGoals } from "@/db/goals";
 import { selectPlaces } from "@/db/places";
 import { writeRescueCopy } from "@/device/files/rescueFiles";
 import { bundledPlaces, openJournal } from "@/journal/open";
-import { mergeSnapshot, readAllVisits } from "@/journal/snapshot";
+import { mergeSnapshot } from "@/journal/merge";
+import { readAllVisits } from "@/journal/snapshot";
 import { parseSnapshot, placeIdsIn, serializeSnapshot, type Snapshot } from "@/models/backup/snapshot";
 import { findRescueCopy } from "./rescueCopy";
 
@@ -19,7 +20,16 @@ async function salvage(copy: Snapshot | null) {
     (id) => known.find((place) => place.id === id) ?? ({ own: true, id, name: "A place whose name was lost", category: "other" } as const)
   );
   return visits.length > 0
-    ? parseSnapshot(serializeSnapshot({ savedAt: new Date().toISOString(), visits, goals, achievements, places }))
+    ? parseSnapshot(
+        serializeSnapshot({
+          savedAt: new Date().toISOString(),
+          visits,
+          goals,
+          achievements,
+          places,
+          placeAliases: copy?.placeAliases ?? {},
+        })
+      )
     : null;
 }
 

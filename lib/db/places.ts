@@ -6,20 +6,21 @@ type Flag = "own" | "retired" | "closed" | "locationApproximate";
 type List = "formerNames" | "otherNames";
 type PlaceRow = Omit<CataloguePlace, Flag | List | "scheduled"> &
   Record<Flag, number> &
-  Record<List, string> & { scheduled: string | null };
+  Record<List, string> & { scheduled: string | null; edits: string | null };
 
-const toOwnPlace = ({ id, name, category, updatedAt }: PlaceRow): OwnPlace => ({
+const toOwnPlace = ({ id, name, category, edits }: PlaceRow): OwnPlace => ({
   own: true,
   id,
   name,
   category,
-  editedAt: updatedAt ?? undefined,
+  edits: JSON.parse(edits ?? "{}"),
 });
 
 function toPlace(row: PlaceRow): Place {
   if (row.own) return toOwnPlace(row);
+  const { edits, ...entry } = row;
   return {
-    ...row,
+    ...entry,
     own: false,
     retired: row.retired === 1,
     closed: row.closed === 1,
@@ -80,12 +81,8 @@ export const storeMissingPlaces = (sql: Sql, places: CatalogueEntry[]) =>
   sql.run(`${INSERT_ENTRIES} ON CONFLICT (id) DO NOTHING`, 1, JSON.stringify(places));
 
 const UPSERT_OWN_PLACES = `
-  INSERT INTO places (own, id, name, category, updatedAt)
-  SELECT 1, value ->> 'id', value ->> 'name', value ->> 'category', value ->> 'editedAt' FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category, updatedAt = excluded.updatedAt WHERE own = 1`;
+  INSERT INTO places (own, id, name, category, edits)
+  SELECT 1, value ->> 'id', value ->> 'name', value ->> 'category', value ->> 'edits' FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category, edits = excluded.edits WHERE own = 1`;
 
 export const storeOwnPlaces = (sql: Sql, places: OwnPlace[]) => sql.run(UPSERT_OWN_PLACES, JSON.stringify(places));
-
-/** Replaces a stored one only with one that was edited later. */
-export const mergeOwnPlaces = (sql: Sql, places: OwnPlace[]) =>
-  sql.run(`${UPSERT_OWN_PLACES} AND excluded.updatedAt > coalesce(updatedAt, '')`, JSON.stringify(places));

@@ -1,112 +1,80 @@
 import { read } from "@/db/connection";
 import { selectPlaces } from "@/db/places";
 import { scalePhoto } from "@/device/photos/scalePhoto";
-import { commitImport } from "@/journal/imports";
-import { addPhoto, discardPhotos } from "@/journal/photos";
-import { readAllVisits } from "@/journal/snapshot";
-import { getLastEdit } from "@/models/backup/snapshot";
+import { applyMerge, type MergePreview } from "@/journal/merge";
+import { addPhoto } from "@/journal/photos";
+import { takeSnapshot } from "@/journal/snapshot";
 import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
-import { isInCatalogue, type OwnPlace, type Place } from "@/models/places/place";
+import { compareJournals } from "@/models/merge/compareJournals";
+import type { MergeChoices } from "@/models/merge/planMerge";
+import { isInCatalogue, type Place } from "@/models/places/place";
 import { PHOTO_PIXELS } from "@/models/visits/photo";
-import { describeOrdinances } from "@/models/visits/visit";
-import type { ReportProgress } from "@/utils/progress";
-import { findNewVisits, type NewVisit } from "./findNewVisits";
-import { seemsTemple, suggestPlaces } from "./matchPlace";
+import { reportStage, type ReportProgress } from "@/utils/progress";
+import { identify } from "./importedIds";
+import { suggestPlaces } from "./matchPlace";
 import type { DateOrder } from "./readDate";
 import { readImportFile } from "./readFile";
 import { readVisits } from "./readVisits";
 import { readXml, sourceOfPicture } from "./readXml";
+import { toIncoming, type PlaceAnswers } from "./toIncoming";
 
-/** A name with no sure match. Unless the user chooses a place for it, it becomes `ownPlace`. */
-export interface UnmatchedName {
-  ownPlace: OwnPlace;
-  doubtful: boolean;
-  visits: NewVisit[];
+/** The user's answers about how the file is read. They come before any visit is compared. */
+export interface ReadingAnswers {
+  dateOrder?: DateOrder;
+  places?: PlaceAnswers;
 }
 
-function gatherUnmatched(visits: NewVisit[], places: Place[]) {
-  const names = new Map<string, UnmatchedName>();
-  for (const visit of visits.filter(({ place }) => !place.match)) {
-    const { name, category, own, ownId } = visit.place;
-    const entry = names.get(ownId) ?? {
-      ownPlace: { own: true, id: ownId, name, category: category ?? (seemsTemple(name, places) ? "temple" : "other") },
-      doubtful: !own,
-      visits: [],
-    };
-    if (!category && describeOrdinances(visit.content.ordinances)) entry.ownPlace.category = "temple";
-    entry.visits.push(visit);
-    names.set(ownId, entry);
-  }
-  return [...names.values()];
-}
+/** A photo's name in the file is its row's number. */
+const copyPhotosFrom =
+  (file: ReadableFile): MergePreview["copyPhotos"] =>
+  (visits, onCopy, report) => {
+    const wanted = new Set(visits.map(({ photo }) => Number(photo)));
+    return readXml(file, report, async ({ number }, picture) => {
+      if (!wanted.has(number)) return;
+      // A bad photo costs only itself.
+      const photo = await scalePhoto(sourceOfPicture(picture), PHOTO_PIXELS).catch((error: unknown) =>
+        isOutOfSpace(error) ? Promise.reject(error) : null
+      );
+      if (photo) onCopy(String(number), await addPhoto(photo));
+    });
+  };
 
 /** Reads the file and the journal. Returns the function that works out what importing would do. Writes nothing. */
-export async function openImport(file: ReadableFile, report: ReportProgress) {
-  const stored = await readAllVisits();
-  const visited = new Set(stored.map(({ placeId }) => placeId));
+export async function openImport(file: ReadableFile, reportReading: ReportProgress) {
+  const journal = await takeSnapshot();
+  const visited = new Set(journal.places.map(({ id }) => id));
   const places = (await read(selectPlaces)).filter((place) => visited.has(place.id) || isInCatalogue(place));
-  const { rows, ignoredColumns } = await readImportFile(file, places, report);
+  const { rows, ignoredColumns } = await readImportFile(file, places, reportReading);
 
-  return (answer?: DateOrder) => {
-    const { question, visits, skipped } = readVisits(rows, places, today(), answer);
-    const { added, known } = findNewVisits(visits, stored);
-    // As when an export with photos follows one without. An edited visit may have had its photo removed.
-    const gainingPhoto = known.filter(({ row, visit }) => row.photo === "readable" && !visit.photo && !getLastEdit(visit));
-    const suggestionsFor = (name: string): Place[] => suggestPlaces(places, name);
+  return async (answers: ReadingAnswers, report: ReportProgress) => {
+    const { question, visits, skipped } = readVisits(rows, places, today(), answers.dateOrder);
+    const identified = await identify(visits, reportStage(report, 0, 0.3));
+    const { incoming, unmatched } = await toIncoming(identified, journal, places, answers.places ?? {}, reportStage(report, 0.3, 0.5));
+    const comparison = await compareJournals(journal, incoming, reportStage(report, 0.5, 1));
+    const newRowIds = new Set(comparison.visits.map(({ file: { rowId } }) => rowId));
     return {
-      file,
+      kind: "import" as const,
+      comparison,
+      copyPhotos: copyPhotosFrom(file),
+      answers,
       rows: rows.length,
       question,
-      added,
-      alreadyHere: known.length,
-      gainingPhoto,
       skipped,
+      rowsWithBadPhoto: identified.flatMap(({ row, rowId }) => (row.photo === "unreadable" && newRowIds.has(rowId) ? row.number : [])),
       ignoredColumns,
-      unmatched: gatherUnmatched(added, places),
-      suggestionsFor,
+      unmatched,
+      suggestionsFor: (name: string): Place[] => suggestPlaces(places, name),
     };
   };
 }
 
-export type ImportPreview = ReturnType<Awaited<ReturnType<typeof openImport>>>;
+export type PreviewImport = Awaited<ReturnType<typeof openImport>>;
+export type ImportPreview = Awaited<ReturnType<PreviewImport>>;
 
-/** `choices` gives a place's id for an unmatched name, by the id of its `ownPlace`. All or nothing: the photos are strays until the one commit. */
-export async function importVisits(
-  { file, added, gainingPhoto, unmatched }: ImportPreview,
-  choices: Record<string, string>,
-  report: ReportProgress
-) {
-  const wanted = new Set([...added, ...gainingPhoto].flatMap(({ row }) => (row.photo === "readable" ? row.number : [])));
-  const photos = new Map<number, string>();
-  try {
-    if (wanted.size > 0) {
-      await readXml(file, report, async ({ number }, picture) => {
-        if (!wanted.has(number)) return;
-        // A bad photo costs only itself.
-        const photo = await scalePhoto(sourceOfPicture(picture), PHOTO_PIXELS).catch((error: unknown) =>
-          isOutOfSpace(error) ? Promise.reject(error) : null
-        );
-        if (photo) photos.set(number, await addPhoto(photo));
-      });
-    }
-    await report(1);
-    const chosen = new Map(unmatched.flatMap(({ ownPlace: { id }, visits }) => visits.map((visit) => [visit, choices[id] ?? id] as const)));
-    const visits = added.map((visit) => ({
-      ...visit.content,
-      id: visit.id,
-      placeId: visit.place.match?.id ?? chosen.get(visit) ?? "",
-      photo: photos.get(visit.row.number) ?? null,
-    }));
-    const ownPlaces = unmatched.map(({ ownPlace }) => ownPlace).filter(({ id }) => (choices[id] ?? id) === id);
-    await commitImport(
-      visits,
-      ownPlaces,
-      gainingPhoto.map(({ row, visit }) => ({ ...visit, photo: photos.get(row.number) ?? null }))
-    );
-    return { added: visits.length, rowsWithoutPhoto: added.flatMap(({ row }) => (row.photo && !photos.has(row.number) ? row.number : [])) };
-  } finally {
-    await discardPhotos([...photos.values()]);
-  }
+export async function importVisits(preview: ImportPreview, choices: MergeChoices, report: ReportProgress) {
+  const { added, updated, withoutPhoto } = await applyMerge(preview, choices, report);
+  const rowsWithoutPhoto = [...preview.rowsWithBadPhoto, ...withoutPhoto.map(({ photo }) => Number(photo))].sort((a, b) => a - b);
+  return { added, updated, rowsWithoutPhoto };
 }

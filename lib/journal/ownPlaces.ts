@@ -3,6 +3,8 @@ import { selectOwnPlaces, selectPlace, storeOwnPlaces } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
+import { editPlace } from "@/models/merge/mergePlace";
+import { editVisit } from "@/models/merge/mergeVisit";
 import { ownPlaceSchema, type OwnPlace } from "@/models/places/place";
 import { toSortKey } from "@/models/search";
 import { ordinancesAt } from "@/models/visits/visit";
@@ -12,10 +14,12 @@ import { commit } from "./commit";
 /** Renames or recategorises the place with that id, or adds one. Adding the same place again finds the first. Returns its id. */
 export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "category"> & { id?: string }) =>
   commit("all", async (sql) => {
-    const twin = (await selectOwnPlaces(sql)).find((other) => other.category === category && toSortKey(other.name) === toSortKey(name));
-    const editedAt = new Date().toISOString();
-    const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? twin?.id ?? newId(), name, category, editedAt });
-    await storeOwnPlaces(sql, [place]);
+    const places = await selectOwnPlaces(sql);
+    const stored = places.find((other) =>
+      id ? other.id === id : other.category === category && toSortKey(other.name) === toSortKey(name)
+    );
+    const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? stored?.id ?? newId(), name, category });
+    await storeOwnPlaces(sql, [stored ? editPlace(stored, place, newId()) : place]);
     await reevaluate(sql);
     return place.id;
   });
@@ -25,11 +29,11 @@ export const moveVisits = ({ from, to }: { from: string; to: string }) =>
   commit("visits", async (sql) => {
     const place = await selectPlace(sql, to);
     if (!place) throw new UserFacingError("That place is not in the catalogue. Choose another.");
-    const editedAt = new Date().toISOString();
+    const edit = { id: newId(), at: new Date().toISOString() };
     const visits = await selectVisitsAt(sql, from);
     await storeVisits(
       sql,
-      visits.map((visit) => ({ ...visit, placeId: to, ordinances: ordinancesAt(place, visit.ordinances, visit), editedAt }))
+      visits.map((visit) => editVisit(visit, { ...visit, placeId: to, ordinances: ordinancesAt(place, visit.ordinances, visit) }, edit))
     );
     await reevaluate(sql);
     await moveUnlocks(sql, from, to);

@@ -3,11 +3,21 @@ import { selectCategory } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
 import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/visits/visits";
+import { newId } from "@/device/ids";
 import { findScope } from "@/models/achievements/crossings";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
+import { editVisit, mergeVisit } from "@/models/merge/mergeVisit";
 import type { OwnCategory } from "@/models/places/place";
-import { ordinancesAt, problemWithDate, problemWithLength, visitSchema, type StoredVisit, type Visit } from "@/models/visits/visit";
+import {
+  ordinancesAt,
+  problemWithDate,
+  problemWithLength,
+  startRecord,
+  visitSchema,
+  type StoredVisit,
+  type Visit,
+} from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
 import { discardPhotos } from "./photos";
@@ -40,13 +50,8 @@ export async function saveVisits(typed: Visit[]) {
       const isGone = visit.photo !== null && visit.photo !== stored?.photo && !(await selectStrayPhotos(sql)).includes(visit.photo);
       const photo = isGone ? (stored?.photo ?? null) : visit.photo;
       replaced.push(stored);
-      checked.push({
-        ...visit,
-        photo,
-        ordinances: ordinancesAt({ id: visit.placeId, category }, visit.ordinances, stored),
-        createdAt: stored?.createdAt ?? now,
-        editedAt: now,
-      });
+      const saved = { ...visit, photo, ordinances: ordinancesAt({ id: visit.placeId, category }, visit.ordinances, stored) };
+      checked.push(stored ? editVisit(stored, saved, { id: newId(), at: now }) : startRecord(saved, now));
     }
     await storeVisits(sql, checked);
     return reevaluateFor(sql, [...replaced, ...checked]);
@@ -65,10 +70,15 @@ export const deleteVisit = (id: string) =>
     return visit && { visit, achievementIds };
   });
 
-export const undoDelete = ({ visit, achievementIds }: { visit: StoredVisit; achievementIds: string[] }) =>
-  commit("visits", async (sql) => {
-    await storeVisits(sql, [visit]);
+/** A file may have brought the visit back meanwhile. Then the two are merged, so that nothing written on either is lost. */
+export async function undoDelete({ visit, achievementIds }: { visit: StoredVisit; achievementIds: string[] }) {
+  const photos = await commit("visits", async (sql) => {
+    const back = await selectVisit(sql, visit.id);
+    await storeVisits(sql, [back ? mergeVisit(back, visit, { link: "copy", editId: newId() }).visit : visit]);
     // Re-evaluation would find the supported ones again, but not the kept.
     await relinkUnlocks(sql, achievementIds, visit.id);
     await reevaluate(sql);
+    return back ? [back.photo, visit.photo] : [];
   });
+  await discardPhotos(photos);
+}

@@ -6,5 +6,10 @@ const moment = z.iso.datetime().catch("");
 
 export const useBackupStore = savedStore(
   "backup",
-  z.object({ lastBackupAt: moment, reminderDismissedAt: moment, rescueCopyIsCurrent: z.boolean().catch(false) })
+  z.object({
+    lastBackupAt: moment,
+    reminderDismissedAt: moment,
+    changedAtDismissal: z.number().catch(0),
+    rescueCopyIsCurrent: z.boolean().catch(false),
+  })
 );

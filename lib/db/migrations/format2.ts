@@ -130,11 +130,3 @@ export const FORMAT_2 = [
     UPDATE visits SET category = new.category WHERE placeId = new.id;
   END`,
 ];
-
-/** Hide format 1's tables behind this format's columns, for rescuing a file that is too damaged to migrate. */
-export const FORMAT_1_VIEWS = `
-  PRAGMA temp_store = MEMORY;
-  CREATE TEMP VIEW visits AS SELECT *, '' AS title, 0 AS starred, 0 AS minutesServed, createdAt AS editedAt FROM main.visits;
-  CREATE TEMP VIEW goals AS SELECT *, marked AS isPrimary FROM main.goals;
-  CREATE TEMP VIEW achievements AS SELECT *, milestoneId AS id FROM main.achievements;
-  CREATE TEMP VIEW places AS SELECT *, '[]' AS formerNames, '[]' AS otherNames FROM main.places`;

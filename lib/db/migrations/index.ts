@@ -1,8 +1,9 @@
 import { UserFacingError } from "@/models/errors";
 import { inTransaction, type Sql } from "../sql";
 import { FORMAT_1 } from "./format1";
-import { FORMAT_1_VIEWS, FORMAT_2 } from "./format2";
+import { FORMAT_2 } from "./format2";
 import { FORMAT_3 } from "./format3";
+import { VIEWS_AS_CURRENT } from "./views";
 
 /** Entry n is the scripts that take the database from format n to n + 1. A released one never changes; add a file. */
 export const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3];
@@ -11,7 +12,8 @@ const formatOf = async (sql: Sql) => (await sql.all<{ user_version: number }>("P
 
 /** Without writing to the file. */
 export async function viewAsCurrent(sql: Sql) {
-  if ((await formatOf(sql)) === 1) await sql.exec(FORMAT_1_VIEWS);
+  const views = VIEWS_AS_CURRENT[await formatOf(sql)];
+  if (views) await sql.exec(`PRAGMA temp_store = MEMORY; ${views}`);
 }
 
 /** Foreign keys are off meanwhile: rebuilding a table would fire their `ON DELETE`, and a transaction cannot switch them. */

@@ -1,4 +1,3 @@
-import type { ChangedVisits } from "@/models/backup/reminder";
 import type { VisitDate } from "@/models/calendar";
 import type { YearCount } from "@/models/visits/visitList";
 import type { Sql } from "../sql";
@@ -29,9 +28,6 @@ const LAST_TEMPLE = `
   WHERE v.category = 'temple' ORDER BY v.date DESC, v.seq DESC LIMIT 1`;
 
 export const selectLastTemple = async (sql: Sql) => (await sql.all<{ name: string; date: VisitDate }>(LAST_TEMPLE))[0] ?? null;
-
-export const selectChangedSince = async (sql: Sql, moment: string) =>
-  (await sql.all("SELECT count(*) AS count, min(editedAt) AS earliest FROM visits WHERE editedAt > ?", moment))[0] as ChangedVisits;
 
 /** By place, the photo of the latest visit that has one. */
 async function selectPhotoPerPlace(sql: Sql) {

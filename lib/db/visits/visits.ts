@@ -5,7 +5,10 @@ import { buildSearchText } from "@/models/visits/visitSearch";
 import { memoize } from "@/utils/memoize";
 import type { Parameter, Sql } from "../sql";
 
-export type VisitRow = Omit<StoredVisit, "ordinances" | "starred"> & Ordinances & { starred: number };
+type JsonColumn = "edits" | "sourceIds";
+
+export type VisitRow = Omit<StoredVisit, "ordinances" | "starred" | JsonColumn> &
+  Ordinances & { starred: number } & Record<JsonColumn, string>;
 
 // As keys, so that a new field of a visit fails to compile until it is here.
 const COLUMNS = Object.keys({
@@ -13,6 +16,8 @@ const COLUMNS = Object.keys({
   id: true,
   createdAt: true,
   editedAt: true,
+  edits: true,
+  sourceIds: true,
   placeId: true,
   date: true,
   title: true,
@@ -28,6 +33,8 @@ export const SELECT_VISITS = `SELECT ${COLUMNS.join(", ")} FROM visits`;
 export const toVisit = ({ baptism, confirmation, initiatory, endowment, sealing, starred, ...rest }: VisitRow): StoredVisit => ({
   ...rest,
   starred: starred === 1,
+  edits: JSON.parse(rest.edits),
+  sourceIds: JSON.parse(rest.sourceIds),
   ordinances: { baptism, confirmation, initiatory, endowment, sealing },
 });
 
@@ -53,11 +60,9 @@ export const selectVisitsAt = async (sql: Sql, placeId: string) =>
 export const selectVisitsAfter = async (sql: Sql, seq: number) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE seq > ? ORDER BY seq LIMIT 500`, seq)).map(toVisit);
 
-/** What a merge compares, by each visit's id. */
-export async function selectVisitStamps(sql: Sql) {
-  type Row = Pick<VisitRow, "id" | "createdAt" | "editedAt" | "photo" | "starred">;
-  const rows = await sql.all<Row>("SELECT id, createdAt, editedAt, photo, starred FROM visits");
-  return new Map(rows.map((row) => [row.id, { ...row, starred: row.starred === 1 }]));
+export async function selectVisitsById(sql: Sql, ids: string[]) {
+  const rows = await sql.all<VisitRow>(`${SELECT_VISITS} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids));
+  return new Map(rows.map((row) => [row.id, toVisit(row)]));
 }
 
 export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM visits LIMIT 1")).length > 0;
@@ -67,6 +72,7 @@ export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
 
 function cellReaderOf(column: keyof VisitRow): (visit: VisitToStore) => Parameter {
   if (isOrdinanceType(column)) return ({ ordinances }) => ordinances[column];
+  if (column === "edits" || column === "sourceIds") return (visit) => JSON.stringify(visit[column]);
   return column === "starred" ? ({ starred }) => Number(starred) : (visit) => visit[column] ?? null;
 }
 

@@ -15,6 +15,12 @@ export async function readPhoto(name: string) {
 
 export const hasPhoto = async (name: string) => new File(folder(), name).exists;
 
+/** In bytes. A missing file has none. */
+export async function measurePhoto(name: string) {
+  const file = new File(folder(), name);
+  return file.exists ? file.size : 0;
+}
+
 export async function erasePhoto(name: string) {
   const file = new File(folder(), name);
   if (file.exists) file.delete();

@@ -12,6 +12,8 @@ export async function readPhoto(name: string) {
 
 export const hasPhoto = async (name: string) => (await get(name, photos)) !== undefined;
 
+export const measurePhoto = async (name: string) => (await get<Blob>(name, photos))?.size ?? 0;
+
 export async function erasePhoto(name: string) {
   await del(name, photos);
   URL.revokeObjectURL(addresses.get(name) ?? "");

@@ -1,24 +1,27 @@
 import { useQuery } from "@tanstack/react-query";
-import { selectLastImport } from "@/db/lastImport";
+import { selectLastMerge } from "@/db/merge/lastMerge";
 import type { Sql } from "@/db/sql";
-import { selectChangedSince } from "@/db/visits/counts";
+import { selectChangedSinceBackup } from "@/db/visits/backedUp";
 import { isBackupDue } from "@/models/backup/reminder";
 import type { Day } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
 import { useToday } from "../useToday";
 
-async function selectStatus(sql: Sql, lastBackupAt: string, dismissedAt: string, today: Day) {
-  const sinceBackup = await selectChangedSince(sql, lastBackupAt);
-  const sinceDismissal = dismissedAt > lastBackupAt ? await selectChangedSince(sql, dismissedAt) : sinceBackup;
-  return { lastBackupAt, changed: sinceBackup.count, due: isBackupDue(sinceBackup, sinceDismissal, dismissedAt, today) };
+async function selectStatus(sql: Sql, lastBackupAt: string, dismissal: { at: string; count: number }, today: Day) {
+  const changed = await selectChangedSinceBackup(sql);
+  const isCountSure = !lastBackupAt || changed.knowsBackup === 1 || changed.count === 0;
+  return { lastBackupAt, changed: changed.count, isCountSure, due: isBackupDue(changed, dismissal, today) };
 }
+
+export type BackupStatus = Awaited<ReturnType<typeof selectStatus>>;
 
 export function useBackupStatus() {
-  const { lastBackupAt, reminderDismissedAt } = useBackupStore();
-  return useQuery(sqlQueryOptions("summary/backup", selectStatus, lastBackupAt, reminderDismissedAt, useToday())).data;
+  const { lastBackupAt, reminderDismissedAt: at, changedAtDismissal: count } = useBackupStore();
+  return useQuery(sqlQueryOptions("summary/backup", selectStatus, lastBackupAt, { at, count }, useToday())).data;
 }
 
-export const dismissBackupReminder = () => void useBackupStore.save({ reminderDismissedAt: new Date().toISOString() }).catch(console.warn);
+export const dismissBackupReminder = (changedAtDismissal: number) =>
+  void useBackupStore.save({ reminderDismissedAt: new Date().toISOString(), changedAtDismissal }).catch(console.warn);
 
-export const useLastImport = () => useQuery(sqlQueryOptions("summary/lastImport", selectLastImport)).data;
+export const useLastMerge = () => useQuery(sqlQueryOptions("summary/lastMerge", selectLastMerge)).data;

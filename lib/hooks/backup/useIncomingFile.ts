@@ -4,7 +4,8 @@ import { forgetPickedFile, pickFile } from "@/device/files/userFiles";
 import { askToKeepStorage } from "@/device/page";
 import type { ImportPreview } from "@/import/importVisits";
 import { isZip } from "@/models/files";
-import type { ReportProgress } from "@/utils/progress";
+import type { MergeChoices } from "@/models/merge/planMerge";
+import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { useLongWrite } from "../mutations/useLongWrite";
 import { loadFileTools } from "./loadFileTools";
@@ -14,23 +15,23 @@ async function pickAndRead(_: void, report: ReportProgress) {
   const file = await pickFile();
   if (!file) return null;
   const { previewRestore, openImport } = await loadFileTools();
-  return (await isZip(file))
-    ? { name: file.name, backup: await previewRestore(file, report) }
-    : { name: file.name, previewWith: await openImport(file, report) };
+  if (await isZip(file)) return { name: file.name, backup: await previewRestore(file, report) };
+  const previewWith = await openImport(file, reportStage(report, 0, 0.6));
+  return { name: file.name, table: { previewWith, firstPreview: await previewWith({}, reportStage(report, 0.6, 1)) } };
 }
 
-export type Addition = { backup: RestorePreview } | { table: ImportPreview; choices: Record<string, string> };
+export type FilePreview = RestorePreview | ImportPreview;
 
 export interface AdditionResult {
   added: number;
-  updated?: number;
+  updated: number;
   rowsWithoutPhoto?: number[];
 }
 
-async function add(addition: Addition, report: ReportProgress): Promise<AdditionResult> {
+async function add({ preview, choices }: { preview: FilePreview; choices: MergeChoices }, report: ReportProgress): Promise<AdditionResult> {
   void runIgnoringErrors(askToKeepStorage);
   const { restore, importVisits } = await loadFileTools();
-  return "backup" in addition ? restore(addition.backup, report) : importVisits(addition.table, addition.choices, report);
+  return preview.kind === "restore" ? restore(preview, choices, report) : importVisits(preview, choices, report);
 }
 
 export function useIncomingFile() {

@@ -2,18 +2,21 @@
 import { z } from "zod";
 import { UserFacingError } from "../errors";
 import { GOAL_TYPES, goalTargetSchema, type Goal } from "../goals/goal";
+import { editsSchema, UNKNOWN_FIELDS } from "../merge/history";
 import { entrySchema } from "../places/catalogueSchema";
 import { ownPlaceSchema } from "../places/place";
 import { visitDateSchema, visitSchema } from "../visits/visit";
 
-export const SNAPSHOT_HEADER = { app: "temple-visit-tracker", version: 1 } as const;
+export const SNAPSHOT_HEADER = { app: "temple-visit-tracker", version: 2 } as const;
 
 const moment = z.iso.datetime();
 
-const snapshotSchema = z.object({
+export const snapshotSchema = z.object({
   savedAt: moment,
   /** In their order of entry. */
-  visits: z.array(visitSchema.extend({ createdAt: moment, editedAt: moment })),
+  visits: z.array(
+    visitSchema.extend({ createdAt: moment, editedAt: moment, edits: editsSchema.default({}), sourceIds: z.array(z.string()).default([]) })
+  ),
   goals: z.array(
     z.object({
       id: z.string(),
@@ -21,6 +24,7 @@ const snapshotSchema = z.object({
       type: z.enum(GOAL_TYPES),
       target: goalTargetSchema,
       isPrimary: z.boolean(),
+      announced: z.boolean().optional(),
     }) satisfies z.ZodType<Goal>
   ),
   achievements: z.array(
@@ -34,7 +38,11 @@ const snapshotSchema = z.object({
     })
   ),
   /** Those that the visits and achievements name. */
-  places: z.array(z.discriminatedUnion("own", [ownPlaceSchema, entrySchema.extend({ own: z.literal(false) })])),
+  places: z.array(
+    z.discriminatedUnion("own", [ownPlaceSchema.extend({ editedAt: moment.optional() }), entrySchema.extend({ own: z.literal(false) })])
+  ),
+  /** By the id that another file gives a place, the id of the one among these that it means. */
+  placeAliases: z.record(z.string(), z.string()).default({}),
 });
 
 export type Snapshot = z.infer<typeof snapshotSchema>;
@@ -47,8 +55,21 @@ export const placeIdsIn = ({ visits, achievements }: Pick<Snapshot, "visits" | "
 
 const damaged = (detail: string) => new UserFacingError(`The journal in this backup is damaged: ${detail}.`);
 
+/** Format 1 knew only when something was last edited, and marked an imported visit by giving it a UUID of version 5. */
+function migrateFormat1({ visits, places }: Snapshot) {
+  for (const visit of visits) {
+    if (visit.editedAt !== visit.createdAt) visit.edits = { [visit.editedAt]: [UNKNOWN_FIELDS] };
+    if (visit.id[14] === "5") visit.sourceIds = [visit.id];
+  }
+  for (const place of places) {
+    if (!place.own || !place.editedAt) continue;
+    place.edits = { [place.editedAt]: [UNKNOWN_FIELDS] };
+    delete place.editedAt;
+  }
+}
+
 export function parseSnapshot(json: string): Snapshot {
-  let input: Partial<typeof SNAPSHOT_HEADER> | null;
+  let input: { app?: unknown; version?: unknown } | null;
   try {
     input = JSON.parse(json);
   } catch {
@@ -64,31 +85,8 @@ export function parseSnapshot(json: string): Snapshot {
   const unlisted = placeIdsIn(snapshot);
   for (const { id } of snapshot.places) unlisted.delete(id);
   if (unlisted.size > 0) throw damaged("it names a place that it does not list");
+  if (input.version === 1) migrateFormat1(snapshot);
   return snapshot;
 }
 
 export const serializeSnapshot = (snapshot: Snapshot) => JSON.stringify({ ...SNAPSHOT_HEADER, ...snapshot });
-
-type Stamps = Pick<SnapshotVisit, "createdAt" | "editedAt">;
-
-/** Being entered is no edit: importing one file on two phones gives the same visit two times of entry. */
-export const getLastEdit = ({ createdAt, editedAt }: Stamps) => (editedAt === createdAt ? "" : editedAt);
-
-type Version = Stamps & Pick<SnapshotVisit, "photo" | "starred">;
-
-/** The later edit wins. In a tie, the one with a photo or star does, since not every import brings those. */
-function compareVersions(incoming: Version, stored: Version) {
-  const [theirs, ours] = [getLastEdit(incoming), getLastEdit(stored)];
-  if (theirs !== ours) return theirs > ours ? "newer" : "older";
-  return (incoming.photo && !stored.photo) || (incoming.starred && !stored.starred) ? "newer" : "same";
-}
-
-/** Sorts a snapshot's visits by what a merge does with them. */
-export function compareVisits(visits: SnapshotVisit[], stored: Map<string, Version>) {
-  const groups = { added: [], newer: [], older: [], same: [] } as Record<"added" | "newer" | "older" | "same", SnapshotVisit[]>;
-  for (const visit of visits) {
-    const here = stored.get(visit.id);
-    groups[here ? compareVersions(visit, here) : "added"].push(visit);
-  }
-  return groups;
-}

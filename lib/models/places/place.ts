@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Day } from "../calendar";
 import type { Point } from "../geo";
+import { editsSchema } from "../merge/history";
 
 export const CATEGORIES = ["temple", "historic", "visitors_center"] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -80,7 +81,8 @@ export interface CataloguePlace extends CatalogueEntry {
   retired: boolean;
 }
 
-const NAME_RULE = "A place’s name has 1 to 200 characters.";
+export const LONGEST_PLACE_NAME = 200;
+const NAME_RULE = `A place’s name has 1 to ${LONGEST_PLACE_NAME} characters.`;
 
 /** A place that the user named. It has no position, no feed touches it, and it is listed only while it has visits. */
 export const ownPlaceSchema = z.object({
@@ -90,10 +92,9 @@ export const ownPlaceSchema = z.object({
     .string()
     .overwrite((name) => name.replace(/[\s\0]+/g, " ").trim())
     .min(1, NAME_RULE)
-    .max(200, NAME_RULE),
+    .max(LONGEST_PLACE_NAME, NAME_RULE),
   category: z.enum(OWN_CATEGORIES),
-  /** When the user last named it. One that an import made has none. */
-  editedAt: z.iso.datetime().optional(),
+  edits: editsSchema.optional(),
 });
 
 export type OwnPlace = z.infer<typeof ownPlaceSchema>;

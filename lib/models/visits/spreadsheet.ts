@@ -4,7 +4,7 @@ import type { Snapshot } from "../backup/snapshot";
 import { CATEGORY_NAMES } from "../places/place";
 import { inJournalOrder, ORDINANCE_NAMES, ORDINANCE_TYPES, type Visit } from "./visit";
 
-/** In the "Place ID" column, marks a name that must not be matched to the catalogue. */
+/** In the "Place ID" column, stands before the id of a place of one's own, whose name must not be matched to the catalogue. */
 export const OWN_PLACE_MARK = "own";
 
 // Text that already starts with apostrophes before the sign gets one more, so that removing one gives back exactly what was written.
@@ -14,12 +14,12 @@ export const unguardCell = (cell: string) => cell.replace(/^'(?='*\s*[=+\-@])/, 
 
 type Column = [heading: string, cellOf: (visit: Visit, place: Snapshot["places"][number]) => string | number];
 
-const COLUMNS: Record<Exclude<keyof Visit, "id" | "photo">, Column[]> = {
+const COLUMNS: Record<Exclude<keyof Visit, "photo">, Column[]> = {
   date: [["Date", ({ date }) => date]],
   placeId: [
     ["Place", (_, { name }) => name],
     ["Category", (_, { category }) => CATEGORY_NAMES[category].one],
-    ["Place ID", (_, { own, id }) => (own ? OWN_PLACE_MARK : id)],
+    ["Place ID", (_, { own, id }) => (own ? `${OWN_PLACE_MARK}:${id}` : id)],
   ],
   title: [["Title", ({ title }) => title]],
   starred: [["Starred", ({ starred }) => (starred ? "yes" : "")]],
@@ -27,6 +27,7 @@ const COLUMNS: Record<Exclude<keyof Visit, "id" | "photo">, Column[]> = {
   // Two decimals are finer than a minute.
   minutesServed: [["Hours served", ({ minutesServed }) => Number((minutesServed / 60).toFixed(2))]],
   notes: [["Notes", ({ notes }) => notes]],
+  id: [["Visit ID", ({ id }) => id]],
 };
 
 /** Oldest first. The byte-order mark is what makes Excel read it as UTF-8. */

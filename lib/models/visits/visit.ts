@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { getFirstDay, getYear, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
+import type { Edits } from "../merge/history";
 import type { Place } from "../places/place";
 import { pluralize, formatCount } from "../wording";
 import { describeTimeServed } from "./timeServed";
@@ -62,12 +63,27 @@ export const visitSchema = z.object({
 
 export type Visit = z.infer<typeof visitSchema>;
 
-export interface StoredVisit extends Visit {
-  /** The order of entry, which orders the visits of one date. */
-  seq: number;
+/** A visit with its past, as it travels in backups. The two times decide nothing. */
+export interface VisitRecord extends Visit {
   createdAt: string;
   editedAt: string;
+  edits: Edits;
+  /** The ids that files give it: those of rows that it was imported from, and of visits that turned out to be this one. */
+  sourceIds: string[];
 }
+
+export interface StoredVisit extends VisitRecord {
+  /** The order of entry, which orders the visits of one date. */
+  seq: number;
+}
+
+export const startRecord = (visit: Visit, now: string): VisitRecord => ({
+  ...visit,
+  createdAt: now,
+  editedAt: now,
+  edits: {},
+  sourceIds: [],
+});
 
 type JournalPosition = { date: VisitDate; seq?: number | null };
 

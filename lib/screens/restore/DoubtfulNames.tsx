@@ -7,7 +7,8 @@ import { Card } from "@/components/ui/Card";
 import { ChoiceRow } from "@/components/ui/Choices";
 import { ShortList } from "@/components/ui/ShortList";
 import { usePlacesById } from "@/hooks/places/usePlaces";
-import type { ImportPreview, UnmatchedName } from "@/import/importVisits";
+import type { ImportPreview } from "@/import/importVisits";
+import type { UnmatchedName } from "@/import/toIncoming";
 import { pluralize } from "@/models/wording";
 
 interface NameProps extends Pick<ImportPreview, "suggestionsFor"> {
@@ -58,7 +59,7 @@ export function DoubtfulNames({ preview, choices, onChoose }: Props) {
         key={id}
         unmatched={unmatched}
         suggestionsFor={preview.suggestionsFor}
-        chosenId={choices[id] ?? id}
+        chosenId={choices[id] ?? unmatched.placeId}
         onChoose={(placeId) => onChoose(id, placeId)}
         onSearch={() => setSearchingFor(id)}
       />

@@ -2,23 +2,32 @@ import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { InlineError } from "@/components/ui/InlineError";
 import { ShortList } from "@/components/ui/ShortList";
-import type { openImport } from "@/import/importVisits";
-import type { DateOrder } from "@/import/readDate";
+import { useLongWrite } from "@/hooks/mutations/useLongWrite";
+import type { ImportPreview as Preview, PreviewImport, ReadingAnswers } from "@/import/importVisits";
 import { formatDate } from "@/models/calendar";
 import { pluralize, formatList } from "@/models/wording";
 import { DoubtfulNames } from "./DoubtfulNames";
-import { PreviewFrame, RestoreFrame, type PreviewProps } from "./PreviewFrame";
+import { PreviewFrame, type PreviewProps } from "./PreviewFrame";
+import { RestoreFrame } from "./RestoreFrame";
 
-export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previewWith: Awaited<ReturnType<typeof openImport>> }) {
-  const [answer, setAnswer] = useState<DateOrder>();
-  const [preview, setPreview] = useState(() => previewWith());
-  const [choices, setChoices] = useState<Record<string, string>>({});
-  const { question, rows, added, alreadyHere, gainingPhoto, skipped, ignoredColumns } = preview;
+interface Props extends PreviewProps {
+  previewWith: PreviewImport;
+  firstPreview: Preview;
+}
 
-  function answerWith(order?: DateOrder) {
-    setAnswer(order);
-    setPreview(previewWith(order));
+export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
+  const [preview, setPreview] = useState(firstPreview);
+  const [answers, setAnswers] = useState(firstPreview.answers);
+  const rereading = useLongWrite(previewWith, "The file could not be read with that answer.");
+  const { question, rows, skipped, rowsWithBadPhoto, ignoredColumns } = preview;
+
+  function answerWith(change: ReadingAnswers) {
+    const next = { ...answers, ...change };
+    setAnswers(next);
+    rereading.cancel();
+    rereading.mutate(next, { onSuccess: setPreview });
   }
 
   if (question) {
@@ -26,44 +35,45 @@ export function ImportPreview({ previewWith, ...frame }: PreviewProps & { previe
       <RestoreFrame>
         <Card title={`Which date is “${question.written.trim()}”?`}>
           <AppText tone="muted">This file does not show whether the day or the month comes first.</AppText>
-          <Button label={formatDate(question.dmy ?? "")} look="tinted" onPress={() => answerWith("dmy")} />
-          <Button label={formatDate(question.mdy ?? "")} look="tinted" onPress={() => answerWith("mdy")} />
+          <Button label={formatDate(question.dmy ?? "")} look="tinted" onPress={() => answerWith({ dateOrder: "dmy" })} />
+          <Button label={formatDate(question.mdy ?? "")} look="tinted" onPress={() => answerWith({ dateOrder: "mdy" })} />
         </Card>
       </RestoreFrame>
     );
   }
 
-  const dates = added.map(({ content }) => content.date).sort();
+  const dates = preview.comparison.visits.map(({ file }) => file.date).sort();
   const span = [...new Set([dates[0], dates.at(-1)])].flatMap((date) => (date ? formatDate(date) : [])).join(" to ");
-  const photosThatAre = (state: string) => added.filter(({ row }) => row.photo === state).length;
   return (
     <PreviewFrame
       {...frame}
       name={`${frame.name}\n${span}`.trim()}
       title={`A file of ${pluralize(rows, "visit")}`}
-      counts={{
-        "Visits to add": added.length,
-        "Already here": alreadyHere,
-        "Cannot be added": skipped.length,
-        "Photos to add": photosThatAre("readable") + gainingPhoto.length,
-        "Photos that cannot be read": photosThatAre("unreadable"),
-      }}
-      action={
-        added.length + gainingPhoto.length > 0
-          ? {
-              label: `Add ${added.length > 0 ? pluralize(added.length, "visit") : pluralize(gainingPhoto.length, "photo")}`,
-              addition: { table: preview, choices },
-            }
-          : null
-      }
+      preview={preview}
+      outdated={preview.answers !== answers}
+      moreCounts={[
+        { name: "Cannot be added", count: skipped.length },
+        { name: "Photos that cannot be read", count: rowsWithBadPhoto.length },
+      ]}
     >
-      {answer && <Button label={`${answer === "dmy" ? "Day" : "Month"} first. Change`} look="tinted" onPress={() => answerWith()} />}
+      <InlineError text={rereading.problem} />
+      {answers.dateOrder && (
+        <Button
+          label={`${answers.dateOrder === "dmy" ? "Day" : "Month"} first. Change`}
+          look="tinted"
+          onPress={() => answerWith({ dateOrder: undefined })}
+        />
+      )}
       {ignoredColumns.length > 0 && (
         <Card title="Columns left out">
           <AppText>{formatList(ignoredColumns)}</AppText>
         </Card>
       )}
-      <DoubtfulNames preview={preview} choices={choices} onChoose={(ownId, placeId) => setChoices({ ...choices, [ownId]: placeId })} />
+      <DoubtfulNames
+        preview={preview}
+        choices={answers.places ?? {}}
+        onChoose={(ownId, placeId) => answerWith({ places: { ...answers.places, [ownId]: placeId } })}
+      />
       {skipped.length > 0 && (
         <Card title="Rows that cannot be added">
           <AppText tone="muted">You can correct these rows and bring the file in again. The others are not added twice.</AppText>

@@ -11,9 +11,9 @@ import { useAnnounce } from "@/hooks/useAnnounce";
 import { pluralize, formatList } from "@/models/wording";
 import { BackupPreview } from "./BackupPreview";
 import { ImportPreview } from "./ImportPreview";
-import { RestoreFrame } from "./PreviewFrame";
+import { RestoreFrame } from "./RestoreFrame";
 
-function Done({ added, updated = 0, rowsWithoutPhoto = [] }: AdditionResult) {
+function Done({ added, updated, rowsWithoutPhoto = [] }: AdditionResult) {
   const title = added > 0 ? `${pluralize(added, "visit")} added` : "Your journal was updated";
   const lines = [
     updated > 0 && `${pluralize(updated, "visit")} updated.`,
@@ -26,7 +26,7 @@ function Done({ added, updated = 0, rowsWithoutPhoto = [] }: AdditionResult) {
       <EmptyState
         icon="checkmark-circle-outline"
         title={title}
-        message={lines.filter(Boolean).join(" ") || "Nothing that was here before was removed."}
+        message={[...lines, "If you change your mind, you can undo this in Settings."].filter(Boolean).join(" ")}
       >
         <Button label="See your visits" onPress={() => router.dismissTo("/visits")} />
       </EmptyState>
@@ -42,7 +42,7 @@ export function RestoreScreen() {
   const found = reading.data;
   const shared = { name: found?.name ?? "", adding, onPickAnother: () => reading.mutate() };
   if (found?.backup) return <BackupPreview {...shared} preview={found.backup} />;
-  if (found?.previewWith) return <ImportPreview {...shared} previewWith={found.previewWith} />;
+  if (found?.table) return <ImportPreview {...shared} {...found.table} />;
 
   return (
     <RestoreFrame
@@ -58,7 +58,7 @@ export function RestoreScreen() {
           A backup from this app, an export from Holy Places of the Lord, or a spreadsheet saved as CSV with a date and a place for each
           visit.
         </AppText>
-        <AppText tone="muted">You will see what the file holds before anything is added. Nothing here is ever deleted.</AppText>
+        <AppText tone="muted">You will see what the file would add or change before it does. It never deletes a visit.</AppText>
       </Card>
     </RestoreFrame>
   );

@@ -4,13 +4,22 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { WorkInProgress } from "@/components/ui/WorkInProgress";
-import { useBackupStatus } from "@/hooks/backup/useBackupStatus";
+import { useBackupStatus, type BackupStatus } from "@/hooks/backup/useBackupStatus";
 import { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { formatMoment } from "@/models/calendar";
 import { pluralize } from "@/models/wording";
 import { MadeFileNote } from "./MadeFileNote";
-import { UndoImportButton } from "./UndoImportButton";
+import { UndoMergeButton } from "./UndoMergeButton";
+
+function describeStatus({ lastBackupAt, changed, isCountSure }: BackupStatus) {
+  if (!lastBackupAt)
+    return "No backup yet. A backup is one file with your whole journal and its photos, which you keep wherever you choose.";
+  const moment = formatMoment(new Date(lastBackupAt));
+  return isCountSure
+    ? `Last backup: ${moment}. ${pluralize(changed, "visit")} added or changed since.`
+    : `Last backup: ${moment}. It may lack some of your visits.`;
+}
 
 export function BackupCard() {
   const status = useBackupStatus();
@@ -23,19 +32,13 @@ export function BackupCard() {
   return (
     <Card title="Backup">
       {making.isPending ? (
-        <WorkInProgress label={`Making the ${making.variables}`} work={making} />
+        <WorkInProgress label={making.variables.kind === "backup" ? "Making the backup" : "Making the spreadsheet"} work={making} />
       ) : (
         <Button label="Back up now" icon="archive-outline" onPress={() => start("backup")} />
       )}
       <MadeFileNote {...maker} />
       <InlineError text={maker.problem} />
-      {status && (
-        <AppText tone="muted">
-          {status.lastBackupAt
-            ? `Last backup: ${formatMoment(new Date(status.lastBackupAt))}. ${pluralize(status.changed, "visit")} added or changed since.`
-            : "No backup yet. A backup is one file with your whole journal and its photos, which you keep wherever you choose."}
-        </AppText>
-      )}
+      {status && <AppText tone="muted">{describeStatus(status)}</AppText>}
       <RestoreButton />
       <Button
         label="Export as a spreadsheet"
@@ -44,7 +47,7 @@ export function BackupCard() {
         disabled={making.isPending}
         onPress={() => start("spreadsheet")}
       />
-      <UndoImportButton />
+      <UndoMergeButton />
     </Card>
   );
 }

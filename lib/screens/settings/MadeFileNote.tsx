@@ -9,8 +9,8 @@ import { pluralize, formatList } from "@/models/wording";
 const MOST_DATES = 5;
 
 /** What became of the file that was just made, and on a phone, where it can go. */
-export function MadeFileNote({ making: { data: made }, saving, sharing }: ReturnType<typeof useMakeFile>) {
-  const heading = made && `Your ${made.kind} of ${pluralize(made.visits, "visit")} is ${saving.data ? "saved" : "ready to save"}.`;
+export function MadeFileNote({ making: { data: made }, saving, sharing, confirming, isSaved }: ReturnType<typeof useMakeFile>) {
+  const heading = made && `Your ${made.kind} of ${pluralize(made.visits.length, "visit")} is ${isSaved ? "saved" : "ready to save"}.`;
   useAnnounce(heading);
   if (!made) return null;
   const dates = made.withoutPhoto.map(({ date }) => formatDate(date));
@@ -23,21 +23,24 @@ export function MadeFileNote({ making: { data: made }, saving, sharing }: Return
       {dates.length > 0 && (
         <AppText kind="label">{`It lacks ${pluralize(dates.length, "photo")} that this device no longer has, from ${formatList(named)}.`}</AppText>
       )}
-      {sharing && (
+      {sharing?.isSuccess && !isSaved && made.kind === "backup" && (
+        <>
+          <AppText kind="strong">Was the file saved where you sent it?</AppText>
+          <Button label="Yes, it was saved" disabled={confirming.isPending} onPress={() => confirming.mutate(made)} />
+          <Button label="No, not yet" look="raised" onPress={sharing.reset} />
+        </>
+      )}
+      {sharing && (isSaved || !sharing.isSuccess || made.kind !== "backup") && (
         <>
           {!saving.data && (
             <Button
               label={saving.isPending ? "Saving…" : "Save to a folder"}
+              look={isSaved ? "raised" : "filled"}
               disabled={saving.isPending}
               onPress={() => saving.mutate(made)}
             />
           )}
           <Button label="Share" icon="share-outline" look="raised" onPress={() => sharing.mutate(made)} />
-          {sharing.isSuccess && !saving.data && made.kind === "backup" && (
-            <AppText kind="caption">
-              The app cannot tell whether a shared file arrived, so only one saved to a folder counts as your last backup.
-            </AppText>
-          )}
         </>
       )}
     </View>

@@ -1,0 +1,104 @@
+// Turns the visits read from a table into what a merge takes: each with its id and its place.
+import type { Snapshot } from "@/models/backup/snapshot";
+import type { IncomingJournal } from "@/models/merge/compareJournals";
+import { startFromSpreadsheet } from "@/models/merge/history";
+import { toPlaceVersion } from "@/models/merge/mergePlace";
+import { mergeVisit, toVisitValues, type IncomingVisit } from "@/models/merge/mergeVisit";
+import { indexVisits } from "@/models/merge/pairVisits";
+import type { OwnPlace, Place } from "@/models/places/place";
+import { startRecord, sumOfOrdinances, type VisitRecord } from "@/models/visits/visit";
+import type { ReportProgress } from "@/utils/progress";
+import { seemsTemple } from "./matchPlace";
+import type { ReadVisit } from "./readVisits";
+
+export type IdentifiedVisit = ReadVisit & { rowId: string };
+
+/** A name with no sure match. Unless the user chooses a place for it, it becomes `ownPlace`. */
+export interface UnmatchedName {
+  ownPlace: OwnPlace;
+  /** Its own id, or that of the place chosen now or in an earlier import. */
+  placeId: string;
+  doubtful: boolean;
+  visits: IdentifiedVisit[];
+}
+
+/** For an unmatched name, by the id of its `ownPlace`, the id of the place that it means. */
+export type PlaceAnswers = Record<string, string>;
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+/** Another table may have such a column too, with numbers that mean nothing here. */
+const readId = (cell: string | null | undefined) => UUID.exec(cell?.trim().toLowerCase() ?? "")?.[0];
+
+function gatherUnmatched(visits: IdentifiedVisit[], places: Place[], answers: PlaceAnswers) {
+  const names = new Map<string, UnmatchedName>();
+  const taken = new Set(places.map(({ id }) => id));
+
+  function startName({ name, category, own, ownId, writtenId }: ReadVisit["place"]): UnmatchedName {
+    const written = readId(writtenId);
+    const id = written && !taken.has(written) ? written : ownId;
+    taken.add(id);
+    const ownPlace: OwnPlace = { own: true, id, name, category: category ?? (seemsTemple(name, places) ? "temple" : "other") };
+    if (id === written) ownPlace.edits = startFromSpreadsheet(toPlaceVersion(ownPlace).values);
+    return { ownPlace, placeId: answers[id] ?? id, doubtful: !own, visits: [] };
+  }
+
+  for (const visit of visits.filter(({ place }) => !place.match)) {
+    const entry = names.get(visit.place.ownId) ?? startName(visit.place);
+    if (!visit.place.category && sumOfOrdinances(visit.content.ordinances) > 0) entry.ownPlace.category = "temple";
+    entry.visits.push(visit);
+    names.set(visit.place.ownId, entry);
+  }
+  return names;
+}
+
+/** Of the rows that carry one visit's id, the one that is that visit. The others were copied from it, and are new. */
+function findOriginal(rows: IncomingVisit[], stored: VisitRecord | undefined, known: Map<string, VisitRecord>) {
+  if (!stored) return rows.length === 1 ? rows[0] : undefined;
+  const countDifferences = (row: IncomingVisit) => mergeVisit(stored, row, { link: "exportedRow", editId: "" }).differences.length;
+  // One that was imported before as a visit of its own stays that.
+  const candidates = rows.filter((row) => (known.get(row.id) ?? stored) === stored || countDifferences(row) === 0);
+  return candidates.sort((one, other) => countDifferences(one) - countDifferences(other))[0];
+}
+
+export async function toIncoming(
+  visits: IdentifiedVisit[],
+  journal: Snapshot,
+  places: Place[],
+  answers: PlaceAnswers,
+  report: ReportProgress
+) {
+  const now = new Date().toISOString();
+  const known = indexVisits(journal.visits);
+  const names = gatherUnmatched(visits, places, { ...journal.placeAliases, ...answers });
+
+  const rows = new Map<IdentifiedVisit, IncomingVisit>();
+  const byWrittenId = new Map<string, IncomingVisit[]>();
+  for (const visit of visits) {
+    await report(rows.size / visits.length / 2);
+    const { row, place, content, rowId } = visit;
+    const placeId = place.match?.id ?? names.get(place.ownId)?.placeId ?? "";
+    const photo = row.photo === "readable" ? String(row.number) : null;
+    const incoming = { ...startRecord({ ...content, id: rowId, placeId, photo }, now), rowId, sourceIds: [rowId] };
+    rows.set(visit, incoming);
+    const id = readId(row.cells.id);
+    if (id && !byWrittenId.get(id)?.push(incoming)) byWrittenId.set(id, [incoming]);
+  }
+  for (const [id, copies] of byWrittenId) {
+    await report(0.5);
+    const original = findOriginal(copies, known.get(id), known);
+    if (original) Object.assign(original, { id, sourceIds: [], fromOwnSpreadsheet: true });
+    if (original && !known.has(id)) original.edits = startFromSpreadsheet(toVisitValues(original));
+  }
+
+  const unmatched = [...names.values()];
+  const incoming: IncomingJournal = {
+    visits: [...rows.values()],
+    places: unmatched.flatMap(({ ownPlace, placeId }) => (placeId === ownPlace.id ? ownPlace : [])),
+    placeAliases: Object.fromEntries(unmatched.map(({ ownPlace, placeId }) => [ownPlace.id, placeId])),
+    goals: [],
+    achievements: [],
+  };
+  // A name whose visits are all here already needs no answer.
+  return { incoming, unmatched: unmatched.filter((name) => name.visits.some((visit) => !known.has(rows.get(visit)?.id ?? ""))) };
+}

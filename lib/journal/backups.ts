@@ -1,0 +1,9 @@
+import { write } from "@/db/connection";
+import { storeBackedUp, type VisitVersion } from "@/db/visits/backedUp";
+import { useBackupStore } from "@/stores/backupStore";
+
+/** Notes that a file with these visits is safe outside the app. */
+export async function recordBackup({ savedAt, visits }: { savedAt: string; visits: VisitVersion[] }) {
+  await write((sql) => storeBackedUp(sql, visits));
+  await useBackupStore.save({ lastBackupAt: savedAt, changedAtDismissal: 0 });
+}

@@ -1,0 +1,30 @@
+import { formatDate } from "../calendar";
+import { CATEGORY_NAMES, type OwnCategory } from "../places/place";
+import { describeTimeServed } from "../visits/timeServed";
+import { byOrdinance, ORDINANCE_NAMES } from "../visits/visit";
+import type { Value } from "./history";
+import type { VisitField } from "./mergeVisit";
+
+export function getFieldName(field: string) {
+  const names: Record<string, string> = {
+    placeId: "Place",
+    date: "Date",
+    title: "Title",
+    starred: "Star",
+    ...byOrdinance((type) => ORDINANCE_NAMES[type].many),
+    minutesServed: "Hours served",
+    notes: "Notes",
+    photo: "Photo",
+    name: "Name",
+    category: "Kind of place",
+  } satisfies Record<VisitField | "name" | "category", string>;
+  return names[field] ?? field;
+}
+
+export function formatFieldValue(field: string, value: Value, namePlace: (placeId: string) => string) {
+  if (field === "placeId") return namePlace(String(value));
+  if (field === "date") return formatDate(String(value));
+  if (field === "starred") return value ? "Starred" : "Not starred";
+  if (field === "category") return CATEGORY_NAMES[value as OwnCategory].one;
+  return (field === "minutesServed" ? describeTimeServed(Number(value)) : String(value ?? "").trim()) || "Nothing";
+}
