@@ -9,7 +9,7 @@ const LAYERS = [
   ["lib/screens"],
   ["lib/components"],
   ["lib/hooks"],
-  ["lib/catalogue", "lib/reminders", "lib/widget"],
+  ["lib/backup", "lib/import", "lib/catalogue", "lib/reminders", "lib/widget"],
   ["lib/journal"],
   ["lib/stores", "lib/query"],
   ["lib/db"],
