@@ -1,6 +1,7 @@
-import { createContext, use, useState, type ReactNode } from "react";
+import { useScrollToTop } from "expo-router";
+import { createContext, use, useRef, useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardStickyView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/routes";
 import { IconButton } from "./Button";
@@ -62,9 +63,15 @@ export function ScreenFrame({ title, stacked, controls, toolbar, footer, childre
   );
 }
 
+interface PageProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
 /** Scrolls, and keeps a focused field above the keyboard. */
-export const FormScrollView = ({ children }: { children: ReactNode }) => (
+export const FormScrollView = ({ ref, children }: PageProps) => (
   <KeyboardAwareScrollView
+    ref={ref}
     testID="page"
     tabIndex={0}
     mode="layout"
@@ -76,8 +83,15 @@ export const FormScrollView = ({ children }: { children: ReactNode }) => (
 );
 
 /** A screen's scrolling column of cards. */
-export const Page = ({ children }: { children: ReactNode }) => (
-  <FormScrollView>
+export const Page = ({ ref, children }: PageProps) => (
+  <FormScrollView ref={ref}>
     <View className="w-full max-w-page gap-4 self-center p-4">{children}</View>
   </FormScrollView>
 );
+
+/** A page that a tap on its own tab returns to the top. */
+export function TabPage({ children }: { children: ReactNode }) {
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(page);
+  return <Page ref={page}>{children}</Page>;
+}

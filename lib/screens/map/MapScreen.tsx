@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { ActivePlaceFilter } from "@/components/places/ActivePlaceFilter";
 import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
-import { AppText } from "@/components/ui/AppText";
 import { BandButton, Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { buildSettings } from "@/config/build";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { placeRoute } from "@/hooks/routes";
@@ -15,7 +15,7 @@ import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { clusterPlaces, type Cluster } from "@/models/places/clusters";
 import { cameraOn } from "@/models/places/mapView";
 import type { Place } from "@/models/places/place";
-import { describeFilter, filterPlaces } from "@/models/places/placeList";
+import { filterPlaces } from "@/models/places/placeList";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useCameraStore, rememberCamera } from "@/stores/cameraStore";
 import { showToast } from "@/stores/toastStore";
@@ -86,25 +86,18 @@ export function MapScreen() {
   const [filtering, setFiltering] = useState(false);
   const places = listed ? filterPlaces(listed.places, filter, listed.visits).filter((place) => !place.own) : [];
   const clusters = listed && clusterPlaces(places, listed.visits);
-  const description = describeFilter(filter).join(" · ");
 
   return (
     <ScreenFrame
       title="Map"
       controls={available && <BandButton label="Filter" icon="funnel-outline" onPress={() => setFiltering(true)} />}
-      toolbar={
-        description !== "" && (
-          <AppText kind="label" tone="on-band">
-            {description}
-          </AppText>
-        )
-      }
+      toolbar={<ActivePlaceFilter />}
     >
       <PlaceFilterSheet open={filtering} onClose={() => setFiltering(false)} matches={places.length} />
       {available ? (
         clusters && <PlacesMap clusters={clusters} />
       ) : (
-        <Page>
+        <TabPage>
           <EmptyState
             icon="map-outline"
             title="The map is not available"
@@ -112,7 +105,7 @@ export function MapScreen() {
           >
             <Button label="Go to Places" onPress={() => router.navigate("/places")} />
           </EmptyState>
-        </Page>
+        </TabPage>
       )}
     </ScreenFrame>
   );

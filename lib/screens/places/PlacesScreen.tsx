@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { ActivePlaceFilter } from "@/components/places/ActivePlaceFilter";
 import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
 import { BandButton } from "@/components/ui/Button";
 import { Placeholder } from "@/components/ui/Placeholder";
@@ -31,7 +32,12 @@ export function PlacesScreen() {
           <BandButton label="Sort" icon="swap-vertical" onPress={() => setSheet("sort")} />
         </View>
       }
-      toolbar={<PlaceSearchField />}
+      toolbar={
+        <>
+          <PlaceSearchField />
+          <ActivePlaceFilter />
+        </>
+      }
     >
       {found ? (
         <PlaceList {...found} {...ordering} />

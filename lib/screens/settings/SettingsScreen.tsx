@@ -1,6 +1,6 @@
 import { Card } from "@/components/ui/Card";
 import { PillToggle, SwitchRow } from "@/components/ui/Choices";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { AppText } from "@/components/ui/AppText";
 import { changeSettings } from "@/hooks/mutations/changeSettings";
 import { CHURCH_SITE } from "@/models/places/links";
@@ -17,7 +17,7 @@ export function SettingsScreen() {
   const photosOn = useSettingsStore(({ placePhotos }) => placePhotos === "on");
   return (
     <ScreenFrame title="Settings">
-      <Page>
+      <TabPage>
         <BackupCard />
         <RemindersCard />
         <Card title="Units">
@@ -35,7 +35,7 @@ export function SettingsScreen() {
         </Card>
         <UpdatesCard />
         <AboutCard />
-      </Page>
+      </TabPage>
     </ScreenFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { Placeholder } from "@/components/ui/Placeholder";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { useChosenPeriod } from "@/hooks/useChosenPeriod";
 import { readPeriodsAhead, useJournalYears, useSummary } from "@/hooks/useSummary";
@@ -28,7 +28,7 @@ export function SummaryScreen() {
       title="Summary"
       controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setChosen} />}
     >
-      <Page>
+      <TabPage>
         {summary ? (
           <>
             <YearCard {...summary} />
@@ -45,7 +45,7 @@ export function SummaryScreen() {
         ) : (
           <Placeholder blocks={4} />
         )}
-      </Page>
+      </TabPage>
     </ScreenFrame>
   );
 }
