@@ -72,7 +72,14 @@ export async function launch(initialUrl = "/") {
       library.fireEvent(element, event, ...data);
       await settle();
     },
-    doubleTap: (element) => app.act(() => [1, 2].forEach(() => library.fireEvent.press(element))),
+    /** A finger's tap, after which no time passes. */
+    tapAt: (element, spot) => library.fireEvent.press(element, { nativeEvent: spot }),
+    /** A screen reader's press. VoiceOver touches a control that has no handler for it; TalkBack names no spot. */
+    activate(element) {
+      if (system.platform === "android") app.tapAt(element, {});
+      else if (element.props.onAccessibilityTap) library.fireEvent(element, "accessibilityTap");
+      else app.tapAt(element, { pageX: 100, pageY: 100 });
+    },
     press: (name, role = "button") => app.fire(library.screen.getByRole(role, { name }), "press"),
     type: (label, text) => app.fire(library.screen.getByLabelText(label), "changeText", text),
     tab: (name) => app.fire(library.screen.getByTestId(`tab-${name}`), "press"),

@@ -12,16 +12,25 @@ interface Spot {
   pageY: number;
 }
 
+/** The spot that is guarded. */
 export const useLastTapStore = create<{ spot: Spot | null }>(() => ({ spot: null }));
 
+let lastTap: Spot | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+/** After a repeatable control this is called only if it opened a sheet, which a second tap would close again. */
+export const guardLastTap = () => useLastTapStore.setState({ spot: lastTap });
+
 export function rememberTap({ pageX, pageY }: Partial<Spot> = {}) {
-  // A keyboard or screen reader presses at no spot.
+  // A keyboard or TalkBack presses at no spot.
   if (!pageX || !pageY) return;
-  useLastTapStore.setState({ spot: { pageX, pageY } });
+  lastTap = { pageX, pageY };
   clearTimeout(timer);
-  timer = setTimeout(() => useLastTapStore.setState({ spot: null }), DOUBLE_TAP_MS);
+  timer = setTimeout(() => {
+    lastTap = null;
+    useLastTapStore.setState({ spot: null });
+  }, DOUBLE_TAP_MS);
+  useLastTapStore.setState({ spot: null });
 }
 
 export function isSecondTap({ pageX = NaN, pageY = NaN }: Partial<Spot> = {}) {

@@ -1,9 +1,10 @@
 import { Pressable, View, type GestureResponderEvent, type PressableProps } from "react-native";
-import { DOUBLE_TAP_REACH, isSecondTap, rememberTap, useLastTapStore } from "@/stores/lastTapStore";
+import { DOUBLE_TAP_REACH, guardLastTap, isSecondTap, rememberTap, useLastTapStore } from "@/stores/lastTapStore";
 
 export interface TappableProps extends PressableProps {
   /** Every tap counts, as on a stepper. */
   repeatable?: boolean;
+  onPress?: () => void;
 }
 
 /** Anything that can be tapped. It dims while pressed. */
@@ -11,8 +12,9 @@ export function Tappable({ className = "", disabled, repeatable, onPress, ...res
   function press(event: GestureResponderEvent) {
     // The second tap can come before the shield is drawn.
     if (isSecondTap(event?.nativeEvent)) return;
-    if (!repeatable) rememberTap(event?.nativeEvent);
-    onPress?.(event);
+    rememberTap(event?.nativeEvent);
+    if (!repeatable) guardLastTap();
+    onPress?.();
   }
 
   return (
@@ -20,6 +22,8 @@ export function Tappable({ className = "", disabled, repeatable, onPress, ...res
       role="button"
       disabled={disabled}
       onPress={press}
+      // Without this, VoiceOver and Switch Control press by touching the control's middle, and a second press would pass for a double tap.
+      onAccessibilityTap={disabled ? undefined : () => onPress?.()}
       className={`active:opacity-60 ${disabled ? "opacity-40" : ""} ${className}`}
       {...rest}
     />
