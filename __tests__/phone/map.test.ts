@@ -43,6 +43,17 @@ test("a cluster on Google's map opens down to a pin, hollow once visited, with a
   expect(system.openedLinks).toEqual([maps[Platform.OS], `tel:${MANTI.phone}`]);
 });
 
+test("zooming and crossing the date line move no marker among the others, which would blank its badge", async () => {
+  const app = await openMap();
+  const { instance } = mapOf(app).props;
+  const lookAt = (longitude, zoom) =>
+    app.act(() => instance.setCamera({ center: { latitude: 30, longitude }, zoom, pitch: 0, heading: 0 }));
+  for (const zoom of [2, 3, 4, 5, 6, 5, 4]) await lookAt(MANTI.lon, zoom);
+  for (const longitude of [-170, 170, 0]) await lookAt(longitude, 3);
+  expect(pinsOf(app).length).toBeGreaterThan(10);
+  expect(instance.rebuiltMarkers).toEqual([]);
+});
+
 test("check 9: the camera is kept across tabs and restarts, and an event before the map is ready does not disturb it", async () => {
   const camera = { center: { latitude: 48.8, longitude: 2.1 }, zoom: 7.5, pitch: 0, heading: 0 };
   let app = await openMap();

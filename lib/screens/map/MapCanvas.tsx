@@ -80,6 +80,11 @@ function ClusterBadge({ cluster, onOpen }: { cluster: Cluster; onOpen: CanvasPro
   );
 }
 
+const getMarkerKey = (marker: Pin | Cluster) => ("clusterId" in marker ? `${marker.clusterId} ${marker.label}` : marker.id);
+
+/** On iOS a marker that changes places with another is rebuilt, and a badge that is no longer tracked then comes back blank. */
+const sortMarkers = (markers: (Pin | Cluster)[]) => [...markers].sort((a, b) => (getMarkerKey(a) < getMarkerKey(b) ? -1 : 1));
+
 export function MapCanvas({ ref, markers, here, initialCamera, onCameraChange, onOpen, onOpenCluster }: CanvasProps) {
   const map = useRef<MapView>(null);
   const ready = useRef(false);
@@ -111,11 +116,11 @@ export function MapCanvas({ ref, markers, here, initialCamera, onCameraChange, o
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      {markers.map((marker) =>
+      {sortMarkers(markers).map((marker) =>
         "clusterId" in marker ? (
-          <ClusterBadge key={`${marker.clusterId} ${marker.label}`} cluster={marker} onOpen={onOpenCluster} />
+          <ClusterBadge key={getMarkerKey(marker)} cluster={marker} onOpen={onOpenCluster} />
         ) : (
-          <PlacePin key={marker.id} {...marker} onOpen={onOpen} />
+          <PlacePin key={getMarkerKey(marker)} {...marker} onOpen={onOpen} />
         )
       )}
     </MapView>
