@@ -23,6 +23,7 @@ const freshSystem = () => ({
   pickerResult: null,
   pendingPick: null,
   pickedFile: null,
+  keyboardHeight: 0,
   shared: [],
   openedLinks: [],
   /** Lost when the process ends. */
@@ -32,6 +33,9 @@ const freshSystem = () => ({
 export const freshProcess = () => ({
   tasks: new Map(),
   deliveries: [],
+  presentedModals: 0,
+  awakeTags: new Set(),
+  linkListeners: new Set(),
   tapListeners: new Set(),
   actionListeners: new Set(),
   appStateListeners: new Set(),
