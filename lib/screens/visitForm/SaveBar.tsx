@@ -11,9 +11,9 @@ export function SaveBar({ form }: FormProps) {
   const [asking, setAsking] = useState(false);
   const [addAnother, setAddAnother] = useState(false);
   const status = picking.isPending ? "Preparing the photo…" : review.obstacle;
-  // An untouched form after a save is the end of the run, not one more visit.
+  // An untouched form after a save is usually the end of the run. "Save and add another" still records it as one more visit.
   const untouched = justSaved !== undefined && !changed;
-  const disabled = busy || untouched || !review.visits;
+  const disabled = busy || !review.visits;
 
   function ask(another: boolean) {
     setAddAnother(another);
