@@ -55,7 +55,7 @@ test("a place of one's own counts in its category, can be renamed, and can hand 
   await app.open("/achievement/visits-1");
   await app.tap("Open this place");
   await expect(app.button("Map")).toHaveCount(0);
-  await app.tap("Rename");
+  await app.tap("Edit name or kind");
   await app.fill({ Name: "On the hill" });
   await app.finishSheet(app.button("Save place"));
   await expect(app.heading("On the hill")).toBeVisible();

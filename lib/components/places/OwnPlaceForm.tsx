@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useSaveOwnPlace } from "@/hooks/mutations/places/useSaveOwnPlace";
+import { guessOwnCategory } from "@/models/places/ownPlaces";
 import { CATEGORY_NAMES, OWN_CATEGORIES, type OwnPlace } from "@/models/places/place";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -9,14 +10,15 @@ import { InlineError } from "../ui/InlineError";
 import { TextField } from "../ui/TextField";
 
 interface Props {
-  /** Without an id, the place is new. */
-  place: Pick<OwnPlace, "name" | "category"> & { id?: string };
+  /** With only a name, the place is new. Its category then follows the name until the user chooses one. */
+  place: Pick<OwnPlace, "name"> & Partial<OwnPlace>;
   onSaved: (id: string) => void;
 }
 
 export function OwnPlaceForm({ place, onSaved }: Props) {
   const [name, setName] = useState(place.name);
-  const [category, setCategory] = useState(place.category);
+  const [chosenCategory, setChosenCategory] = useState(place.category);
+  const category = chosenCategory ?? guessOwnCategory(name);
   const saving = useSaveOwnPlace();
   return (
     <View className="gap-3">
@@ -28,7 +30,7 @@ export function OwnPlaceForm({ place, onSaved }: Props) {
         options={OWN_CATEGORIES}
         nameOf={(option) => CATEGORY_NAMES[option].one}
         value={category}
-        onChange={setCategory}
+        onChange={setChosenCategory}
       />
       <AppText kind="caption" tone="muted">
         Visits to an “Other” place stay in your journal, and count toward no total, goal or achievement.

@@ -1,17 +1,17 @@
 import { useState } from "react";
-import { Keyboard, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Keyboard, ScrollView, View } from "react-native";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { useListedPlaces } from "@/hooks/places/usePlaces";
+import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
+import { useToday } from "@/hooks/useToday";
+import { isNewlyNamed } from "@/models/places/ownPlaces";
 import { buildPickerRows } from "@/models/places/pickerRows";
-import type { Place } from "@/models/places/place";
+import { isInCatalogue, type Place } from "@/models/places/place";
 import { pluralize } from "@/models/wording";
 import { Heading } from "../ui/AppText";
 import { Button, IconButton } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { LongList } from "../ui/LongList";
-import { Page } from "../ui/ScreenFrame";
 import { SearchField } from "../ui/SearchField";
 import { Sheet, type SheetControl } from "../ui/Sheet";
 import { OwnPlaceForm } from "./OwnPlaceForm";
@@ -26,7 +26,9 @@ interface Props {
 }
 
 function PlaceChoices({ onPick, several, visitedOnly }: Props) {
-  const listed = useListedPlaces();
+  const placesById = usePlacesById();
+  const visits = useVisitsPerPlace();
+  const today = useToday();
   const { here } = useLocationStatus();
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
@@ -40,17 +42,20 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
     if (first) onPick(first, ...rest);
   }
 
-  if (!listed) return null;
+  if (!placesById || !visits) return null;
   if (naming) {
     return (
-      <Page>
-        <OwnPlaceForm place={{ name: typed.trim(), category: "other" }} onSaved={pickWithTicked} />
-      </Page>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+        <OwnPlaceForm place={{ name: typed.trim() }} onSaved={pickWithTicked} />
+        <Button label="Back to the list" look="bare" onPress={() => setNaming(false)} />
+      </ScrollView>
     );
   }
 
-  const places = visitedOnly ? listed.places.filter(({ id }) => listed.visits.has(id)) : listed.places;
-  const { rows, near } = buildPickerRows(places, search, listed.visits, visitedOnly ? null : here);
+  const places = [...placesById.values()].filter(
+    (place) => visits.has(place.id) || (!visitedOnly && (isInCatalogue(place) || isNewlyNamed(place, today)))
+  );
+  const { rows, near } = buildPickerRows(places, search, visits, visitedOnly ? null : here);
   const ticking = ticked.length > 0;
 
   function renderPlace(place: Place) {
@@ -72,7 +77,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
         <View className="flex-1">
           <PlaceRow
             testID="place-choice"
-            ownPhoto={listed?.visits.get(place.id)?.photo}
+            ownPhoto={visits?.get(place.id)?.photo}
             place={place}
             from={near.has(place) ? here : null}
             onPress={ticking ? toggle : () => onPick(place.id)}
@@ -84,7 +89,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   }
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+    <>
       <View className="px-4 pb-3">
         <SearchField label="Search places" placeholder="Name, city or country" value={typed} onChange={setTyped} />
       </View>
@@ -114,7 +119,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
       {ticking && (
         <Button label={`Continue with ${pluralize(ticked.length, "place")}`} className="mx-4 my-3" onPress={() => pickWithTicked()} />
       )}
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ import { searchPlaces } from "./placeSearch";
 
 const MOST_RECENT = 5;
 
-/** A search's matches, or else the places near the user, the recently visited, and the rest. Among the rows, headings are text. */
+/** A search's matches, or else the places just added, those near the user, the recently visited, and the rest. Among the rows, headings are text. */
 export function buildPickerRows(places: Place[], typed: string, visits: VisitsPerPlace, here: Point | null) {
   const near = new Set<Place>(here ? placesNear(places, here) : []);
   if (typed.trim() !== "") return { near, rows: searchPlaces(places, typed) };
@@ -16,8 +16,9 @@ export function buildPickerRows(places: Place[], typed: string, visits: VisitsPe
     .filter((place) => visits.has(place.id) && !near.has(place))
     .sort((a, b) => lastVisitTo(b) - lastVisitTo(a))
     .slice(0, MOST_RECENT);
-  const others = places.filter((place) => !near.has(place) && !recent.includes(place));
-  const sections = Object.entries({ "Near you": [...near], "Recently visited": recent, "Other places": others });
+  const added = places.filter((place) => place.own && !visits.has(place.id));
+  const others = places.filter((place) => !near.has(place) && !recent.includes(place) && !added.includes(place));
+  const sections = Object.entries({ "Just added": added, "Near you": [...near], "Recently visited": recent, "Other places": others });
   return {
     near,
     rows: others.length === places.length ? places : sections.flatMap(([heading, some]) => (some.length > 0 ? [heading, ...some] : [])),

@@ -3,12 +3,15 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
 import { Card } from "@/components/ui/Card";
+import { EditOwnPlaceButton } from "@/components/places/EditOwnPlaceButton";
 import { PlacePicture } from "@/components/places/PlacePicture";
 import { AppText } from "@/components/ui/AppText";
 import { newId } from "@/device/ids";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useLargeText } from "@/hooks/useAppearance";
+import { useToday } from "@/hooks/useToday";
 import { templeBeside } from "@/models/places/nearby";
+import { isNewlyNamed } from "@/models/places/ownPlaces";
 import { formatList } from "@/models/wording";
 import { PlacePicker } from "@/components/places/PlacePicker";
 import type { FormProps } from "./useVisitForm";
@@ -16,6 +19,7 @@ import type { FormProps } from "./useVisitForm";
 export function PlaceCard({ form: { draft, stored, place, change } }: FormProps) {
   const [picking, setPicking] = useState(!place);
   const largeText = useLargeText();
+  const today = useToday();
   const places = usePlacesById();
   const others = draft.alsoAt.flatMap(({ placeId }) => places?.get(placeId) ?? []);
   const temple = !stored && others.length === 0 && place && places && templeBeside(place, [...places.values()]);
@@ -36,6 +40,7 @@ export function PlaceCard({ form: { draft, stored, place, change } }: FormProps)
       ) : (
         <Button label="Choose a place" icon="search" look="tinted" onPress={() => setPicking(true)} />
       )}
+      {place?.own && isNewlyNamed(place, today) && <EditOwnPlaceButton place={place} />}
       {temple && <Button label={`At the ${temple.name} instead`} look="tinted" onPress={() => pick(temple.id)} />}
       {others.length > 0 && (
         <AppText tone="muted">{`Also a visit each to ${formatList(others.map(({ name }) => name))}. Notes and the rest go with the place above.`}</AppText>
