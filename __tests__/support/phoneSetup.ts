@@ -7,7 +7,11 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => false,
 }));
 jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default);
-jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
+jest.mock("react-native-keyboard-controller", () => ({
+  ...jest.requireActual("react-native-keyboard-controller/jest"),
+  KeyboardAvoidingView: jest.requireActual("./phoneViews").KeyboardAvoidingView,
+}));
+jest.mock("react-native/Libraries/Modal/Modal", () => ({ __esModule: true, default: jest.requireActual("./phoneViews").Modal }));
 // react-native-modal uses InteractionManager, of which React Native would warn in every test.
 jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
   __esModule: true,

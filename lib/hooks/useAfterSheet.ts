@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-/** Closes a sheet and acts once it is gone. iOS shows one sheet at a time, and can freeze when a screen is removed under one. */
+/** Closes a sheet and acts once it is gone. iOS can freeze when a screen is removed under a sheet. */
 export function useAfterSheet(onClose: () => void) {
   const pending = useRef<() => void>(undefined);
 

@@ -1,24 +1,26 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SLIDE_MS, trackSheet } from "@/stores/sheetStore";
+import { SheetDepth, useSheetTurn, type SheetControl } from "@/hooks/useSheetTurn";
 import { IconButton } from "./Button";
 import { Heading } from "./AppText";
 import { FormScrollView } from "./ScreenFrame";
 import { DoubleTapShield, Tappable } from "./Tappable";
 
-export interface SheetControl {
-  open: boolean;
-  onClose: () => void;
-  /** Called once the sheet has left the screen. */
-  onGone?: () => void;
-}
+export type { SheetControl };
+
+const SLIDE_MS = 220;
+const TOP_MARGIN = 12;
+
+/** On iOS, `onModalHide` comes before UIKit has dismissed the modal. */
+const GONE_EVENT = Platform.OS === "ios" ? "onDismiss" : "onModalHide";
 
 interface Props extends SheetControl {
   title: string;
-  /** Fills the screen's height and leaves scrolling to its content. */
+  /** Fills the screen down to the keyboard, and leaves scrolling to its content. */
   tall?: boolean;
   scrollsItself?: boolean;
   /** Stays whole, however long the content. */
@@ -26,24 +28,18 @@ interface Props extends SheetControl {
   children: ReactNode;
 }
 
-/** Counts a modal among the open sheets, for which messages and links wait. */
-export function useTrackedSheet({ open, onClose }: SheetControl) {
-  const close = useEffectEvent(onClose);
-  useEffect(() => (open ? trackSheet(() => close()) : undefined), [open]);
-}
-
 export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   // react-native-modal reads 0 as "use the default".
   const timing = useReducedMotion() ? 1 : SLIDE_MS;
-  useTrackedSheet({ open, onClose });
+  const { visible, depth, reportGone } = useSheetTurn({ open, onClose, onGone });
 
   return (
     <Modal
-      isVisible={open}
+      isVisible={visible}
       aria-label={title}
       onBackButtonPress={onClose}
-      onModalHide={onGone}
+      {...{ [GONE_EVENT]: reportGone }}
       animationInTiming={timing}
       animationOutTiming={timing}
       backdropTransitionInTiming={timing}
@@ -54,7 +50,7 @@ export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, foote
       customBackdrop={<Tappable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={onClose} />}
       style={{ margin: 0 }}
     >
-      <View style={{ flex: 1, justifyContent: "flex-end", paddingTop: top + 12, pointerEvents: "box-none" }}>
+      <View style={{ flex: 1, justifyContent: "flex-end", paddingTop: top + TOP_MARGIN, pointerEvents: "box-none" }}>
         <View
           onAccessibilityEscape={onClose}
           className={`w-full max-w-page shrink self-center rounded-t-[24px] bg-card ${tall ? "flex-1" : ""}`}
@@ -66,14 +62,21 @@ export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, foote
             </Heading>
             <IconButton label="Close" icon="close" look="bare" onPress={onClose} />
           </View>
-          {tall || scrollsItself ? (
-            children
-          ) : (
-            <FormScrollView>
-              <View className="gap-3 px-4 pb-5">{children}</View>
-            </FormScrollView>
-          )}
-          {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+          <SheetDepth value={depth + 1}>
+            {tall ? (
+              // `automaticOffset` would measure the sheet before it has slid in.
+              <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top + TOP_MARGIN} style={{ flex: 1 }}>
+                {children}
+              </KeyboardAvoidingView>
+            ) : scrollsItself ? (
+              children
+            ) : (
+              <FormScrollView>
+                <View className="gap-3 px-4 pb-5">{children}</View>
+              </FormScrollView>
+            )}
+            {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+          </SheetDepth>
         </View>
       </View>
       <DoubleTapShield />

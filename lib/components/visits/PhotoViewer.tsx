@@ -4,8 +4,8 @@ import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from "react-native-zoom-toolkit";
+import { useSheetTurn } from "@/hooks/useSheetTurn";
 import { IconButton } from "../ui/Button";
-import { useTrackedSheet } from "../ui/Sheet";
 import { DoubleTapShield } from "../ui/Tappable";
 
 const LARGEST_ZOOM = 8;
@@ -16,10 +16,10 @@ export function PhotoViewer({ uri, shape, onClose }: { uri: string; shape: numbe
   const { top } = useSafeAreaInsets();
   const zoom = useRef<ResumableZoomRefType>(null);
   const zoomBy = (factor: number) => zoom.current?.zoom(zoom.current.getState().scale * factor);
-  useTrackedSheet({ open: true, onClose });
+  const { visible } = useSheetTurn({ open: true, onClose });
 
   return (
-    <Modal aria-label="Photo" statusBarTranslucent onRequestClose={onClose}>
+    <Modal visible={visible} aria-label="Photo" statusBarTranslucent onRequestClose={onClose}>
       {/* On Android, a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: "black", overflow: "hidden" }}>
         <ResumableZoom ref={zoom} maxScale={LARGEST_ZOOM} extendGestures>
