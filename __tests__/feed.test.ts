@@ -122,7 +122,6 @@ test("a temple's milestones are stored, and a moved date counts as a change", as
 
 test.each([
   ["A web page came instead", "\n<!DOCTYPE html><title>Hotel Wi-Fi</title>"],
-  ["cut off or is not valid JSON", feedOf([entry("t1")]).slice(0, -9)],
   ["not UTF-8", Buffer.from(withFault({ city: "São Paulo" }), "latin1")],
   ['must be an object with "version" and "places"', "[]"],
   ["has no places", feedOf([])],
@@ -136,6 +135,11 @@ test.each([
 ])("an unusable reply changes nothing and says: %s", async (cause, body) => {
   serve(body);
   expect(await expectUnchangedBy(check)).toEqual({ succeeded: false, message: expect.stringContaining(cause) });
+});
+
+test.each([0, 1, 30, -9, -1])("a feed that is cut off at %p says so, without the parser's words", async (end) => {
+  serve(feedOf([entry("t1")]).slice(0, end));
+  expect((await expectUnchangedBy(check)).message).toBe("Places were not updated. The catalogue is cut off or damaged.");
 });
 
 test("more than 10 MB is refused, whether declared or only found on unpacking", async () => {

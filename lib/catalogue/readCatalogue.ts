@@ -18,7 +18,7 @@ function parseJson(bytes: Uint8Array): unknown {
   } catch (error) {
     if (text.trimStart().startsWith("<"))
       throw new UserFacingError("A web page came instead of the catalogue. This network may want you to sign in.");
-    throw new UserFacingError(`The catalogue is cut off or is not valid JSON (${(error as Error).message}).`);
+    throw new UserFacingError("The catalogue is cut off or damaged.", { cause: error });
   }
 }
 
