@@ -58,3 +58,19 @@ test("distances follow the user, on returning to Places and while it stays open"
   await settle(72_000);
   expect(topRow(app)).toHaveTextContent(/^Manti Utah Temple/);
 });
+
+test("a failed fix keeps the order, and says that its distances are from the last position", async () => {
+  await travelTo(HOME);
+  const app = await launch("/places");
+  await chooseNearest(app);
+  system.fixMs = 60_000;
+  await settle(72_000);
+  expect(topRow(app)).toHaveTextContent(/^Manti Utah Temple/);
+  expect(app.shows(/from where you last were/)).toBe(true);
+
+  system.fixMs = 0;
+  await travelTo(LOGAN);
+  await settle(72_000);
+  expect(topRow(app)).toHaveTextContent(/^Logan Utah Temple/);
+  expect(app.shows(/from where you last were/)).toBe(false);
+});

@@ -20,13 +20,19 @@ export const usePlaceSearchStore = create(() => ({
   resets: 0,
 }));
 
-/** An order that the resulting filter does not offer falls back to Alphabetical. */
+const returnToTop = () => usePlaceSearchStore.setState(({ resets }) => ({ resets: resets + 1 }));
+
+/** An order that the resulting filter does not offer falls back to Alphabetical. Choosing one, even the same again, returns to the top. */
 export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder }>) {
   const next = { ...usePlaceListStore.getState(), ...change };
   usePlaceListStore.save({ ...next, order: ordersFor(next).includes(next.order) ? next.order : "alphabetical" }).catch(console.warn);
+  if (change.order) returnToTop();
 }
 
+export const clearPlaceFilter = () => arrangePlaces({ categories: [], statuses: [], visited: "all" });
+
 export function showAllPlaces() {
-  usePlaceSearchStore.setState(({ resets }) => ({ typed: "", resets: resets + 1 }));
-  arrangePlaces({ categories: [], statuses: [], visited: "all" });
+  usePlaceSearchStore.setState({ typed: "" });
+  returnToTop();
+  clearPlaceFilter();
 }

@@ -1,6 +1,5 @@
 import { useShallow } from "zustand/react/shallow";
-import { filterPlaces } from "@/models/places/placeList";
-import { searchPlaces } from "@/models/places/placeSearch";
+import { searchAndFilter } from "@/models/places/placeList";
 import { usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
 import { useDebouncedSearch } from "../useDebouncedSearch";
 import { useListedPlaces } from "./usePlaces";
@@ -10,7 +9,7 @@ export function useFoundPlaces() {
   const listed = useListedPlaces();
   const filter = usePlaceListStore(useShallow(({ categories, statuses, visited }) => ({ categories, statuses, visited })));
   const search = useDebouncedSearch(usePlaceSearchStore(({ typed }) => typed));
-  return listed && { listed, filter, search, places: searchPlaces(filterPlaces(listed.places, filter, listed.visits), search) };
+  return listed && { listed, filter, search, ...searchAndFilter(listed.places, search, filter, listed.visits) };
 }
 
 export type FoundPlaces = NonNullable<ReturnType<typeof useFoundPlaces>>;

@@ -1,15 +1,24 @@
 import { queryOptions, useMutation, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { findLocationStatus } from "@/device/location";
-import type { LocationStatus } from "@/models/geo";
+import type { LocationStatus, Point } from "@/models/geo";
 import { appQueryClient } from "@/query/client";
 
 const REFRESH_MS = 60_000;
 
-const find = (ask: boolean) => findLocationStatus(ask).catch((): LocationStatus => ({ state: "no-fix" }));
+const LOCATION_KEY = ["location"];
+
+/** `lastPoint` outlives a failed fix, but not a withdrawn permission. */
+type FoundLocation = LocationStatus & { lastPoint?: Point };
+
+async function find(ask: boolean): Promise<FoundLocation> {
+  const status = await findLocationStatus(ask).catch((): LocationStatus => ({ state: "no-fix" }));
+  if (status.state === "known") return { ...status, lastPoint: status.point };
+  return status.state === "no-fix" ? { ...status, lastPoint: appQueryClient.getQueryData<FoundLocation>(LOCATION_KEY)?.lastPoint } : status;
+}
 
 const locationQuery = queryOptions({
-  queryKey: ["location"],
+  queryKey: LOCATION_KEY,
   queryFn: () => find(false),
   staleTime: 0,
   refetchOnWindowFocus: true,
@@ -33,6 +42,7 @@ export function useLocationStatus() {
     // The last position serves while a fresh one is on its way.
     state: !data || (isPending && !here) ? ("searching" as const) : data.state,
     here,
+    lastPoint: data?.lastPoint ?? null,
     ask: () => mutateAsync(),
   };
 }

@@ -1,7 +1,9 @@
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
 import { CATEGORY_NAMES, isInCatalogue, STATUS_NAMES, getShownStatus, type Category, type Place, type ShownStatus } from "./place";
+import { findPlaces } from "./placeSearch";
 import { toSortKey } from "../search";
+import { formatCount } from "../wording";
 
 type KeyedPlace = Place & { nameKey: string; countryKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
@@ -28,6 +30,8 @@ export const NEAREST_HINTS = {
   searching: "Finding your location…",
   "no-fix": "Your location could not be found. Check that location is turned on, then choose Nearest again.",
 };
+
+export const LAST_POSITION_HINT = "Your location could not be found just now. Distances are from where you last were.";
 
 export interface PlaceFilter {
   /** None chosen means all. */
@@ -65,9 +69,24 @@ export const filterPlaces = (places: KeyedPlace[], { categories, statuses, visit
   places.filter(
     (place) =>
       allows(categories, place.category) &&
-      allows(statuses, place.own ? "" : getShownStatus(place)) &&
+      allows(statuses, isInCatalogue(place) ? getShownStatus(place) : "") &&
       (visited === "all" || visits.has(place.id) === (visited === "visited"))
   );
+
+/**
+ * Searches every place and then filters, so that a filter never changes what the words mean.
+ * `hidden` is what the user was looking for, when the filter leaves none of it.
+ */
+export function searchAndFilter(listed: KeyedPlace[], typed: string, filter: PlaceFilter, visits: VisitsPerPlace) {
+  const { found, named } = findPlaces(listed, typed);
+  const places = filterPlaces(found, filter, visits);
+  const sought = named.length > 0 ? named : found;
+  const isHidden = typed.trim() !== "" && filterPlaces(sought, filter, visits).length === 0;
+  return { places, named: filterPlaces(named, filter, visits), hidden: isHidden ? sought : [] };
+}
+
+export const describeHidden = ([first, ...others]: Place[]) =>
+  others.length === 0 ? `The filter hides ${first?.name}.` : `The filter hides ${formatCount(others.length + 1)} places that match.`;
 
 export const describeFilter = ({ categories, statuses, visited }: PlaceFilter) => [
   ...categories.map((category) => CATEGORY_NAMES[category].many),
@@ -99,6 +118,13 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
       ...places.filter(({ own }) => own),
     ];
   return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
+}
+
+/** Whatever the order. By Country they bring their countries along, so that no heading appears twice. */
+export function putNamedFirst(sorted: KeyedPlace[], named: KeyedPlace[], order: PlaceOrder) {
+  const leads = (place: KeyedPlace) =>
+    named.some((other) => (order === "country" ? other.countryKey === place.countryKey : other === place));
+  return named.length > 0 ? [...sorted.filter(leads), ...sorted.filter((place) => !leads(place))] : sorted;
 }
 
 /** A heading for each country's first place. It counts among `counted`, so that listing only the visited does not read "5 of 5". */

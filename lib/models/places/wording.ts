@@ -42,10 +42,6 @@ export function getDrawingSubject(place: Place) {
 
 /** "Temple · Operating". A historical site is not also called historical. */
 export function describeKind(place: Place) {
-  const status = place.own
-    ? "Your own place"
-    : place.status === place.category && !place.closed
-      ? null
-      : STATUS_NAMES[getShownStatus(place)];
+  const status = place.own ? "Your own place" : (formatCondition(place) ?? (place.status !== place.category && STATUS_NAMES[place.status]));
   return [CATEGORY_NAMES[place.category].one, status].filter(Boolean).join(" · ");
 }

@@ -1,37 +1,59 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CatalogueRow } from "@/components/places/CatalogueRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import type { FoundPlaces } from "@/hooks/places/useFoundPlaces";
 import type { PlaceOrdering } from "@/hooks/places/usePlaceOrder";
+import { useAnnounce } from "@/hooks/useAnnounce";
 import { useLargeText } from "@/hooks/useAppearance";
-import { buildCountryHeadings, describeFilter, filterPlaces, NEAREST_HINTS, ORDER_NAMES, sortPlaces } from "@/models/places/placeList";
+import {
+  buildCountryHeadings,
+  describeFilter,
+  describeHidden,
+  filterPlaces,
+  ORDER_NAMES,
+  putNamedFirst,
+  sortPlaces,
+} from "@/models/places/placeList";
 import { pluralize } from "@/models/wording";
-import { showAllPlaces, usePlaceSearchStore } from "@/stores/placeListStore";
+import { clearPlaceFilter, showAllPlaces, usePlaceSearchStore } from "@/stores/placeListStore";
 import { PhotoOffer } from "./PhotoOffer";
 
-const Header = ({ offersPhotos, text }: { offersPhotos: boolean; text: string }) => (
+const Header = ({ offersPhotos, text, children }: { offersPhotos: boolean; text: string; children: ReactNode }) => (
   <View className="gap-2 px-4 pb-1 pt-3">
     {offersPhotos && <PhotoOffer />}
     <AppText testID="place-count" kind="caption" tone="muted" aria-live="polite" className="px-1">
       {text}
     </AppText>
+    {children}
   </View>
 );
 
-export function PlaceList({ listed, filter, search, places, order, lacksPosition, location }: FoundPlaces & PlaceOrdering) {
+function HiddenMatch({ hidden }: Pick<FoundPlaces, "hidden">) {
+  const text = describeHidden(hidden);
+  useAnnounce(text);
+  return (
+    <Card>
+      <AppText aria-live="polite">{text}</AppText>
+      <Button label="Search without the filter" look="tinted" onPress={clearPlaceFilter} />
+    </Card>
+  );
+}
+
+export function PlaceList({ listed, filter, search, places, named, hidden, order, hint, location }: FoundPlaces & PlaceOrdering) {
   const resets = usePlaceSearchStore((state) => state.resets);
-  const { here } = location;
+  const here = order === "nearest" ? location.lastPoint : location.here;
   const largeText = useLargeText();
   const searching = search.trim() !== "";
   const description = [...describeFilter(filter), order === "alphabetical" && searching ? "Best match first" : ORDER_NAMES[order]].join(
     " · "
   );
-  const hint = lacksPosition ? `\n${NEAREST_HINTS[location.state]}` : "";
-  const sorted = sortPlaces(places, order, here);
+  const sorted = putNamedFirst(sortPlaces(places, order, here), named, order);
   const headings =
     order === "country"
       ? buildCountryHeadings(sorted, filterPlaces(listed.places, { ...filter, visited: "all" }, listed.visits), listed.visits)
@@ -59,12 +81,19 @@ export function PlaceList({ listed, filter, search, places, order, lacksPosition
       }}
       contentContainerStyle={{ paddingBottom: 12 }}
       ListHeaderComponent={
-        <Header offersPhotos={!searching && !largeText} text={`${pluralize(places.length, "place")} · ${description}${hint}`} />
+        <Header
+          offersPhotos={!searching && !largeText}
+          text={`${pluralize(places.length, "place")} · ${description}${hint ? `\n${hint}` : ""}`}
+        >
+          {hidden.length > 0 && <HiddenMatch hidden={hidden} />}
+        </Header>
       }
       ListEmptyComponent={
-        <EmptyState icon="search" title="No places match" message="Try fewer words, or clear the search and filter.">
-          <Button label="Clear search and filter" onPress={showAllPlaces} />
-        </EmptyState>
+        hidden.length > 0 ? null : (
+          <EmptyState icon="search" title="No places match" message="Try fewer words, or clear the search and filter.">
+            <Button label="Clear search and filter" onPress={showAllPlaces} />
+          </EmptyState>
+        )
       }
     />
   );
