@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/routes";
 import { IconButton } from "./Button";
 import { Heading } from "./AppText";
+import { Dock } from "./Dock";
 
 interface Props {
   title: string;
@@ -44,7 +45,10 @@ export function ScreenFrame({ title, stacked, controls, toolbar, footer, childre
         </View>
       </View>
       <View className="flex-1 bg-ground" style={{ paddingLeft: left, paddingRight: right, paddingBottom: stacked && !footer ? bottom : 0 }}>
-        <FooterHeight value={footerHeight}>{children}</FooterHeight>
+        <View className="flex-1">
+          <FooterHeight value={footerHeight}>{children}</FooterHeight>
+        </View>
+        <Dock />
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
