@@ -31,14 +31,13 @@ function Screens() {
   if (trouble) return <RescueScreen trouble={trouble} />;
   if (error) return <UnopenedScreen error={error} onRetry={retry} />;
   return (
-    <>
+    <MessageHost>
       <Stack
         screenOptions={{ headerShown: false, contentStyle, animation, presentation }}
         screenLayout={sceneLayout}
         unstable_screenErrorBoundary={CrashScreen}
       />
-      <MessageHost />
-    </>
+    </MessageHost>
   );
 }
 

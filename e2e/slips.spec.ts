@@ -75,11 +75,16 @@ test("a half-written visit outlives the app with its photo, until it is saved or
   await expect(app.offer).toHaveCount(0);
 });
 
-test("opening a visit brings back its unfinished edit", async ({ app, page }) => {
+test("a visit's form offers its unfinished edit, and says when it holds it", async ({ app, page }) => {
   await app.seed(yearlyVisits(1), "/visit/v1");
   await app.fill({ Notes: "A long story" });
   await page.reload();
+  await expect(page.getByTestId("draft-card")).toContainText("1 March 2001 · “A long story” · Notes changed");
+  await expect(app.field("Notes")).toHaveValue("");
+  await app.expectAccessible();
+  await app.tap("Continue");
   await expect(app.field("Notes")).toHaveValue("A long story");
+  await expect(page.getByTestId("resumed-draft")).toContainText("It is not saved yet.");
   await app.save();
   await expect(app.text(/^Saved: /)).toBeVisible();
 });

@@ -14,8 +14,6 @@ const quotesQuery = sqlQueryOptions("once/quotes", selectQuotes);
 
 export const useSummary = (period: Period) => useQuery({ ...summaryQuery(period), placeholderData: keepPreviousData }).data;
 
-export const loadGoals = (year: number) => appQueryClient.fetchQuery(goalsQuery(year));
-
 export const useGoals = (year: number) => useQuery(goalsQuery(year)).data;
 
 /** Reads the periods while the user chooses among them. One at a time, so that no other read or write waits for them all. */

@@ -1,17 +1,38 @@
 import { z } from "zod";
-import { visitDraftSchema, type VisitDraft } from "@/models/visits/visitDraft";
+import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { storedDraftSchema, type StoredDraft } from "@/models/visits/storedDraft";
 import { savedStore } from "./savedStore";
 
 /** Every changed visit form that has been neither saved nor discarded, the last touched first. */
-export const useDraftStore = savedStore("drafts", z.object({ drafts: z.array(visitDraftSchema).catch([]) }));
+export const useDraftStore = savedStore("drafts", z.object({ drafts: z.array(storedDraftSchema).catch([]) }));
 
-const othersThan = (id: string) => useDraftStore.getState().drafts.filter((draft) => draft.id !== id);
+/** The keys of the drafts that are in a form now. */
+const useOpenKeys = create<string[]>(() => []);
+
+const othersThan = (key: string) => useDraftStore.getState().drafts.filter((draft) => draft.key !== key);
 
 /** A draft that cannot be stored is still on screen, so a failure here stops nothing. */
-const store = (drafts: VisitDraft[]) => useDraftStore.save({ drafts }).catch(console.warn);
+const store = (drafts: StoredDraft[]) => useDraftStore.save({ drafts }).catch(console.warn);
 
-export const keepDraft = (draft: VisitDraft) => store([draft, ...othersThan(draft.id)]);
+export const keepDraft = (draft: StoredDraft) => store([draft, ...othersThan(draft.key)]);
 
-export const findDraft = (id: string | undefined) => useDraftStore.getState().drafts.find((draft) => draft.id === id);
+export async function forgetDraft(key: string) {
+  if (useDraftStore.getState().drafts.some((draft) => draft.key === key)) await store(othersThan(key));
+}
 
-export const forgetDraft = async (id: string) => findDraft(id) && store(othersThan(id));
+/** Counts a draft as open until the returned function is called. */
+export function trackOpenDraft(key: string) {
+  useOpenKeys.setState((open) => [...open, key], true);
+  return () => useOpenKeys.setState((open) => open.filter((other) => other !== key), true);
+}
+
+const omitOpen = (drafts: StoredDraft[], openKeys: string[]) => drafts.filter(({ key }) => !openKeys.includes(key));
+
+/** The drafts that no form holds. */
+export const getUnfinishedDrafts = () => omitOpen(useDraftStore.getState().drafts, useOpenKeys.getState());
+
+export function useUnfinishedDrafts() {
+  const openKeys = useOpenKeys();
+  return useDraftStore(useShallow(({ drafts }) => omitOpen(drafts, openKeys)));
+}

@@ -1,44 +1,72 @@
+// The one list of messages. Those about the journal hold only what to look up, so that their cards say what is true when they are shown.
 import { create } from "zustand";
-import type { Goal } from "@/models/goals/goal";
+import type { StoredDraft } from "@/models/visits/storedDraft";
+import type { Visit } from "@/models/visits/visit";
 
 /** A message with buttons. It has no time limit: it stays until it is answered, dismissed, or read and left behind. */
 export interface Offer {
   text: string;
   choices: { label: string; run: () => unknown }[];
-  /** Called if it goes without a choice. */
+}
+
+interface Declinable {
+  /** Called if the message goes without a choice. */
   onDecline?: () => void;
-  /** It stays from screen to screen, behind any other message, until a newer lasting one replaces it. */
-  lasting?: boolean;
-  /** Other offers wait until a form is left. */
-  overForms?: boolean;
 }
 
-export const useToastStore = create(() => ({
-  /** Any newer message replaces it. */
-  toast: null as string | null,
-  /** Newest first. */
-  offers: [] as Offer[],
-  metGoals: [] as Goal[],
-}));
+type Subject =
+  | { kind: "discardedDraft"; draft: StoredDraft; undo: () => unknown }
+  | ({ kind: "offer" } & Offer)
+  | { kind: "reset"; achievementIds: string[] }
+  | { kind: "draft"; draftKey: string }
+  | { kind: "unlocks" }
+  | { kind: "goals" }
+  | { kind: "toast"; text: string }
+  | { kind: "deletedVisit"; visit: Visit; undo: () => unknown };
 
-export const showToast = (toast: string) => useToastStore.setState({ toast });
+/** `problem` is why its last choice failed. */
+type NewMessage = Subject & Declinable & { problem?: string };
 
-export const dismissToast = (text: string) => useToastStore.setState(({ toast }) => ({ toast: toast === text ? null : toast }));
+export type Message = NewMessage & { id: number };
 
-export const showMetGoals = (goals: Goal[]) =>
-  useToastStore.setState(({ toast, metGoals }) => ({ toast: goals.length > 0 ? null : toast, metGoals: [...metGoals, ...goals] }));
+/** The most pressing first. Within a kind, the newest is first. */
+const ORDER: Message["kind"][] = ["discardedDraft", "offer", "reset", "draft", "unlocks", "goals", "toast", "deletedVisit"];
 
-export const dismissMetGoals = () => useToastStore.setState({ metGoals: [] });
-
-export const removeOffer = (offer: Offer) =>
-  useToastStore.setState(({ offers }) => ({ offers: offers.filter((other) => other !== offer) }));
-
-export function declineOffer(offer: Offer) {
-  removeOffer(offer);
-  offer.onDecline?.();
+function replaces(newer: Subject, older: Subject) {
+  if (older.kind === "draft") return newer.kind === "draft" && newer.draftKey === older.draftKey;
+  if (older.kind === "reset" || older.kind === "deletedVisit") return newer.kind === older.kind;
+  // Drafts are offered at launch, when a toast may be waiting to be seen.
+  return older.kind === "toast" && newer.kind !== "draft";
 }
 
-export function showOffer(offer: Offer) {
-  for (const older of useToastStore.getState().offers) if (offer.lasting && older.lasting) declineOffer(older);
-  useToastStore.setState(({ offers }) => ({ toast: null, offers: [offer, ...offers] }));
+let lastId = 0;
+
+/** Unlocks and goals are always listed. The database knows whether they have anything to announce. */
+export const useMessageStore = create<Message[]>(() => [
+  { id: ++lastId, kind: "unlocks" },
+  { id: ++lastId, kind: "goals" },
+]);
+
+export const removeMessage = ({ id }: Message) => useMessageStore.setState((listed) => listed.filter((other) => other.id !== id), true);
+
+export function declineMessage(message: Message) {
+  removeMessage(message);
+  message.onDecline?.();
+}
+
+export function showMessage(message: NewMessage) {
+  for (const older of useMessageStore.getState()) if (replaces(message, older)) declineMessage(older);
+  const listed = [{ ...message, id: ++lastId }, ...useMessageStore.getState()];
+  listed.sort((a, b) => ORDER.indexOf(a.kind) - ORDER.indexOf(b.kind) || b.id - a.id);
+  useMessageStore.setState(listed, true);
+}
+
+export const showToast = (text: string) => showMessage({ kind: "toast", text });
+
+export const showOffer = (offer: Offer & Declinable) => showMessage({ kind: "offer", ...offer });
+
+/** Adds these achievements to any offer to reset that still waits. */
+export function offerReset(achievementIds: string[]) {
+  const waiting = useMessageStore.getState().flatMap((message) => (message.kind === "reset" ? message.achievementIds : []));
+  if (achievementIds.length > 0) showMessage({ kind: "reset", achievementIds: [...waiting, ...achievementIds] });
 }

@@ -1,48 +1,53 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { read } from "@/db/connection";
-import { selectPlace } from "@/db/places";
 import { selectVisit } from "@/db/visits/visits";
+import { newId } from "@/device/ids";
 import { recoverPickedPhoto } from "@/device/photos/photoPicker";
 import { addPhoto, discardPhotos, sweepPhotos } from "@/journal/photos";
-import { toDraft, draftsDiffer, type VisitDraft } from "@/models/visits/visitDraft";
-import { findDraft, forgetDraft, keepDraft, useDraftStore } from "@/stores/draftStore";
-import { removeOffer, showOffer } from "@/stores/toastStore";
+import { applyEdit, type StoredDraft } from "@/models/visits/storedDraft";
+import { draftsDiffer, toDraft } from "@/models/visits/visitDraft";
+import { forgetDraft, getUnfinishedDrafts, keepDraft, useDraftStore } from "@/stores/draftStore";
+import { showMessage } from "@/stores/toastStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
-import { visitRoute } from "../routes";
 
-async function discard(draft: VisitDraft) {
-  await forgetDraft(draft.id);
-  showOffer({
-    text: "The unfinished visit was discarded.",
-    overForms: true,
-    choices: [{ label: "Undo", run: () => keepDraft(draft).then(() => offer(draft)) }],
-    onDecline: () => void discardPhotos([draft.photo]),
+const draftRoute = ({ id, key, original }: StoredDraft): Href =>
+  original ? { pathname: "/visit/[id]", params: { id, draft: key } } : { pathname: "/record", params: { draft: key } };
+
+function keepAndOffer(draft: StoredDraft) {
+  void keepDraft(draft);
+  showMessage({ kind: "draft", draftKey: draft.key });
+}
+
+export function discardDraft(draft: StoredDraft) {
+  void forgetDraft(draft.key);
+  showMessage({
+    kind: "discardedDraft",
+    draft,
+    undo: () => keepAndOffer(draft),
+    // The visit's own photo may be waiting for the Undo of its delete.
+    onDecline: () => draft.photo !== draft.original?.photo && void discardPhotos([draft.photo]),
   });
 }
 
-async function offer(draft: VisitDraft) {
-  const { id, placeId } = draft;
+const findUnfinished = (key: string | undefined) => getUnfinishedDrafts().find((draft) => draft.key === key);
+
+/** The draft as the journal now stands: an edit whose visit is gone becomes a new visit, and one with nothing to add is forgotten. */
+async function checkAgainstJournal({ id, key }: StoredDraft): Promise<StoredDraft | undefined> {
   const stored = await read((sql) => selectVisit(sql, id));
+  const draft = findUnfinished(key);
+  if (!draft) return;
+  if (!stored) return draft.original ? { ...draft, id: newId(), original: null } : draft;
+  const current = toDraft(stored);
+  if (draftsDiffer(applyEdit(draft, current).draft, current)) return { ...draft, original: draft.original ?? current };
   // The app may have ended between saving the visit and forgetting its draft.
-  if (stored && !draftsDiffer(draft, toDraft(stored))) return void (await forgetDraft(id));
-  const place = await read((sql) => selectPlace(sql, placeId ?? ""));
-  // A new visit opens over any form that is on screen, so that neither takes the other's place.
-  const resume = () => (stored ? router.navigate(visitRoute(id)) : router.push({ pathname: "/record", params: { draft: id } }));
-  const resumption = {
-    text: `You were ${stored ? "editing" : "writing"} a visit${place ? ` to ${place.name}` : ""} when the app closed.`,
-    // An edit comes back by itself in its own form.
-    overForms: !stored,
-    choices: [
-      { label: "Continue", run: resume },
-      { label: "Discard", run: () => discard(draft) },
-    ],
-  };
-  showOffer(resumption);
-  const stopWatching = useDraftStore.subscribe(() => {
-    if (findDraft(id)) return;
-    removeOffer(resumption);
-    stopWatching();
-  });
+  await forgetDraft(key);
+}
+
+/** In a form of its own, over any that is on screen. */
+export async function continueDraft(offered: StoredDraft) {
+  const draft = await checkAgainstJournal(offered);
+  if (draft) void keepDraft(draft);
+  router.push(draftRoute(draft ?? offered));
 }
 
 /** Offers the forms that were open when the app last ended. One that is neither continued nor discarded is offered again next time. */
@@ -52,7 +57,12 @@ export async function offerDrafts() {
   // Android may end the app while the camera is in front, and hands over its photo at the next launch.
   await runIgnoringErrors(async () => {
     const picked = drafts[0] && (await recoverPickedPhoto());
-    if (drafts[0] && picked) await keepDraft({ ...drafts[0], photo: await addPhoto(picked) });
+    const photo = picked && (await addPhoto(picked));
+    const draft = findUnfinished(drafts[0]?.key);
+    if (draft && photo) await keepDraft({ ...draft, photo });
   });
-  for (const draft of [...useDraftStore.getState().drafts].reverse()) if (drafts.some(({ id }) => id === draft.id)) await offer(draft);
+  for (const left of [...drafts].reverse()) {
+    const draft = await checkAgainstJournal(left);
+    if (draft) keepAndOffer(draft);
+  }
 }

@@ -39,6 +39,3 @@ export const findPrimaryGoal = <Kind extends Goal>(goals: Kind[]): Kind | undefi
   goals.find(({ isPrimary }) => isPrimary) ?? goals.find(({ type }) => type === "visits") ?? goals[0];
 
 export const isMet = ({ progress, target }: TrackedGoal) => progress >= target;
-
-export const newlyMet = (before: TrackedGoal[], after: TrackedGoal[]) =>
-  after.filter((goal) => isMet(goal) && before.some((earlier) => earlier.id === goal.id && !isMet(earlier)));

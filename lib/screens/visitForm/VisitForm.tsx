@@ -12,6 +12,7 @@ import type { Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 import { WaitingScreen } from "../WaitingScreen";
 import { DateCard } from "./DateCard";
+import { DraftCards } from "./DraftCards";
 import { MoreCards } from "./MoreCards";
 import { NotesCard } from "./NotesCard";
 import { OrdinancesCard } from "./OrdinancesCard";
@@ -50,8 +51,9 @@ export function VisitForm({ title, initial, stored }: Props) {
 
   return (
     <ScreenFrame stacked title={title} footer={<SaveBar form={form} />}>
-      <Page key={form.draft.id}>
+      <Page key={form.draftKey}>
         {form.justSaved && <JustSaved text={form.justSaved} />}
+        <DraftCards form={form} />
         <PlaceCard form={form} />
         <DateCard form={form} recent={recent} />
         <NotesCard form={form} />

@@ -19,7 +19,7 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
   const picking = usePickPhoto();
   const saving = useSaveVisits();
   const deleting = useDeleteVisit();
-  const { draft, changed, change, close } = useDraft(initial, picking.isPending);
+  const { draft, draftKey, changed, change, close, unfinished } = useDraft(initial, stored !== null, picking.isPending);
   const places = usePlacesById();
   const place = draft.placeId === null ? undefined : places?.get(draft.placeId);
   const review = reviewDraft(draft, place, stored, useToday());
@@ -68,6 +68,8 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
 
   return {
     draft,
+    draftKey,
+    unfinished,
     stored,
     place,
     loaded: places !== undefined,

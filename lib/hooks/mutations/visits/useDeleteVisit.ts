@@ -1,19 +1,24 @@
 import { discardPhotos } from "@/journal/photos";
 import { deleteVisit, undoDelete } from "@/journal/visits";
 import { formatDate } from "@/models/calendar";
-import { showOffer, showToast } from "@/stores/toastStore";
+import { forgetDraft, getUnfinishedDrafts, keepDraft } from "@/stores/draftStore";
+import { showMessage, showToast } from "@/stores/toastStore";
 import { useWrite } from "../useWrite";
 
+/** The visit's unfinished edits go with it, and come back with it. */
 async function deleteWithUndo(id: string) {
   const deleted = await deleteVisit(id);
   if (!deleted) return;
-  const visit = `The visit of ${formatDate(deleted.visit.date)}`;
-  showOffer({
-    text: `${visit} was deleted.`,
-    lasting: true,
-    choices: [{ label: "Undo", run: () => undoDelete(deleted).then(() => showToast(`${visit} is back.`)) }],
-    onDecline: () => void discardPhotos([deleted.visit.photo]),
-  });
+  const { visit } = deleted;
+  const drafts = getUnfinishedDrafts().filter((draft) => draft.id === id);
+  for (const { key } of drafts) await forgetDraft(key);
+
+  const undo = async () => {
+    await undoDelete(deleted);
+    for (const draft of drafts) await keepDraft(draft);
+    showToast(`The visit of ${formatDate(visit.date)} is back.`);
+  };
+  showMessage({ kind: "deletedVisit", visit, undo, onDecline: () => void discardPhotos([visit, ...drafts].map(({ photo }) => photo)) });
 }
 
 export const useDeleteVisit = () => useWrite(deleteWithUndo, "The visit was not deleted.");

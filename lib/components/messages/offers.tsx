@@ -1,0 +1,41 @@
+import { usePlace } from "@/hooks/places/usePlaces";
+import { continueDraft, discardDraft } from "@/hooks/visits/offerDrafts";
+import { resetAchievements } from "@/journal/achievements";
+import type { AchievementStatus } from "@/models/achievements/status";
+import { formatResetOffer } from "@/models/achievements/wording";
+import { formatDate } from "@/models/calendar";
+import { describeDraft, formatDraftOffer, type StoredDraft } from "@/models/visits/storedDraft";
+import type { Message } from "@/stores/toastStore";
+import { OfferCard } from "./OfferCard";
+
+export function ResetOffer({ message, kept }: { message: Message; kept: AchievementStatus[] }) {
+  const choices = [
+    { label: "Reset", run: () => resetAchievements(kept.map(({ id }) => id)) },
+    { label: "Keep", run: () => undefined },
+  ];
+  return <OfferCard message={message} text={formatResetOffer(kept)} choices={choices} />;
+}
+
+export function DraftOffer({ message, draft }: { message: Message; draft: StoredDraft }) {
+  const place = usePlace(draft.placeId ?? "");
+  if (place === undefined) return null;
+  const choices = [
+    { label: "Continue", run: () => continueDraft(draft) },
+    { label: "Discard", run: () => discardDraft(draft) },
+  ];
+  return <OfferCard message={message} text={formatDraftOffer(draft, place?.name)} detail={describeDraft(draft)} choices={choices} />;
+}
+
+export function DiscardedDraftOffer({ message }: { message: Extract<Message, { kind: "discardedDraft" }> }) {
+  const { draft, undo } = message;
+  const text = draft.original ? "The unfinished edit was discarded." : "The unfinished visit was discarded.";
+  return <OfferCard message={message} text={text} detail={describeDraft(draft)} choices={[{ label: "Undo", run: undo }]} />;
+}
+
+export function DeletedVisitOffer({ message }: { message: Extract<Message, { kind: "deletedVisit" }> }) {
+  const { visit, undo } = message;
+  const place = usePlace(visit.placeId);
+  if (place === undefined) return null;
+  const text = place ? `The visit to ${place.name} was deleted.` : "The visit was deleted.";
+  return <OfferCard message={message} text={text} detail={formatDate(visit.date)} choices={[{ label: "Undo", run: undo }]} />;
+}
