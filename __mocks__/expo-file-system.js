@@ -77,7 +77,9 @@ class Directory extends Entry {
   }
   list() {
     if (!this.exists) throw new Error(`No such folder: ${this.uri}`);
-    return [...storage.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+    const isChild = (uri) => uri.slice(0, uri.lastIndexOf("/")) === this.uri;
+    const folders = [...storage.folders].filter(isChild).map((uri) => new Directory(uri));
+    return [...folders, ...[...storage.files.keys()].filter(isChild).map((uri) => new File(uri))];
   }
   delete() {
     for (const file of this.list()) file.delete();

@@ -23,7 +23,7 @@ function prepare(database, source) {
   const statement = database.prepare(source);
   return {
     async executeAsync(parameters) {
-      disk.beforeStatement?.(source);
+      if (database === disk.database) disk.beforeStatement?.(source);
       statement.bind(parameters);
       const values = [];
       while (statement.step()) values.push(statement.get());
@@ -42,7 +42,19 @@ function prepare(database, source) {
   };
 }
 
-async function openDatabaseAsync() {
+/** One in memory, or a file other than the journal's, which is only read. */
+async function openOther(bytes) {
+  await loadEngine();
+  const database = new disk.engine.Database(bytes && new Uint8Array(bytes));
+  return {
+    prepareAsync: async (source) => prepare(database, source),
+    execAsync: async (source) => void database.exec(source),
+    closeAsync: async () => database.close(),
+  };
+}
+
+async function openDatabaseAsync(name, _options, directory) {
+  if (name === ":memory:" || directory) return openOther(directory && storage.files.get(`${directory}/${name}`));
   // The file is in the file system's fake only while it is closed, which is when the app may move it.
   if (!disk.database || (disk.closed && !storage.files.delete(fileUri()))) await replaceFile();
   disk.closed = false;
@@ -54,7 +66,7 @@ async function openDatabaseAsync() {
     },
     async closeAsync() {
       disk.closed = true;
-      storage.files.set(fileUri(), "database");
+      storage.files.set(fileUri(), disk.database.export());
     },
   };
 }

@@ -10,6 +10,7 @@ import { buildSpreadsheet } from "@/models/visits/spreadsheet";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { openBackup } from "./openBackup";
+import { checkJournal } from "./rescueCopy";
 import { checkEntry, JOURNAL_ENTRY, listZip, getPhotoEntryName, writeZip } from "./zip";
 
 /** A work file that is ready for the user to keep. */
@@ -56,6 +57,7 @@ async function readBack(file: ReadableFile, report: ReportProgress) {
 }
 
 export async function makeBackup(report: ReportProgress): Promise<MadeFile> {
+  await checkJournal();
   const snapshot = await takeSnapshot();
   const name = datedName("zip");
   try {

@@ -1,60 +1,96 @@
-// The app's own copy of journal.json, outside the database.
-import { read } from "@/db/connection";
+// The app's own copy of journal.json, outside the database. Only a journal that passes every check replaces it.
+import { forgetChanges, selectChangeLog, selectLastChange } from "@/db/backup/changeLog";
+import { checkIntegrity, checkPages, checkTexts } from "@/db/backup/integrity";
+import { read, reportDamageAndThrow, write } from "@/db/connection";
+import type { Sql } from "@/db/sql";
 import { hasAnyVisit } from "@/db/visits/visits";
-import { readRescueCopy, writeRescueCopy } from "@/device/files/rescueFiles";
-import { onCommit } from "@/journal/commit";
+import { keepCopyAsEarlier, readRescueCopy, writeRescueCopy } from "@/device/files/rescueFiles";
+import { onCommit, onFailedCommit } from "@/journal/commit";
 import { takeSnapshot } from "@/journal/snapshot";
+import { agreesWithCopy, type RescueCopy } from "@/models/backup/rescue";
 import { parseSnapshot, serializeSnapshot } from "@/models/backup/snapshot";
-import { useBackupStore } from "@/stores/backupStore";
+import { DamageError, UserFacingError } from "@/models/errors";
 import { createQueue } from "@/utils/queue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
 const IDLE_MS = 10_000;
 
-const enqueue = createQueue();
-let commits = 0;
+/** Runs a job while nothing else touches the copies. */
+export const holdCopies = createQueue();
 
-/** Null if there is none, or it is unreadable or holds no visit. */
-export async function findRescueCopy() {
-  try {
-    const copy = parseSnapshot((await readRescueCopy()) ?? "");
-    return copy.visits.length > 0 ? copy : null;
-  } catch {
-    return null;
+let checkedSinceLaunch = false;
+
+/** The latest that a restore would accept: the journal's, or that of one that was set aside. */
+export async function findRescueCopy(setAsideAt?: number): Promise<RescueCopy | null> {
+  for (const age of ["latest", "earlier"] as const) {
+    const copy = await readRescueCopy(age, setAsideAt)
+      .then((json) => (json ? parseSnapshot(json) : null))
+      .catch(() => null);
+    if (copy) return { ...copy, isLatest: age === "latest" };
   }
+  return null;
 }
 
-/** A damaged database fails to be read. An empty one is written only when the user has just deleted its last visit. */
-export const updateRescueCopy = ({ emptiedByUser = false } = {}) =>
-  enqueue(() =>
+/** These come from what was read. Any other failure is the device's, and says nothing about the file. */
+function blameContents(error: unknown): never {
+  throw [SyntaxError, TypeError, UserFacingError].some((kind) => error instanceof kind) ? new DamageError(String(error)) : error;
+}
+
+/** Null if the journal was written to meanwhile, since its parts may then disagree. */
+async function readChecked(checkFile: (sql: Sql) => Promise<void>) {
+  await read(checkFile);
+  await read(checkTexts);
+  const lastChange = await read(selectLastChange);
+  const json = serializeSnapshot(await takeSnapshot());
+  if ((await read(selectLastChange)) !== lastChange) return null;
+  const journal = parseSnapshot(json);
+  const copy = await findRescueCopy();
+  if (copy && !agreesWithCopy(journal, copy, await read(selectChangeLog)))
+    throw new DamageError("The journal differs from its copy by more than was written.");
+  return { json, lastChange, hasLatestCopy: copy?.isLatest };
+}
+
+const inspect = (checkFile: (sql: Sql) => Promise<void>) => readChecked(checkFile).catch(blameContents).catch(reportDamageAndThrow);
+
+/** If the journal is damaged, this leads to the rescue, and throws. */
+export const checkJournal = () => holdCopies(async () => void (await inspect(checkIntegrity)));
+
+export const lookForDamage = () => void runIgnoringErrors(checkJournal);
+
+/** The first after a launch checks the journal even if nothing was written, and lets the earlier copy catch up. */
+export const updateRescueCopy = () =>
+  holdCopies(() =>
     runIgnoringErrors(async () => {
-      if (useBackupStore.getState().rescueCopyIsCurrent) return;
-      const seen = commits;
-      const snapshot = await takeSnapshot();
-      if (snapshot.visits.length === 0 && !emptiedByUser) return;
-      await writeRescueCopy(serializeSnapshot(snapshot));
-      // SQLite's log would otherwise keep the old pages, with any note that was removed.
+      if (checkedSinceLaunch && (await read(selectLastChange)) === 0) return;
+      const checked = await inspect(checkedSinceLaunch ? checkPages : checkIntegrity);
+      if (!checked) return;
+      checkedSinceLaunch = true;
+      if (checked.hasLatestCopy) await keepCopyAsEarlier();
+      if (checked.hasLatestCopy && checked.lastChange === 0) return;
+      await writeRescueCopy(checked.json);
+      await write((sql) => forgetChanges(sql, checked.lastChange));
+      // SQLite's own log would otherwise keep the old pages, with any note that was removed.
       await read((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
-      await useBackupStore.save({ rescueCopyIsCurrent: seen === commits });
     })
   );
 
 /** Updates the copy whenever the journal has been left alone for a while. Returns the function that stops this. */
 export function keepRescueCopy() {
   let timer = setTimeout(updateRescueCopy, IDLE_MS);
-  const unsubscribe = onCommit(async (change) => {
-    commits++;
-    clearTimeout(timer);
-    timer = setTimeout(updateRescueCopy, IDLE_MS);
-    await useBackupStore.save({ rescueCopyIsCurrent: false });
-    // At once, or the next launch would take the empty journal for a lost one.
-    if (change === "visits" && !(await read(hasAnyVisit))) await updateRescueCopy({ emptiedByUser: true });
-  });
-  return () => {
-    clearTimeout(timer);
-    unsubscribe();
-  };
+  const stops = [
+    onCommit(() => {
+      clearTimeout(timer);
+      timer = setTimeout(updateRescueCopy, IDLE_MS);
+    }),
+    onFailedCommit(lookForDamage),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
-/** Whether the database is empty though the copy is not. */
-export const isJournalLost = async () => !(await read(hasAnyVisit)) && (await findRescueCopy()) !== null;
+/** Whether the database is empty, though the copy holds a visit that the user did not delete. */
+export async function isJournalLost() {
+  if (await read(hasAnyVisit)) return false;
+  const { changes } = await read(selectChangeLog);
+  return (await findRescueCopy())?.visits.some(({ id }) => changes.get(id) !== "deleted") ?? false;
+}

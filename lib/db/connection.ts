@@ -1,49 +1,53 @@
 import { openDatabaseAsync } from "expo-sqlite";
+import { DATABASE_NAME } from "@/config/fileNames";
 import { setAside } from "@/device/files/rescueFiles";
-import { isDamage } from "@/models/errors";
+import { isDamage, UserFacingError } from "@/models/errors";
 import { createEmitter } from "@/utils/emitter";
 import { createQueue } from "@/utils/queue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
-import { migrate, viewAsCurrent } from "./migrations";
+import { checkIntegrity } from "./backup/integrity";
+import { migrate } from "./migrations";
 import { inTransaction, sqlOver, type Sql } from "./sql";
-
-const FILE_NAME = "journal.db";
 
 const enqueue = createQueue();
 const damage = createEmitter<void>();
 let connection: ReturnType<typeof sqlOver> | undefined;
 
 async function connect() {
-  const sql = sqlOver(await openDatabaseAsync(FILE_NAME));
+  const sql = sqlOver(await openDatabaseAsync(DATABASE_NAME));
   try {
     // The default 2 MB cache is smaller than the pages that one re-evaluation touches in a long journal.
     await sql.exec("PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL");
     await migrate(sql);
     return sql;
   } catch (error) {
+    // Damage can also fail a migration as a broken constraint or link.
+    const finding = error instanceof UserFacingError ? null : await checkIntegrity(sql).catch((found: unknown) => found);
     await runIgnoringErrors(sql.close);
-    throw error;
+    throw isDamage(finding) && !isDamage(error) ? finding : error;
   }
 }
 
-/** Calls the listener whenever SQLite finds its file damaged. */
+/** Calls the listener whenever the file is found damaged. */
 export const onDamage = damage.subscribe;
+
+export function reportDamageAndThrow(error: unknown): never {
+  if (isDamage(error)) damage.emit();
+  throw error;
+}
 
 /** Reads share the writes' queue: on one connection, a read during a transaction would see uncommitted rows. */
 export const read = <Result>(work: (sql: Sql) => Promise<Result>) =>
-  enqueue(async () => work((connection ??= await connect()))).catch((error: unknown) => {
-    if (isDamage(error)) damage.emit();
-    throw error;
-  });
+  enqueue(async () => work((connection ??= await connect()))).catch(reportDamageAndThrow);
 
 export const write = <Result>(work: (sql: Sql) => Promise<Result>) => read((sql) => inTransaction(sql, work));
 
-/** Lets a damaged file be read though it cannot be brought up to date. The only step after that is to set it aside. */
-export const openUnmigrated = () =>
+/** Reads the file in the format that it has, since a damaged one may fail to be brought up to date. */
+export const readUnmigrated = <Result>(work: (sql: Sql) => Promise<Result>) =>
   enqueue(async () => {
-    if (connection) return;
-    connection = sqlOver(await openDatabaseAsync(FILE_NAME));
-    await viewAsCurrent(connection);
+    if (connection) return work(connection);
+    const sql = sqlOver(await openDatabaseAsync(DATABASE_NAME));
+    return work(sql).finally(sql.close);
   });
 
 /** Keeps the file under another name. The next read starts an empty one. */
@@ -51,5 +55,5 @@ export const setDatabaseAside = () =>
   enqueue(async () => {
     await connection?.close();
     connection = undefined;
-    await setAside(FILE_NAME, `damaged-${Date.now()}`);
+    await setAside(Date.now());
   });

@@ -2,10 +2,9 @@ import { isMet, type Goal, type TrackedGoal } from "@/models/goals/goal";
 import type { Sql } from "./sql";
 import { selectTally } from "./summary";
 
-type GoalRow = Omit<Goal, "isPrimary" | "announced"> & { isPrimary: number; announced?: number };
+type GoalRow = Omit<Goal, "isPrimary" | "announced"> & { isPrimary: number; announced: number };
 
-// Whichever columns there are, since a rescue reads older formats too.
-const SELECT_GOALS = "SELECT * FROM goals";
+const SELECT_GOALS = "SELECT id, year, type, target, isPrimary, announced FROM goals";
 
 const toGoal = ({ id, year, type, target, isPrimary, announced }: GoalRow): Goal => ({
   id,
@@ -13,7 +12,7 @@ const toGoal = ({ id, year, type, target, isPrimary, announced }: GoalRow): Goal
   type,
   target,
   isPrimary: isPrimary === 1,
-  announced: announced === undefined ? undefined : announced === 1,
+  announced: announced === 1,
 });
 
 async function addProgress(sql: Sql, goals: Goal[]) {

@@ -14,7 +14,11 @@ export const problemWith = (schema: ZodType, input: unknown) => schema.safeParse
 export const isOutOfSpace = (error: unknown) =>
   /disk is full|SQLITE_FULL|\bENOSPC\b|no space|enough space|out of space|\bquota ?exceeded/i.test(String(error));
 
-export const isDamage = (error: unknown) => /disk image is malformed|malformed database|not a database|SQLITE_CORRUPT/i.test(String(error));
+/** Damage to the journal's file that the app found, though SQLite read past it. */
+export class DamageError extends Error {}
+
+export const isDamage = (error: unknown) =>
+  error instanceof DamageError || /disk image is malformed|malformed database|not a database|SQLITE_CORRUPT/i.test(String(error));
 
 /** The cause of a failure, as a sentence. */
 export function explain(error: unknown): string {

@@ -6,6 +6,7 @@ import { InlineError } from "@/components/ui/InlineError";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { useRescue } from "@/hooks/backup/useRescue";
+import type { Rescue } from "@/models/backup/rescue";
 import { formatMoment } from "@/models/calendar";
 import { pluralize } from "@/models/wording";
 import type { Trouble } from "@/stores/troubleStore";
@@ -19,9 +20,18 @@ const BACKUP_QUESTION = {
   cancelLabel: "Go back",
 };
 
+function describeRescue({ snapshot, source }: Rescue) {
+  const visits = pluralize(snapshot.visits.length, "visit");
+  const moment = formatMoment(new Date(snapshot.savedAt));
+  return {
+    file: `${visits} can still be read, and moved to a new file.`,
+    copy: `The app kept its own copy, with ${visits}, on ${moment}.`,
+    both: `${visits} can be recovered, from what is left of the file and from the copy that the app kept on ${moment}.`,
+  }[source];
+}
+
 export function RescueScreen({ trouble }: { trouble: Trouble }) {
   const { found, rebuilding } = useRescue();
-  const visits = pluralize(found?.snapshot.visits.length ?? 0, "visit");
   return (
     <ScreenFrame title="Temple Visit Tracker">
       <Page>
@@ -30,11 +40,7 @@ export function RescueScreen({ trouble }: { trouble: Trouble }) {
           {found === null && <AppText>The app has no copy of its own to rebuild it from.</AppText>}
           {found && (
             <>
-              <AppText>
-                {found.fromCopy
-                  ? `The app kept its own copy, with ${visits}, on ${formatMoment(new Date(found.snapshot.savedAt))}.`
-                  : `Its ${visits} can still be read, and moved to a new file.`}
-              </AppText>
+              <AppText>{describeRescue(found)}</AppText>
               <Button label="Rebuild my journal" disabled={rebuilding.isPending} onPress={() => rebuilding.mutate(found.snapshot)} />
             </>
           )}
@@ -46,7 +52,7 @@ export function RescueScreen({ trouble }: { trouble: Trouble }) {
             onConfirm={() => rebuilding.mutate(null)}
           />
           <InlineError text={rebuilding.problem} />
-          <AppText tone="muted">Either way, the old file is set aside and your photos are kept.</AppText>
+          <AppText tone="muted">Either way, the old journal is set aside with its photos, and you will find it in Settings.</AppText>
         </Card>
       </Page>
     </ScreenFrame>

@@ -1,4 +1,6 @@
 import { router, type ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
+import { lookForDamage } from "@/backup/rescueCopy";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
@@ -9,6 +11,7 @@ import { appQueryClient } from "@/query/client";
 const HELD_BY_ANOTHER_TAB = /Access Handle|NoModificationAllowed/i;
 
 export function UnopenedScreen({ error, onRetry }: { error: Error; onRetry: () => void }) {
+  useEffect(() => lookForDamage(), [error]);
   const cause = HELD_BY_ANOTHER_TAB.test(String(error)) ? "It is open in another tab or window. Close that one first." : explain(error);
   return (
     <ScreenFrame title="Temple Visit Tracker">
@@ -31,6 +34,8 @@ function goToSummary() {
 }
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => lookForDamage(), [error]);
+
   async function tryAgain() {
     await appQueryClient.resetQueries({ predicate: ({ state }) => state.status === "error" });
     await retry();

@@ -10,6 +10,5 @@ export const useBackupStore = savedStore(
     lastBackupAt: moment,
     reminderDismissedAt: moment,
     changedAtDismissal: z.number().catch(0),
-    rescueCopyIsCurrent: z.boolean().catch(false),
   })
 );

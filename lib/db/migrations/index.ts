@@ -3,22 +3,15 @@ import { inTransaction, type Sql } from "../sql";
 import { FORMAT_1 } from "./format1";
 import { FORMAT_2 } from "./format2";
 import { FORMAT_3 } from "./format3";
-import { VIEWS_AS_CURRENT } from "./views";
 
 /** Entry n is the scripts that take the database from format n to n + 1. A released one never changes; add a file. */
 export const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3];
 
-const formatOf = async (sql: Sql) => (await sql.all<{ user_version: number }>("PRAGMA user_version"))[0]?.user_version ?? 0;
-
-/** Without writing to the file. */
-export async function viewAsCurrent(sql: Sql) {
-  const views = VIEWS_AS_CURRENT[await formatOf(sql)];
-  if (views) await sql.exec(`PRAGMA temp_store = MEMORY; ${views}`);
-}
+export const selectFormat = async (sql: Sql) => (await sql.all<{ user_version: number }>("PRAGMA user_version"))[0]?.user_version ?? 0;
 
 /** Foreign keys are off meanwhile: rebuilding a table would fire their `ON DELETE`, and a transaction cannot switch them. */
 export async function migrate(sql: Sql) {
-  const format = await formatOf(sql);
+  const format = await selectFormat(sql);
   if (format > MIGRATIONS.length) {
     throw new UserFacingError("This journal was saved by a newer version of the app. Update the app to open it.");
   }

@@ -1,24 +1,54 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { openDatabaseAsync } from "expo-sqlite";
+import { DATABASE_NAME, findSetAsideTimes, getSetAsideName, RESCUE_COPY_NAMES, type CopyAge } from "@/config/fileNames";
 
-const copy = () => new File(Paths.document, "journal.json");
+const getFolder = (setAsideAt: number) => new Directory(Paths.document, getSetAsideName(setAsideAt));
 
-export const readRescueCopy = async () => (copy().exists ? copy().text() : null);
+const getCopy = (age: CopyAge, setAsideAt?: number) =>
+  new File(setAsideAt === undefined ? Paths.document : getFolder(setAsideAt), RESCUE_COPY_NAMES[age]);
+
+const listCopies = () => [getCopy("earlier"), getCopy("latest")].filter(({ exists }) => exists);
+
+/** The journal's, or that of one that was set aside. */
+export async function readRescueCopy(age: CopyAge, setAsideAt?: number) {
+  const copy = getCopy(age, setAsideAt);
+  return copy.exists ? copy.text() : null;
+}
 
 /** Through a second file, so that an interrupted write leaves the old copy. */
 export async function writeRescueCopy(json: string) {
-  const next = new File(Paths.document, "journal.json.new");
-  next.write(json);
-  await next.move(copy(), { overwrite: true });
+  const next = new File(Paths.document, `${RESCUE_COPY_NAMES.latest}.new`);
+  const bytes = new TextEncoder().encode(json);
+  next.write(bytes);
+  // A nearly full Android leaves a short file without throwing.
+  if (next.size !== bytes.length) throw new Error("There is not enough space for the rescue copy.");
+  await next.move(getCopy("latest"), { overwrite: true });
 }
 
-/** Moves a closed database into a folder of that name, beside a duplicate of the rescue copy. */
-export async function setAside(database: string, folderName: string) {
-  const folder = new Directory(Paths.document, folderName);
+export const keepCopyAsEarlier = () => getCopy("latest").copy(getCopy("earlier"), { overwrite: true });
+
+export async function eraseRescueCopies() {
+  for (const copy of listCopies()) copy.delete();
+}
+
+/** Moves the closed database into a folder, beside duplicates of the rescue copies. */
+export async function setAside(setAsideAt: number) {
+  const folder = getFolder(setAsideAt);
   folder.create({ idempotent: true });
-  if (copy().exists) await copy().copy(folder);
+  for (const copy of listCopies()) await copy.copy(folder);
   // The log goes first: left behind, it would be played into the new database.
   for (const suffix of ["-wal", "-shm", ""]) {
-    const file = new File(Paths.document, "SQLite", database + suffix);
+    const file = new File(Paths.document, "SQLite", DATABASE_NAME + suffix);
     if (file.exists) await file.move(folder);
   }
 }
+
+export const listSetAside = async () => findSetAsideTimes(Paths.document.list().map(({ name }) => name));
+
+/** Null if no database was there to set aside. */
+export async function openSetAsideDatabase(setAsideAt: number) {
+  const folder = getFolder(setAsideAt);
+  return new File(folder, DATABASE_NAME).exists ? openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }, folder.uri) : null;
+}
+
+export const eraseSetAsideFiles = async (setAsideAt: number) => getFolder(setAsideAt).delete();

@@ -21,6 +21,9 @@ export async function measurePhoto(name: string) {
   return file.exists ? file.size : 0;
 }
 
+/** Thumbnails too. */
+export const listPhotos = async () => (folder().exists ? folder().list() : []).map(({ name }) => name);
+
 export async function erasePhoto(name: string) {
   const file = new File(folder(), name);
   if (file.exists) file.delete();

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from "idb-keyval";
+import { createStore, del, get, keys, set } from "idb-keyval";
 
 const photos = createStore("temple-visit-tracker", "photos");
 const addresses = new Map<string, string>();
@@ -13,6 +13,8 @@ export async function readPhoto(name: string) {
 export const hasPhoto = async (name: string) => (await get(name, photos)) !== undefined;
 
 export const measurePhoto = async (name: string) => (await get<Blob>(name, photos))?.size ?? 0;
+
+export const listPhotos = () => keys<string>(photos);
 
 export async function erasePhoto(name: string) {
   await del(name, photos);

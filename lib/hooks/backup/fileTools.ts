@@ -1,5 +1,6 @@
 // Everything that reads or writes the user's files. It is loaded as one piece, when first used: see `loadFileTools`.
 export { makeBackup, makeSpreadsheet } from "@/backup/makeBackup";
-export { findRescue, rebuildJournal } from "@/backup/rescue";
+export { findRescue, rebuildJournal } from "@/backup/rebuild";
+export { eraseSetAside } from "@/backup/setAside";
 export { previewRestore, restore } from "@/backup/restore";
 export { importVisits, openImport } from "@/import/importVisits";

@@ -2,7 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 import type { Snapshot } from "@/models/backup/snapshot";
 import { pluralize } from "@/models/wording";
 import { appQueryClient } from "@/query/client";
-import { useBackupStore } from "@/stores/backupStore";
 import { showToast } from "@/stores/toastStore";
 import { useTroubleStore } from "@/stores/troubleStore";
 import { useWrite } from "../mutations/useWrite";
@@ -10,7 +9,6 @@ import { loadFileTools } from "./loadFileTools";
 
 async function rebuild(snapshot: Snapshot | null) {
   await (await loadFileTools()).rebuildJournal(snapshot);
-  useBackupStore.setState({ rescueCopyIsCurrent: false });
   appQueryClient.removeQueries({ type: "inactive" });
   appQueryClient.setQueryData(["startup"], true);
   useTroubleStore.setState({ trouble: null });

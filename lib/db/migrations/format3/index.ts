@@ -2,6 +2,7 @@ import { ANNOUNCED_GOALS } from "./announcedGoals";
 import { COUNTED_AMOUNTS } from "./countedAmounts";
 import { MERGING } from "./merging";
 import { PLACE_FACTS } from "./placeFacts";
+import { RESCUE } from "./rescue";
 
 /** One file for each feature. */
-export const FORMAT_3 = [...MERGING, ...PLACE_FACTS, ...COUNTED_AMOUNTS, ...ANNOUNCED_GOALS];
+export const FORMAT_3 = [...MERGING, ...PLACE_FACTS, ...COUNTED_AMOUNTS, ...ANNOUNCED_GOALS, ...RESCUE];

@@ -1,0 +1,107 @@
+// How the database and its rescue copy may differ, and what to keep of each when they differ otherwise.
+import type { ZodType } from "zod";
+import { placeIdsIn, snapshotSchema, type Snapshot, type SnapshotVisit } from "./snapshot";
+
+export interface ChangeLog {
+  /** By its id, what was last done since the copy to a visit, goal, unlock or place of one's own. */
+  changes: ReadonlyMap<string | null, "written" | "deleted">;
+  /** False if the copy is older than the log. */
+  isComplete: boolean;
+}
+
+export const NO_CHANGE_LOG: ChangeLog = { changes: new Map(), isComplete: false };
+
+export interface RescueCopy extends Snapshot {
+  /** The log goes back only to the latest. */
+  isLatest: boolean;
+}
+
+type Contents = Omit<Snapshot, "savedAt">;
+
+/** What could be read of a damaged database. Any of it may be garbled. */
+export interface Salvage extends Contents {
+  /** The visits that have lost some of their text. */
+  cutIds: ReadonlySet<string>;
+  changeLog: ChangeLog;
+}
+
+const NOTHING: Contents = { visits: [], goals: [], achievements: [], places: [], placeAliases: {} };
+
+export const NOTHING_SALVAGED: Salvage = { ...NOTHING, cutIds: new Set(), changeLog: NO_CHANGE_LOG };
+
+interface Identified {
+  id: string;
+}
+
+const indexById = <Item extends Identified>(items: Item[]) => new Map(items.map((item) => [item.id, item]));
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** Whether the journal holds all that the copy does, but for what the user has changed since. */
+export function agreesWithCopy(journal: Snapshot, copy: RescueCopy, { changes, isComplete }: ChangeLog) {
+  function holds<Item extends Identified>(now: Item[], copied: Item[], isIntact: (before: Item, after?: Item) => boolean) {
+    const current = indexById(now);
+    return copied.every((item) => changes.has(item.id) || isIntact(item, current.get(item.id)));
+  }
+
+  if (!isComplete || !copy.isLatest)
+    return holds(journal.visits, copy.visits, (before, after) =>
+      after
+        ? after.editedAt !== before.editedAt || (after.title === before.title && after.notes === before.notes)
+        : journal.visits.length > 0
+    );
+  return (
+    holds(journal.visits, copy.visits, isSame) &&
+    holds(journal.goals, copy.goals, isSame) &&
+    holds(journal.achievements, copy.achievements, (_, after) => after !== undefined) &&
+    holds(journal.places, copy.places, (before, after) => !before.own || !after || isSame(before, after))
+  );
+}
+
+const keepValid = <Item>(items: unknown[], schema: ZodType<Item>) => items.flatMap((item) => schema.safeParse(item).data ?? []);
+
+/** For when the log is damaged too. */
+const hasLaterEdit = (visit: SnapshotVisit, other: SnapshotVisit) =>
+  visit.editedAt !== other.editedAt && Object.keys(visit.edits).some((id) => !other.edits[id]);
+
+export interface Rescue {
+  /** Its `savedAt` is the copy's, if there is one. */
+  snapshot: Snapshot;
+  source: "file" | "copy" | "both";
+}
+
+/** Each part from the database if the user changed it since the copy, and from the copy otherwise. Null if neither holds anything. */
+export function takeBestOfBoth(salvaged: Salvage, copy: RescueCopy | null, bundledPlaces: Snapshot["places"]): Rescue | null {
+  const { changes, isComplete } = salvaged.changeLog;
+  const copied = copy ?? NOTHING;
+  const { shape } = snapshotSchema;
+
+  function join<Item extends Identified>(found: Item[], older: Item[], isNewer: (item: Item, other: Item) => boolean) {
+    const joined = indexById(older);
+    for (const item of found) {
+      const other = joined.get(item.id);
+      if (!other || isNewer(item, other)) joined.set(item.id, item);
+    }
+    const foundIds = new Set(found.map(({ id }) => id));
+    return [...joined.values()].filter(({ id }) => foundIds.has(id) || changes.get(id) !== "deleted");
+  }
+
+  const mayBeChanged = ({ id }: Identified) => changes.has(id) || !isComplete || !copy?.isLatest;
+  const isEdited = (visit: SnapshotVisit, other: SnapshotVisit) =>
+    !salvaged.cutIds.has(visit.id) && (changes.has(visit.id) || hasLaterEdit(visit, other));
+
+  const visits = join(keepValid(salvaged.visits, shape.visits.element), copied.visits, isEdited);
+  const goals = join(keepValid(salvaged.goals, shape.goals.element), copied.goals, mayBeChanged);
+  const achievements = join(keepValid(salvaged.achievements, shape.achievements.element), copied.achievements, mayBeChanged);
+  const known = indexById([...bundledPlaces, ...join(keepValid(salvaged.places, shape.places.element), copied.places, mayBeChanged)]);
+  const named = placeIdsIn({ visits, achievements });
+  const aliases = Object.entries({ ...copied.placeAliases, ...salvaged.placeAliases });
+  const placeAliases = Object.fromEntries(aliases.filter(([, id]) => named.has(id)));
+  const places = [...named].map(
+    (id) => known.get(id) ?? ({ own: true, id, name: "A place whose name was lost", category: "other" } as const)
+  );
+  if (visits.length + goals.length + achievements.length === 0) return null;
+  const snapshot = { savedAt: copy?.savedAt ?? new Date().toISOString(), visits, goals, achievements, places, placeAliases };
+  if (copied.visits.length === 0) return { snapshot, source: "file" };
+  return { snapshot, source: salvaged.visits.length > 0 ? "both" : "copy" };
+}
