@@ -1,8 +1,9 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 
-export const VisitDateLine = ({ text, starred }: { text: string; starred: boolean }) => (
+export const VisitDateLine = ({ text, starred }: { text: ReactNode; starred: boolean }) => (
   <View className="flex-row items-center gap-1.5">
     <AppText kind="label" tone="emphasis" className="shrink">
       {text}

@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLargeText } from "@/hooks/useAppearance";
 import { formatDate } from "@/models/calendar";
+import { buildExcerpt, markPlaceName, markWords } from "@/models/visits/foundWords";
 import { describeWork, type Visit } from "@/models/visits/visit";
-import { buildExcerpt } from "@/models/visits/visitSearch";
 import { AppText } from "../ui/AppText";
+import { MarkedText } from "./MarkedText";
 import { Thumbnail } from "./Thumbnail";
 import { VisitDateLine } from "./VisitDateLine";
 
@@ -16,15 +17,7 @@ function NoteExcerpt({ notes, words }: { notes: string; words: string[] }) {
   if (pieces.length === 0) return <AppText numberOfLines={2}>{notes.trim().slice(0, OPENING_LENGTH).replace(/\s+/g, " ")}</AppText>;
   return (
     <AppText>
-      {pieces.map(({ text, found }, index) =>
-        found ? (
-          <AppText key={index} kind="strong" className="bg-tint">
-            {text}
-          </AppText>
-        ) : (
-          text
-        )
-      )}
+      <MarkedText pieces={pieces} />
     </AppText>
   );
 }
@@ -32,24 +25,29 @@ function NoteExcerpt({ notes, words }: { notes: string; words: string[] }) {
 interface Props {
   visit: Visit;
   placeName: string | undefined;
-  /** A search's words, to show where the notes hold them. */
+  /** A search's words, to mark where they stand. */
   words?: string[];
   children?: ReactNode;
 }
 
 /** A visit in a few lines: its date, its title or place, the user's words and their photo. */
-export function VisitPreview({ visit, placeName, words = [], children }: Props) {
+export function VisitPreview({ visit, placeName = "", words = [], children }: Props) {
   const largeText = useLargeText();
-  const facts = [visit.title && placeName, describeWork(visit)].filter(Boolean).join(" · ");
+  const place = <MarkedText pieces={markPlaceName(placeName, words)} />;
+  const mark = (text: string) => <MarkedText pieces={markWords(text, words)} />;
+  const work = describeWork(visit);
+  const hasTitle = visit.title !== "";
   return (
     <View className={`gap-3 ${largeText ? "" : "flex-row"}`}>
       <View className={`gap-0.5 ${largeText ? "" : "flex-1"}`}>
-        <VisitDateLine text={formatDate(visit.date)} starred={visit.starred} />
-        <AppText kind="strong">{visit.title || placeName}</AppText>
+        <VisitDateLine text={mark(formatDate(visit.date))} starred={visit.starred} />
+        <AppText kind="strong">{hasTitle ? mark(visit.title) : place}</AppText>
         {visit.notes.trim() !== "" && <NoteExcerpt notes={visit.notes} words={words} />}
-        {facts !== "" && (
+        {(hasTitle || work !== "") && (
           <AppText kind="caption" tone="muted">
-            {facts}
+            {hasTitle && place}
+            {hasTitle && work !== "" && " · "}
+            {mark(work)}
           </AppText>
         )}
         {children}

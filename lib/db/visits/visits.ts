@@ -1,7 +1,7 @@
 import type { Day } from "@/models/calendar";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
-import { buildSearchText } from "@/models/visits/visitSearch";
+import { buildSearchText } from "@/models/visits/searchText";
 import { memoize } from "@/utils/memoize";
 import type { Parameter, Sql } from "../sql";
 

@@ -3,11 +3,12 @@ import { useState } from "react";
 import { selectReadingPage, selectVisitWindow } from "@/db/visits/list";
 import type { Period } from "@/models/calendar";
 import { SEARCH_PAUSE_MS } from "@/models/search";
-import type { VisitSelection } from "@/models/visits/visitList";
+import { toSelectionKey, type VisitSelection } from "@/models/visits/visitList";
 import { parseSearchTerms } from "@/models/visits/visitSearch";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/invalidation";
 import { useVisitListStore } from "@/stores/visitListStore";
+import { useAchievements } from "../achievements/useAchievements";
 import { usePlacesById } from "../places/usePlaces";
 import { useDebouncedSearch } from "../useDebouncedSearch";
 
@@ -23,7 +24,12 @@ const windowQuery = (selection: VisitSelection, start: number) =>
 export function useVisitSelection(period: Period): VisitSelection {
   const { typed, filter } = useVisitListStore();
   const places = usePlacesById();
-  const selectionFor = (search: string) => ({ ...filter, period, terms: parseSearchTerms(search, [...(places?.values() ?? [])]) });
+  const achievements = useAchievements();
+  const selectionFor = (search: string) => ({
+    ...filter,
+    period,
+    terms: parseSearchTerms(search, [...(places?.values() ?? [])], achievements ?? []),
+  });
 
   function readAhead(search: string) {
     // Not while SQLite is busy, or fast typing would queue a search for every letter.
@@ -36,7 +42,7 @@ export function useVisitSelection(period: Period): VisitSelection {
 
 /** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */
 export function useVisitWindow(selection: VisitSelection) {
-  const key = JSON.stringify(selection);
+  const key = toSelectionKey(selection);
   const [window, setWindow] = useState({ key, start: 0 });
   if (window.key !== key) setWindow({ key, start: 0 });
   const { data } = useQuery({ ...windowQuery(selection, window.start), ...SHORT_LIVED });

@@ -135,5 +135,5 @@ export const describeOrdinances = (ordinances: Ordinances) =>
     .join(", ");
 
 /** The ordinances and the time served, or nothing. */
-export const describeWork = ({ ordinances, minutesServed }: Visit) =>
+export const describeWork = ({ ordinances, minutesServed }: Pick<Visit, "ordinances" | "minutesServed">) =>
   [describeOrdinances(ordinances), describeTimeServed(minutesServed)].filter(Boolean).join(", ");

@@ -1,5 +1,5 @@
-import type { Period } from "../calendar";
-import type { OrdinanceType } from "./visit";
+import type { Day, Period } from "../calendar";
+import { ORDINANCE_NAMES, type OrdinanceType } from "./visit";
 import type { SearchTerm } from "./visitSearch";
 
 export interface VisitFilter {
@@ -7,17 +7,34 @@ export interface VisitFilter {
   ordinance: OrdinanceType | null;
   starred: boolean;
   withPhoto: boolean;
+  withNotes: boolean;
 }
 
-export const NO_FILTER: VisitFilter = { placeId: null, ordinance: null, starred: false, withPhoto: false };
+export const NO_FILTER: VisitFilter = { placeId: null, ordinance: null, starred: false, withPhoto: false, withNotes: false };
+
+export const describeVisitFilter = ({ period, ordinance, starred, withPhoto, withNotes }: VisitSelection, placeName: string | undefined) =>
+  [
+    period !== "overall" && String(period),
+    placeName,
+    ordinance && ORDINANCE_NAMES[ordinance].many,
+    starred && "Starred",
+    withPhoto && "With a photo",
+    withNotes && "With notes",
+  ].filter((name) => typeof name === "string");
 
 /** Which visits are listed or read. */
 export interface VisitSelection extends VisitFilter {
   period: Period;
   terms: SearchTerm[];
+  /** Only the visits on this day of earlier years. */
+  onThisDay?: Day;
 }
 
 export const WHOLE_JOURNAL: VisitSelection = { ...NO_FILTER, period: "overall", terms: [] };
+
+/** The same for as long as the user asks for the same, whatever a save changes about what the words find. */
+export const toSelectionKey = (selection: VisitSelection) =>
+  JSON.stringify({ ...selection, terms: selection.terms.map(({ word }) => word) });
 
 export interface YearCount {
   year: number;

@@ -1,75 +1,89 @@
+// A search finds what a visit's row shows. Months and work are found through the functions that word the row.
+import { memoize } from "@/utils/memoize";
+import { isUnlocked, type AchievementStatus } from "../achievements/status";
+import { formatTitle } from "../achievements/wording";
+import { formatDate, MONTH_NUMBERS } from "../calendar";
 import type { Place } from "../places/place";
-import { placesWith, toPlainWords, withoutFiller, toSearchWords } from "../places/searchWords";
-import { APOSTROPHES, fold, toSortKey } from "../search";
-import type { Visit } from "./visit";
+import { toPlainWords, toSearchWords, withoutFiller } from "../places/searchWords";
+import { hasWord } from "./foundWords";
+import { isShortNumber, mustStartWord, toSearchText } from "./searchText";
+import { byOrdinance, describeWork, ORDINANCE_TYPES } from "./visit";
 
 const MOST_WORDS = 12;
 
-const ELIDED = new RegExp(`\\b[a-z]${APOSTROPHES.source}(\\S{3,})`, "gi");
+/** What a row counts of a visit's work. */
+const WORK_UNITS = [...ORDINANCE_TYPES, "hours", "minutes"] as const;
+export type WorkUnit = (typeof WORK_UNITS)[number];
 
-/** Each word follows a space, even one that followed an emoji. "D.C." and "D&C" are one word, as they are when typed. "O'Brien" is also "Brien". */
-export function buildSearchText({ title, notes }: Visit) {
-  const text = `${title} ${notes}`.replace(/\b([a-z])(?:\.| ?& ?)(?=[a-z]\b)/gi, "$1").replace(ELIDED, "$& $1");
-  return ` ${toSortKey(text).replace(/([^ -~])(?=[a-z\d])/g, "$1 ")}`;
-}
-
-/** A visit matches if, for every term, its text holds the word or its place is among these. */
+/** One typed word. It finds a visit whose title or notes hold it, or that meets any of the rest. A search wants every term. */
 export interface SearchTerm {
   word: string;
   placeIds: string[];
+  /** The visits that reached an achievement with the word in its title. */
+  visitIds: string[];
+  /** How such a date starts, with `?` for any digit. */
+  dates: string[];
+  /** Without a count, any amount. */
+  work: { unit: WorkUnit; count?: number }[];
 }
 
-export const parseSearchTerms = (typed: string, places: Place[]): SearchTerm[] =>
-  withoutFiller(toPlainWords(typed))
-    .slice(0, MOST_WORDS)
-    .map((word) => ({ word, placeIds: placesWith(places, toSearchWords(word)).map(({ id }) => id) }));
+const toNameText = memoize((name: string) => `${toSearchText(name)} ${toSearchWords(name).join(" ")} `);
 
-/** "ann" must start a word, or it would find "planned". Other scripts may have no spaces between words. */
-export const mustStartWord = (word: string) => /^[a-z\d]/.test(word);
-
-/** Where each word first stands in the text, in order, ignoring case and accents. */
-function findWords(text: string, words: string[]) {
-  /** Where folding changed the length: from that position of the folded text on, the original is this far ahead. */
-  const shifts = [{ from: 0, by: 0 }];
-  const folded = text
-    .replace(/[^ -_a-~]/g, (character, index: number) => {
-      const plain = fold(character.replace(APOSTROPHES, "'"));
-      const by = (shifts.at(-1)?.by ?? 0) + 1 - plain.length;
-      if (plain.length !== 1) shifts.push({ from: index + 1 - by, by });
-      return plain;
-    })
-    .toLowerCase();
-  const originOf = (position: number) => position + (shifts.findLast(({ from }) => from <= position)?.by ?? 0);
-  return words
-    .flatMap((word) => {
-      const found = new RegExp((mustStartWord(word) ? "\\b" : "") + [...word].join("(?:['.]| ?& ?)?")).exec(folded);
-      return found ? { start: originOf(found.index), end: originOf(found.index + found[0].length) } : [];
-    })
-    .sort((a, b) => a.start - b.start);
+/** By the name alone, since a row shows no city or country. */
+function findPlaces(word: string, places: Place[]) {
+  const toNeedle = (part: string) => `${mustStartWord(part) ? " " : ""}${part}${isShortNumber(part) ? " " : ""}`;
+  const readings = [[word], toSearchWords(word)].map((parts) => parts.map(toNeedle));
+  return places.filter(({ name }) => readings.some((needles) => needles.every((needle) => toNameText(name).includes(needle))));
 }
 
-const CONTEXT = 40;
+const findCrossingVisits = (word: string, achievements: AchievementStatus[]) =>
+  achievements
+    .filter(isUnlocked)
+    .filter((achievement) => !achievement.kept && hasWord(formatTitle(achievement), word))
+    .flatMap(({ unlock }) => unlock.visitId ?? []);
 
-// Cut at a space where there is one, and never within an emoji.
-const headOf = (text: string) => text.slice(0, CONTEXT).replace(/ \S*$|[\ud800-\udbff]$/, "");
-const tailOf = (text: string) => text.slice(-CONTEXT).replace(/^\S* |^[\udc00-\udfff]/, "");
+const isNumber = (word: string) => /^\d+$/.test(word);
 
-/** The words that a search found in a note, with a little of what surrounds each. Empty if it found none there. */
-export function buildExcerpt(notes: string, words: string[]) {
-  if (words.length === 0) return [];
-  const text = notes.trim().replace(/\s+/g, " ");
-  const pieces: { text: string; found: boolean }[] = [];
-  let position = 0;
-  for (const { start, end } of findWords(text, words)) {
-    if (end <= position) continue;
-    const gap = text.slice(position, start);
-    const shortened = `${position > 0 ? `${headOf(gap)} ` : ""}… ${tailOf(gap)}`;
-    pieces.push(
-      { text: gap.length > 2 * CONTEXT ? shortened : gap, found: false },
-      { text: text.slice(Math.max(position, start), end), found: true }
-    );
-    position = end;
-  }
-  const rest = text.slice(position);
-  return position > 0 ? [...pieces, { text: rest.length > CONTEXT ? `${headOf(rest)} …` : rest, found: false }] : [];
+function findDates(word: string) {
+  if (isNumber(word)) return [isShortNumber(word) ? `????-??-${word.padStart(2, "0")}` : word];
+  return MONTH_NUMBERS.filter((month) => hasWord(formatDate(`2000-${month}-15`), word)).map((month) => `????-${month}`);
 }
+
+const MINUTES_IN: Partial<Record<WorkUnit, number>> = { hours: 60, minutes: 1 };
+
+/** A row's words for one of the unit, and for several. */
+const listWorkWords = (unit: WorkUnit) =>
+  [1, 2].map((count) => {
+    const work = { ordinances: byOrdinance((type) => (type === unit ? count : 0)), minutesServed: count * (MINUTES_IN[unit] ?? 0) };
+    return toPlainWords(describeWork(work)).filter((word) => !isNumber(word));
+  });
+
+const findWorkUnits = (word: string) => WORK_UNITS.filter((unit) => hasWord(listWorkWords(unit).join(" "), word));
+
+export function parseSearchTerms(typed: string, places: Place[], achievements: AchievementStatus[]): SearchTerm[] {
+  const words = withoutFiller(toPlainWords(typed)).slice(0, MOST_WORDS);
+  const namesMonth = words.some((word) => !isNumber(word) && findDates(word).length > 0);
+  return words.map((word, index) => {
+    // "2 March" must not find 2 endowments, nor "2 endowments" one that was on the 2nd.
+    const next = words[index + 1];
+    const counted = isNumber(word) && next ? findWorkUnits(next).map((unit) => ({ unit, count: Number(word) })) : [];
+    return {
+      word,
+      placeIds: findPlaces(word, places).map(({ id }) => id),
+      visitIds: findCrossingVisits(word, achievements),
+      dates: isShortNumber(word) && counted.length > 0 && !namesMonth ? [] : findDates(word),
+      work: [...findWorkUnits(word).map((unit) => ({ unit })), ...counted],
+    };
+  });
+}
+
+/** What was typed, and the other number of a unit that it names: "endowments" also finds, and so marks, "1 endowment". */
+export const listWordsToMark = (terms: SearchTerm[]) =>
+  terms.flatMap(({ word }) => {
+    const otherForms = findWorkUnits(word).flatMap((unit) => {
+      const forms = listWorkWords(unit);
+      const named = forms.filter((form) => hasWord(form.join(" "), word)).flat();
+      return forms.flat().filter((other) => !named.includes(other));
+    });
+    return [word, ...otherForms];
+  });

@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { VisitLink } from "@/components/visits/VisitLink";
 import { useToday } from "@/hooks/useToday";
@@ -8,8 +10,9 @@ import { pluralize } from "@/models/wording";
 
 export function OnThisDayCard() {
   const today = useToday();
-  const visit = useOnThisDay(today);
-  if (!visit) return null;
+  const memories = useOnThisDay(today);
+  if (!memories) return null;
+  const { visit, total } = memories;
   return (
     <Card
       testID="on-this-day"
@@ -17,6 +20,14 @@ export function OnThisDayCard() {
       aside={<AppText tone="muted">{`${pluralize(getYear(today) - getYear(visit.date), "year")} ago`}</AppText>}
     >
       <VisitLink visit={visit} />
+      {total > 1 && (
+        <Button
+          label={`Read this day’s ${pluralize(total, "visit")}`}
+          icon="book-outline"
+          look="tinted"
+          onPress={() => router.navigate({ pathname: "/read", params: { day: today } })}
+        />
+      )}
     </Card>
   );
 }

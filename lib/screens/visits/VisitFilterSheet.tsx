@@ -13,7 +13,7 @@ import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
 const ORDINANCE_OPTIONS = ["any", ...ORDINANCE_TYPES] as const;
 
 export function VisitFilterSheet(sheet: SheetControl) {
-  const { placeId, ordinance, starred, withPhoto } = useVisitListStore(({ filter }) => filter);
+  const { placeId, ordinance, starred, withPhoto, withNotes } = useVisitListStore(({ filter }) => filter);
   const place = usePlacesById()?.get(placeId ?? "");
   const [picking, setPicking] = useState(false);
   const { closeThen, onGone } = useAfterSheet(sheet.onClose);
@@ -23,6 +23,7 @@ export function VisitFilterSheet(sheet: SheetControl) {
       <Sheet title="Filter visits" {...sheet} onGone={onGone} footer={<Button label="Show visits" onPress={sheet.onClose} />}>
         <View className="flex-row flex-wrap gap-2">
           <Pill role="checkbox" label="Starred" chosen={starred} onPress={() => filterVisits({ starred: !starred })} />
+          <Pill role="checkbox" label="With notes" chosen={withNotes} onPress={() => filterVisits({ withNotes: !withNotes })} />
           <Pill role="checkbox" label="With a photo" chosen={withPhoto} onPress={() => filterVisits({ withPhoto: !withPhoto })} />
         </View>
         <Heading kind="strong">Place</Heading>

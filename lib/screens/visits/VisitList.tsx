@@ -1,26 +1,37 @@
+import type { Ref } from "react";
 import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeading } from "@/components/ui/ListHeading";
-import { LongList } from "@/components/ui/LongList";
+import { LongList, type LongListHandle } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page } from "@/components/ui/ScreenFrame";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
-import { buildVisitRows, sumVisits, type VisitSelection } from "@/models/visits/visitList";
+import { buildVisitRows, sumVisits, toSelectionKey, WHOLE_JOURNAL, type VisitSelection, type YearCount } from "@/models/visits/visitList";
+import { listWordsToMark } from "@/models/visits/visitSearch";
 import { pluralize } from "@/models/wording";
-import { SelectionLine } from "./SelectionLine";
+import { showOnlyVisits } from "@/stores/visitListStore";
 import { VisitRow } from "./VisitRow";
 
+export type VisitListHandle = LongListHandle<YearCount | number>;
+
 interface Props {
+  ref: Ref<VisitListHandle>;
   selection: VisitSelection;
-  /** Reports the position of the topmost visit in view. */
-  onScrolledTo: (position: number) => void;
 }
 
 const AT_ONCE = { minimumViewTime: 0 };
 
-export function VisitList({ selection, onScrolledTo }: Props) {
+const FoundCount = ({ total }: { total: number }) => (
+  <AppText testID="visit-count" kind="caption" tone="muted" aria-live="polite" className="px-5 pt-3">
+    {`${pluralize(total, "visit")} found`}
+  </AppText>
+);
+
+export function VisitList({ ref, selection }: Props) {
   const places = usePlacesById();
   const achievements = useAchievements();
   const { window, moveTo } = useVisitWindow(selection);
@@ -32,10 +43,12 @@ export function VisitList({ selection, onScrolledTo }: Props) {
     );
   }
 
-  const words = window.selection.terms.map(({ word }) => word);
+  const words = listWordsToMark(window.selection.terms);
+  const key = toSelectionKey(window.selection);
   return (
     <LongList
-      scrollResetKey={JSON.stringify(window.selection)}
+      ref={ref}
+      scrollResetKey={key}
       data={buildVisitRows(window.years)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => {
@@ -47,12 +60,14 @@ export function VisitList({ selection, onScrolledTo }: Props) {
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={({ viewableItems }) => {
         const position = viewableItems.map(({ item }) => item).find((row) => typeof row === "number");
-        if (position === undefined) return;
-        moveTo(position);
-        onScrolledTo(position);
+        if (position !== undefined) moveTo(position);
       }}
-      ListHeaderComponent={<SelectionLine selection={window.selection} total={sumVisits(window.years)} />}
-      ListEmptyComponent={<EmptyState icon="search" title="No visits match" message="Try fewer words, or clear the search and filter." />}
+      ListHeaderComponent={key === toSelectionKey(WHOLE_JOURNAL) ? null : <FoundCount total={sumVisits(window.years)} />}
+      ListEmptyComponent={
+        <EmptyState icon="search" title="No visits match" message="Try fewer words, or clear the search and filter.">
+          <Button label="Clear search and filter" onPress={() => showOnlyVisits()} />
+        </EmptyState>
+      }
       ListFooterComponent={<View className="h-24" />}
     />
   );

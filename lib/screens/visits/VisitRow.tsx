@@ -3,11 +3,13 @@ import { View } from "react-native";
 import { Emblem } from "@/components/achievements/Emblem";
 import { AppText } from "@/components/ui/AppText";
 import { Tappable } from "@/components/ui/Tappable";
+import { MarkedText } from "@/components/visits/MarkedText";
 import { VisitPreview } from "@/components/visits/VisitPreview";
 import { CARD_SHADOW } from "@/config/palette";
 import { visitRoute } from "@/hooks/routes";
 import { unlockedByVisit, type AchievementStatus } from "@/models/achievements/status";
 import { formatTitle } from "@/models/achievements/wording";
+import { markWords } from "@/models/visits/foundWords";
 import type { Visit } from "@/models/visits/visit";
 
 interface Props {
@@ -29,7 +31,7 @@ export const VisitRow = ({ achievements, ...preview }: Props) => (
         <View key={achievement.id} className="mt-1 flex-row items-center gap-2">
           <Emblem achievement={achievement} unlocked size={32} />
           <AppText kind="label" tone="gold-ink" className="flex-1">
-            {formatTitle(achievement)}
+            <MarkedText pieces={markWords(formatTitle(achievement), preview.words)} />
           </AppText>
         </View>
       ))}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { RestoreButton } from "@/components/backup/RestoreButton";
+import { ActiveFilter } from "@/components/ui/ActiveFilter";
 import { BandButton, Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
@@ -10,19 +11,21 @@ import { SearchField } from "@/components/ui/SearchField";
 import { Tappable } from "@/components/ui/Tappable";
 import { YearPicker } from "@/components/ui/YearPicker";
 import { FLOATING_SHADOW } from "@/config/palette";
+import { usePlacesById } from "@/hooks/places/usePlaces";
 import { recordRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
 import { useChosenPeriod } from "@/hooks/useChosenPeriod";
 import { useVisitSelection } from "@/hooks/visits/useVisitList";
 import { useVisitsPerYear } from "@/hooks/visits/useVisits";
 import type { Period } from "@/models/calendar";
-import { useVisitListStore } from "@/stores/visitListStore";
+import { describeVisitFilter, NO_FILTER } from "@/models/visits/visitList";
+import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
 import { VisitFilterSheet } from "./VisitFilterSheet";
-import { VisitList } from "./VisitList";
+import { VisitList, type VisitListHandle } from "./VisitList";
 
 const record = () => router.navigate(recordRoute());
 
-function Toolbar() {
+function SearchBar() {
   const typed = useVisitListStore((state) => state.typed);
   const [filtering, setFiltering] = useState(false);
   return (
@@ -46,8 +49,25 @@ function Journal({ years }: { years: number[] }) {
   const [period, setPeriod] = useChosenPeriod(options, "overall");
   const selection = useVisitSelection(period);
   const largeText = useLargeText();
-  const topmost = useRef(0);
-  const read = () => router.navigate({ pathname: "/read", params: { period, position: topmost.current } });
+  const place = usePlacesById()?.get(selection.placeId ?? "");
+  const list = useRef<VisitListHandle>(null);
+
+  function read() {
+    const position = list.current?.listRowsInView().find((row) => typeof row === "number") ?? 0;
+    router.navigate({ pathname: "/read", params: { period, position } });
+  }
+
+  function clearFilter() {
+    setPeriod("overall");
+    filterVisits(NO_FILTER);
+  }
+
+  const toolbar = (
+    <>
+      <SearchBar />
+      <ActiveFilter names={describeVisitFilter(selection, place?.name)} onClear={clearFilter} />
+    </>
+  );
 
   const controls = (
     <View className="flex-row gap-2">
@@ -59,8 +79,8 @@ function Journal({ years }: { years: number[] }) {
   );
 
   return (
-    <ScreenFrame title="Visits" controls={controls} toolbar={<Toolbar />}>
-      <VisitList selection={selection} onScrolledTo={(position) => (topmost.current = position)} />
+    <ScreenFrame title="Visits" controls={controls} toolbar={toolbar}>
+      <VisitList ref={list} selection={selection} />
       <Tappable
         aria-label="Add a visit"
         onPress={record}

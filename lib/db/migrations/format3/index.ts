@@ -3,6 +3,7 @@ import { COUNTED_AMOUNTS } from "./countedAmounts";
 import { MERGING } from "./merging";
 import { PLACE_FACTS } from "./placeFacts";
 import { RESCUE } from "./rescue";
+import { VISIT_SEARCH } from "./visitSearch";
 
 /** One file for each feature. */
-export const FORMAT_3 = [...MERGING, ...PLACE_FACTS, ...COUNTED_AMOUNTS, ...ANNOUNCED_GOALS, ...RESCUE];
+export const FORMAT_3 = [...MERGING, ...PLACE_FACTS, ...COUNTED_AMOUNTS, ...ANNOUNCED_GOALS, ...RESCUE, ...VISIT_SEARCH];
