@@ -3,7 +3,8 @@ import type { Day } from "@/models/calendar";
 
 // Ids come from the feed, so they travel as parameters, which the router encodes.
 export const placeRoute = (id: string) => ({ pathname: "/place/[id]", params: { id } }) satisfies Href;
-export const visitRoute = (id: string) => ({ pathname: "/visit/[id]", params: { id } }) satisfies Href;
+export const visitRoute = (id: string, params: { from?: "page" } = {}) =>
+  ({ pathname: "/visit/[id]", params: { id, ...params } }) satisfies Href;
 export const readRoute = (visit: string) => ({ pathname: "/read", params: { visit } }) satisfies Href;
 export const achievementRoute = (id: string) => ({ pathname: "/achievement/[id]", params: { id } }) satisfies Href;
 export const recordRoute = (params: { place?: string; date?: Day; again?: string } = {}) =>

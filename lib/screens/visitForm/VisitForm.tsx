@@ -18,6 +18,7 @@ import { NotesCard } from "./NotesCard";
 import { OrdinancesCard } from "./OrdinancesCard";
 import { PhotoCard } from "./PhotoCard";
 import { PlaceCard } from "./PlaceCard";
+import { ReadButton } from "./ReadButton";
 import { SaveBar } from "./SaveBar";
 import { useVisitForm } from "./useVisitForm";
 
@@ -50,7 +51,7 @@ export function VisitForm({ title, initial, stored }: Props) {
   if (!form.loaded || !recent) return <WaitingScreen title={title} />;
 
   return (
-    <ScreenFrame stacked title={title} footer={<SaveBar form={form} />}>
+    <ScreenFrame stacked title={title} controls={stored && <ReadButton visitId={stored.id} />} footer={<SaveBar form={form} />}>
       <Page key={form.draftKey}>
         {form.justSaved && <JustSaved text={form.justSaved} />}
         <DraftCards form={form} />

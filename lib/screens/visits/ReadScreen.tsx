@@ -13,13 +13,13 @@ import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { VisitPage } from "./VisitPage";
 
-/** Opens at a `visit` within the whole journal, or at a `position` within what the Visits tab selects. */
+/** Opens at a `visit` within the whole journal, on a `day` of earlier years, or at a `position` within what the Visits tab selects. */
 export function ReadScreen() {
-  const params = useLocalSearchParams<{ visit?: string; period?: string; position?: string }>();
-  const listed = useVisitSelection(Number(params.period) || "overall");
+  const params = useLocalSearchParams<{ visit?: string; day?: string; period?: string; position?: string }>();
+  const inVisitsTab = useVisitSelection(Number(params.period) || "overall");
   const [opening] = useState({ id: params.visit, position: parseInt(params.position ?? "", 10) || 0 });
   const [wanted, setWanted] = useState<{ id?: string; position: number }>(opening);
-  const page = useReadingPage(params.visit ? WHOLE_JOURNAL : listed, wanted);
+  const page = useReadingPage(params.visit || params.day ? { ...WHOLE_JOURNAL, onThisDay: params.day } : inVisitsTab, wanted);
   if (page === undefined) return <WaitingScreen title="Journal" />;
   if (wanted === opening && opening.id && page?.visit.id !== opening.id) return <NotFoundScreen what="Visit" />;
   if (!page) {
@@ -30,13 +30,14 @@ export function ReadScreen() {
     );
   }
 
-  const { visit, position, total } = page;
+  const { visit, listed, position, total } = page;
+  const next = listed ? position + 1 : position;
   const turn = { look: "tinted", repeatable: true } as const;
 
   function edit() {
-    // So that the page follows the visit, should the edit move it.
+    // So that the page stays with the visit, should the edit move it or take it out of the selection.
     setWanted({ id: visit.id, position });
-    router.navigate(visitRoute(visit.id));
+    router.navigate(visitRoute(visit.id, { from: "page" }));
   }
 
   const footer = (
@@ -48,19 +49,16 @@ export function ReadScreen() {
         disabled={position === 0}
         onPress={() => setWanted({ position: position - 1 })}
       />
-      <AppText
-        kind="caption"
-        tone="muted"
-        aria-live="polite"
-        className="flex-1 text-center"
-      >{`${formatCount(position + 1)} of ${formatCount(total)}`}</AppText>
+      <AppText kind="caption" tone="muted" aria-live="polite" className="flex-1 text-center">
+        {listed ? `${formatCount(position + 1)} of ${formatCount(total)}` : "No longer a match"}
+      </AppText>
       <BandButton
         {...turn}
         label="Next"
         icon="chevron-forward"
         className="!flex-row-reverse"
-        disabled={position === total - 1}
-        onPress={() => setWanted({ position: position + 1 })}
+        disabled={next === total}
+        onPress={() => setWanted({ position: next })}
       />
     </View>
   );
