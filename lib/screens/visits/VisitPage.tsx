@@ -6,20 +6,20 @@ import { Card } from "@/components/ui/Card";
 import { VisitDateLine } from "@/components/visits/VisitDateLine";
 import { VisitPhoto } from "@/components/visits/VisitPhoto";
 import { usePlacesById } from "@/hooks/places/usePlaces";
-import { formatDateWithWeekday } from "@/models/calendar";
-import { describeWork, type Visit } from "@/models/visits/visit";
+import { describeVisit } from "@/models/visits/description";
+import type { Visit } from "@/models/visits/visit";
 
 export function VisitPage({ visit }: { visit: Visit }) {
   const place = usePlacesById()?.get(visit.placeId);
-  const [notes, work] = [visit.notes.trim(), describeWork(visit)];
+  const { date, heading, subheading, notes, work } = describeVisit(visit, place?.name ?? "");
   return (
     <>
       <Card testID="visit-page" className="gap-4">
         {place && !visit.photo && <PlacePicture place={place} className="-mx-4 -mt-4 aspect-[5/2] rounded-t-card" />}
         <View className="gap-0.5">
-          <VisitDateLine text={formatDateWithWeekday(visit.date)} starred={visit.starred} />
-          <Heading>{visit.title || place?.name}</Heading>
-          {visit.title !== "" && <AppText tone="muted">{place?.name}</AppText>}
+          <VisitDateLine text={date} starred={visit.starred} />
+          <Heading>{heading}</Heading>
+          {subheading !== "" && <AppText tone="muted">{subheading}</AppText>}
         </View>
         {visit.photo && <VisitPhoto photo={visit.photo} />}
         {notes !== "" && (
