@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import { selectAchievements } from "@/db/achievements/unlocks";
+import { selectEvaluatedAchievements } from "@/db/achievements/unlocks";
 import { unannounced } from "@/models/achievements/status";
 import { appQueryClient } from "@/query/client";
 import { sqlQueryOptions } from "@/query/invalidation";
 
-const achievementsQuery = sqlQueryOptions("achievements/all", selectAchievements);
+const achievementsQuery = sqlQueryOptions("achievements/all", selectEvaluatedAchievements);
 
 export const loadAchievements = () => appQueryClient.fetchQuery(achievementsQuery);
 
