@@ -113,3 +113,12 @@ test("the latest achievement follows the order of entry within a day, and is nev
   const achievements = await app.achievements();
   expect([app.findLatest(achievements), ...app.unlockedByVisit(achievements, "a")].map(({ id }) => id)).toEqual(["visits-1", "visits-1"]);
 });
+
+test("the locked yearly award's page becomes that of the year that is completed", async () => {
+  const app = await emptyJournal();
+  await app.save(...Array.from({ length: 12 }, (_, index) => ({ place: "t1", date: `2019-${String(index + 1).padStart(2, "0")}` })));
+  const achievements = await app.achievements();
+  expect(app.findAchievement(achievements, "every_month")).toMatchObject({ year: 2019, unlock: { date: "2019-12" } });
+  expect(app.findAchievement(achievements, "every_month-2018")).toMatchObject({ metric: "every_month", unlock: null });
+  expect(app.findAchievement(achievements, "visits-2018")).toBeUndefined();
+});

@@ -190,3 +190,25 @@ test("a year with a visit in every month has its own award, which can be shared 
   await app.radio("Timeline").click();
   await expect(app.button(/^10 January 2019 Starred Logan/)).toBeVisible();
 });
+
+test("a yearly award's page outlasts its reset, and the other kept achievements are reset together", async ({ app, page }) => {
+  const months = Array.from({ length: 11 }, (_, index) => ({ place: LOGAN, date: `2019-${String(index + 1).padStart(2, "0")}-10` }));
+  await app.seed([...months, { place: MANTI, date: "2019-12-10", ordinances: { sealing: 100 } }], "/visits");
+  await app.visit("Manti").click();
+  await app.deleteOpenVisit();
+  await app.button("Dismiss", app.offer).click();
+  await openAchievements(app);
+  await expect(app.heading("5 kept for you")).toBeVisible();
+
+  await page.getByTestId("tile-every_month-2019").click();
+  await app.tap("Reset achievement");
+  await app.finishSheet(app.button("Reset"));
+  await expect(app.heading("Every month of a year")).toBeVisible();
+
+  await app.tap("Back");
+  await app.tap("Reset 4 achievements");
+  await expect(app.sheet).toContainText(/100 ordinances\s10 sealings\s50 sealings\s100 sealings/);
+  await app.finishSheet(app.button("Reset"));
+  await expect(app.heading("2 reached")).toBeVisible();
+  await expect(app.text(/kept/i)).toHaveCount(0);
+});

@@ -1,7 +1,7 @@
 import { getYear } from "../calendar";
 import { inJournalOrder, type StoredVisit } from "../visits/visit";
 import type { Unlock } from "./crossings";
-import { isYearly, METRIC_IDS, METRICS } from "./metrics";
+import { byMetric, highestThreshold, isYearly, METRIC_IDS, METRICS } from "./metrics";
 import { applyRules, getGrade, type AchievementRule, type Measurements } from "./rules";
 
 /** An achievement as the screens show it. */
@@ -19,12 +19,22 @@ export type UnlockedAchievement = AchievementStatus & { unlock: Unlock };
 
 export function buildStatuses(measurements: Measurements, unlocks: Map<string, Unlock>): AchievementStatus[] {
   const rules = applyRules(measurements, [...unlocks.keys()]);
-  return rules.map(({ crossingSeq, ...rule }) => ({
-    ...rule,
-    unlock: unlocks.get(rule.id) ?? null,
-    kept: unlocks.has(rule.id) && crossingSeq === undefined,
-    next: rule.id === rules.find(({ id, metric }) => metric === rule.metric && !unlocks.has(id))?.id,
-  }));
+  const locked = rules.filter(({ id }) => !unlocks.has(id));
+  const nextIds = byMetric((metric) => locked.find((rule) => rule.metric === metric)?.id);
+  return rules.map(({ id, metric, threshold, year, progress, crossingSeq }) => {
+    const unlock = unlocks.get(id) ?? null;
+    const kept = unlock !== null && crossingSeq === undefined;
+    return { id, metric, threshold, year, progress, unlock, kept, next: id === nextIds[metric] };
+  });
+}
+
+/** A yearly achievement is listed under its year only while it is unlocked, so its id changes when it is reached or reset. */
+export function findAchievement(achievements: AchievementStatus[], id: string): AchievementStatus | undefined {
+  const listed = achievements.find((achievement) => achievement.id === id);
+  const metric = METRIC_IDS.filter(isYearly).find((yearly) => yearly === id.replace(/-\d{4}$/, ""));
+  if (listed || !metric) return listed;
+  if (id === metric) return achievements.findLast((achievement) => achievement.metric === metric);
+  return { id, metric, threshold: highestThreshold(metric), progress: 0, unlock: null, kept: false, next: false };
 }
 
 export const isUnlocked = (achievement: AchievementStatus): achievement is UnlockedAchievement => achievement.unlock !== null;

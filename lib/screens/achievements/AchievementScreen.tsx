@@ -9,6 +9,7 @@ import { Heading, AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { METRICS } from "@/models/achievements/metrics";
+import { findAchievement } from "@/models/achievements/status";
 import { formatDateWithWeekday } from "@/models/calendar";
 import { formatProgress, formatRemainder, formatTitle } from "@/models/achievements/wording";
 import { NotFoundScreen } from "../NotFoundScreen";
@@ -21,7 +22,7 @@ export function AchievementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const achievements = useAchievements();
   if (!achievements) return <WaitingScreen title="Achievement" />;
-  const achievement = achievements.find((one) => one.id === id);
+  const achievement = findAchievement(achievements, id);
   if (!achievement) return <NotFoundScreen what="Achievement" />;
   const { unlock } = achievement;
 

@@ -10,6 +10,7 @@ import { recordRoute } from "@/hooks/routes";
 import { useStarredVisits } from "@/hooks/visits/useVisits";
 import { groupByMetric, isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 import { WaitingScreen } from "../WaitingScreen";
+import { AllKeptCard } from "./KeptCard";
 import { MetricGrid } from "./MetricGrid";
 import { Timeline } from "./Timeline";
 
@@ -62,6 +63,7 @@ export function AchievementsScreen() {
       ) : (
         <Page>
           {header}
+          <AllKeptCard achievements={achievements} />
           <Grid achievements={achievements} />
         </Page>
       )}
