@@ -39,7 +39,11 @@ test("the spec's example is read, with a byte-order mark, unknown fields, and bl
     progressNote: "Walls complete",
   };
   serve(`\uFEFF${feedOf([{ ...example, imageUrl: "", dedicationDate: " ", sizeSqFt: "", architect: "unknown" }])}\r\n`);
-  expect(await check()).toEqual({ succeeded: true, message: "Places were updated: 1 added and 3 removed." });
+  expect(await check()).toEqual({
+    succeeded: true,
+    effect: "retiredVisited",
+    message: "Places were updated: 1 added and 3 removed. Place t1 is no longer in the catalogue. Your visits to it are kept.",
+  });
   const none = {
     address: null,
     region: null,
@@ -68,7 +72,7 @@ test("the spec's example is read, with a byte-order mark, unknown fields, and bl
     formerNames: [],
     otherNames: [],
   });
-  expect(await check()).toEqual({ succeeded: true, message: "Places are up to date." });
+  expect(await check()).toEqual({ succeeded: true, effect: "none", message: "Places are up to date." });
   expect(requests[0]["cache-control"]).toBe("no-cache");
 });
 

@@ -39,9 +39,10 @@ test("a later launch writes nothing", async () => {
   expect(changes()).toEqual(before);
 });
 
-test("a new build replaces an older bundled catalogue and keeps the visits", async () => {
+test("a new build replaces an older bundled catalogue, keeps the visits, and reports their retired place once", async () => {
   const app = await withOlderBundle();
-  await app.openJournal();
+  expect(await app.openJournal()).toMatchObject([{ id: "t1" }]);
+  expect(await app.openJournal()).toEqual([]);
   expect((await stampOf(app)).version).toBe(bundled.version);
   expect(await app.read((sql) => app.selectPlace(sql, "t1"))).toMatchObject({ retired: true });
   expect(await app.visit("a")).not.toBeNull();

@@ -1,28 +1,24 @@
-import { read } from "@/db/connection";
-import { selectPlaces } from "@/db/places";
-import { applyCatalogue } from "@/journal/catalogue";
+import { applyCatalogue, previewCatalogue } from "@/journal/catalogue";
 import { DAY_MS } from "@/models/calendar";
 import { explain } from "@/models/errors";
-import { changesBetween, describeChanges } from "@/models/places/catalogueChanges";
-import { isInCatalogue } from "@/models/places/place";
+import { describeChanges, describeRetired } from "@/models/places/catalogueChanges";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { fetchCatalogue, FeedUnreachableError } from "./fetchCatalogue";
 
-interface UpdateOutcome {
-  succeeded: boolean;
-  message: string;
-}
+type UpdateOutcome = { message: string } & ({ succeeded: false } | { succeeded: true; effect: "none" | "changed" | "retiredVisited" });
 
 async function update(url: string): Promise<UpdateOutcome> {
   await useSettingsStore.load();
   await runIgnoringErrors(() => useSettingsStore.save({ lastCheck: Date.now() }));
   try {
     const catalogue = await fetchCatalogue(url);
-    const before = (await read(selectPlaces)).filter(isInCatalogue);
+    const { changes, retired } = await previewCatalogue(catalogue);
     // Applied even under the same version, which its keeper may have forgotten to change.
     await applyCatalogue(catalogue, "feed");
-    return { succeeded: true, message: describeChanges(changesBetween(before, catalogue.places)) };
+    const message = describeChanges(changes);
+    if (retired.length > 0) return { succeeded: true, effect: "retiredVisited", message: `${message} ${describeRetired(retired)}` };
+    return { succeeded: true, effect: Object.values(changes).flat().length > 0 ? "changed" : "none", message };
   } catch (error) {
     return {
       succeeded: false,

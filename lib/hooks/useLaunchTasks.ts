@@ -8,7 +8,7 @@ import { offerQuickActions, onQuickAction } from "@/device/quickActions";
 import { isInBackground, onBackground, onForeground } from "@/device/lifecycle";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { attendReminders } from "@/reminders/control";
-import { showToast } from "@/stores/toastStore";
+import { showOffer, showToast } from "@/stores/toastStore";
 import { closeSheets } from "@/stores/sheetStore";
 import { refreshWidget } from "@/widget/refresh";
 import { recordRoute } from "./routes";
@@ -17,7 +17,10 @@ import { offerDrafts } from "./visits/offerDrafts";
 async function checkFeed() {
   const { feedUrl } = buildSettings();
   const outcome = feedUrl ? await checkIfDue(feedUrl) : null;
-  if (outcome && !outcome.succeeded) showToast(outcome.message);
+  if (!outcome || (outcome.succeeded && outcome.effect === "none")) return;
+  // News about the user's own journal waits to be read.
+  if (outcome.succeeded && outcome.effect === "retiredVisited") showOffer({ text: outcome.message, choices: [] });
+  else showToast(outcome.message);
 }
 
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));

@@ -13,12 +13,14 @@ import { askToKeepStorage, reloadPage } from "@/device/page";
 import { onCommit } from "@/journal/commit";
 import { openJournal } from "@/journal/open";
 import { today, getYear } from "@/models/calendar";
+import { describeRetired } from "@/models/places/catalogueChanges";
 import { refreshAfter } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
 import { useDraftStore } from "@/stores/draftStore";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useSettingsStore } from "@/stores/settingsStore";
+import { showOffer } from "@/stores/toastStore";
 import { useTroubleStore } from "@/stores/troubleStore";
 import { readSummaryAhead } from "./useSummary";
 
@@ -29,7 +31,8 @@ onDamage(() => useTroubleStore.setState({ trouble: "damaged" }));
 const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore];
 
 async function openEverything() {
-  await Promise.all([openJournal(), ...STORES.map((store) => store.load())]);
+  const [retired] = await Promise.all([openJournal(), ...STORES.map((store) => store.load())]);
+  if (retired.length > 0) showOffer({ text: describeRetired(retired), choices: [] });
   if (await isJournalLost()) useTroubleStore.setState({ trouble: "lost" });
   else await readSummaryAhead(getYear(today()));
   return true;

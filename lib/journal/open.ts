@@ -1,14 +1,13 @@
 import { read, write } from "@/db/connection";
-import { selectCatalogueStamp, selectPlaces, storeBundledVersion } from "@/db/places";
+import { selectCatalogueStamp, storeBundledVersion } from "@/db/places";
 import { selectQuotes, storeQuotes } from "@/db/quotes";
 import { fillSearchText } from "@/db/visits/visits";
-import { isNewerThan } from "@/models/places/catalogueChanges";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
-import { isInCatalogue, type CatalogueOrigin, type CataloguePlace } from "@/models/places/place";
+import type { CatalogueOrigin, CataloguePlace } from "@/models/places/place";
 import bundledCatalogue from "../../assets/data/catalogue.json";
 import bundledQuotes from "../../assets/data/quotes.json";
 import { reevaluate } from "./achievements";
-import { applyCatalogue } from "./catalogue";
+import { applyCatalogue, previewCatalogue } from "./catalogue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
 export const bundledPlaces = () =>
@@ -17,17 +16,21 @@ export const bundledPlaces = () =>
 /** Once for each build. Its catalogue replaces a feed's only if it is newer, since that feed may have died. */
 async function considerBundled(origin: CatalogueOrigin | undefined) {
   const bundled = parseCatalogue(bundledCatalogue);
-  if (origin !== "feed" || isNewerThan(bundled.places, (await read(selectPlaces)).filter(isInCatalogue)))
-    await applyCatalogue(bundled, "bundled");
+  const { isNewer, retired } = await previewCatalogue(bundled);
+  const applies = origin !== "feed" || isNewer;
+  if (applies) await applyCatalogue(bundled, "bundled");
   await write((sql) => storeBundledVersion(sql, bundled.version));
+  return applies ? retired : [];
 }
 
-/** Opens the database and brings it up to this release: its catalogue, quotes and achievements. */
+/** Opens the database and brings it up to this release: its catalogue, quotes and achievements. Returns the visited places that this retired. */
 export async function openJournal() {
   const stamp = await read(selectCatalogueStamp);
+  let retired: CataloguePlace[] = [];
   // Only the first seeding is essential. The rest can wait for the next launch, so a full phone still opens its journal.
   if (!stamp) await considerBundled(undefined);
-  else if (stamp.bundledVersion !== bundledCatalogue.version) await runIgnoringErrors(() => considerBundled(stamp.origin));
+  else if (stamp.bundledVersion !== bundledCatalogue.version)
+    await runIgnoringErrors(async () => (retired = await considerBundled(stamp.origin)));
   await runIgnoringErrors(() =>
     write(async (sql) => {
       if (JSON.stringify(await selectQuotes(sql)) !== JSON.stringify(bundledQuotes)) await storeQuotes(sql, bundledQuotes);
@@ -35,4 +38,5 @@ export async function openJournal() {
       await reevaluate(sql);
     })
   );
+  return retired;
 }

@@ -28,3 +28,14 @@ export function describeChanges(changes: ReturnType<typeof changesBetween>) {
   const parts = Object.entries(changes).flatMap(([what, ids]) => (ids.length > 0 ? `${formatCount(ids.length)} ${what}` : []));
   return parts.length > 0 ? `Places were updated: ${formatList(parts)}.` : "Places are up to date.";
 }
+
+const MOST_NAMED = 3;
+
+/** For visited places that a catalogue has dropped. */
+export function describeRetired(places: CatalogueEntry[]) {
+  const names = formatList(places.map(({ name }) => name));
+  if (places.length === 1) return `${names} is no longer in the catalogue. Your visits to it are kept.`;
+  return places.length <= MOST_NAMED
+    ? `${names} are no longer in the catalogue. Your visits to them are kept.`
+    : `${formatCount(places.length)} places that you visited are no longer in the catalogue. Your visits to them are kept.`;
+}
