@@ -4,7 +4,7 @@ import { arrangePlaces } from "@/stores/placeListStore";
 import type { useLocationStatus } from "./useLocationStatus";
 
 /** Applies an order and closes its menu. Nearest first needs a position; another choice, or closing the menu meanwhile, wins. */
-export function useChooseOrder({ here, ask }: ReturnType<typeof useLocationStatus>, menu: { open: boolean; onClose: () => void }) {
+export function useChooseOrder({ lastPoint, ask }: ReturnType<typeof useLocationStatus>, menu: { open: boolean; onClose: () => void }) {
   const wanted = useRef<PlaceOrder>(null);
   useEffect(() => {
     wanted.current = null;
@@ -15,7 +15,7 @@ export function useChooseOrder({ here, ask }: ReturnType<typeof useLocationStatu
     if (order === "nearest") {
       const finding = ask();
       // With a position already, sort at once and let the fresh one follow.
-      if (!here && ((await finding).state !== "known" || wanted.current !== order)) return;
+      if (!lastPoint && ((await finding).state !== "known" || wanted.current !== order)) return;
     }
     arrangePlaces({ order });
     menu.onClose();

@@ -1,5 +1,5 @@
 import Supercluster from "supercluster";
-import type { Point } from "../geo";
+import { nearestFirst, type Point } from "../geo";
 import { pluralize } from "../wording";
 import type { Camera } from "./mapView";
 import { CATEGORY_NAMES, type CataloguePlace, type Category } from "./place";
@@ -28,6 +28,20 @@ const CLUSTER_RADIUS = 62;
 /** Places that are still together at this zoom are on one spot, and are offered as a list. */
 export const CLOSEST_ZOOM = 18;
 
+export interface Frame {
+  width: number;
+  height: number;
+}
+
+/** West, south, east and north, on a Mercator map. */
+function getBounds({ lat, lon, zoom }: Camera, { width, height }: Frame): [number, number, number, number] {
+  const worldPoints = WORLD_POINTS * 2 ** zoom;
+  const [across, up] = [(180 * width) / worldPoints, (Math.PI * height) / worldPoints];
+  const northing = Math.asinh(Math.tan((lat * Math.PI) / 180));
+  const toLatitude = (y: number) => (Math.atan(Math.sinh(y)) * 180) / Math.PI;
+  return [lon - across, toLatitude(northing - up), lon + across, toLatitude(northing + up)];
+}
+
 function pinOf(place: CataloguePlace, visited: boolean): Pin {
   const { id, name, category, lat, lon } = place;
   const facts = [
@@ -51,27 +65,29 @@ export function clusterPlaces(places: CataloguePlace[], visits: VisitsPerPlace) 
     places.map((place) => ({ type: "Feature", properties: { place }, geometry: { type: "Point", coordinates: [place.lon, place.lat] } }))
   );
 
+  const findInFrame = (camera: Camera, frame: Frame) => index.getClusters(getBounds(camera, frame), Math.min(camera.zoom, CLOSEST_ZOOM));
+
   return {
+    isAnyInFrame: (camera: Camera, frame: Frame) => findInFrame(camera, frame).length > 0,
+
+    findNearest: (point: Point) => nearestFirst(places, point)[0],
+
     /** Reaches half a screen past each edge, so that a drag does not uncover an empty map. */
-    inView({ lat, lon, zoom }: Camera, { width, height }: { width: number; height: number }) {
-      const degreesPerPoint = 360 / (WORLD_POINTS * 2 ** zoom);
-      const [across, up] = [width * degreesPerPoint, height * degreesPerPoint];
-      return index
-        .getClusters([lon - across, lat - up, lon + across, lat + up], Math.min(zoom, CLOSEST_ZOOM))
-        .map(({ properties, geometry }): Pin | Cluster => {
-          if ("place" in properties) return pinOf(properties.place, visits.has(properties.place.id));
-          const { cluster_id: clusterId, point_count: total, visited } = properties;
-          const [clusterLon = 0, clusterLat = 0] = geometry.coordinates;
-          const label = visited > 0 ? `${visited}/${total}` : String(total);
-          return {
-            clusterId,
-            lat: clusterLat,
-            lon: clusterLon,
-            anyVisited: visited > 0,
-            label,
-            caption: `${pluralize(total, "place")}, ${visited} visited`,
-          };
-        });
+    inView(camera: Camera, { width, height }: Frame) {
+      return findInFrame(camera, { width: 2 * width, height: 2 * height }).map(({ properties, geometry }): Pin | Cluster => {
+        if ("place" in properties) return pinOf(properties.place, visits.has(properties.place.id));
+        const { cluster_id: clusterId, point_count: total, visited } = properties;
+        const [clusterLon = 0, clusterLat = 0] = geometry.coordinates;
+        const label = visited > 0 ? `${visited}/${total}` : String(total);
+        return {
+          clusterId,
+          lat: clusterLat,
+          lon: clusterLon,
+          anyVisited: visited > 0,
+          label,
+          caption: `${pluralize(total, "place")}, ${visited} visited`,
+        };
+      });
     },
 
     /** The camera at which a cluster comes apart or, if it never does, its places. */

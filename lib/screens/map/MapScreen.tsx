@@ -12,7 +12,7 @@ import { FLOATING_SHADOW } from "@/config/palette";
 import { placeRoute } from "@/hooks/routes";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { clusterPlaces, type Cluster } from "@/models/places/clusters";
+import { clusterPlaces, type Cluster, type Frame } from "@/models/places/clusters";
 import { cameraOn } from "@/models/places/mapView";
 import type { Place } from "@/models/places/place";
 import { filterPlaces } from "@/models/places/placeList";
@@ -20,6 +20,7 @@ import { usePlaceListStore } from "@/stores/placeListStore";
 import { useCameraStore, rememberCamera } from "@/stores/cameraStore";
 import { showToast } from "@/stores/toastStore";
 import type { CanvasHandle } from "./canvasProps";
+import { EmptyMapNotice } from "./EmptyMapNotice";
 import { Legend } from "./Legend";
 import { MapCanvas } from "./MapCanvas";
 import { SameSpotSheet } from "./SameSpotSheet";
@@ -31,6 +32,7 @@ function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> })
   const camera = useCameraStore((state) => state.camera);
   const [initialCamera] = useState(camera);
   const markers = clusters.inView(camera, useWindowDimensions());
+  const [frame, setFrame] = useState<Frame>();
   const [onOneSpot, setOnOneSpot] = useState<Place[]>([]);
   const [choosing, setChoosing] = useState(false);
   const canvas = useRef<CanvasHandle>(null);
@@ -52,7 +54,7 @@ function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> })
 
   return (
     <>
-      <View className="flex-1">
+      <View className="flex-1" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         <MapCanvas
           ref={canvas}
           markers={markers}
@@ -62,6 +64,12 @@ function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> })
           onCameraChange={rememberCamera}
           onOpen={openPlace}
         />
+        {!!frame?.width && !clusters.isAnyInFrame(camera, frame) && (
+          <EmptyMapNotice
+            nearest={clusters.findNearest(camera)}
+            onGoTo={({ lat, lon }) => canvas.current?.moveTo({ lat, lon, zoom: camera.zoom }, animated)}
+          />
+        )}
         <IconButton
           label="Show my location"
           icon="locate"

@@ -3,10 +3,17 @@ import "./outlineMap.css";
 import * as Leaflet from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { usePalette } from "@/hooks/useAppearance";
+import type { Point } from "@/models/geo";
 import { CLOSEST_ZOOM } from "@/models/places/clusters";
 import type { CanvasProps } from "./canvasProps";
 import { clusterLayer, pinLayer } from "./leafletMarkers";
-import { countryOutlines, showNames, stateLines } from "./outlines";
+import { countryOutlines, listWorldShifts, showNames, stateLines } from "./outlines";
+
+/** Leaflet does not wrap at the date line, so seen from Fiji, Tonga must stand at 185° east. */
+function moveBesideView<Item extends Point>(item: Item, map: Leaflet.Map | null): Item {
+  const turns = Math.round(((map?.getCenter().lng ?? 0) - item.lon) / 360);
+  return { ...item, lon: item.lon + 360 * turns };
+}
 
 /** The browser's map: bundled outlines, so it asks no server for tiles. */
 export default function OutlineMap({ ref, markers, here, initialCamera, onCameraChange, onOpen, onOpenCluster }: CanvasProps) {
@@ -51,7 +58,7 @@ export default function OutlineMap({ ref, markers, here, initialCamera, onCamera
   const openCluster = useEffectEvent(onOpenCluster);
   // Only the markers that changed are replaced, since every move and every save brings a new list.
   useEffect(() => {
-    const wanted = new Map(markers.map((marker) => [JSON.stringify(marker), marker]));
+    const wanted = new Map(markers.map((marker) => moveBesideView(marker, map.current)).map((marker) => [JSON.stringify(marker), marker]));
     for (const [key, layer] of layers.current) if (!wanted.delete(key) && layers.current.delete(key)) layer.remove();
     for (const [key, marker] of wanted) {
       const layer = "clusterId" in marker ? clusterLayer(marker, () => openCluster(marker)) : pinLayer(marker, () => onOpen(marker.id));
@@ -62,13 +69,8 @@ export default function OutlineMap({ ref, markers, here, initialCamera, onCamera
 
   useEffect(() => {
     if (!here) return;
-    const dot = Leaflet.circleMarker([here.lat, here.lon], {
-      radius: 8,
-      color: card,
-      fillColor: emphasis,
-      fillOpacity: 1,
-      interactive: false,
-    });
+    const style = { radius: 8, color: card, fillColor: emphasis, fillOpacity: 1, interactive: false };
+    const dot = Leaflet.layerGroup(listWorldShifts(here.lon).map((shift) => Leaflet.circleMarker([here.lat, here.lon + shift], style)));
     map.current?.addLayer(dot);
     return () => void dot.remove();
   }, [here, card, emphasis]);

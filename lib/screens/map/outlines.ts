@@ -21,8 +21,14 @@ function regionsIn(atlas: unknown, layer: string) {
     }));
 }
 
+/** Leaflet does not wrap at the date line, so whatever stands at this longitude is drawn again beyond the nearer edge. */
+export const listWorldShifts = (lon: number) => [0, lon < 0 ? 360 : -360];
+
+const repeatPastDateLine = (ring: [number, number][]) =>
+  listWorldShifts(ring[0]?.[1] ?? 0).map((shift) => ring.map(([lat, lon]): [number, number] => [lat, lon + shift]));
+
 /** The rings of Natural Earth's country outlines. */
-export const countryOutlines = () => regionsIn(world, "countries").flatMap(({ rings }) => rings);
+export const countryOutlines = () => regionsIn(world, "countries").flatMap(({ rings }) => rings.flatMap(repeatPastDateLine));
 
 /** The borders between the states of the USA. */
 export const stateLines = () =>
@@ -32,17 +38,15 @@ export const stateLines = () =>
 
 const NAMES_FROM_ZOOM = 5;
 
-function nameLayer({ name, rings }: ReturnType<typeof regionsIn>[number]) {
+function drawName({ name, rings }: ReturnType<typeof regionsIn>[number]) {
   const mainland = rings.reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
   const label = Leaflet.DomUtil.create("div", "text-center font-regular text-[14px] text-muted");
   Object.assign(label, { textContent: name, ariaHidden: "true" });
   const icon = Leaflet.divIcon({ html: label, className: "", iconSize: [160, 20] });
-  return Leaflet.marker(Leaflet.PolyUtil.polygonCenter(mainland, Leaflet.CRS.EPSG3857), {
-    icon,
-    interactive: false,
-    keyboard: false,
-    pane: "shadowPane",
-  });
+  const { lat, lng } = Leaflet.PolyUtil.polygonCenter(mainland, Leaflet.CRS.EPSG3857);
+  return listWorldShifts(lng).map((shift) =>
+    Leaflet.marker([lat, lng + shift], { icon, interactive: false, keyboard: false, pane: "shadowPane" })
+  );
 }
 
 /** Names the countries and states whenever the map is close enough to have room for them. */
@@ -51,8 +55,8 @@ export function showNames(map: Leaflet.Map) {
   function update() {
     if (map.getZoom() < NAMES_FROM_ZOOM) return void names?.remove();
     names ??= Leaflet.layerGroup(
-      [...regionsIn(world, "countries").filter(({ name }) => !name.startsWith("United States")), ...regionsIn(states, "states")].map(
-        nameLayer
+      [...regionsIn(world, "countries").filter(({ name }) => !name.startsWith("United States")), ...regionsIn(states, "states")].flatMap(
+        drawName
       )
     );
     names.addTo(map);
