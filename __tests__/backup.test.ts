@@ -1,38 +1,16 @@
-import * as zip from "@zip.js/zip.js/lib/zip-core-native.js";
 import { storage } from "expo-file-system";
 import * as fc from "fast-check";
 import { isBackupDue } from "@/models/backup/reminder";
 import { anyJournal, enterJournal } from "./support/anyJournal";
 import { addPhoto, backUp, noProgress, previewOf, restoreFrom, tools, wholeJournal } from "./support/files";
 import { emptyJournal, entry, everythingStored, failEveryStatement, freezeClock, restart } from "./support/journal";
-
-zip.configure({ useWebWorkers: false });
-
-async function unzip(bytes) {
-  const entries = await new zip.ZipReader(new zip.Uint8ArrayReader(new Uint8Array(bytes))).getEntries();
-  return Object.fromEntries(
-    await Promise.all(entries.map(async (one) => [one.filename, Buffer.from(await one.getData(new zip.Uint8ArrayWriter()))]))
-  );
-}
-
-/** Compressed, as a computer would. */
-async function zipOf(files) {
-  const writer = new zip.ZipWriter(new zip.Uint8ArrayWriter());
-  for (const [name, content] of Object.entries(files))
-    await writer.add(name, new zip.Uint8ArrayReader(new Uint8Array(Buffer.from(content))));
-  return writer.close();
-}
+import { unzip, withJournal, zipOf } from "./support/zips";
 
 function flipBitIn(bytes, text) {
   const flipped = Buffer.from(bytes);
   flipped[bytes.indexOf(text)] ^= 1;
   return flipped;
 }
-
-const withJournal = async (bytes, change) => {
-  const files = await unzip(bytes);
-  return zipOf({ ...files, "journal.json": change(String(files["journal.json"])) });
-};
 
 afterEach(() => jest.useRealTimers());
 
@@ -94,6 +72,14 @@ describe("with a backup of two visits", () => {
   test("a missing photo is reported, and does not stop a backup", async () => {
     storage.files.delete(`${storage.document}/photos/${(await app.visit("a")).photo}`);
     expect((await tools().makeBackup(noProgress)).withoutPhoto).toMatchObject([{ id: "a" }]);
+  });
+
+  test("a file that a restore would refuse is not made", async () => {
+    storage.files.set(`${storage.document}/photos/${(await app.visit("a")).photo}`, Buffer.alloc(51 * 2 ** 20));
+    freezeClock(Date.now() + 60_000);
+    const before = [...storage.files.keys()];
+    await expect(backUp()).rejects.toThrow("larger than 50 MB");
+    expect([...storage.files.keys()]).toEqual(before);
   });
 
   test.each(["/", "\\"])("zipped again inside a folder, with %s in its names, it restores", async (slash) => {

@@ -2,8 +2,9 @@
 import { readFileSync } from "node:fs";
 import settings1 from "./fixtures/release-1/settings.json";
 import settings2 from "./fixtures/release-2/settings.json";
-import { previewImport, restoreFrom, tools } from "./support/files";
+import { previewImport, previewOf, restoreFrom, tools } from "./support/files";
 import { eraseDevice, failEveryStatement, outcomeOf, restart, rowsOf } from "./support/journal";
+import { withJournal } from "./support/zips";
 
 test("release 1's journal opens whole", async () => {
   await eraseDevice(readFileSync(`${__dirname}/fixtures/release-1/journal.db`));
@@ -75,6 +76,21 @@ test.each(["journal.db", "backup.zip"])("release 2's %s opens whole", async (nam
   });
   // That last visit was imported from this row, and then edited.
   expect((await previewImport("Date,Place\n2010-05-05,Place h1")).counts.same).toBe(1);
+});
+
+test("release 2's backup cannot tell which field was edited, so a difference is asked, and left alone loses no text", async () => {
+  await eraseDevice(readFileSync(`${__dirname}/fixtures/release-2/journal.db`));
+  const app = restart();
+  await app.openJournal();
+  const { id } = (await app.takeSnapshot()).visits[0];
+  const backup = await withJournal(readFileSync(`${__dirname}/fixtures/release-2/backup.zip`), (json) => {
+    const journal = JSON.parse(json);
+    Object.assign(journal.visits[0], { notes: "From the other phone", date: "1975", editedAt: "2099-01-01T00:00:00.000Z" });
+    return JSON.stringify(journal);
+  });
+  expect((await previewOf(backup)).counts).toMatchObject({ added: 0, same: 3, toCompare: 1 });
+  await restoreFrom(backup);
+  expect(await app.visit(id)).toMatchObject({ date: "1974", notes: 'Mom & Dad <3 "yes" ]]> 😊\n\nFrom the other phone' });
 });
 
 test.each([
