@@ -4,6 +4,7 @@ import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 import type { BuildSettings } from "./lib/config/build";
 import { isSafeFeedAddress } from "./lib/config/feedAddress";
+import { LANGUAGES } from "./lib/config/languages";
 import { PALETTES } from "./lib/config/palette";
 import { WIDGET_NAME } from "./lib/config/widgetName";
 import { version } from "./package.json";
@@ -64,6 +65,7 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-sqlite",
+    ["expo-localization", { supportedLocales: [...LANGUAGES] }],
     [
       "expo-splash-screen",
       {

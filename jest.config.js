@@ -1,6 +1,8 @@
-const ES_MODULES = "@zip.js|supercluster|kdbush|uuid";
+const ES_MODULES = "@formatjs|@zip.js|supercluster|kdbush|uuid";
 
 const plugins = ["dynamic-import-node"];
+
+const translations = { "\\.po$": "<rootDir>/__tests__/support/poTransformer.js" };
 
 const shared = {
   moduleNameMapper: {
@@ -20,6 +22,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/__tests__/support/phoneSetup.ts"],
   // As Metro compiles it for a phone, with the React Compiler.
   transform: {
+    ...translations,
     "\\.[jt]sx?$": ["babel-jest", { plugins, caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|nativewind|${ES_MODULES}))`],
@@ -34,7 +37,13 @@ module.exports = {
       displayName: "logic",
       testEnvironment: "node",
       testMatch: ["<rootDir>/__tests__/*.test.ts"],
-      transform: { "\\.[jt]s$": ["babel-jest", { plugins, configFile: false, presets: ["babel-preset-expo"] }] },
+      transform: {
+        ...translations,
+        "\\.[jt]s$": [
+          "babel-jest",
+          { plugins: [...plugins, "@lingui/babel-plugin-lingui-macro"], configFile: false, presets: ["babel-preset-expo"] },
+        ],
+      },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],
     },
     phone("ios"),

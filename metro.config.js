@@ -4,6 +4,8 @@ const { withNativeWind } = require("nativewind/metro");
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build loads SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
+config.resolver.sourceExts.push("po");
+config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
 // The web build has the app config compiled into it, and Metro's cache would not notice a new feed address.
 config.cacheVersion = process.env.CATALOGUE_FEED_URL ?? "";
 

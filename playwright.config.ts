@@ -1,3 +1,4 @@
+import "./scripts/expandMacros";
 import { defineConfig } from "@playwright/test";
 import { LAUNCH_OPTIONS } from "./scripts/chromium";
 import { addressOfBuild } from "./scripts/webBuilds";
@@ -14,7 +15,7 @@ export default defineConfig({
     baseURL: addressOfBuild("plain"),
     launchOptions: LAUNCH_OPTIONS,
     viewport: { width: 390, height: 844 },
-    locale: "en-US",
+    locale: "en-GB",
     timezoneId: "America/Denver",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",

@@ -10,6 +10,7 @@ import { MessageHost } from "@/components/messages/MessageHost";
 import { sceneLayout } from "@/components/ui/Scene";
 import { DoubleTapShield } from "@/components/ui/Tappable";
 import { usePalette } from "@/hooks/useAppearance";
+import { useLocale } from "@/hooks/useLocale";
 import { useStartup } from "@/hooks/useStartup";
 import { appQueryClient } from "@/query/client";
 import { RescueScreen } from "@/screens/RescueScreen";
@@ -27,11 +28,12 @@ function Screens() {
   const contentStyle = { backgroundColor: usePalette().ground };
   const animation = useReducedMotion() ? "none" : "default";
   const trouble = useTroubleStore((state) => state.trouble);
+  const locale = useLocale();
   if (!settled) return null;
   if (trouble) return <RescueScreen trouble={trouble} />;
   if (error) return <UnopenedScreen error={error} onRetry={retry} />;
   return (
-    <MessageHost>
+    <MessageHost key={locale}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle, animation, presentation }}
         screenLayout={sceneLayout}

@@ -1,6 +1,9 @@
 import { editDatabase } from "../scripts/browserStorage";
 import { catalogue, expect, LOGAN, MANTI, test } from "./support/app";
 
+// The map opens on the phone’s part of the world.
+test.use({ locale: "en-US" });
+
 /** Where every cluster in view stands, which fixes the centre and the zoom, once they have stopped moving. */
 async function view(app, page) {
   const measure = () =>

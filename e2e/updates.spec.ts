@@ -5,7 +5,7 @@ import { tourEveryScreen } from "./support/tour";
 
 // One feed server, on the port that the build was given.
 test.describe.configure({ mode: "default" });
-test.use({ baseURL: addressOfBuild("with-feed") });
+test.use({ locale: "en-US", baseURL: addressOfBuild("with-feed") });
 
 const OFFLINE = "Offline – showing saved places";
 const feed = { body: null, requests: [] };
@@ -22,7 +22,7 @@ test.beforeEach(() => Object.assign(feed, { body: null, requests: [] }));
 test("check 11: with the network off, an update says so and changes nothing", async ({ app, page }) => {
   publish("first", catalogue.places);
   await app.open("/settings");
-  await expect(app.text(/Last updated 6 January 2027 at 10:\d\d AM \(version first\)/)).toBeVisible();
+  await expect(app.text(/Last updated January 6, 2027 at 10:\d\d\sAM \(version first\)/)).toBeVisible();
   await page.reload();
   await expect(app.text(/version first/)).toBeVisible();
 

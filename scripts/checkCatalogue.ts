@@ -1,3 +1,4 @@
+import "./expandMacros";
 import { readFileSync, statSync } from "node:fs";
 import { checkCatalogueSize, readCatalogue } from "@/catalogue/readCatalogue";
 import { changesBetween } from "@/models/places/catalogueChanges";

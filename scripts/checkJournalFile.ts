@@ -1,4 +1,5 @@
 // Runs the app's own reader on a file, and prints one line of JSON for each visit.
+import "./expandMacros";
 import { parseArgs } from "node:util";
 import { DATE_ORDERS } from "@/import/readDate";
 import { readImportFile } from "@/import/readFile";

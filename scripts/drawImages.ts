@@ -1,4 +1,5 @@
 // Renders the icons, the splash image and the map's pins from the drawings in lib/config.
+import "./expandMacros";
 import { chromium } from "@playwright/test";
 import { glyphMarkup, PIN_BOX, pinMarkup } from "@/config/drawings";
 import { PALETTES } from "@/config/palette";

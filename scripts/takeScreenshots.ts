@@ -1,4 +1,5 @@
 // Takes the README's pictures from the exported web build, with a made-up journal.
+import "./expandMacros";
 import { chromium } from "@playwright/test";
 import catalogue from "../assets/data/catalogue.json";
 import { editDatabase } from "./browserStorage";
@@ -19,7 +20,12 @@ async function main() {
   const server = serveBuild("plain");
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
-    const page = await browser.newPage({ baseURL: addressOfBuild("plain"), viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 });
+    const page = await browser.newPage({
+      baseURL: addressOfBuild("plain"),
+      viewport: { width: 390, height: 844 },
+      locale: "en-GB",
+      deviceScaleFactor: 2,
+    });
     await blockOutside(page.context());
     const tap = (name: string) => page.getByRole("button", { name, exact: true }).filter({ visible: true }).click();
     async function take(name: string) {

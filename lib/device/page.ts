@@ -5,3 +5,5 @@ export const guardPage = (_onBack: () => void): (() => void) | undefined => unde
 export const askToKeepStorage = async () => true;
 
 export const reloadPage: (() => void) | null = null;
+
+export const setPageLanguage = (_locale: string): void => undefined;

@@ -23,3 +23,6 @@ let asking: Promise<boolean> | undefined;
 
 /** Unless it agrees, a browser may clear the journal when space is short. It is asked once for each visit to the page. */
 export const askToKeepStorage = () => (asking ??= navigator.storage.persist());
+
+/** Tells a screen reader which voice to use. */
+export const setPageLanguage = (locale: string) => void (document.documentElement.lang = locale);

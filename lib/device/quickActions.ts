@@ -1,10 +1,11 @@
+import { t } from "@lingui/core/macro";
 import * as QuickActions from "expo-quick-actions";
 import { Platform } from "react-native";
 import { QUICK_ACTIONS } from "@/models/quickActions";
 
 export const offerQuickActions = () =>
   QuickActions.setItems(
-    QUICK_ACTIONS.map(({ id, title, symbol }) => ({ id, title, icon: Platform.OS === "ios" ? `symbol:${symbol}` : null }))
+    QUICK_ACTIONS.map(({ id, title, symbol }) => ({ id, title: t(title), icon: Platform.OS === "ios" ? `symbol:${symbol}` : null }))
   );
 
 let unreported = QuickActions.initial?.id;

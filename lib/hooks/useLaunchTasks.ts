@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { keepRescueCopy, updateRescueCopy } from "@/backup/rescueCopy";
 import { checkIfDue } from "@/catalogue/updates";
 import { buildSettings } from "@/config/build";
+import { getLocale } from "@/config/i18n";
 import { eraseWorkFiles } from "@/device/files/workFiles";
 import { offerQuickActions, onQuickAction } from "@/device/quickActions";
 import { isInBackground, onBackground, onForeground } from "@/device/lifecycle";
@@ -25,8 +26,14 @@ async function checkFeed() {
 
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
 
+let lastLocale: string | undefined;
+
 function startLaunchTasks() {
-  for (const task of [offerDrafts, checkFeed, offerQuickActions, refreshWidget, eraseWorkFiles]) void runIgnoringErrors(task);
+  // A change of language mounts the screens anew, which is no launch: only what has words outside the app is done again.
+  const isLaunch = (lastLocale ?? getLocale()) === getLocale();
+  lastLocale = getLocale();
+  if (isLaunch) for (const task of [offerDrafts, checkFeed, eraseWorkFiles]) void runIgnoringErrors(task);
+  for (const task of [offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
   const stops = [
     keepRescueCopy(),
     onBackground(() => void updateRescueCopy()),

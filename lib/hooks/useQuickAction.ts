@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router, useFocusEffect, useNavigation } from "expo-router";
 import { useCallback } from "react";
 import { goBack, placeRoute, recordRoute } from "./routes";
@@ -41,7 +42,8 @@ export function useQuickAction(action: QuickAction | undefined) {
       if (!action) return;
       let focused = true;
       const giveUp = (error: unknown) => () => {
-        showToast(`${action.title} could not be opened. ${explain(error)}`);
+        const [title, cause] = [t(action.title), explain(error)];
+        showToast(t`${title} could not be opened. ${cause}`);
         goBack();
       };
       void RESOLVERS[action.id]()

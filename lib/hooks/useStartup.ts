@@ -18,6 +18,7 @@ import { refreshAfter } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
 import { useDraftStore } from "@/stores/draftStore";
+import { loadLanguage } from "@/stores/language";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { showOffer } from "@/stores/toastStore";
@@ -31,6 +32,8 @@ onDamage(() => useTroubleStore.setState({ trouble: "damaged" }));
 const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore];
 
 async function openEverything() {
+  // First, so that a journal that cannot be opened is explained in the right language.
+  await loadLanguage();
   const [retired] = await Promise.all([openJournal(), ...STORES.map((store) => store.load())]);
   if (retired.length > 0) showOffer({ text: describeRetired(retired), choices: [] });
   if (await isJournalLost()) useTroubleStore.setState({ trouble: "lost" });

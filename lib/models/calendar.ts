@@ -1,4 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
+import { getLocale } from "@/config/i18n";
+import { memoize } from "@/utils/memoize";
 
 /** A calendar day as `YYYY-MM-DD`. It names the same day in every time zone and sorts as text. */
 export type Day = string;
@@ -11,9 +13,7 @@ export type Period = number | "overall";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
-export const MONTHS = "January February March April May June July August September October November December".split(" ");
-export const MONTH_NUMBERS = MONTHS.map((_, index) => String(index + 1).padStart(2, "0"));
-const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+export const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, "0"));
 
 export const toDay = (moment: Date | number): Day => lightFormat(moment, "yyyy-MM-dd");
 
@@ -28,19 +28,45 @@ export const getFirstDay = (date: VisitDate): Day => `${date}-01-01`.slice(0, 10
 export const getSpan = (period: Period): [first: VisitDate, last: Day] =>
   period === "overall" ? ["0000", "9999-12-31"] : [`${period}`, `${period}-12-31`];
 
-// Built from the text, because a local Date cannot hold a day that its zone skipped (30 December 2011 in Samoa).
-export const formatDate = (date: VisitDate) =>
-  [Number(date.slice(8)), MONTHS[Number(date.slice(5, 7)) - 1], getYear(date)].filter(Boolean).join(" ");
+const DATE_STYLES = {
+  name: { month: "long" },
+  abbreviation: { month: "short" },
+  initial: { month: "narrow" },
+  month: { year: "numeric", month: "long" },
+  day: { dateStyle: "long" },
+  weekday: { dateStyle: "full" },
+  moment: { dateStyle: "long", timeStyle: "short" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+// In UTC, because a local Date cannot hold a day that its zone skipped (30 December 2011 in Samoa).
+// The journal's years are Gregorian, also in a region that counts its own.
+const getDateFormat = memoize(
+  (locale: string, style: DateStyle) => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: "UTC", calendar: "gregory" })
+);
+
+/** A date that is half typed stays as it is. */
+function formatAs(style: DateStyle, date: VisitDate) {
+  const noon = Date.parse(`${getFirstDay(date)}T12:00:00Z`);
+  return Number.isNaN(noon) ? date : getDateFormat(getLocale(), style).format(noon);
+}
+
+export const formatDate = (date: VisitDate) => (date.includes("-") ? formatAs(isDay(date) ? "day" : "month", date) : date);
+
+/** Takes one of `MONTH_NUMBERS`. */
+export const formatMonth = (month: string, style: "name" | "abbreviation" | "initial" = "name") => formatAs(style, `2000-${month}`);
 
 /** "on 7 March 2026", or "in 1974". */
 export const onDate = (date: VisitDate) => `${isDay(date) ? "on" : "in"} ${formatDate(date)}`;
 
-export const formatDateWithWeekday = (date: VisitDate) =>
-  isDay(date) ? `${WEEKDAYS[new Date(date).getUTCDay()]}, ${formatDate(date)}` : formatDate(date);
+export const formatDateWithWeekday = (date: VisitDate) => (isDay(date) ? formatAs("weekday", date) : formatDate(date));
 
 export const duringPeriod = (period: Period) => (period === "overall" ? "overall" : `in ${period}`);
 
-export const formatMoment = (moment: Date) => `${formatDate(toDay(moment))} at ${lightFormat(moment, "h:mm a")}`;
+/** By the phone's clock. The offset is read each time, since a kept formatter would stay in the zone that a traveller has left. */
+export const formatMoment = (moment: Date) =>
+  getDateFormat(getLocale(), "moment").format(moment.getTime() - moment.getTimezoneOffset() * 60_000);
 
 export const DATE_PRECISIONS = ["Day", "Month", "Year"] as const;
 export type DatePrecision = (typeof DATE_PRECISIONS)[number];

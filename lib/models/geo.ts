@@ -1,4 +1,4 @@
-import { formatCount } from "./wording";
+import { formatCount, formatTenths } from "./wording";
 
 export interface Point {
   lat: number;
@@ -6,6 +6,10 @@ export interface Point {
 }
 
 export type Units = "km" | "mi";
+
+const REGIONS_OF_MILES = ["US", "GB", "AS", "GU", "MP", "VI", "LR", "MM"];
+
+export const getLocalUnits = (region: string | null): Units => (REGIONS_OF_MILES.includes(region ?? "") ? "mi" : "km");
 
 /** What the phone can say about where it is. */
 export type LocationStatus = { state: "unasked" | "denied" | "no-fix" } | { state: "known"; point: Point };
@@ -28,8 +32,11 @@ export const nearestFirst = <Item extends Point>(items: readonly Item[], from: P
     .map(({ item }) => item);
 
 export function formatDistance(km: number, units: Units) {
-  const distance = units === "km" ? km : km / KM_PER_MILE;
-  if (units === "km" && km < 0.995) return `${Math.round(km * 100) * 10} m`;
-  if (units === "mi" && distance < 0.19) return `${formatCount(Math.round((distance * FEET_PER_MILE) / 10) * 10)} ft`;
-  return `${distance < 9.95 ? distance.toFixed(1) : formatCount(distance)} ${units}`;
+  const length = units === "km" ? km : km / KM_PER_MILE;
+  if (length < (units === "km" ? 0.995 : 0.19)) {
+    const distance = formatCount(Math.round(length * (units === "km" ? 100 : FEET_PER_MILE / 10)) * 10);
+    return units === "km" ? `${distance} m` : `${distance} ft`;
+  }
+  const distance = length < 9.95 ? formatTenths(length) : formatCount(length);
+  return units === "km" ? `${distance} km` : `${distance} mi`;
 }

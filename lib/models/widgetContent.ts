@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 import { formatDate, type Day } from "./calendar";
 import { goalName, getPercent, type TrackedGoal } from "./goals/goal";
@@ -29,7 +30,7 @@ export const buildWidgetSummary = (goals: TrackedGoal[], lastTemple: { name: str
 /** What the widget shows during a year. */
 export function widgetContentFor(year: number, { goals, templeName, templeDate }: WidgetSummary) {
   const goal = goals.find((one) => one.year === year);
-  const { label = "", reading = "Set a goal", percent = 0 } = goal ?? {};
+  const { label = "", reading = t`Set a goal`, percent = 0 } = goal ?? {};
   return { hasGoal: goal !== undefined, label, reading, percent, templeName, templeDate };
 }
 

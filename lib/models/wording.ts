@@ -1,9 +1,27 @@
-export const formatCount = (count: number) => String(Math.round(count)).replace(/\B(?=(\d{3})+$)/g, ",");
+import { getLanguage, getLocale, INTERNATIONAL_ENGLISH } from "@/config/i18n";
+import { memoize } from "@/utils/memoize";
+
+const getNumberFormat = memoize(
+  (locale: string, decimals: number) => new Intl.NumberFormat(locale, { minimumFractionDigits: decimals, maximumFractionDigits: decimals })
+);
+
+export const formatCount = (count: number) => getNumberFormat(getLocale(), 0).format(Math.round(count));
+
+export const formatTenths = (amount: number) => getNumberFormat(getLocale(), 1).format(amount);
+
+const getPercentFormat = memoize((locale: string) => new Intl.NumberFormat(locale, { style: "percent" }));
+
+export const formatPercent = (percent: number) => getPercentFormat(getLocale()).format(percent / 100);
 
 export const pluralize = (count: number, noun: string) => `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 
-/** "A, B and C". */
-export const formatList = (items: string[]) => [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
+const getListFormat = memoize((locale: string) => new Intl.ListFormat(locale, { localeMatcher: "lookup" }));
+
+/** "A, B and C". Only American English puts a comma before the last. */
+export function formatList(items: string[]) {
+  const isInternational = getLanguage() === "en" && !["en", "en-US"].includes(getLocale());
+  return getListFormat(isInternational ? INTERNATIONAL_ENGLISH : getLanguage()).format(items);
+}
 
 export function ordinal(count: number) {
   const isTeen = Math.floor(count / 10) % 10 === 1;

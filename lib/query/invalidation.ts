@@ -28,3 +28,6 @@ export function refreshAfter(change: Change) {
   const outdated = Object.entries<Change[]>(OUTDATED_BY).filter(([, changes]) => changes.includes(change));
   return Promise.all(outdated.map(([topic]) => appQueryClient.invalidateQueries({ queryKey: [topic] })));
 }
+
+/** For when no earlier result may be shown, not even until the next arrives. */
+export const forgetReads = () => Object.keys(OUTDATED_BY).forEach((topic) => appQueryClient.removeQueries({ queryKey: [topic] }));

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { read } from "@/db/connection";
 import { selectPlace, selectPlaces } from "@/db/places";
 import { hasVisit } from "@/db/visits/visits";
@@ -8,6 +9,7 @@ import type { Point } from "@/models/geo";
 import { arrive, depart, placesToWatch, findMainStop, visitsThatSettle, type Outings, type Reminder } from "@/models/reminders/outings";
 import { canBeArrivedAt } from "@/models/places/place";
 import { createQueue } from "@/utils/queue";
+import { loadLanguage } from "@/stores/language";
 import { useOutingStore } from "@/stores/outingStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 
@@ -19,7 +21,7 @@ const enqueue = createQueue();
 /** Overlapping regions report together, and a background start has loaded nothing yet, so each job waits its turn and loads first. */
 const whileOn = (job: () => Promise<void>) =>
   enqueue(async () => {
-    await Promise.all([useSettingsStore.load(), useOutingStore.load()]);
+    await Promise.all([useSettingsStore.load(), useOutingStore.load(), loadLanguage()]);
     if (useSettingsStore.getState().reminderOn) await job();
   });
 
@@ -41,7 +43,7 @@ async function advanceTo({ stops, reminders: proposed }: Outings) {
   for (const reminder of before) if (!reminders.includes(reminder)) await withdrawNotification(reminder.id);
   for (const reminder of reminders.filter((one) => !before.includes(one))) {
     const { placeId, name, arrivedAt } = findMainStop(reminder);
-    await scheduleNotification(reminder.id, `Record your visit to ${name}?`, { place: placeId, date: toDay(arrivedAt) }, delayMs() / 1000);
+    await scheduleNotification(reminder.id, t`Record your visit to ${name}?`, { place: placeId, date: toDay(arrivedAt) }, delayMs() / 1000);
   }
   await useOutingStore.save({ stops, reminders });
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import { useQuickAction } from "@/hooks/useQuickAction";
 import { QUICK_ACTIONS } from "@/models/quickActions";
@@ -8,5 +9,5 @@ export function QuickActionScreen() {
   const params = useLocalSearchParams<{ action: string }>();
   const action = QUICK_ACTIONS.find(({ id }) => id === params.action);
   useQuickAction(action);
-  return action ? <WaitingScreen title={action.title} /> : <NotFoundScreen />;
+  return action ? <WaitingScreen title={t(action.title)} /> : <NotFoundScreen />;
 }

@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { OPENING_CAMERA, type Camera } from "@/models/places/mapView";
+import { readPhoneLocale } from "@/device/locale";
+import { getOpeningCamera, type Camera } from "@/models/places/mapView";
 import { savedStore } from "./savedStore";
 
 const cameraSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number(), zoom: z.number().min(0).max(23) });
 
-export const useCameraStore = savedStore("map", z.object({ camera: cameraSchema.catch(OPENING_CAMERA) }));
+export const useCameraStore = savedStore("map", z.object({ camera: cameraSchema.catch(() => getOpeningCamera(readPhoneLocale().region)) }));
 
 export const rememberCamera = (camera: Camera) => void useCameraStore.save({ camera }).catch(console.warn);

@@ -1,11 +1,13 @@
 import { z } from "zod";
+import { readPhoneLocale } from "@/device/locale";
+import { getLocalUnits } from "@/models/geo";
+import { LANGUAGE_CHOICES } from "@/models/locale";
 import { REMINDER_DELAYS, REMINDER_PERMISSIONS } from "@/models/reminders/reminderSettings";
 import { savedStore } from "./savedStore";
 
-const localUnits = () => (/-(US|GB)\b/.test(Intl.DateTimeFormat().resolvedOptions().locale) ? "mi" : "km");
-
 const settingsSchema = z.object({
-  units: z.enum(["km", "mi"]).catch(localUnits),
+  language: z.enum(LANGUAGE_CHOICES).catch("phone"),
+  units: z.enum(["km", "mi"]).catch(() => getLocalUnits(readPhoneLocale().region)),
   placePhotos: z.enum(["unasked", "on", "off"]).catch("unasked"),
   reminderOn: z.boolean().catch(false),
   reminderDelayMin: z.literal(REMINDER_DELAYS).catch(30),

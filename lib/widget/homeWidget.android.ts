@@ -2,6 +2,7 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-and
 import { WIDGET_NAME } from "@/config/widgetName";
 import { today, getYear } from "@/models/calendar";
 import { widgetContentFor } from "@/models/widgetContent";
+import { loadLanguage } from "@/stores/language";
 import { useWidgetStore } from "@/stores/widgetStore";
 import { androidLayouts } from "./AndroidLayout";
 import type { HomeWidget } from "./homeWidget";
@@ -11,7 +12,7 @@ const draw = () => androidLayouts(widgetContentFor(getYear(today()), useWidgetSt
 export const homeWidget: HomeWidget = {
   register: () =>
     registerWidgetTaskHandler(async ({ renderWidget }) => {
-      await useWidgetStore.load();
+      await Promise.all([useWidgetStore.load(), loadLanguage()]);
       renderWidget(draw());
     }),
   async show(summary) {

@@ -4,6 +4,7 @@ import { selectLastTemple } from "@/db/visits/counts";
 import { onCommit } from "@/journal/commit";
 import { today, getYear } from "@/models/calendar";
 import { findPrimaryGoal } from "@/models/goals/goal";
+import { loadLanguage } from "@/stores/language";
 import { createQueue } from "@/utils/queue";
 import { buildWidgetSummary } from "@/models/widgetContent";
 import { homeWidget } from "./homeWidget";
@@ -13,6 +14,7 @@ const enqueue = createQueue();
 export const refreshWidget = () =>
   enqueue(async () => {
     if (!homeWidget) return;
+    await loadLanguage();
     const year = getYear(today());
     const summary = await read(async (sql) => {
       const years = [await selectGoals(sql, year), await selectGoals(sql, year + 1)];

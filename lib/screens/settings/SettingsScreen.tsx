@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { Card } from "@/components/ui/Card";
 import { PillToggle, SwitchRow } from "@/components/ui/Choices";
 import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
@@ -7,31 +8,33 @@ import { CHURCH_SITE } from "@/models/places/links";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { AboutCard } from "./AboutCard";
 import { BackupCard } from "./BackupCard";
+import { LanguageCard } from "./LanguageCard";
 import { RemindersCard } from "./RemindersCard";
 import { UpdatesCard } from "./UpdatesCard";
 
-const UNIT_NAMES = { km: "Kilometers", mi: "Miles" };
+const UNIT_NAMES = { km: msg`Kilometers`, mi: msg`Miles` };
 
 export function SettingsScreen() {
   const units = useSettingsStore((settings) => settings.units);
   const photosOn = useSettingsStore(({ placePhotos }) => placePhotos === "on");
   return (
-    <ScreenFrame title="Settings">
+    <ScreenFrame title={t`Settings`}>
       <TabPage>
         <BackupCard />
         <RemindersCard />
-        <Card title="Units">
+        <LanguageCard />
+        <Card title={t`Units`}>
           <PillToggle
-            label="Units"
+            label={t`Units`}
             options={["km", "mi"]}
-            nameOf={(unit) => UNIT_NAMES[unit]}
+            nameOf={(unit) => t(UNIT_NAMES[unit])}
             value={units}
             onChange={(next) => changeSettings({ units: next })}
           />
         </Card>
-        <Card title="Photos">
-          <SwitchRow label="Place photos" on={photosOn} onChange={(on) => changeSettings({ placePhotos: on ? "on" : "off" })} />
-          <AppText tone="muted">{`Loads photos from ${CHURCH_SITE} and keeps them for offline use.`}</AppText>
+        <Card title={t`Photos`}>
+          <SwitchRow label={t`Place photos`} on={photosOn} onChange={(on) => changeSettings({ placePhotos: on ? "on" : "off" })} />
+          <AppText tone="muted">{t`Loads photos from ${CHURCH_SITE} and keeps them for offline use.`}</AppText>
         </Card>
         <UpdatesCard />
         <AboutCard />

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { StatRow } from "@/components/ui/StatRow";
 import type { Summary } from "@/db/summary";
 import { useLargeText } from "@/hooks/useAppearance";
-import { formatDate } from "@/models/calendar";
+import { formatMonth } from "@/models/calendar";
 import { formatCount } from "@/models/wording";
 
 const TALLEST_BAR = 96;
@@ -14,7 +14,10 @@ const TALLEST_BAR = 96;
 export function VisitsChart({ overTime, period, visits: total }: Summary) {
   const [asList, setAsList] = useState(false);
   const largeText = useLargeText();
-  const bars = overTime.map(({ date, visits }) => ({ name: formatDate(date).split(" ")[0] ?? "", visits }));
+  const bars = overTime.map(({ date, visits }) => {
+    const month = date.slice(5);
+    return { month, name: month ? formatMonth(month) : date, visits };
+  });
   const filled = bars.filter(({ visits }) => visits > 0);
   const most = Math.max(...bars.map(({ visits }) => visits));
   const undated = total - filled.reduce((sum, { visits }) => sum + visits, 0);
@@ -32,7 +35,7 @@ export function VisitsChart({ overTime, period, visits: total }: Summary) {
       ) : (
         <View accessible role="img" aria-label={filled.map(({ name, visits }) => `${name}: ${visits}`).join(", ")}>
           <View className="flex-row items-end">
-            {bars.map(({ name, visits }, index) => (
+            {bars.map(({ month, visits }, index) => (
               <View key={index} className="flex-1 items-center">
                 {labelsEach && <AppText kind="label">{visits > 0 ? visits : ""}</AppText>}
                 <View
@@ -41,7 +44,7 @@ export function VisitsChart({ overTime, period, visits: total }: Summary) {
                 />
                 {labelsEach && (
                   <AppText kind="caption" tone="muted">
-                    {name[0]}
+                    {formatMonth(month, "initial")}
                   </AppText>
                 )}
               </View>
@@ -51,7 +54,7 @@ export function VisitsChart({ overTime, period, visits: total }: Summary) {
             <View className="flex-row justify-between">
               {[bars[0], bars.at(-1)].map((bar, end) => (
                 <AppText key={end} kind="caption" tone="muted">
-                  {bar?.name.slice(0, period === "overall" ? 4 : 3)}
+                  {bar?.month ? formatMonth(bar.month, "abbreviation") : bar?.name}
                 </AppText>
               ))}
             </View>

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { PillToggle } from "@/components/ui/Choices";
 import { TextField } from "@/components/ui/TextField";
-import { MONTH_NUMBERS, MONTHS } from "@/models/calendar";
+import { formatMonth, MONTH_NUMBERS } from "@/models/calendar";
 
 /** A year, and a month too if the value has a part for one. */
 export function RoughDateInput({ value, onChange }: { value: string; onChange: (date: string) => void }) {
@@ -24,7 +24,7 @@ export function RoughDateInput({ value, onChange }: { value: string; onChange: (
         <PillToggle
           label="In the month"
           options={MONTH_NUMBERS}
-          nameOf={(number) => MONTHS[Number(number) - 1] ?? ""}
+          nameOf={formatMonth}
           value={month}
           onChange={(next) => onChange(`${year}-${next}`)}
         />

@@ -1,0 +1,48 @@
+// The rules for text that users read. `pnpm messages:lint PATH` applies them to any path.
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const lingui = require("eslint-plugin-lingui");
+
+const NOT_PROSE = [
+  // An id, key, path or address: no spaces, and no capital to begin with.
+  "^[^A-Z\\s]\\S*$",
+  // Codes, such as US or SQLITE_FULL.
+  "^(?!OK$)[A-Z\\d_ -]+$",
+  // Tailwind classes.
+  "^(?=.*\\b(bg|text|font|flex|items|border|rounded|gap|min|max|opacity|[pm][xytblr]?|[wh])-)[a-z\\d :\\[\\]./%-]+$",
+];
+
+const MESSAGE = "CallExpression[callee.name=/^(t|msg|plural|select|selectOrdinal)$/] *, JSXAttribute[name.name=/lassName$|^key$/] *";
+const TEXT_ATTRIBUTE = "JSXAttribute[name.name=/^(aria-label|alt|label|title|hint|placeholder|message)$/]";
+
+// A single word in lower case passes for an id above, so these catch it where it can only be prose.
+const LONE_WORDS = [
+  "JSXText[value=/^\\s*[a-z]+\\W*$/]",
+  `${TEXT_ATTRIBUTE} > Literal[value=/^[a-z]+$/]`,
+  `:not(TaggedTemplateExpression) > TemplateLiteral:not(${MESSAGE}) > TemplateElement[value.raw=/^ [a-z]+[ .]?$|^[a-z]+ $/]`,
+];
+
+module.exports = defineConfig([
+  expo,
+  {
+    plugins: { lingui },
+    rules: {
+      "lingui/no-unlocalized-strings": [
+        "error",
+        {
+          ignore: NOT_PROSE,
+          ignoreNames: [{ regex: { pattern: "lassName$" } }, "testID", "key", "d", "viewBox", "transform", "preserveAspectRatio"],
+          // A plain Error is for developers. What users read is a UserFacingError.
+          ignoreFunctions: ["Error", "console.*", "require", "sql.*"],
+        },
+      ],
+      "lingui/t-call-in-function": "error",
+      "lingui/no-expression-in-message": "error",
+      "lingui/no-single-variables-to-translate": "error",
+      "no-restricted-syntax": [
+        "error",
+        ...LONE_WORDS.map((selector) => ({ selector, message: "Write this as a whole message, with t``." })),
+      ],
+    },
+  },
+]);
