@@ -10,6 +10,7 @@ import { AboutCard } from "./AboutCard";
 import { BackupCard } from "./BackupCard";
 import { LanguageCard } from "./LanguageCard";
 import { RemindersCard } from "./RemindersCard";
+import { SetAsideCard } from "./SetAsideCard";
 import { UpdatesCard } from "./UpdatesCard";
 
 const UNIT_NAMES = { km: msg`Kilometers`, mi: msg`Miles` };
@@ -21,6 +22,7 @@ export function SettingsScreen() {
     <ScreenFrame title={t`Settings`}>
       <TabPage>
         <BackupCard />
+        <SetAsideCard />
         <RemindersCard />
         <LanguageCard />
         <Card title={t`Units`}>
