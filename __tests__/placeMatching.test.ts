@@ -46,6 +46,10 @@ test.each([
   expect(suggestPlaces(bundledPlaces, written).map((place) => place.name)).toContain(name);
 });
 
+test("a word shared with another temple's name does not make it that temple", () => {
+  expect(["Mexico City Mexico Temple", undefined]).toContain(match("Templo de Ciudad de México")?.name);
+});
+
 test("every catalogue name, former name and other name means its own place, on any date", () => {
   const missed = bundledPlaces.flatMap((place) =>
     [place.name, ...(place.formerNames ?? []), ...(place.otherNames ?? [])].filter((name) => match(name, "1900") !== place)
