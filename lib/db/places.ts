@@ -17,7 +17,7 @@ const toOwnPlace = ({ id, name, category, edits }: PlaceRow): OwnPlace => ({
 });
 
 function toPlace(row: PlaceRow): Place {
-  if (row.own) return toOwnPlace(row);
+  if (row.own) return { ...toOwnPlace(row), namedAt: row.updatedAt ?? undefined };
   const { edits, ...entry } = row;
   return {
     ...entry,
@@ -86,3 +86,6 @@ const UPSERT_OWN_PLACES = `
   ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category, edits = excluded.edits WHERE own = 1`;
 
 export const storeOwnPlaces = (sql: Sql, places: OwnPlace[]) => sql.run(UPSERT_OWN_PLACES, JSON.stringify(places));
+
+export const markNamed = (sql: Sql, id: string) =>
+  sql.run("UPDATE places SET updatedAt = ? WHERE own = 1 AND id = ?", new Date().toISOString(), id);

@@ -1,5 +1,5 @@
 import { moveUnlocks } from "@/db/achievements/unlocks";
-import { selectOwnPlaces, selectPlace, storeOwnPlaces } from "@/db/places";
+import { markNamed, selectOwnPlaces, selectPlace, storeOwnPlaces } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
@@ -20,6 +20,7 @@ export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "ca
     );
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? stored?.id ?? newId(), name, category });
     await storeOwnPlaces(sql, [stored ? editPlace(stored, place, newId()) : place]);
+    await markNamed(sql, place.id);
     await reevaluate(sql);
     return place.id;
   });

@@ -24,7 +24,9 @@ export async function takeSnapshot(): Promise<Snapshot> {
   const visits = await readAllVisits();
   const achievements = await read(selectUnlocks);
   const named = placeIdsIn({ visits, achievements });
-  const places = (await read(selectPlaces)).filter(({ id }) => named.has(id));
+  const places = (await read(selectPlaces))
+    .filter(({ id }) => named.has(id))
+    .map((place) => (place.own ? { ...place, namedAt: undefined } : place));
   const aliases = (await read(selectPlaceAliases)).filter(({ placeId }) => named.has(placeId));
   const placeAliases = Object.fromEntries(aliases.map(({ alias, placeId }) => [alias, placeId]));
   return { savedAt, visits, goals: await read(selectAllGoals), achievements, places, placeAliases };

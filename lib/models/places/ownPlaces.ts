@@ -14,4 +14,4 @@ export const guessOwnCategory = (name: string) => CATEGORY_WORDS.find(([, words]
 
 /** A place named today or yesterday can be picked before it has a visit. One that never gets any then drops out of sight. */
 export const isNewlyNamed = (place: Place, today: Day) =>
-  place.own && place.editedAt !== undefined && differenceInCalendarDays(parseISO(today), parseISO(place.editedAt)) <= 1;
+  place.own && place.namedAt !== undefined && differenceInCalendarDays(parseISO(today), parseISO(place.namedAt)) <= 1;

@@ -97,7 +97,10 @@ export const ownPlaceSchema = z.object({
   edits: editsSchema.optional(),
 });
 
-export type OwnPlace = z.infer<typeof ownPlaceSchema>;
+export type OwnPlace = z.infer<typeof ownPlaceSchema> & {
+  /** When the user last named it on this device. No file carries this. */
+  namedAt?: string;
+};
 
 export type Place = CataloguePlace | OwnPlace;
 
