@@ -1,4 +1,5 @@
 // zip.js over the app's own files. A phone has no workers, and its Blob cannot hold bytes.
+import { t } from "@lingui/core/macro";
 import { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter, type FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { writeWorkFile } from "@/device/files/workFiles";
 import { UserFacingError } from "@/models/errors";
@@ -35,9 +36,9 @@ export async function listZip(file: ReadableFile, report = ignoreProgress, most 
       await report(files.length / total);
     }
   } catch (error) {
-    throw error instanceof CancelledError ? error : new UserFacingError("This zip file is cut off or damaged. Copy or download it again.");
+    throw error instanceof CancelledError ? error : new UserFacingError(t`This zip file is cut off or damaged. Copy or download it again.`);
   }
-  if (total > MOST_ENTRIES) throw new UserFacingError(`This zip file holds more than ${formatCount(MOST_ENTRIES)} files.`);
+  if (total > MOST_ENTRIES) throw new UserFacingError(t`This zip file holds more than ${{ limit: formatCount(MOST_ENTRIES) }} files.`);
   return files;
 }
 

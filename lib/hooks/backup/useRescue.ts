@@ -1,6 +1,6 @@
+import { plural, t } from "@lingui/core/macro";
 import { useQuery } from "@tanstack/react-query";
 import type { Snapshot } from "@/models/backup/snapshot";
-import { pluralize } from "@/models/wording";
 import { appQueryClient } from "@/query/client";
 import { showToast } from "@/stores/toastStore";
 import { useTroubleStore } from "@/stores/troubleStore";
@@ -12,10 +12,12 @@ async function rebuild(snapshot: Snapshot | null) {
   appQueryClient.removeQueries({ type: "inactive" });
   appQueryClient.setQueryData(["startup"], true);
   useTroubleStore.setState({ trouble: null });
-  if (snapshot) showToast(`Your journal was rebuilt, with ${pluralize(snapshot.visits.length, "visit")}.`);
+  if (!snapshot) return;
+  const count = snapshot.visits.length;
+  showToast(plural(count, { one: "Your journal was rebuilt, with # visit.", other: "Your journal was rebuilt, with # visits." }));
 }
 
 export function useRescue() {
   const { data: found } = useQuery({ queryKey: ["rescue"], queryFn: async () => (await loadFileTools()).findRescue(), gcTime: 0 });
-  return { found, rebuilding: useWrite(rebuild, "The journal was not rebuilt.") };
+  return { found, rebuilding: useWrite(rebuild, t`The journal was not rebuilt.`) };
 }

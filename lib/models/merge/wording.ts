@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { formatDate } from "../calendar";
 import { CATEGORY_NAMES, type OwnCategory } from "../places/place";
 import { describeTimeServed } from "../visits/timeServed";
@@ -7,16 +8,16 @@ import type { VisitField } from "./mergeVisit";
 
 export function getFieldName(field: string) {
   const names: Record<string, string> = {
-    placeId: "Place",
-    date: "Date",
-    title: "Title",
-    starred: "Star",
+    placeId: t`Place`,
+    date: t`Date`,
+    title: t`Title`,
+    starred: t`Star`,
     ...byOrdinance((type) => ORDINANCE_NAMES[type].many),
-    minutesServed: "Hours served",
-    notes: "Notes",
-    photo: "Photo",
-    name: "Name",
-    category: "Kind of place",
+    minutesServed: t`Hours served`,
+    notes: t`Notes`,
+    photo: t`Photo`,
+    name: t`Name`,
+    category: t`Kind of place`,
   } satisfies Record<VisitField | "name" | "category", string>;
   return names[field] ?? field;
 }
@@ -24,7 +25,7 @@ export function getFieldName(field: string) {
 export function formatFieldValue(field: string, value: Value, namePlace: (placeId: string) => string) {
   if (field === "placeId") return namePlace(String(value));
   if (field === "date") return formatDate(String(value));
-  if (field === "starred") return value ? "Starred" : "Not starred";
+  if (field === "starred") return value ? t({ message: "Starred", context: "said of one visit" }) : t`Not starred`;
   if (field === "category") return CATEGORY_NAMES[value as OwnCategory].one;
-  return (field === "minutesServed" ? describeTimeServed(Number(value)) : String(value ?? "").trim()) || "Nothing";
+  return (field === "minutesServed" ? describeTimeServed(Number(value)) : String(value ?? "").trim()) || t`Nothing`;
 }

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -9,7 +10,7 @@ import { useLastMerge } from "@/hooks/backup/useBackupStatus";
 import { useUndoMerge } from "@/hooks/mutations/visits/useUndoMerge";
 import { useAfterSheet } from "@/hooks/useAfterSheet";
 import { formatMoment } from "@/models/calendar";
-import { formatCount, pluralize } from "@/models/wording";
+import { formatCount } from "@/models/wording";
 import { showToast } from "@/stores/toastStore";
 
 export function UndoMergeButton() {
@@ -25,9 +26,9 @@ export function UndoMergeButton() {
   const spared = withEdited ? 0 : last.addedAndEdited;
   const removed = last.added - spared;
   const effects = [
-    { name: "Visits to remove", count: removed },
-    { name: "Visits to put back as they were", count: last.updated },
-    { name: "Edited by you since, to keep", count: spared + last.updatedAndEdited },
+    { name: t`Visits to remove`, count: removed },
+    { name: t`Visits to put back as they were`, count: last.updated },
+    { name: t`Edited by you since, to keep`, count: spared + last.updatedAndEdited },
   ];
 
   function ask() {
@@ -36,30 +37,35 @@ export function UndoMergeButton() {
   }
 
   function undo() {
-    const done = removed > 0 ? `${pluralize(removed, "visit")} removed.` : "The changes were undone.";
+    const done = plural(removed, { 0: "The changes were undone.", one: "# visit removed.", other: "# visits removed." });
     undoing.mutateAsync({ withEdited }).then(() => showToast(done), console.warn);
   }
 
   const answers = (
     <>
-      <Button label={isRestore ? "Undo restore" : "Undo import"} look="danger" onPress={() => closeThen(undo)} />
-      <Button label="Keep it" onPress={() => closeThen()} />
+      <Button label={isRestore ? t`Undo restore` : t`Undo import`} look="danger" onPress={() => closeThen(undo)} />
+      <Button label={t({ message: "Keep it", context: "do not undo a restore or import" })} onPress={() => closeThen()} />
     </>
   );
   return (
     <>
-      <Button label={isRestore ? "Undo the last restore" : "Undo the last import"} look="bare" disabled={undoing.isPending} onPress={ask} />
+      <Button
+        label={isRestore ? t`Undo the last restore` : t`Undo the last import`}
+        look="bare"
+        disabled={undoing.isPending}
+        onPress={ask}
+      />
       <Sheet
-        title={isRestore ? "Undo the restore?" : "Undo the import?"}
+        title={isRestore ? t`Undo the restore?` : t`Undo the import?`}
         open={asking}
         onClose={() => setAsking(false)}
         onGone={onGone}
         footer={answers}
       >
-        <AppText>{`This takes back what the file brought on ${moment}, with the achievements that only it earned.`}</AppText>
+        <AppText>{t`This takes back what the file brought on ${moment}, with the achievements that only it earned.`}</AppText>
         {effects.map(({ name, count }, index) => count > 0 && <StatRow key={index} name={name} reading={formatCount(count)} />)}
         {last.addedAndEdited > 0 && (
-          <SwitchRow label="Also remove the added visits that I edited" on={withEdited} onChange={setWithEdited} />
+          <SwitchRow label={t`Also remove the added visits that I edited`} on={withEdited} onChange={setWithEdited} />
         )}
       </Sheet>
       <InlineError text={undoing.problem} />

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -8,7 +9,6 @@ import { VisitDateLine } from "@/components/visits/VisitDateLine";
 import { formatDate } from "@/models/calendar";
 import { hasQuestion } from "@/models/merge/countChanges";
 import { changesPhone } from "@/models/merge/mergeFields";
-import { pluralize } from "@/models/wording";
 import { FieldChoices, type DifferingPair } from "./FieldChoices";
 import { chooseSide, markVisits, usePlaceNames, type MergeState } from "./mergeState";
 
@@ -23,7 +23,7 @@ function Change({ merge, pair }: { merge: MergeState; pair: DifferingPair }) {
       </View>
       <FieldChoices merge={merge} pair={pair} />
       {"link" in pair && pair.link === "exportedRow" && (
-        <Button label="This row is another visit" look="bare" onPress={() => markVisits(merge, [pair], false)} />
+        <Button label={t`This row is another visit`} look="bare" onPress={() => markVisits(merge, [pair], false)} />
       )}
     </View>
   );
@@ -37,29 +37,30 @@ export function ChangeCards({ merge }: { merge: MergeState }) {
   // One that the user has turned down stays in its list.
   const updates = pairs.filter((pair) => !hasQuestion(pair) && (changesPhone(pair.differences) || merge.choices.sides[pair.file.id]));
   const doubts = questions.map(({ file, differences }) => ({ file, differences: differences.filter(({ doubtful }) => doubtful) }));
+  const [questionCount, updateCount] = [questions.length, updates.length];
   const renderChange = (pair: DifferingPair) => <Change key={pair.file.id} merge={merge} pair={pair} />;
   return (
     <>
-      {questions.length > 0 && (
-        <Card title={`${pluralize(questions.length, "difference")} to check`}>
-          <AppText tone="muted">The app cannot tell which is right. What is ticked will be kept.</AppText>
-          {questions.length > 1 && (
+      {questionCount > 0 && (
+        <Card title={plural(questionCount, { one: "# difference to check", other: "# differences to check" })}>
+          <AppText tone="muted">{t`The app cannot tell which is right. What is ticked will be kept.`}</AppText>
+          {questionCount > 1 && (
             <View className="flex-row flex-wrap gap-2">
-              <Button label="All from this device" look="tinted" className="grow" onPress={() => chooseSide(merge, doubts, "phone")} />
-              <Button label="All from the file" look="tinted" className="grow" onPress={() => chooseSide(merge, doubts, "file")} />
-              <Button label="Keep all the writing" look="tinted" className="grow" onPress={() => chooseSide(merge, doubts, "both")} />
+              <Button label={t`All from this device`} look="tinted" className="grow" onPress={() => chooseSide(merge, doubts, "phone")} />
+              <Button label={t`All from the file`} look="tinted" className="grow" onPress={() => chooseSide(merge, doubts, "file")} />
+              <Button label={t`Keep all the writing`} look="tinted" className="grow" onPress={() => chooseSide(merge, doubts, "both")} />
             </View>
           )}
           <ShortList items={questions} render={renderChange} />
         </Card>
       )}
-      {updates.length > 0 && (
-        <Card title={`${pluralize(updates.length, "update")} from the file`}>
-          <AppText tone="muted">These were changed in the file, and not here.</AppText>
+      {updateCount > 0 && (
+        <Card title={plural(updateCount, { one: "# update from the file", other: "# updates from the file" })}>
+          <AppText tone="muted">{t`These were changed in the file, and not here.`}</AppText>
           {showsUpdates ? (
             <ShortList items={updates} render={renderChange} />
           ) : (
-            <Button label="Show what changes" look="tinted" onPress={() => setShowsUpdates(true)} />
+            <Button label={t`Show what changes`} look="tinted" onPress={() => setShowsUpdates(true)} />
           )}
         </Card>
       )}

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ChoiceRow } from "@/components/ui/Choices";
@@ -8,7 +9,7 @@ import { formatFieldValue, getFieldName } from "@/models/merge/wording";
 import { FilePhoto } from "./FilePhoto";
 import { chooseSide, usePlaceNames, type MergeState } from "./mergeState";
 
-const SIDE_NAMES: Record<Side, string> = { phone: "On this device", file: "In the file", both: "Keep both" };
+const SIDE_NAMES = { phone: msg`On this device`, file: msg`In the file`, both: msg`Keep both` };
 
 export type DifferingPair = MergePlan["merged" | "places"][number];
 
@@ -33,7 +34,7 @@ export function FieldChoices({ merge, pair }: { merge: MergeState; pair: Differi
         {(Object.keys(values) as Side[]).map((side) => (
           <View key={side}>
             <ChoiceRow
-              label={SIDE_NAMES[side]}
+              label={t(SIDE_NAMES[side])}
               chosen={side === kept}
               onPress={() => chooseSide(merge, [{ file, differences: [difference] }], side)}
             />

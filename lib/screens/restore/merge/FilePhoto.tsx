@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { Button } from "@/components/ui/Button";
 import { InlineError } from "@/components/ui/InlineError";
@@ -17,19 +18,19 @@ interface Props {
 async function copyPhoto({ preview, visit }: Props, report: ReportProgress) {
   const names: string[] = [];
   await preview.copyPhotos([visit], (_, name) => names.push(name), report);
-  if (!names[0]) throw new UserFacingError("It could not be read from the file.");
+  if (!names[0]) throw new UserFacingError(t`It could not be read from the file.`);
   return names[0];
 }
 
 /** Shown on request, since finding it can mean reading the whole file again. */
 export function FilePhoto(props: Props) {
-  const copying = useLongWrite(copyPhoto, "The photo cannot be shown.");
+  const copying = useLongWrite(copyPhoto, t`The photo cannot be shown.`);
   const photo = copying.data;
   useEffect(() => () => void discardPhotos([photo]), [photo]);
   if (photo) return <VisitPhoto photo={photo} />;
   return (
     <>
-      <Button label="Show the file’s photo" look="tinted" disabled={copying.isPending} onPress={() => copying.mutate(props)} />
+      <Button label={t`Show the file’s photo`} look="tinted" disabled={copying.isPending} onPress={() => copying.mutate(props)} />
       <InlineError text={copying.problem} />
     </>
   );
