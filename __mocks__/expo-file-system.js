@@ -3,6 +3,10 @@ const storage = (globalThis.fileStorage ??= { files: new Map(), folders: new Set
 
 const CACHE = "file:///cache";
 
+/** Under the address `storage.nearlyFull`, as on a nearly full Android, half of a file is written and nothing is thrown. */
+const store = (uri, bytes) =>
+  storage.files.set(uri, storage.nearlyFull && uri.startsWith(storage.nearlyFull) ? bytes.subarray(0, bytes.length / 2) : bytes);
+
 class Entry {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
@@ -29,10 +33,13 @@ class File extends Entry {
   async text() {
     return this.content.toString();
   }
-  write(content) {
+  get type() {
+    return { zip: "application/zip", csv: "text/comma-separated-values", pdf: "application/pdf" }[this.name.split(".").at(-1)] ?? null;
+  }
+  write(content, { append } = {}) {
     if (!new Directory(this.uri.slice(0, -this.name.length - 1)).exists) throw new Error("The destination folder does not exist");
     if (storage.full && content.length > 0) throw new Error("write failed: ENOSPC (No space left on device)");
-    storage.files.set(this.uri, Buffer.from(content));
+    store(this.uri, append ? Buffer.concat([this.content, content]) : Buffer.from(content));
   }
   create({ overwrite } = {}) {
     if (this.exists && !overwrite) throw new Error("The file already exists");
@@ -75,7 +82,15 @@ class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error("The folder already exists");
     storage.folders.add(this.uri);
   }
+  /** As Android's providers do, it adds the type's extension if the name has another, and numbers a name that is taken. */
+  createFile(name, mimeType) {
+    const typed = new File(this, name).type === mimeType ? name : `${name}.txt`;
+    const file = new File(this, new File(this, typed).exists ? typed.replace(/\.\w+$/, " (1)$&") : typed);
+    file.write("");
+    return file;
+  }
   list() {
+    if (this.uri.startsWith("content://")) throw new Error("Listing a picked folder queries each file in it, and freezes the screen");
     if (!this.exists) throw new Error(`No such folder: ${this.uri}`);
     const isChild = (uri) => uri.slice(0, uri.lastIndexOf("/")) === this.uri;
     const folders = [...storage.folders].filter(isChild).map((uri) => new Directory(uri));
@@ -94,4 +109,4 @@ const Paths = {
   },
 };
 
-module.exports = { File, FileMode: { ReadOnly: "r", WriteOnly: "w" }, Directory, Paths, storage };
+module.exports = { File, FileMode: { ReadOnly: "r", WriteOnly: "w" }, Directory, Paths, storage, store };

@@ -1,4 +1,4 @@
-const { storage } = require("./expo-file-system");
+const { storage, store } = require("./expo-file-system");
 
 /** The native objects that the app has not released. */
 const held = (globalThis.heldImages ??= new Set());
@@ -8,13 +8,19 @@ function native(object) {
   return Object.assign(object, { release: () => held.delete(object) });
 }
 
-/** A fake picture starts with its size, such as "4000x3000". */
+/** A fake picture is its size, such as "4000x3000". An encoded one also has what marks the end of its format. */
+function encode({ width, height }, format) {
+  const body = Buffer.from(`${width}x${height}`);
+  if (format === "jpeg") return Buffer.concat([body, Buffer.from([0xff, 0xd9])]);
+  return Buffer.concat([Buffer.from("RIFF"), Buffer.from([body.length, 0, 0, 0]), body]);
+}
+
 function sizeOf(source) {
   if (typeof source !== "string") return source;
   // An imported one stands for a camera's, unless it is too short to be any picture.
   if (source.startsWith("data:")) return source.length > 80 && { width: 4000, height: 3000 };
   const content = storage.files.get(source);
-  const [, width, height] = /^(\d+)x(\d+)/.exec(Buffer.from(content?.slice(0, 20) ?? "").toString()) ?? [];
+  const [, width, height] = /(\d+)x(\d+)/.exec(Buffer.from(content?.slice(0, 20) ?? "").toString()) ?? [];
   return width && { width: Number(width), height: Number(height) };
 }
 
@@ -22,7 +28,7 @@ function manipulate(source) {
   let size = sizeOf(source);
   async function saveAsync({ format }) {
     const uri = `file:///cache/${require("node:crypto").randomUUID()}.${format}`;
-    storage.files.set(uri, Buffer.from(`${size.width}x${size.height}`));
+    store(uri, encode(size, format));
     return { uri, ...size };
   }
   return native({

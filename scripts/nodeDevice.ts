@@ -49,12 +49,15 @@ export const Paths = { document: root, cache: root };
 
 export const SaveFormat = {};
 
+const JPEG_ENDING = Buffer.from([0xff, 0xd9]);
+
 export const ImageManipulator = {
   manipulate(dataUri: string) {
     async function saveAsync() {
       new Directory(root).create();
       const file = new File(root, "picture");
       file.write(Buffer.from(dataUri.slice(dataUri.indexOf(",")), "base64"));
+      fs.appendFileSync(file.uri, JPEG_ENDING);
       return file;
     }
     const release = () => undefined;

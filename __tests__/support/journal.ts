@@ -51,7 +51,7 @@ export async function eraseDevice(databaseBytes = undefined) {
   globalThis.asyncItems?.clear();
   storage.files.clear();
   storage.folders.clear();
-  Object.assign(storage, { full: false, pickedFolder: null, document: "file:///documents" });
+  Object.assign(storage, { full: false, nearlyFull: null, pickedFolder: null, document: "file:///documents" });
 }
 
 export async function emptyJournal(places = casePlaces()) {

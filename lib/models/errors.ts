@@ -11,7 +11,11 @@ export function parseOrRefuse<Value>(schema: ZodType<Value>, input: unknown): Va
 
 export const problemWith = (schema: ZodType, input: unknown) => schema.safeParse(input).error?.issues[0]?.message;
 
+/** A full disk that the app found, though the system did not report it. */
+export class OutOfSpaceError extends Error {}
+
 export const isOutOfSpace = (error: unknown) =>
+  error instanceof OutOfSpaceError ||
   /disk is full|SQLITE_FULL|\bENOSPC\b|no space|enough space|out of space|\bquota ?exceeded/i.test(String(error));
 
 /** Damage to the journal's file that the app found, though SQLite read past it. */

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync } from "expo-sqlite";
 import { DATABASE_NAME, findSetAsideTimes, getSetAsideName, RESCUE_COPY_NAMES, type CopyAge } from "@/config/fileNames";
+import { writeWhole } from "./writeWhole";
 
 const getFolder = (setAsideAt: number) => new Directory(Paths.document, getSetAsideName(setAsideAt));
 
@@ -18,10 +19,7 @@ export async function readRescueCopy(age: CopyAge, setAsideAt?: number) {
 /** Through a second file, so that an interrupted write leaves the old copy. */
 export async function writeRescueCopy(json: string) {
   const next = new File(Paths.document, `${RESCUE_COPY_NAMES.latest}.new`);
-  const bytes = new TextEncoder().encode(json);
-  next.write(bytes);
-  // A nearly full Android leaves a short file without throwing.
-  if (next.size !== bytes.length) throw new Error("There is not enough space for the rescue copy.");
+  writeWhole(next, new TextEncoder().encode(json));
   await next.move(getCopy("latest"), { overwrite: true });
 }
 

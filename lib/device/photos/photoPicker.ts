@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
-import { UserFacingError } from "@/models/errors";
+import { isOutOfSpace, UserFacingError } from "@/models/errors";
 import { PHOTO_PIXELS } from "@/models/visits/photo";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { scalePhoto } from "./scalePhoto";
@@ -23,7 +23,8 @@ async function prepare({ assets }: ImagePicker.ImagePickerResult) {
   if (!picked) return null;
   try {
     return await scalePhoto(picked, PHOTO_PIXELS);
-  } catch {
+  } catch (error) {
+    if (isOutOfSpace(error)) throw error;
     throw new UserFacingError("That file could not be read as a photo, or there is no room to copy it. Try another.");
   } finally {
     await runIgnoringErrors(() => eraseCopy(picked.uri));

@@ -1,10 +1,11 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { writeWhole } from "../files/writeWhole";
 
 const folder = () => new Directory(Paths.document, "photos");
 
 export async function writePhoto(name: string, bytes: Uint8Array<ArrayBuffer>) {
   folder().create({ idempotent: true });
-  new File(folder(), name).write(bytes);
+  writeWhole(new File(folder(), name), bytes);
 }
 
 /** Null when the file is missing. */

@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { sizeWithin, type EncodedPhoto, type PhotoSource } from "@/models/visits/photo";
+import { OutOfSpaceError } from "@/models/errors";
+import { isWholePhoto, sizeWithin, type EncodedPhoto, type PhotoSource } from "@/models/visits/photo";
 
 /** JPEG would turn their transparent parts black. */
 const MAY_BE_TRANSPARENT = /(png|gif|webp|avif)$/i;
@@ -20,7 +21,10 @@ export async function scalePhoto({ uri, mimeType }: PhotoSource, mostPixels: num
     const image =
       size.width < original.width ? hold(await hold(ImageManipulator.manipulate(original)).resize(size).renderAsync()) : original;
     const saved = new File((await image.saveAsync({ format: transparent ? SaveFormat.WEBP : SaveFormat.JPEG, compress: 0.85 })).uri);
-    return { bytes: await saved.bytes().finally(() => saved.delete()), extension: transparent ? "webp" : "jpg" };
+    const photo: EncodedPhoto = { bytes: await saved.bytes().finally(() => saved.delete()), extension: transparent ? "webp" : "jpg" };
+    // A nearly full Android stops writing without throwing.
+    if (!isWholePhoto(photo)) throw new OutOfSpaceError();
+    return photo;
   } finally {
     for (const native of held) native.release();
   }

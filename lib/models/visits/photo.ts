@@ -15,6 +15,15 @@ export interface EncodedPhoto {
   extension: "jpg" | "webp";
 }
 
+const RIFF_HEADER_BYTES = 8;
+
+/** For a photo that the app has just encoded: a JPEG ends with its closing marker, and a WebP starts with its length. */
+export function isWholePhoto({ bytes, extension }: EncodedPhoto) {
+  if (bytes.length <= RIFF_HEADER_BYTES) return false;
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  return extension === "jpg" ? view.getUint16(bytes.length - 2) === 0xffd9 : view.getUint32(4, true) + RIFF_HEADER_BYTES === bytes.length;
+}
+
 /** The same shape with at most that many pixels. Never larger. */
 export function sizeWithin({ width, height }: { width: number; height: number }, mostPixels: number) {
   const scale = Math.min(1, Math.sqrt(mostPixels / (width * height)), LONGEST_SIDE / Math.max(width, height));
