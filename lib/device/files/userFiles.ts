@@ -5,6 +5,8 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { UserFacingError } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
+import type { ReportProgress } from "@/utils/progress";
+import { copyToFolder } from "./copyToFolder";
 import { eraseWorkFile, locateWorkFile, openWorkFile } from "./workFiles";
 
 const PICKED = "picked";
@@ -26,17 +28,12 @@ export async function pickFile(): Promise<ReadableFile | null> {
 }
 
 /** Copies a work file to a folder that the user picks. False if they cancel. */
-export async function saveFile({ name, size }: ReadableFile) {
+export async function saveFile(file: ReadableFile, report: ReportProgress) {
   const folder = await Directory.pickDirectoryAsync().catch((error: unknown) => {
     if (!/cancel/i.test(String(error))) throw error;
   });
   if (!folder) return false;
-  // On Android the folder's provider chooses the copy's address, so it is found as the one that is new.
-  const before = new Set(folder.list().map(({ uri }) => uri));
-  await locateWorkFile(name).copy(folder);
-  if (!folder.list().some((entry) => !before.has(entry.uri) && entry.size === size)) {
-    throw new UserFacingError("The file did not arrive whole in that folder. Try another.");
-  }
+  await copyToFolder(file, folder, report);
   return true;
 }
 

@@ -21,8 +21,8 @@ async function make({ kind, earlier }: { kind: FileKind; earlier?: MadeFile }, r
   return { kind, ...(await (kind === "backup" ? makeBackup(report) : makeSpreadsheet())) };
 }
 
-async function save(made: MadeFile & { kind: FileKind }) {
-  const saved = await saveFile(made.file);
+async function save(made: MadeFile & { kind: FileKind }, report: ReportProgress) {
+  const saved = await saveFile(made.file, report);
   if (saved && made.kind === "backup") await runIgnoringErrors(() => recordBackup(made));
   return saved;
 }
@@ -38,7 +38,7 @@ const eraseWhenOutdated = ({ file, visits }: MadeFile, onErased: () => void) =>
 /** Makes a backup or a spreadsheet. A browser downloads it at once; a phone then asks where it goes. */
 export function useMakeFile() {
   const making = useLongWrite(make, "The file was not made.");
-  const saving = useWrite(save, "The file was not saved.");
+  const saving = useLongWrite(save, "The file was not saved.");
   const sharing = useWrite(async ({ file }: MadeFile) => shareFile?.(file), "The file was not shared.");
   // The share sheet does not tell what became of a file, so the user does.
   const confirming = useWrite(recordBackup, "The backup was not noted.");

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import type { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useAnnounce } from "@/hooks/useAnnounce";
 import { formatDate } from "@/models/calendar";
@@ -32,13 +33,9 @@ export function MadeFileNote({ making: { data: made }, saving, sharing, confirmi
       )}
       {sharing && (isSaved || !sharing.isSuccess || made.kind !== "backup") && (
         <>
-          {!saving.data && (
-            <Button
-              label={saving.isPending ? "Saving…" : "Save to a folder"}
-              look={isSaved ? "raised" : "filled"}
-              disabled={saving.isPending}
-              onPress={() => saving.mutate(made)}
-            />
+          {saving.isPending && <WorkInProgress label="Saving the file" work={saving} />}
+          {!saving.data && !saving.isPending && (
+            <Button label="Save to a folder" look={isSaved ? "raised" : "filled"} onPress={() => saving.mutate(made)} />
           )}
           <Button label="Share" icon="share-outline" look="raised" onPress={() => sharing.mutate(made)} />
         </>
