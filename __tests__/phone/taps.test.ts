@@ -38,6 +38,17 @@ test("the second half of a slow double tap on Delete visit does not answer the q
   expect(await app.visit("a")).toBeNull();
 });
 
+test("two quick taps on Back leave two screens, but a screen that is leaving takes only one", async () => {
+  const app = await launch("/places");
+  await app.fire(app.screen.getAllByTestId("place-row")[0], "press");
+  await app.press(/Record Visit/);
+  const { onClick } = button(app, "Back").props;
+  await app.act(() => [onClick({ nativeEvent: SPOT }), onClick({ nativeEvent: SPOT })]);
+  expect(app.router.getPathname()).toMatch(/^\/place\//);
+  app.tapAt(button(app, "Back"), SPOT);
+  expect(app.router.getPathname()).toBe("/places");
+});
+
 test("every press by a screen reader counts, but none on a disabled control", async () => {
   let app = await openFilter();
   app.activate(templesPill(app));

@@ -3,9 +3,8 @@ import { createContext, use, useRef, useState, type ReactNode, type Ref } from "
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { goBack } from "@/hooks/routes";
-import { IconButton } from "./Button";
 import { Heading } from "./AppText";
+import { BackButton } from "./BackButton";
 import { Dock } from "./Dock";
 
 interface Props {
@@ -33,7 +32,7 @@ export function ScreenFrame({ title, stacked, controls, toolbar, footer, childre
       <View className="bg-band" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <View className="w-full max-w-page gap-2 self-center px-4 py-3">
           <View className="min-h-12 flex-row items-center gap-2">
-            {stacked && <IconButton label="Back" icon="chevron-back" look="band" className="-ml-3 -mr-2" onPress={goBack} />}
+            {stacked && <BackButton />}
             <View className="flex-1 flex-row flex-wrap items-center gap-2">
               <Heading kind="title" tone="on-band" className="shrink grow">
                 {title}

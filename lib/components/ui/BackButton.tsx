@@ -1,0 +1,10 @@
+import { useNavigation } from "expo-router";
+import { goBack } from "@/hooks/routes";
+import { IconButton } from "./Button";
+
+/** Every screen has it in the same spot, so quick taps go back through several. A screen that is already leaving takes no more. */
+export function BackButton() {
+  const navigation = useNavigation();
+  const leave = () => navigation.isFocused() && goBack();
+  return <IconButton repeatable label="Back" icon="chevron-back" look="band" className="-ml-3 -mr-2" onPress={leave} />;
+}
