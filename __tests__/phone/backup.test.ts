@@ -98,7 +98,11 @@ test("the rescue copy is written when the app is idle or in the background, and 
   expect(app.shows(/its own copy, with 2 visits, on 6 January 2027/)).toBe(true);
   await app.press("Rebuild my journal");
   expect(await wholeJournal(app)).toEqual(before);
-  expect(filesIn(`${storage.document}/damaged-`).map(([uri]) => uri.split("/").at(-1))).toEqual(["journal.json", "journal.db"]);
+  expect(filesIn(`${storage.document}/damaged-`).map(([uri]) => uri.split("/").at(-1))).toEqual([
+    "journal.earlier.json",
+    "journal.json",
+    "journal.db",
+  ]);
 });
 
 test("deleting one's only visit is not taken for a loss", async () => {
