@@ -1,13 +1,15 @@
 // Lets this file import the app's own TypeScript.
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 import type { BuildSettings } from "./lib/config/build";
 import { isSafeFeedAddress } from "./lib/config/feedAddress";
+import { OPENABLE_FILE_TYPES } from "./lib/config/fileTypes";
 import { LANGUAGES } from "./lib/config/languages";
 import { PALETTES } from "./lib/config/palette";
 import { WIDGET_NAME } from "./lib/config/widgetName";
 import { version } from "./package.json";
+import { withoutReplayedIntents } from "./plugins/withoutReplayedIntents";
+import { withoutUnusedAbilities } from "./plugins/withoutUnusedAbilities";
 
 const setting = (name: string) => process.env[name]?.trim() || undefined;
 
@@ -23,18 +25,6 @@ if (feedUrl && !(URL.canParse(feedUrl) && isSafeFeedAddress(new URL(feedUrl)))) 
 const REMINDER_LOCATION = "Your location is used to remind you to record a visit after you leave a temple or site. It stays on this phone.";
 const WIDGET_TEXTS = { name: WIDGET_NAME, description: "Progress toward your goal, and the last temple you visited." };
 
-/** Libraries add Apple's push entitlement and background fetch whether or not they are used. */
-const withoutUnusedAbilities: ConfigPlugin = (config) => {
-  const withoutPush = withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults["aps-environment"];
-    return mod;
-  });
-  return withInfoPlist(withoutPush, (mod) => {
-    mod.modResults.UIBackgroundModes = ["location"];
-    return mod;
-  });
-};
-
 const config: ExpoConfig = {
   name: "Temple Visit Tracker",
   slug: "temple-visit-tracker",
@@ -44,7 +34,21 @@ const config: ExpoConfig = {
   // On its side, a phone has no room for a form above the keyboard. iPads still turn.
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: appId, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: "Your library is used to keep a picture of an achievement, when you choose to save one.",
+      CFBundleDocumentTypes: OPENABLE_FILE_TYPES.map(({ name, uti }) => ({
+        CFBundleTypeName: name,
+        LSItemContentTypes: [uti],
+        LSHandlerRank: "Alternate",
+      })),
+      // The app gets a copy, so it needs no lasting access to the original.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
+  },
   android: {
     package: appId,
     allowBackup: false,
@@ -53,6 +57,13 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/icon-foreground.png",
       backgroundColor: PALETTES.light.emphasis,
     },
+    intentFilters: [
+      {
+        action: "VIEW",
+        category: ["DEFAULT"],
+        data: OPENABLE_FILE_TYPES.flatMap(({ mimeTypes }) => mimeTypes.map((mimeType) => ({ scheme: "content", mimeType }))),
+      },
+    ],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.FOREGROUND_SERVICE",
@@ -124,5 +135,5 @@ const config: ExpoConfig = {
   extra: { feedUrl, hasMapKey: { ios: !!iosGoogleMapsApiKey, android: !!androidGoogleMapsApiKey } } satisfies BuildSettings,
 };
 
-// Mods run in the reverse of the order they were added, so this one has the last word.
-export default withoutUnusedAbilities(config);
+// Mods run in the reverse of the order they were added, so these have the last word.
+export default withoutReplayedIntents(withoutUnusedAbilities(config));

@@ -33,9 +33,15 @@ function checkIos(folder: string) {
   const info = plist.parse(text("TempleVisitTracker/Info.plist"));
   assert.deepEqual(info.UIBackgroundModes, ["location"]);
   assert.equal(info.GMSApiKey, KEYS.GOOGLE_MAPS_IOS_KEY);
-  const uses = ["Camera", "LocationAlwaysAndWhenInUse", "LocationAlways", "LocationWhenInUse", "Motion", "PhotoLibrary"].map(
-    (use) => `NS${use}UsageDescription`
-  );
+  const uses = [
+    "Camera",
+    "LocationAlwaysAndWhenInUse",
+    "LocationAlways",
+    "LocationWhenInUse",
+    "Motion",
+    "PhotoLibrary",
+    "PhotoLibraryAdd",
+  ].map((use) => `NS${use}UsageDescription`);
   assert.deepEqual(
     Object.keys(info)
       .filter((key) => key.endsWith("UsageDescription"))
@@ -43,6 +49,8 @@ function checkIos(folder: string) {
     uses.sort()
   );
   for (const use of uses) assert.match(info[use], / is used to /);
+
+  assert.ok(JSON.stringify(info.CFBundleDocumentTypes).includes("public.zip-archive"));
 
   const entitlements = plist.parse(text("TempleVisitTracker/TempleVisitTracker.entitlements"));
   assert.deepEqual(Object.keys(entitlements), ["com.apple.security.application-groups"]);
@@ -69,6 +77,10 @@ async function checkAndroid(folder: string) {
   const services = ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_LOCATION"];
   assert.deepEqual(permissions(true), [...services, "RECORD_AUDIO", "SYSTEM_ALERT_WINDOW", "com.google.android.c2dm.permission.RECEIVE"]);
 
+  assert.match(JSON.stringify(Manifest.getMainActivityOrThrow(file)["intent-filter"]), /application\/zip/);
+  const activity = readFileSync(join(folder, "java/org/templevisittracker/app/MainActivity.kt"), "utf8");
+  assert.match(activity, /makeMainActivity.*super\.onCreate\(null\)/s);
+
   assert.ok(application.receiver?.some(({ $ }) => $["android:name"].endsWith(`.widget.${WIDGET_NAME}`)));
   const provider = readdirSync(join(folder, "res/xml")).find((name) => name.includes(WIDGET_NAME.toLowerCase()));
   assert.match(readFileSync(join(folder, `res/xml/${provider}`), "utf8"), /updatePeriodMillis="1800000"/);
@@ -78,7 +90,7 @@ async function main() {
   checkBundles();
   const scratch = mkdtempSync(join(tmpdir(), "temple-prebuild-"));
   try {
-    for (const path of ["app.config.ts", "package.json", "tsconfig.json", "assets", "lib/config"])
+    for (const path of ["app.config.ts", "package.json", "tsconfig.json", "assets", "lib/config", "plugins"])
       cpSync(path, join(scratch, path), { recursive: true });
     symlinkSync(resolve("node_modules"), join(scratch, "node_modules"));
     runExpo(["prebuild", "--no-install"], KEYS, scratch);
