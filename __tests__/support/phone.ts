@@ -60,7 +60,13 @@ export async function launch(initialUrl = "/") {
     ...journal,
 
     async mount(url = "/") {
-      app.router = library.renderRouter("./app", { initialUrl: url });
+      // A path is given straight to the router. A whole link comes through the system.
+      jest.requireActual("react-native").Linking.getInitialURL = async () => url;
+      Object.assign(jest.requireMock("expo-linking"), {
+        getLinkingURL: () => url,
+        addEventListener: (_, listener) => listen(system.process.linkListeners, listener),
+      });
+      app.router = library.renderRouter("./app", { initialUrl: url.startsWith("/") ? url : null });
       app.screen = library.screen;
       await settle();
     },

@@ -4,6 +4,7 @@ import { keepRescueCopy, updateRescueCopy } from "@/backup/rescueCopy";
 import { checkIfDue } from "@/catalogue/updates";
 import { buildSettings } from "@/config/build";
 import { getLocale } from "@/config/i18n";
+import { onFileOpened } from "@/device/files/openedFiles";
 import { eraseWorkFiles } from "@/device/files/workFiles";
 import { offerQuickActions, onQuickAction } from "@/device/quickActions";
 import { isInBackground, onBackground, onForeground } from "@/device/lifecycle";
@@ -39,6 +40,7 @@ function startLaunchTasks() {
     onBackground(() => void updateRescueCopy()),
     onForeground(() => void runIgnoringErrors(refreshWidget)),
     attendReminders((visit) => openFromOutside(recordRoute(visit))),
+    onFileOpened(() => openFromOutside("/restore?opened=1")),
     onQuickAction((action) => openFromOutside({ pathname: "/quick/[action]", params: { action } })),
   ];
   return () => stops.forEach((stop) => stop());

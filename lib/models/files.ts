@@ -10,6 +10,9 @@ export interface ReadableFile {
   read: (offset: number, length: number) => Promise<Bytes>;
 }
 
+/** A file that the user has brought in. `forget` erases the app's own copy of it. */
+export type IncomingFile = ReadableFile & { forget: () => Promise<void> };
+
 export const CHUNK_BYTES = 1 << 20;
 
 export function refuseOver(megabytes: number, bytes: number, what: string) {

@@ -1,30 +1,41 @@
 // Files in places that the user chooses.
+import { t } from "@lingui/core/macro";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { newId } from "@/device/ids";
 import { UserFacingError } from "@/models/errors";
-import type { ReadableFile } from "@/models/files";
+import type { IncomingFile, ReadableFile } from "@/models/files";
 import type { ReportProgress } from "@/utils/progress";
 import { copyToFolder } from "./copyToFolder";
+import { takeOpenedFile } from "./openedFiles";
 import { eraseWorkFile, locateWorkFile, openWorkFile } from "./workFiles";
 
-const PICKED = "picked";
-
-export const forgetPickedFile = () => eraseWorkFile(PICKED);
+/** Android hands over an original, in which not every provider can seek. A copy that is the app's own is moved instead. */
+async function takeIn(uri: string, name: string, isOwnCopy: boolean): Promise<IncomingFile> {
+  const workName = newId();
+  await new File(uri)[isOwnCopy ? "move" : "copy"](locateWorkFile(workName));
+  return { ...(await openWorkFile(workName)), name, forget: () => eraseWorkFile(workName) };
+}
 
 /** Null if the user cancels. */
-export async function pickFile(): Promise<ReadableFile | null> {
+export async function pickFile() {
   // The picker's own copy would be a second one on iOS, and made on the interface's thread on Android.
   const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
   if (!picked) return null;
-  await forgetPickedFile();
-  // iOS hands over a copy. Android hands over the original, in which not every provider can seek.
-  await new File(picked.uri)[Platform.OS === "ios" ? "move" : "copy"](locateWorkFile(PICKED));
-  const file = await openWorkFile(PICKED);
-  if (file.size < (picked.size ?? 0))
-    throw new UserFacingError("That file could not be fetched whole. Download it to this phone, then pick it there.");
-  return { ...file, name: picked.name };
+  const file = await takeIn(picked.uri, picked.name, Platform.OS === "ios");
+  if (file.size >= (picked.size ?? 0)) return file;
+  await file.forget();
+  throw new UserFacingError(t`That file could not be fetched whole. Download it to this phone, then pick it there.`);
+}
+
+/** The file that Files or Mail has just handed over, if any. Some of Android's links do not hold its name. */
+export async function receiveFile() {
+  const link = takeOpenedFile();
+  if (!link) return null;
+  const name = /[^/:]+\.\w+$/.exec(decodeURIComponent(link))?.[0] ?? t`The file that you opened`;
+  return takeIn(link, name, /^file:.*[/-]Inbox\/[^/]+$/.test(link));
 }
 
 /** Copies a work file to a folder that the user picks. False if they cancel. */

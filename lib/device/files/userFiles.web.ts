@@ -1,13 +1,13 @@
 import { getDocumentAsync } from "expo-document-picker";
-import type { ReadableFile } from "@/models/files";
+import type { IncomingFile, ReadableFile } from "@/models/files";
 import { locateWorkFile, toReadableFile } from "./workFiles.web";
 
-export const forgetPickedFile = async () => undefined;
-
-export async function pickFile() {
+export async function pickFile(): Promise<IncomingFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  return file ? toReadableFile(file) : null;
+  return file ? { ...toReadableFile(file), forget: async () => undefined } : null;
 }
+
+export const receiveFile = async () => null;
 
 export const download = (href: string, name: string) => Object.assign(document.createElement("a"), { href, download: name }).click();
 

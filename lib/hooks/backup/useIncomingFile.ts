@@ -1,9 +1,10 @@
-import { useEffect } from "react";
+import { t } from "@lingui/core/macro";
+import { useEffect, useRef } from "react";
 import type { RestorePreview } from "@/backup/restore";
-import { forgetPickedFile, pickFile } from "@/device/files/userFiles";
+import { pickFile, receiveFile } from "@/device/files/userFiles";
 import { askToKeepStorage } from "@/device/page";
 import type { ImportPreview } from "@/import/importVisits";
-import { isZip } from "@/models/files";
+import { isZip, type IncomingFile, type ReadableFile } from "@/models/files";
 import type { MergeChoices } from "@/models/merge/planMerge";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
@@ -11,9 +12,7 @@ import { useLongWrite } from "../mutations/useLongWrite";
 import { loadFileTools } from "./loadFileTools";
 
 /** Tells a backup from an import by its content. */
-async function pickAndRead(_: void, report: ReportProgress) {
-  const file = await pickFile();
-  if (!file) return null;
+async function previewFile(file: ReadableFile, report: ReportProgress) {
   const { previewRestore, openImport } = await loadFileTools();
   if (await isZip(file)) return { name: file.name, backup: await previewRestore(file, report) };
   const previewWith = await openImport(file, reportStage(report, 0, 0.6));
@@ -35,6 +34,16 @@ async function add({ preview, choices }: { preview: FilePreview; choices: MergeC
 }
 
 export function useIncomingFile() {
-  useEffect(() => () => void runIgnoringErrors(forgetPickedFile), []);
-  return { reading: useLongWrite(pickAndRead, "Nothing was changed."), adding: useLongWrite(add, "Nothing was changed.") };
+  const held = useRef<IncomingFile>(null);
+  const forget = () => runIgnoringErrors(() => held.current?.forget());
+  useEffect(() => () => void forget(), []);
+
+  async function read(origin: "picker" | "otherApp", report: ReportProgress) {
+    const file = await (origin === "picker" ? pickFile() : receiveFile());
+    await forget();
+    held.current = file;
+    return file && previewFile(file, report);
+  }
+
+  return { reading: useLongWrite(read, t`Nothing was changed.`), adding: useLongWrite(add, t`Nothing was changed.`) };
 }

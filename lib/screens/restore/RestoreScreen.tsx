@@ -36,18 +36,18 @@ function Done({ added, updated, rowsWithoutPhoto = [] }: AdditionResult) {
 
 export function RestoreScreen() {
   const { reading, adding } = useIncomingFile();
-  useLinkRequest("pick", () => reading.mutate());
+  const pick = () => reading.mutate("picker");
+  useLinkRequest("pick", pick);
+  useLinkRequest("opened", () => reading.mutate("otherApp"));
 
   if (adding.data) return <Done {...adding.data} />;
   const found = reading.data;
-  const shared = { name: found?.name ?? "", adding, onPickAnother: () => reading.mutate() };
+  const shared = { name: found?.name ?? "", adding, onPickAnother: pick };
   if (found?.backup) return <BackupPreview {...shared} preview={found.backup} />;
   if (found?.table) return <ImportPreview {...shared} {...found.table} />;
 
   return (
-    <RestoreFrame
-      footer={!reading.isPending && <Button label="Choose a file" icon="folder-open-outline" onPress={() => reading.mutate()} />}
-    >
+    <RestoreFrame footer={!reading.isPending && <Button label="Choose a file" icon="folder-open-outline" onPress={pick} />}>
       {(reading.isPending || reading.problem) && (
         <Card>
           {reading.isPending ? <WorkInProgress label="Reading the file" work={reading} /> : <InlineError text={reading.problem} />}
