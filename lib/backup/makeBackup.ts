@@ -1,6 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { toVisitVersion, type VisitVersion } from "@/db/visits/backedUp";
 import { eraseWorkFile, openWorkFile, writeWorkFile } from "@/device/files/workFiles";
+import { checkEntry, listZip, writeZip } from "@/device/files/zip";
 import { readPhoto } from "@/device/photos/photoStore";
 import { takeSnapshot } from "@/journal/snapshot";
 import { serializeSnapshot, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
@@ -11,7 +12,7 @@ import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { openBackup } from "./openBackup";
 import { checkJournal } from "./rescueCopy";
-import { checkEntry, JOURNAL_ENTRY, listZip, getPhotoEntryName, writeZip } from "./zip";
+import { getPhotoEntryName, JOURNAL_ENTRY } from "./entryNames";
 
 /** A work file that is ready for the user to keep. */
 export interface MadeFile {

@@ -1,14 +1,15 @@
+import { listZip, readEntry } from "@/device/files/zip";
 import { NOT_OUR_BACKUP, parseSnapshot } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
-import { refuseOver, SAVE_AS_CSV, type ReadableFile } from "@/models/files";
+import { refuseOver, UNREADABLE_WORKBOOK, type ReadableFile } from "@/models/files";
 import { ignoreProgress } from "@/utils/progress";
-import { JOURNAL_ENTRY, listZip, getPhotoEntryName, readEntry } from "./zip";
+import { getPhotoEntryName, JOURNAL_ENTRY } from "./entryNames";
 
 const LARGEST_BACKUP_MB = 50_000;
 const LARGEST_JOURNAL_MB = 200;
 const LARGEST_PHOTO_MB = 50;
 
-/** Excel, OpenDocument and Numbers files are zips too. */
+/** Binary Excel, OpenDocument and Numbers files are zips too. */
 const WORKBOOK_ENTRY = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 
 /** Reads a backup's journal, or refuses the file with the cause. */
@@ -20,7 +21,7 @@ export async function openBackup(file: ReadableFile, report = ignoreProgress) {
   const [journal, another] = entries.filter(({ filename }) => filename.split(/[\\/]/).at(-1) === JOURNAL_ENTRY);
   if (!journal) {
     const isWorkbook = entries.some(({ filename }) => WORKBOOK_ENTRY.test(filename));
-    throw new UserFacingError(isWorkbook ? `This file is a workbook. ${SAVE_AS_CSV}` : NOT_OUR_BACKUP);
+    throw new UserFacingError(isWorkbook ? UNREADABLE_WORKBOOK : NOT_OUR_BACKUP);
   }
   if (another) throw new UserFacingError("This zip file holds several backups. Zip each folder by itself, and restore them in turn.");
   if (journal.encrypted) throw new UserFacingError("This zip file has a password. Unzip it, and zip it again without one.");

@@ -1,4 +1,5 @@
 import { toVisitVersion } from "@/db/visits/backedUp";
+import { checkEntry, readEntry, type ZipEntry } from "@/device/files/zip";
 import { newId } from "@/device/ids";
 import { erasePhoto, measurePhoto, readPhoto, writePhoto } from "@/device/photos/photoStore";
 import { recordBackup } from "@/journal/backups";
@@ -15,7 +16,6 @@ import { getThumbnailName } from "@/models/visits/photo";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { openBackup } from "./openBackup";
-import { checkEntry, readEntry, type ZipEntry } from "./zip";
 
 const isIntact = async (entry: ZipEntry | undefined) =>
   entry !== undefined &&

@@ -21,4 +21,7 @@ export function refuseOver(megabytes: number, bytes: number, what: string) {
 
 export const SAVE_AS_CSV = "In your spreadsheet program, choose Save As or Export, then “CSV UTF-8”, and pick that file here.";
 
+export const UNREADABLE_WORKBOOK =
+  "This kind of workbook cannot be read. In your spreadsheet program, save it without a password as an Excel workbook (.xlsx) or as “CSV UTF-8”.";
+
 export const isZip = async (file: ReadableFile) => ["80,75,3,4", "80,75,5,6"].includes(String(await file.read(0, 4)));

@@ -1,18 +1,15 @@
 // zip.js over the app's own files. A phone has no workers, and its Blob cannot hold bytes.
 import { t } from "@lingui/core/macro";
 import { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter, type FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
-import { writeWorkFile } from "@/device/files/workFiles";
 import { UserFacingError } from "@/models/errors";
 import { CHUNK_BYTES, type Bytes, type ReadableFile } from "@/models/files";
 import { formatCount } from "@/models/wording";
 import { CancelledError, ignoreProgress } from "@/utils/progress";
+import { writeWorkFile } from "./workFiles";
 
 configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
 export type ZipEntry = FileEntry;
-
-export const JOURNAL_ENTRY = "journal.json";
-export const getPhotoEntryName = (photo: string) => `photos/${photo}`;
 
 /** Entries are stored as they are, since photos are nearly all of a backup and do not compress. */
 export const writeZip = (name: string, fill: (add: (entry: string, bytes: Uint8Array) => Promise<unknown>) => Promise<void>) =>

@@ -1,0 +1,3 @@
+export const JOURNAL_ENTRY = "journal.json";
+
+export const getPhotoEntryName = (photo: string) => `photos/${photo}`;
