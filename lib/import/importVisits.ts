@@ -8,21 +8,19 @@ import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
 import { compareJournals } from "@/models/merge/compareJournals";
+import { indexVisits } from "@/models/merge/pairVisits";
 import type { MergeChoices } from "@/models/merge/planMerge";
 import { isInCatalogue, type Place } from "@/models/places/place";
 import { PHOTO_PIXELS } from "@/models/visits/photo";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { identify } from "./importedIds";
 import { suggestPlaces } from "./matchPlace";
-import type { DateOrder } from "./readDate";
-import { readImportFile } from "./readFile";
-import { readVisits } from "./readVisits";
+import { readImportFile, type TableAnswers } from "./readFile";
 import { readXml, sourceOfPicture } from "./readXml";
 import { toIncoming, type PlaceAnswers } from "./toIncoming";
 
 /** The user's answers about how the file is read. They come before any visit is compared. */
-export interface ReadingAnswers {
-  dateOrder?: DateOrder;
+export interface ReadingAnswers extends TableAnswers {
   places?: PlaceAnswers;
 }
 
@@ -46,24 +44,29 @@ export async function openImport(file: ReadableFile, reportReading: ReportProgre
   const journal = await takeSnapshot();
   const visited = new Set(journal.places.map(({ id }) => id));
   const places = (await read(selectPlaces)).filter((place) => visited.has(place.id) || isInCatalogue(place));
-  const { rows, ignoredColumns } = await readImportFile(file, places, reportReading);
+  const readWith = await readImportFile(file, places, today(), reportReading);
+  const stored = indexVisits(journal.visits);
 
   return async (answers: ReadingAnswers, report: ReportProgress) => {
-    const { question, visits, skipped } = readVisits(rows, places, today(), answers.dateOrder);
-    const identified = await identify(visits, reportStage(report, 0, 0.3));
-    const { incoming, unmatched } = await toIncoming(identified, journal, places, answers.places ?? {}, reportStage(report, 0.3, 0.5));
-    const comparison = await compareJournals(journal, incoming, reportStage(report, 0.5, 1));
+    const { visits, ...reading } = await readWith(answers, reportStage(report, 0, 0.3));
+    const identified = await identify(visits, stored, reportStage(report, 0.3, 0.5));
+    const { incoming, unmatched, names } = await toIncoming(
+      identified,
+      journal,
+      places,
+      answers.places ?? {},
+      reportStage(report, 0.5, 0.7)
+    );
+    const comparison = await compareJournals(journal, incoming, reportStage(report, 0.7, 1));
     const newRowIds = new Set(comparison.visits.map(({ file: { rowId } }) => rowId));
     return {
       kind: "import" as const,
       comparison,
       copyPhotos: copyPhotosFrom(file),
       answers,
-      rows: rows.length,
-      question,
-      skipped,
+      ...reading,
       rowsWithBadPhoto: identified.flatMap(({ row, rowId }) => (row.photo === "unreadable" && newRowIds.has(rowId) ? row.number : [])),
-      ignoredColumns,
+      names,
       unmatched,
       suggestionsFor: (name: string): Place[] => suggestPlaces(places, name),
     };

@@ -4,7 +4,7 @@ import type { OwnCategory } from "@/models/places/place";
 import { toSortKey } from "@/models/search";
 import { ORDINANCE_TYPES, type Visit } from "@/models/visits/visit";
 import { deriveId } from "@/utils/deriveId";
-import type { ReportProgress } from "@/utils/progress";
+import { forEachInTurns, mapInTurns, reportStage, type ReportProgress } from "@/utils/progress";
 
 export type VisitContent = Omit<Visit, "id" | "placeId" | "photo">;
 
@@ -12,16 +12,47 @@ export type VisitContent = Omit<Visit, "id" | "placeId" | "photo">;
 const toContentKey = ({ date, title, ordinances, minutesServed, notes }: VisitContent) =>
   [date, title, ...ORDINANCE_TYPES.map((type) => ordinances[type]), minutesServed, notes.replace(/\s+/g, " ").trim()].join("|");
 
-/** Gives each row its id. Identical rows are numbered. */
-export async function identify<Row extends { place: { name: string }; content: VisitContent }>(rows: Row[], report: ReportProgress) {
+/** What a row's id is derived from. */
+export interface Wording {
+  name: string;
+  content: VisitContent;
+}
+
+const toRowKey = ({ name, content }: Wording) => `${toSortKey(name)}|${toContentKey(content)}`;
+
+/** Returns the function that gives each row's id in turn. Identical rows are numbered. */
+function startNumbering() {
   const seen = new Map<string, number>();
-  const identified: (Row & { rowId: string })[] = [];
-  for (const row of rows) {
-    await report(identified.length / rows.length);
-    const key = `${toSortKey(row.place.name)}|${toContentKey(row.content)}`;
+  return (key: string) => {
     seen.set(key, (seen.get(key) ?? 0) + 1);
-    identified.push({ ...row, rowId: deriveId(`${seen.get(key)}|${key}`) });
-  }
+    return deriveId(`${seen.get(key)}|${key}`);
+  };
+}
+
+/** Gives each row its id. One that the journal holds only as it was formerly read keeps the id that it got then. */
+export async function identify<Row extends { wording: Wording; formerWording: Wording | null }>(
+  rows: Row[],
+  stored: ReadonlyMap<string, unknown>,
+  report: ReportProgress
+) {
+  const deriveRowId = startNumbering();
+  const identified = await mapInTurns(rows, reportStage(report, 0, 0.7), (row) => ({ ...row, rowId: deriveRowId(toRowKey(row.wording)) }));
+  const unknown = identified.filter(({ rowId }) => !stored.has(rowId));
+  if (stored.size === 0 || unknown.every(({ wording, formerWording }) => (formerWording ?? wording) === wording)) return identified;
+
+  // Rows that were identical then may differ now, so any of them can take any of their ids.
+  const taken = new Set(identified.map(({ rowId }) => rowId));
+  const spareIds = new Map<string, string[]>();
+  const deriveFormerId = startNumbering();
+  await forEachInTurns(rows, reportStage(report, 0.7, 0.9), ({ formerWording }) => {
+    if (!formerWording) return;
+    const key = toRowKey(formerWording);
+    const id = deriveFormerId(key);
+    if (stored.has(id) && !taken.has(id) && !spareIds.get(key)?.push(id)) spareIds.set(key, [id]);
+  });
+  await forEachInTurns(unknown, reportStage(report, 0.9, 1), (row) => {
+    if (row.formerWording) row.rowId = spareIds.get(toRowKey(row.formerWording))?.shift() ?? row.rowId;
+  });
   return identified;
 }
 

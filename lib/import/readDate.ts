@@ -1,14 +1,9 @@
 // Dates are read as text, never through a Date, so that a day is the same in every time zone.
-import { getYear, isDay, type Day, type VisitDate } from "@/models/calendar";
+import { getYear, isDay, type Day } from "@/models/calendar";
 import { fold } from "@/models/search";
 import { visitDateSchema } from "@/models/visits/visit";
+import { DATE_ORDERS, type DateReadings } from "./dateOrder";
 import { monthsAmong } from "./monthNames";
-
-export const DATE_ORDERS = ["dmy", "mdy"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
-
-/** A written date if the day comes first, and if the month does. Null where that gives no real date. */
-export type DateReadings = Record<DateOrder, VisitDate | null>;
 
 const TIME = /t?\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.? ?m\.?)?\s*(z\b|(utc|gmt)?[+-]\d\d:?\d\d|utc|gmt)?/;
 /** "10am", "10h30", and "10.30" after a year. */
@@ -105,14 +100,4 @@ export function readDate(written: string, today: Day) {
   if (written.trim().length > LONGEST_DATE) return NO_DATE;
   const readings = readOneDate(written, today);
   return isReadable(readings) ? readings : readRange(written, today);
-}
-
-export const isAmbiguous = ({ dmy, mdy }: DateReadings) => dmy !== null && mdy !== null && dmy !== mdy;
-
-/** The order that the file's other dates prove, or null if they prove none, or both. */
-export function settleOrder(dates: DateReadings[]): DateOrder | null {
-  const [proven, ...more] = DATE_ORDERS.filter((order) =>
-    dates.some((date) => date[order] !== null && (date.dmy === null || date.mdy === null))
-  );
-  return proven && more.length === 0 ? proven : null;
 }

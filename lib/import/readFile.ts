@@ -1,26 +1,81 @@
+import type { Day } from "@/models/calendar";
 import { UserFacingError } from "@/models/errors";
-import { SAVE_AS_CSV, type ReadableFile } from "@/models/files";
+import { SAVE_AS_CSV, UNREADABLE_WORKBOOK, type ReadableFile } from "@/models/files";
 import type { Place } from "@/models/places/place";
-import type { ReportProgress } from "@/utils/progress";
-import { readTable } from "./readTable";
+import { wordsOfPlace } from "@/models/places/searchWords";
+import { forEachInTurns, reportStage, type ReportProgress } from "@/utils/progress";
+import type { DateOrder } from "./dateOrder";
+import { readVisits } from "./readVisits";
 import { readXml } from "./readXml";
 import type { Row } from "./rows";
+import type { Column } from "./table/columns";
+import { findTable, type Table } from "./table/findTable";
+import { readCsv } from "./table/readCsv";
+import { toRows } from "./table/toRows";
+import { isWorkbook, readWorkbook } from "./workbook/readWorkbook";
+
+/** What the user has said, where the reader would otherwise guess or ask. */
+export interface TableAnswers {
+  /** Its position among the sheets that hold visits. */
+  sheet?: number;
+  columns?: Column[];
+  dateOrder?: DateOrder;
+}
 
 const HEAD_BYTES = 256;
+/** Of Excel's older files, and of any workbook with a password. */
+const COMPOUND_FILE_START = "208,207,17,224";
+const UTF_16_STARTS = ["255,254", "254,255"];
+const TAB = 9;
 
-async function readRows(file: ReadableFile, places: Place[], report: ReportProgress) {
-  const head = new TextDecoder().decode(await file.read(0, HEAD_BYTES)).trim();
+async function findKind(file: ReadableFile) {
+  if (await isWorkbook(file)) return "workbook";
+  const bytes = await file.read(0, HEAD_BYTES);
+  const head = new TextDecoder().decode(bytes).trim();
   if (head === "" && file.size <= HEAD_BYTES) throw new UserFacingError("This file is empty.");
-  if (!head.startsWith("<")) return readTable(file, places);
+  if (String(bytes.subarray(0, 4)) === COMPOUND_FILE_START) throw new UserFacingError(UNREADABLE_WORKBOOK);
+  if (head.startsWith("%PDF") || (bytes.some((byte) => byte < TAB) && !UTF_16_STARTS.includes(String(bytes.subarray(0, 2)))))
+    throw new UserFacingError("This is not a journal file. Choose a backup, a Holy Places export, an Excel workbook or a UTF-8 CSV file.");
+  if (!head.startsWith("<")) return "csv";
   if (!head.includes("<Document")) throw new UserFacingError(`This file is cut off, or is not a Holy Places export. ${SAVE_AS_CSV}`);
-  const rows: Row[] = [];
-  await readXml(file, report, (row) => rows.push(row));
-  return { rows, ignoredColumns: [] };
+  return "xml";
 }
 
-/** Reads Holy Places' XML or any table, by its content, or refuses it with the cause. */
-export async function readImportFile(file: ReadableFile, places: Place[], report: ReportProgress) {
-  const read = await readRows(file, places, report);
-  if (read.rows.length === 0) throw new UserFacingError("This file holds no visits.");
-  return read;
+/** The sheets that hold visits. */
+async function readTables(file: ReadableFile, kind: "csv" | "workbook", places: Place[], report: ReportProgress) {
+  const tables: Table[] = [];
+  for (const sheet of kind === "csv" ? [await readCsv(file, places, report)] : await readWorkbook(file, report)) {
+    const table = sheet && (await findTable(sheet, places, reportStage(report, 1, 1)));
+    if (table) tables.push(table);
+  }
+  if (tables.length === 0)
+    throw new UserFacingError(
+      "No table of visits was found in this file. It needs a column of dates and one of places, under headings such as “Date” and “Place”."
+    );
+  return tables.filter(({ lines }) => lines.length > 0);
 }
+
+/**
+ * Reads Holy Places' XML, a workbook or a CSV, by its content, or refuses it with the cause.
+ * Returns the function that gives its visits, as often as the user's answers change.
+ */
+export async function readImportFile(file: ReadableFile, places: Place[], today: Day, reportReading: ReportProgress) {
+  const kind = await findKind(file);
+  // The first match would otherwise work out every place's words in one turn.
+  await forEachInTurns(places, reportStage(reportReading, 0, 0), wordsOfPlace);
+  const xmlRows: Row[] = [];
+  if (kind === "xml") await readXml(file, reportReading, (row) => xmlRows.push(row));
+  const tables = kind === "xml" ? [] : await readTables(file, kind, places, reportReading);
+  if (tables.length + xmlRows.length === 0) throw new UserFacingError("This file holds no visits.");
+  const sheets = tables.map(({ name, lines }) => ({ name, rows: lines.length }));
+
+  return async ({ sheet = 0, dateOrder, ...answers }: TableAnswers, report: ReportProgress) => {
+    const table = tables[sheet];
+    const columns = answers.columns ?? table?.columns ?? [];
+    const written = table ? await toRows(table, columns, reportStage(report, 0, 0.2)) : { rows: xmlRows, writer: "holyPlaces" as const };
+    const read = await readVisits(written, { places, today, answer: dateOrder }, reportStage(report, 0.2, 1));
+    return { ...read, rows: written.rows.length, writer: written.writer, sheets, sheet, columns };
+  };
+}
+
+export type Reading = Awaited<ReturnType<Awaited<ReturnType<typeof readImportFile>>>>;

@@ -1,33 +1,24 @@
-import type { Day, VisitDate } from "@/models/calendar";
-import { problemWith } from "@/models/errors";
-import { ownPlaceSchema, type OwnCategory, type Place } from "@/models/places/place";
-import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
+import type { Day } from "@/models/calendar";
+import type { Place } from "@/models/places/place";
 import { readTimeServed } from "@/models/visits/timeServed";
 import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType } from "@/models/visits/visit";
 import { memoize } from "@/utils/memoize";
-import { deriveOwnPlaceId, type VisitContent } from "./importedIds";
-import { matchPlace } from "./matchPlace";
-import { isAmbiguous, readDate, settleOrder, type DateOrder, type DateReadings } from "./readDate";
-import { FALSE_WORDS, readCategory, TRUE_WORDS, type Row } from "./rows";
-
-/** A place as a row writes it. */
-export interface WrittenPlace {
-  name: string;
-  category: OwnCategory | null;
-  /** Null unless the name surely means one place on the row's date. */
-  match: Place | null;
-  /** The file itself says that it is a place of one's own. */
-  own: boolean;
-  /** The id that the file gives a place of one's own. */
-  writtenId: string | null;
-  /** Its id, should it become a place of one's own. */
-  ownId: string;
-}
+import { forEachInTurns, mapInTurns, reportStage, type ReportProgress } from "@/utils/progress";
+import { chooseDate, settleOrder, type DateOrder } from "./dateOrder";
+import type { VisitContent, Wording } from "./importedIds";
+import { readDate } from "./readDate";
+import { indexPlaces, readPlace, type WrittenPlace } from "./readPlace";
+import { FALSE_WORDS, TRUE_WORDS, type Field, type Row } from "./rows";
+import type { Writer } from "./table/headings";
 
 export interface ReadVisit {
   row: Row;
   place: WrittenPlace;
   content: VisitContent;
+  /** With the name and notes as they stand in their cells. */
+  wording: Wording;
+  /** As version 2.0.0 read the row: by the usual headings alone, and in the order that any one date proved. Null if it could not. */
+  formerWording: Wording | null;
 }
 
 export interface RowProblem {
@@ -52,7 +43,7 @@ const contentSchema = visitSchema.omit({ id: true, placeId: true, photo: true })
 const shown = (cell = "") => `“${cell.trim().slice(0, 60)}”`;
 
 /** The row's content, or why it has none. */
-function contentOf({ cells }: Row, date: string | null, today: Day) {
+function readContent(cells: Row["cells"], date: string | null, today: Day) {
   if (!cells.date?.trim()) return "It has no date.";
   if (!date) return `Its date, ${shown(cells.date)}, could not be read.`;
   if (date > today) return `Its date, ${shown(cells.date)}, is in the future.`;
@@ -71,50 +62,53 @@ function contentOf({ cells }: Row, date: string | null, today: Day) {
     : `Its hours, ${shown(cells.minutesServed)}, are not a time of up to 24 hours.`;
 }
 
-function indexPlaces(places: Place[]) {
-  const byName = new Map(places.map(({ name }): [string, Place[]] => [name, []]));
-  for (const place of places) byName.get(place.name)?.push(place);
-  return { places, byName, byId: new Map(places.map((place) => [place.id, place])) };
-}
+/** Holy Places starts every new note with these words. */
+const UNTOUCHED_NOTE = /^\s*Attended with(\.\.\.|…)\s*($|(?=Visit Recorded for:))/;
 
-/** The place as it reads on a date, or why the row has none. */
-function readPlace({ places, byId, byName }: ReturnType<typeof indexPlaces>, written: string, type: string, id: string) {
-  const name = ownPlaceSchema.shape.name.safeParse(written).data;
-  if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : "It has no place.";
-  const category = readCategory(type);
-  const own = id.split(":")[0] === OWN_PLACE_MARK;
-  const writtenId = (own && id.slice(OWN_PLACE_MARK.length + 1)) || null;
-  const namesakes = (byName.get(name) ?? []).filter((place) => (own ? place.own && place.category === category : place.id === id));
-  const named = namesakes.find((place) => place.id === writtenId) ?? namesakes[0];
-  const ownId = deriveOwnPlaceId({ own, name, category });
-  return (date: VisitDate): WrittenPlace => {
-    const match = named ?? (own ? null : matchPlace(places, name, category, date)) ?? byId.get(ownId) ?? null;
-    return { name, category, own, writtenId, ownId, match };
-  };
-}
+const areAlike = (a: Row["cells"], b: Row["cells"]) =>
+  a === b || (Object.keys({ ...a, ...b }) as Field[]).every((field) => a[field] === b[field]);
 
 /**
  * Accounts for every row: it is a visit, or is skipped for a reason. Without an `answer`, a file that does not settle
  * whether day or month comes first gives only a `question`: a date that could be either.
  */
-export function readVisits(rows: Row[], places: Place[], today: Day, answer?: DateOrder) {
+export async function readVisits(
+  { rows, writer }: { rows: Row[]; writer: Writer },
+  { places, today, answer }: { places: Place[]; today: Day; answer?: DateOrder },
+  report: ReportProgress
+) {
   const visits: ReadVisit[] = [];
   const skipped: RowProblem[] = [];
-  const datesOf = memoize((written: string) => ({ written, ...readDate(written, today) }));
-  const dates = rows.map(({ cells }) => datesOf(cells.date ?? ""));
-  const order = settleOrder(dates) ?? answer;
-  const question: (DateReadings & { written: string }) | undefined = order ? undefined : dates.find(isAmbiguous);
-  if (question) return { question, visits, skipped };
+  const readEitherWay = memoize((written: string) => ({ written: written.trim(), ...readDate(written, today) }));
+  const dates = await mapInTurns(rows, reportStage(report, 0, 0.3), ({ cells }) => readEitherWay(cells.date ?? ""));
+  const { proven, ...settled } = settleOrder(dates, writer === "person", answer);
+  if (settled.question) return { ...settled, visits, skipped };
 
+  const readCells = (cells: Row["cells"], order: DateOrder | null) =>
+    readContent(cells, chooseDate(readEitherWay(cells.date ?? ""), order), today);
+
+  function readAsFormerly({ cells, headedCells = cells }: Row, wording: Wording) {
+    const order = proven ?? settled.order;
+    if (!headedCells) return null;
+    if (order === settled.order && areAlike(cells, headedCells)) return wording;
+    const content = readCells(headedCells, order);
+    return typeof content === "string" ? null : { name: headedCells.place ?? "", content };
+  }
+
+  await report(0.3);
   const index = indexPlaces(places);
   const findPlace = memoize((written: string, type: string, id: string) => readPlace(index, written, type, id));
-  for (const row of rows) {
-    const readings = datesOf(row.cells.date ?? "");
-    const content = contentOf(row, (order && readings[order]) ?? readings.dmy ?? readings.mdy, today);
-    const place = findPlace(row.cells.place ?? "", row.cells.category ?? "", row.cells.placeId?.trim() ?? "");
-    if (typeof content === "string") skipped.push({ row: row.number, reason: content });
-    else if (typeof place === "string") skipped.push({ row: row.number, reason: place });
-    else visits.push({ row, place: place(content.date), content });
-  }
-  return { question, visits, skipped };
+  await forEachInTurns(rows, reportStage(report, 0.3, 1), (row) => {
+    const { place: name = "", category = "", placeId = "" } = row.cells;
+    const content = readCells(row.cells, settled.order);
+    if (typeof content === "string") return skipped.push({ row: row.number, reason: content });
+    const findOnDate = findPlace(name, category, placeId.trim());
+    if (typeof findOnDate === "string") return skipped.push({ row: row.number, reason: findOnDate });
+    const place = findOnDate(content.date);
+    const ownNotes = writer === "holyPlaces" ? content.notes.replace(UNTOUCHED_NOTE, "") : content.notes;
+    const notes = [ownNotes, place.remark, ...(row.addedNotes ?? [])].filter(Boolean).join("\n");
+    const wording = { name, content };
+    return visits.push({ row, place, content: { ...content, notes }, wording, formerWording: readAsFormerly(row, wording) });
+  });
+  return { ...settled, visits, skipped };
 }

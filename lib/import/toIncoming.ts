@@ -6,9 +6,9 @@ import { toPlaceVersion } from "@/models/merge/mergePlace";
 import { mergeVisit, toVisitValues, type IncomingVisit } from "@/models/merge/mergeVisit";
 import { indexVisits } from "@/models/merge/pairVisits";
 import type { OwnPlace, Place } from "@/models/places/place";
-import { startRecord, sumOfOrdinances, type VisitRecord } from "@/models/visits/visit";
-import type { ReportProgress } from "@/utils/progress";
-import { seemsTemple } from "./matchPlace";
+import { startRecord, type VisitRecord } from "@/models/visits/visit";
+import { forEachInTurns, reportStage, type ReportProgress } from "@/utils/progress";
+import { guessCategory } from "./readPlace";
 import type { ReadVisit } from "./readVisits";
 
 export type IdentifiedVisit = ReadVisit & { rowId: string };
@@ -22,6 +22,13 @@ export interface UnmatchedName {
   visits: IdentifiedVisit[];
 }
 
+/** A name as the file writes it, with a place that it stands for. A city may mean another temple at a later date. */
+export interface MatchedName {
+  name: string;
+  placeId: string;
+  visits: number;
+}
+
 /** For an unmatched name, by the id of its `ownPlace`, the id of the place that it means. */
 export type PlaceAnswers = Record<string, string>;
 
@@ -30,7 +37,7 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 /** Another table may have such a column too, with numbers that mean nothing here. */
 const readId = (cell: string | null | undefined) => UUID.exec(cell?.trim().toLowerCase() ?? "")?.[0];
 
-function gatherUnmatched(visits: IdentifiedVisit[], places: Place[], answers: PlaceAnswers) {
+async function gatherUnmatched(visits: IdentifiedVisit[], places: Place[], answers: PlaceAnswers, report: ReportProgress) {
   const names = new Map<string, UnmatchedName>();
   const taken = new Set(places.map(({ id }) => id));
 
@@ -38,17 +45,18 @@ function gatherUnmatched(visits: IdentifiedVisit[], places: Place[], answers: Pl
     const written = readId(writtenId);
     const id = written && !taken.has(written) ? written : ownId;
     taken.add(id);
-    const ownPlace: OwnPlace = { own: true, id, name, category: category ?? (seemsTemple(name, places) ? "temple" : "other") };
+    const ownPlace: OwnPlace = { own: true, id, name, category: category ?? "other" };
     if (id === written) ownPlace.edits = startFromSpreadsheet(toPlaceVersion(ownPlace).values);
     return { ownPlace, placeId: answers[id] ?? id, doubtful: !own, visits: [] };
   }
 
-  for (const visit of visits.filter(({ place }) => !place.match)) {
+  await forEachInTurns(visits, report, (visit) => {
+    if (visit.place.match) return;
     const entry = names.get(visit.place.ownId) ?? startName(visit.place);
-    if (!visit.place.category && sumOfOrdinances(visit.content.ordinances) > 0) entry.ownPlace.category = "temple";
+    if (!visit.place.category && guessCategory(visit, places) === "temple") entry.ownPlace.category = "temple";
     entry.visits.push(visit);
     names.set(visit.place.ownId, entry);
-  }
+  });
   return names;
 }
 
@@ -70,7 +78,8 @@ export async function toIncoming(
 ) {
   const now = new Date().toISOString();
   const known = indexVisits(journal.visits);
-  const names = gatherUnmatched(visits, places, { ...journal.placeAliases, ...answers });
+  const names = await gatherUnmatched(visits, places, { ...journal.placeAliases, ...answers }, reportStage(report, 0, 0));
+  const matches = new Map<string, MatchedName>();
 
   const rows = new Map<IdentifiedVisit, IncomingVisit>();
   const byWrittenId = new Map<string, IncomingVisit[]>();
@@ -78,6 +87,8 @@ export async function toIncoming(
     await report(rows.size / visits.length / 2);
     const { row, place, content, rowId } = visit;
     const placeId = place.match?.id ?? names.get(place.ownId)?.placeId ?? "";
+    const match = `${placeId}|${place.name}`;
+    matches.set(match, { name: place.name, placeId, visits: (matches.get(match)?.visits ?? 0) + 1 });
     const photo = row.photo === "readable" ? String(row.number) : null;
     const incoming = { ...startRecord({ ...content, id: rowId, placeId, photo }, now), rowId, sourceIds: [rowId] };
     rows.set(visit, incoming);
@@ -100,5 +111,9 @@ export async function toIncoming(
     achievements: [],
   };
   // A name whose visits are all here already needs no answer.
-  return { incoming, unmatched: unmatched.filter((name) => name.visits.some((visit) => !known.has(rows.get(visit)?.id ?? ""))) };
+  return {
+    incoming,
+    names: [...matches.values()],
+    unmatched: unmatched.filter((name) => name.visits.some((visit) => !known.has(rows.get(visit)?.id ?? ""))),
+  };
 }

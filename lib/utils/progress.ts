@@ -39,7 +39,7 @@ const SHOWN_EVERY_MS = 100;
 
 export function trackProgress(show: (share: number) => void, signal: AbortSignal): ReportProgress {
   let turnStart = Date.now();
-  let lastShown = 0;
+  let lastShown = turnStart;
   return async (share) => {
     if (Date.now() - turnStart > LONGEST_TURN_MS) {
       if (Date.now() - lastShown > SHOWN_EVERY_MS) {

@@ -4,3 +4,4 @@ export { findRescue, rebuildJournal } from "@/backup/rebuild";
 export { eraseSetAside } from "@/backup/setAside";
 export { previewRestore, restore } from "@/backup/restore";
 export { importVisits, openImport } from "@/import/importVisits";
+export { isWorkbook } from "@/import/workbook/readWorkbook";

@@ -13,8 +13,8 @@ import { loadFileTools } from "./loadFileTools";
 
 /** Tells a backup from an import by its content. */
 async function previewFile(file: ReadableFile, report: ReportProgress) {
-  const { previewRestore, openImport } = await loadFileTools();
-  if (await isZip(file)) return { name: file.name, backup: await previewRestore(file, report) };
+  const { previewRestore, openImport, isWorkbook } = await loadFileTools();
+  if ((await isZip(file)) && !(await isWorkbook(file))) return { name: file.name, backup: await previewRestore(file, report) };
   const previewWith = await openImport(file, reportStage(report, 0, 0.6));
   return { name: file.name, table: { previewWith, firstPreview: await previewWith({}, reportStage(report, 0.6, 1)) } };
 }
