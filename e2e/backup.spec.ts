@@ -89,7 +89,7 @@ test("a spreadsheet's preview asks about its dates, and lists its doubtful names
   await chooseFile(app, page, textFile("Temple;Date;Driver\nProvo;07/03/2025;Ruth\nManti;someday;\n"));
   await app.tap("7 March 2025");
   await expect(app.text("Row 3: Its date, “someday”, could not be read.")).toBeVisible();
-  await expect(app.text("Driver")).toBeVisible();
+  await expect(app.button("Driver: Left out")).toBeVisible();
   await app.radio("Provo City Center Temple").click();
   await app.tap("Add 1 visit");
   await app.tap("See your visits");

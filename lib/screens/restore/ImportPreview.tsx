@@ -1,15 +1,20 @@
 import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { ShortList } from "@/components/ui/ShortList";
+import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import { useLongWrite } from "@/hooks/mutations/useLongWrite";
+import type { DateOrder } from "@/import/dateOrder";
 import type { ImportPreview as Preview, PreviewImport, ReadingAnswers } from "@/import/importVisits";
 import { formatDate } from "@/models/calendar";
-import { pluralize, formatList } from "@/models/wording";
-import { DoubtfulNames } from "./DoubtfulNames";
+import { pluralize } from "@/models/wording";
 import { PreviewFrame, type PreviewProps } from "./PreviewFrame";
+import { ColumnsCard } from "./reading/ColumnsCard";
+import { DateOrderCard, DateQuestion } from "./reading/DateOrder";
+import { DoubtfulNames } from "./reading/DoubtfulNames";
+import { FirstVisits } from "./reading/FirstVisits";
+import { SheetChoice } from "./reading/SheetChoice";
 import { RestoreFrame } from "./RestoreFrame";
 
 interface Props extends PreviewProps {
@@ -21,7 +26,7 @@ export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
   const [preview, setPreview] = useState(firstPreview);
   const [answers, setAnswers] = useState(firstPreview.answers);
   const rereading = useLongWrite(previewWith, "The file could not be read with that answer.");
-  const { question, rows, skipped, rowsWithBadPhoto, ignoredColumns } = preview;
+  const { question, rows, skipped, rowsWithBadPhoto } = preview;
 
   function answerWith(change: ReadingAnswers) {
     const next = { ...answers, ...change };
@@ -30,14 +35,26 @@ export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
     rereading.mutate(next, { onSuccess: setPreview });
   }
 
+  const answerOrder = (dateOrder: DateOrder) => answerWith({ dateOrder });
+  const sheetChoice = (
+    <SheetChoice
+      sheets={preview.sheets}
+      chosen={answers.sheet ?? preview.sheet}
+      onChoose={(sheet) => answerWith({ sheet, columns: undefined, dateOrder: undefined, places: undefined })}
+    />
+  );
   if (question) {
     return (
       <RestoreFrame>
-        <Card title={`Which date is “${question.written.trim()}”?`}>
-          <AppText tone="muted">This file does not show whether the day or the month comes first.</AppText>
-          <Button label={formatDate(question.dmy ?? "")} look="tinted" onPress={() => answerWith({ dateOrder: "dmy" })} />
-          <Button label={formatDate(question.mdy ?? "")} look="tinted" onPress={() => answerWith({ dateOrder: "mdy" })} />
-        </Card>
+        {sheetChoice}
+        {rereading.isPending && rereading.share > 0 ? (
+          <Card>
+            <WorkInProgress label="Reading the file" work={rereading} />
+          </Card>
+        ) : (
+          <DateQuestion date={question} onAnswer={answerOrder} />
+        )}
+        <InlineError text={rereading.problem} />
       </RestoreFrame>
     );
   }
@@ -50,25 +67,23 @@ export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
       name={`${frame.name}\n${span}`.trim()}
       title={`A file of ${pluralize(rows, "visit")}`}
       preview={preview}
-      outdated={preview.answers !== answers}
+      rereadShare={preview.answers === answers ? undefined : rereading.share}
+      details={
+        <ColumnsCard
+          columns={answers.columns ?? preview.columns}
+          writer={preview.writer}
+          onChange={(columns) => answerWith({ sheet: preview.sheet, columns })}
+        />
+      }
       moreCounts={[
         { name: "Cannot be added", count: skipped.length },
         { name: "Photos that cannot be read", count: rowsWithBadPhoto.length },
       ]}
     >
       <InlineError text={rereading.problem} />
-      {answers.dateOrder && (
-        <Button
-          label={`${answers.dateOrder === "dmy" ? "Day" : "Month"} first. Change`}
-          look="tinted"
-          onPress={() => answerWith({ dateOrder: undefined })}
-        />
-      )}
-      {ignoredColumns.length > 0 && (
-        <Card title="Columns left out">
-          <AppText>{formatList(ignoredColumns)}</AppText>
-        </Card>
-      )}
+      {sheetChoice}
+      <DateOrderCard preview={preview} order={answers.dateOrder ?? preview.order} onChange={answerOrder} />
+      <FirstVisits preview={preview} />
       <DoubtfulNames
         preview={preview}
         choices={answers.places ?? {}}

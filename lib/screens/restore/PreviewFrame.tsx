@@ -3,6 +3,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { StatRow } from "@/components/ui/StatRow";
 import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import type { FilePreview, useIncomingFile } from "@/hooks/backup/useIncomingFile";
@@ -24,13 +25,15 @@ interface Props extends PreviewProps {
   preview: FilePreview;
   /** Counts that only this kind of file has. */
   moreCounts?: { name: string; count: number }[];
-  /** An answer has changed, and the preview is being worked out again. */
-  outdated?: boolean;
+  /** Once an answer has changed, how much of the preview has been worked out again, from 0 to 1. */
+  rereadShare?: number;
+  /** Comes after everything that may need an answer. */
+  details?: ReactNode;
   children?: ReactNode;
 }
 
 /** What a file holds and would change, over the one button that writes it. */
-export function PreviewFrame({ name, title, preview, moreCounts = [], outdated, adding, onPickAnother, children }: Props) {
+export function PreviewFrame({ name, title, preview, moreCounts = [], rereadShare, details, adding, onPickAnother, children }: Props) {
   const [choices, setChoices] = useState(LEFT_ALONE);
   const plan = planMerge(preview.comparison, choices);
   const counts = countChanges(preview.comparison, plan);
@@ -63,10 +66,11 @@ export function PreviewFrame({ name, title, preview, moreCounts = [], outdated, 
   const footer = (
     <>
       <InlineError text={adding.problem} />
+      {!!rereadShare && <ProgressBar value={rereadShare} of={1} />}
       {changes > 0 ? (
         <Button
           label={counts.added > 0 ? `Add ${pluralize(counts.added, "visit")}` : "Update my journal"}
-          disabled={outdated}
+          disabled={rereadShare !== undefined}
           onPress={() => adding.mutate({ preview, choices })}
         />
       ) : (
@@ -87,6 +91,7 @@ export function PreviewFrame({ name, title, preview, moreCounts = [], outdated, 
       {children}
       <LookalikesCard merge={merge} />
       <ChangeCards merge={merge} />
+      {details}
     </RestoreFrame>
   );
 }

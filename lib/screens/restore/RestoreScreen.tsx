@@ -55,7 +55,7 @@ export function RestoreScreen() {
       )}
       <Card title="What you can bring in">
         <AppText>
-          A backup from this app, an export from Holy Places of the Lord, or a spreadsheet saved as CSV with a date and a place for each
+          A backup from this app, an export from Holy Places of the Lord, or an Excel or CSV spreadsheet with a date and a place for each
           visit.
         </AppText>
         <AppText tone="muted">You will see what the file would add or change before it does. It never deletes a visit.</AppText>

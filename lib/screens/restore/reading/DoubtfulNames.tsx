@@ -11,6 +11,8 @@ import type { ImportPreview } from "@/import/importVisits";
 import type { UnmatchedName } from "@/import/toIncoming";
 import { pluralize } from "@/models/wording";
 
+const COUNTS_TOWARD_NOTHING = "Its visits will count toward no goal or achievement.";
+
 interface NameProps extends Pick<ImportPreview, "suggestionsFor"> {
   unmatched: UnmatchedName;
   chosenId: string;
@@ -27,7 +29,13 @@ function DoubtfulName({ unmatched: { ownPlace, visits }, suggestionsFor, chosenI
       <AppText kind="strong">{`“${ownPlace.name}”, ${pluralize(visits.length, "visit")}`}</AppText>
       <View role="radiogroup" aria-label={ownPlace.name}>
         {[{ ...ownPlace, name: "Keep as a place of my own" }, ...suggestions, ...searched].map(({ id, name }) => (
-          <ChoiceRow key={id} label={name} chosen={id === chosenId} onPress={() => onChoose(id)} />
+          <ChoiceRow
+            key={id}
+            label={name}
+            hint={id === ownPlace.id && ownPlace.category === "other" ? COUNTS_TOWARD_NOTHING : undefined}
+            chosen={id === chosenId}
+            onPress={() => onChoose(id)}
+          />
         ))}
       </View>
       <Button
