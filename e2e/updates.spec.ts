@@ -95,6 +95,23 @@ test("an update renames, retires and hides places on open screens, keeps the jou
   expect(outside).toEqual([]);
 });
 
+test("the update at launch says what changed, and names a visited place that it retires", async ({ app, page }) => {
+  await app.seed([{ place: MANTI, date: "2027-01-02" }], `/place/${MANTI}`);
+  publish(
+    "second",
+    catalogue.places.filter(({ id }) => id !== MANTI)
+  );
+  await page.addInitScript(() => (globalThis.clockJump = 25 * 3600_000));
+  await page.reload();
+  await expect(app.offer).toContainText("Places were updated: 1 removed. Manti Utah Temple is no longer in the catalogue.");
+  await expect(app.text("Temple · Retired")).toBeVisible();
+
+  publish("third", catalogue.places);
+  await page.addInitScript(() => (globalThis.clockJump = 50 * 3600_000));
+  await page.reload();
+  await expect(app.text("Places were updated: 1 added.")).toBeVisible();
+});
+
 test("privacy: with default settings, every screen asks only for the app's own files and the feed", async ({ app, page, outside }) => {
   const requests = [];
   page.context().on("request", (request) => requests.push({ url: request.url(), method: request.method() }));
