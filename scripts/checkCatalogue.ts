@@ -20,7 +20,7 @@ try {
   const { version, places } = readCatalogue(readFileSync(path));
   console.log(`Version: ${version}`);
   for (const category of CATEGORIES)
-    console.log(`${CATEGORY_NAMES[category].many}: ${places.filter((place) => place.category === category).length}`);
+    console.log(`${CATEGORY_NAMES[category].many.message}: ${places.filter((place) => place.category === category).length}`);
   console.log(`Total: ${places.length}`);
   const { removed } = changesBetween(parseCatalogue(bundled).places, places);
   if (removed.length > 0) {

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { isSafeFeedAddress } from "@/config/feedAddress";
 import { UserFacingError } from "@/models/errors";
 import { checkCatalogueSize, readCatalogue } from "./readCatalogue";
@@ -6,12 +7,12 @@ const FEED_TIMEOUT_MS = 15_000;
 
 export class FeedUnreachableError extends UserFacingError {
   constructor() {
-    super("Offline – showing saved places");
+    super(t`Offline – showing saved places`);
   }
 }
 
 function checkAddress(url: string) {
-  if (!isSafeFeedAddress(new URL(url))) throw new UserFacingError("The update source does not use HTTPS.");
+  if (!isSafeFeedAddress(new URL(url))) throw new UserFacingError(t`The update source does not use HTTPS.`);
 }
 
 /** Counts as it reads, since a server need not declare the length, and a compressed body is longer than declared. */

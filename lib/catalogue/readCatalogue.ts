@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
 import { refuseOver } from "@/models/files";
 import { UserFacingError } from "@/models/errors";
@@ -11,14 +12,14 @@ function parseJson(bytes: Uint8Array): unknown {
   try {
     text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
-    throw new UserFacingError("The catalogue is cut off or is not UTF-8 text.");
+    throw new UserFacingError(t`The catalogue is cut off or is not UTF-8 text.`);
   }
   try {
     return JSON.parse(text);
   } catch (error) {
     if (text.trimStart().startsWith("<"))
-      throw new UserFacingError("A web page came instead of the catalogue. This network may want you to sign in.");
-    throw new UserFacingError("The catalogue is cut off or damaged.", { cause: error });
+      throw new UserFacingError(t`A web page came instead of the catalogue. This network may want you to sign in.`);
+    throw new UserFacingError(t`The catalogue is cut off or damaged.`, { cause: error });
   }
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { applyCatalogue, previewCatalogue } from "@/journal/catalogue";
 import { DAY_MS } from "@/models/calendar";
 import { explain } from "@/models/errors";
@@ -22,7 +23,7 @@ async function update(url: string): Promise<UpdateOutcome> {
   } catch (error) {
     return {
       succeeded: false,
-      message: error instanceof FeedUnreachableError ? error.message : `Places were not updated. ${explain(error)}`,
+      message: error instanceof FeedUnreachableError ? error.message : t`Places were not updated. ${{ cause: explain(error) }}`,
     };
   }
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { PlaceRow } from "./PlaceRow";
 import { AppText } from "../ui/AppText";
@@ -18,8 +19,8 @@ interface Props {
 
 /** The figure that the list is sorted by, where the row would not otherwise show it. */
 function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order?: PlaceOrder) {
-  if (order === "size") return sizeSqFt === null ? "Size not known" : formatFloorArea(sizeSqFt);
-  return order === "dedication" && dedicationDate && `Dedicated ${formatDate(dedicationDate)}`;
+  if (order === "size") return sizeSqFt === null ? t`Size not known` : formatFloorArea(sizeSqFt);
+  return order === "dedication" && dedicationDate && t`Dedicated ${{ date: formatDate(dedicationDate) }}`;
 }
 
 export function CatalogueRow({ place, visited, here, order }: Props) {
@@ -34,7 +35,7 @@ export function CatalogueRow({ place, visited, here, order }: Props) {
     >
       {visited && (
         <AppText kind="label" tone="emphasis">
-          ✓ Visited
+          ✓ {t({ message: "Visited", context: "one place" })}
         </AppText>
       )}
     </PlaceRow>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import type { OwnPlace } from "@/models/places/place";
 import { Button } from "../ui/Button";
@@ -9,8 +10,8 @@ export function EditOwnPlaceButton({ place }: { place: OwnPlace }) {
   const close = () => setOpen(false);
   return (
     <>
-      <Button label="Edit name or kind" icon="create-outline" look="tinted" onPress={() => setOpen(true)} />
-      <Sheet title="Your own place" open={open} onClose={close}>
+      <Button label={t`Edit name or kind`} icon="create-outline" look="tinted" onPress={() => setOpen(true)} />
+      <Sheet title={t`Your own place`} open={open} onClose={close}>
         <OwnPlaceForm place={place} onSaved={close} />
       </Sheet>
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { useSaveOwnPlace } from "@/hooks/mutations/places/useSaveOwnPlace";
@@ -22,22 +23,22 @@ export function OwnPlaceForm({ place, onSaved }: Props) {
   const saving = useSaveOwnPlace();
   return (
     <View className="gap-3">
-      <AppText kind="strong">Name</AppText>
-      <TextField aria-label="Name" autoCapitalize="words" value={name} invalid={saving.isError} onChangeText={setName} />
-      <AppText kind="strong">Counts as</AppText>
+      <AppText kind="strong">{t`Name`}</AppText>
+      <TextField aria-label={t`Name`} autoCapitalize="words" value={name} invalid={saving.isError} onChangeText={setName} />
+      <AppText kind="strong">{t`Counts as`}</AppText>
       <PillToggle
-        label="Counts as"
+        label={t`Counts as`}
         options={OWN_CATEGORIES}
-        nameOf={(option) => CATEGORY_NAMES[option].one}
+        nameOf={(option) => t(CATEGORY_NAMES[option].one)}
         value={category}
         onChange={setChosenCategory}
       />
       <AppText kind="caption" tone="muted">
-        Visits to an “Other” place stay in your journal, and count toward no total, goal or achievement.
+        {t`Visits to an “Other” place stay in your journal, and count toward no total, goal or achievement.`}
       </AppText>
       <InlineError text={saving.problem} />
       <Button
-        label="Save place"
+        label={t`Save place`}
         disabled={saving.isPending}
         onPress={() => saving.mutate({ id: place.id, name, category }, { onSuccess: (id) => onSaved(id) })}
       />

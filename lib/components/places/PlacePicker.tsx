@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
@@ -7,7 +8,6 @@ import { useToday } from "@/hooks/useToday";
 import { isNewlyNamed } from "@/models/places/ownPlaces";
 import { buildPickerRows } from "@/models/places/pickerRows";
 import { isInCatalogue, type Place } from "@/models/places/place";
-import { pluralize } from "@/models/wording";
 import { Heading } from "../ui/AppText";
 import { Button, IconButton } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -47,7 +47,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
         <OwnPlaceForm place={{ name: typed.trim() }} onSaved={pickWithTicked} />
-        <Button label="Back to the list" look="bare" onPress={() => setNaming(false)} />
+        <Button label={t`Back to the list`} look="bare" onPress={() => setNaming(false)} />
       </ScrollView>
     );
   }
@@ -56,7 +56,8 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
     (place) => visits.has(place.id) || (!visitedOnly && (isInCatalogue(place) || isNewlyNamed(place, today)))
   );
   const { rows, near } = buildPickerRows(places, search, visits, visitedOnly ? null : here);
-  const ticking = ticked.length > 0;
+  const count = ticked.length;
+  const ticking = count > 0;
 
   function renderPlace(place: Place) {
     const isTicked = ticked.includes(place);
@@ -91,7 +92,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   return (
     <>
       <View className="px-4 pb-3">
-        <SearchField label="Search places" placeholder="Name, city or country" value={typed} onChange={setTyped} />
+        <SearchField label={t`Search places`} placeholder={t`Name, city or country`} value={typed} onChange={setTyped} />
       </View>
       <View className="flex-1 bg-ground">
         <LongList
@@ -108,16 +109,20 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
               renderPlace(item)
             )
           }
-          ListEmptyComponent={<EmptyState icon="search" title="No places match" message="Try fewer words, or the city or country." />}
+          ListEmptyComponent={<EmptyState icon="search" title={t`No places match`} message={t`Try fewer words, or the city or country.`} />}
           ListFooterComponent={
             search === "" || visitedOnly ? null : (
-              <Button label="Add a place of your own" icon="add" look="tinted" className="m-4" onPress={() => setNaming(true)} />
+              <Button label={t`Add a place of your own`} icon="add" look="tinted" className="m-4" onPress={() => setNaming(true)} />
             )
           }
         />
       </View>
       {ticking && (
-        <Button label={`Continue with ${pluralize(ticked.length, "place")}`} className="mx-4 my-3" onPress={() => pickWithTicked()} />
+        <Button
+          label={plural(count, { one: "Continue with # place", other: "Continue with # places" })}
+          className="mx-4 my-3"
+          onPress={() => pickWithTicked()}
+        />
       )}
     </>
   );
@@ -131,7 +136,7 @@ export function PlacePicker({ onPick, several, visitedOnly, ...sheet }: SheetCon
   };
 
   return (
-    <Sheet tall title="Choose a place" {...sheet}>
+    <Sheet tall title={t`Choose a place`} {...sheet}>
       <PlaceChoices onPick={pick} several={several} visitedOnly={visitedOnly} />
     </Sheet>
   );

@@ -26,6 +26,6 @@ export function formatFieldValue(field: string, value: Value, namePlace: (placeI
   if (field === "placeId") return namePlace(String(value));
   if (field === "date") return formatDate(String(value));
   if (field === "starred") return value ? t({ message: "Starred", context: "said of one visit" }) : t`Not starred`;
-  if (field === "category") return CATEGORY_NAMES[value as OwnCategory].one;
+  if (field === "category") return t(CATEGORY_NAMES[value as OwnCategory].one);
   return (field === "minutesServed" ? describeTimeServed(Number(value)) : String(value ?? "").trim()) || t`Nothing`;
 }

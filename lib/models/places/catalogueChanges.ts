@@ -1,4 +1,5 @@
-import { formatCount, formatList } from "../wording";
+import { plural, t } from "@lingui/core/macro";
+import { formatList } from "../wording";
 import type { CatalogueEntry } from "./place";
 
 const latestUpdate = (places: CatalogueEntry[]) => places.reduce((latest, { updatedAt }) => Math.max(latest, Date.parse(updatedAt)), 0);
@@ -25,17 +26,28 @@ export function changesBetween(before: CatalogueEntry[], after: CatalogueEntry[]
 }
 
 export function describeChanges(changes: ReturnType<typeof changesBetween>) {
-  const parts = Object.entries(changes).flatMap(([what, ids]) => (ids.length > 0 ? `${formatCount(ids.length)} ${what}` : []));
-  return parts.length > 0 ? `Places were updated: ${formatList(parts)}.` : "Places are up to date.";
+  const [added, changed, removed] = [changes.added.length, changes.changed.length, changes.removed.length];
+  const counts = [
+    added > 0 && t({ message: plural(added, { one: "# added", other: "# added" }), context: "places" }),
+    changed > 0 && t({ message: plural(changed, { one: "# changed", other: "# changed" }), context: "places" }),
+    removed > 0 && t({ message: plural(removed, { one: "# removed", other: "# removed" }), context: "places" }),
+  ].filter((count) => count !== false);
+  return counts.length > 0 ? t`Places were updated: ${{ counts: formatList(counts) }}.` : t`Places are up to date.`;
 }
 
 const MOST_NAMED = 3;
 
 /** For visited places that a catalogue has dropped. */
 export function describeRetired(places: CatalogueEntry[]) {
+  const count = places.length;
   const names = formatList(places.map(({ name }) => name));
-  if (places.length === 1) return `${names} is no longer in the catalogue. Your visits to it are kept.`;
-  return places.length <= MOST_NAMED
-    ? `${names} are no longer in the catalogue. Your visits to them are kept.`
-    : `${formatCount(places.length)} places that you visited are no longer in the catalogue. Your visits to them are kept.`;
+  return count <= MOST_NAMED
+    ? plural(count, {
+        one: `${names} is no longer in the catalogue. Your visits to it are kept.`,
+        other: `${names} are no longer in the catalogue. Your visits to them are kept.`,
+      })
+    : plural(count, {
+        one: "# place that you visited is no longer in the catalogue. Your visits to it are kept.",
+        other: "# places that you visited are no longer in the catalogue. Your visits to them are kept.",
+      });
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 import { UserFacingError } from "../errors";
 import { CATEGORIES, SCHEDULED_EVENTS, STATUSES, type Catalogue } from "./place";
@@ -84,15 +85,18 @@ const envelopeSchema = z.object(
   'must be an object with "version" and "places"'
 );
 
+/** A fault is told in the terms of the format, which are English, for whoever publishes the catalogue. */
+const describeFault = (fault: string) => t`The catalogue is not valid. ${fault}`;
+
 function check<Value>(schema: z.ZodType<Value>, input: unknown, subject: () => string) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const { path = [], message } = result.error.issues[0] ?? {};
   const [field] = path;
-  if (field === undefined) throw new UserFacingError(`${subject()} ${message}.`);
+  if (field === undefined) throw new UserFacingError(describeFault(`${subject()} ${message}.`));
   const value = (input as Record<PropertyKey, unknown>)[field];
   const fault = value === undefined ? "is missing" : `${message}, but is ${JSON.stringify(value).slice(0, 60)}`;
-  throw new UserFacingError(`${subject()}: "${String(field)}" ${fault}.`);
+  throw new UserFacingError(describeFault(`${subject()}: "${String(field)}" ${fault}.`));
 }
 
 function labelOf(entry: unknown, index: number) {
@@ -102,13 +106,13 @@ function labelOf(entry: unknown, index: number) {
 
 /** Validates a catalogue in the feed's shape, or refuses it at its first fault. */
 export function parseCatalogue(input: unknown): Catalogue {
-  const { version, places: entries } = check(envelopeSchema, input, () => "The catalogue");
-  if (entries.length === 0) throw new UserFacingError("The catalogue has no places.");
-  if (entries.length > MOST_PLACES) throw new UserFacingError(`The catalogue has more than ${formatCount(MOST_PLACES)} places.`);
+  const { version, places: entries } = check(envelopeSchema, input, () => "The file");
+  if (entries.length === 0) throw new UserFacingError(t`The catalogue has no places.`);
+  if (entries.length > MOST_PLACES) throw new UserFacingError(t`The catalogue has more than ${{ most: formatCount(MOST_PLACES) }} places.`);
   const ids = new Set<string>();
   const places = entries.map((entry, index) => {
     const place = check(entrySchema, entry, () => labelOf(entry, index));
-    if (ids.has(place.id)) throw new UserFacingError(`${labelOf(entry, index)} repeats the id of an earlier place.`);
+    if (ids.has(place.id)) throw new UserFacingError(describeFault(`${labelOf(entry, index)} repeats the id of an earlier place.`));
     ids.add(place.id);
     return place;
   });

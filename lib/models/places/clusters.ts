@@ -1,6 +1,6 @@
+import { plural, t } from "@lingui/core/macro";
 import Supercluster from "supercluster";
 import { nearestFirst, type Point } from "../geo";
-import { pluralize } from "../wording";
 import type { Camera } from "./mapView";
 import { CATEGORY_NAMES, type CataloguePlace, type Category } from "./place";
 import { formatCondition } from "./wording";
@@ -45,10 +45,10 @@ function getBounds({ lat, lon, zoom }: Camera, { width, height }: Frame): [numbe
 function pinOf(place: CataloguePlace, visited: boolean): Pin {
   const { id, name, category, lat, lon } = place;
   const facts = [
-    CATEGORY_NAMES[category].one,
-    visited && "Visited",
+    t(CATEGORY_NAMES[category].one),
+    visited && t({ message: "Visited", context: "one place" }),
     formatCondition(place),
-    place.locationApproximate && "Approximate location",
+    place.locationApproximate && t`Approximate location`,
   ];
   return { id, name, category, lat, lon, visited, caption: facts.filter(Boolean).join(" · ") };
 }
@@ -85,7 +85,7 @@ export function clusterPlaces(places: CataloguePlace[], visits: VisitsPerPlace) 
           lon: clusterLon,
           anyVisited: visited > 0,
           label,
-          caption: `${pluralize(total, "place")}, ${visited} visited`,
+          caption: t`${plural(total, { one: "# place", other: "# places" })}, ${plural(visited, { one: "# visited", other: "# visited" })}`,
         };
       });
     },

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { Point } from "../geo";
 import { placesNear } from "./nearby";
 import type { Place } from "./place";
@@ -18,7 +19,12 @@ export function buildPickerRows(places: Place[], typed: string, visits: VisitsPe
     .slice(0, MOST_RECENT);
   const added = places.filter((place) => place.own && !visits.has(place.id));
   const others = places.filter((place) => !near.has(place) && !recent.includes(place) && !added.includes(place));
-  const sections = Object.entries({ "Just added": added, "Near you": [...near], "Recently visited": recent, "Other places": others });
+  const sections: [heading: string, places: Place[]][] = [
+    [t({ message: "Just added", comment: "Heads a list of places." }), added],
+    [t`Near you`, [...near]],
+    [t({ message: "Recently visited", comment: "Heads a list of places." }), recent],
+    [t`Other places`, others],
+  ];
   return {
     near,
     rows: others.length === places.length ? places : sections.flatMap(([heading, some]) => (some.length > 0 ? [heading, ...some] : [])),

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { z } from "zod";
 import type { Day } from "../calendar";
 import type { Point } from "../geo";
@@ -13,11 +15,11 @@ export type OwnCategory = (typeof OWN_CATEGORIES)[number];
 export const STATUSES = ["announced", "construction", "operating", "historic"] as const;
 type Status = (typeof STATUSES)[number];
 
-export const CATEGORY_NAMES: Record<OwnCategory, { one: string; many: string }> = {
-  temple: { one: "Temple", many: "Temples" },
-  historic: { one: "Historical site", many: "Historical sites" },
-  visitors_center: { one: "Visitors’ center", many: "Visitors’ centers" },
-  other: { one: "Other", many: "Other places" },
+export const CATEGORY_NAMES: Record<OwnCategory, { one: MessageDescriptor; many: MessageDescriptor }> = {
+  temple: { one: msg`Temple`, many: msg`Temples` },
+  historic: { one: msg`Historical site`, many: msg`Historical sites` },
+  visitors_center: { one: msg`Visitors’ center`, many: msg`Visitors’ centers` },
+  other: { one: msg({ message: "Other", context: "a kind of place" }), many: msg`Other places` },
 };
 
 /** As users see them: being closed takes the place of the catalogue's status. */
@@ -26,12 +28,12 @@ export type ShownStatus = (typeof SHOWN_STATUSES)[number];
 
 export const getShownStatus = ({ closed, status }: CatalogueEntry): ShownStatus => (closed ? "closed" : status);
 
-export const STATUS_NAMES: Record<ShownStatus, string> = {
-  closed: "Temporarily closed",
-  announced: "Announced",
-  construction: "Under construction",
-  operating: "Operating",
-  historic: "Historical",
+export const STATUS_NAMES: Record<ShownStatus, MessageDescriptor> = {
+  closed: msg({ message: "Temporarily closed", context: "a place’s status" }),
+  announced: msg({ message: "Announced", context: "a place’s status" }),
+  construction: msg({ message: "Under construction", context: "a place’s status" }),
+  operating: msg({ message: "Operating", context: "a place’s status" }),
+  historic: msg({ message: "Historical", context: "a place’s status" }),
 };
 
 export const SCHEDULED_EVENTS = ["groundbreaking", "open_house", "dedication", "rededication"] as const;
@@ -82,7 +84,7 @@ export interface CataloguePlace extends CatalogueEntry {
 }
 
 export const LONGEST_PLACE_NAME = 200;
-const NAME_RULE = `A place’s name has 1 to ${LONGEST_PLACE_NAME} characters.`;
+const NAME_RULE = { error: () => t`A place’s name has 1 to ${LONGEST_PLACE_NAME} characters.` };
 
 /** A place that the user named. It has no position, no feed touches it, and it is listed only while it has visits. */
 export const ownPlaceSchema = z.object({

@@ -1,9 +1,10 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, plural, t } from "@lingui/core/macro";
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
 import { CATEGORY_NAMES, isInCatalogue, STATUS_NAMES, getShownStatus, type Category, type Place, type ShownStatus } from "./place";
 import { findPlaces } from "./placeSearch";
 import { toSortKey } from "../search";
-import { formatCount } from "../wording";
 
 type KeyedPlace = Place & { nameKey: string; countryKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
@@ -12,26 +13,30 @@ export const VISITED_STATES = ["all", "visited", "unvisited"] as const;
 export const PLACE_ORDERS = ["alphabetical", "nearest", "country", "dedication", "size"] as const;
 export type PlaceOrder = (typeof PLACE_ORDERS)[number];
 
-export const VISITED_NAMES = { all: "All", visited: "Visited", unvisited: "Not visited" };
-export const ORDER_NAMES: Record<PlaceOrder, string> = {
-  alphabetical: "Alphabetical",
-  nearest: "Nearest",
-  country: "Country",
-  dedication: "Dedication date",
-  size: "Size",
+export const VISITED_NAMES = {
+  all: msg({ message: "All", context: "a filter of places" }),
+  visited: msg({ message: "Visited", context: "a filter of places" }),
+  unvisited: msg({ message: "Not visited", context: "a filter of places" }),
+};
+export const ORDER_NAMES: Record<PlaceOrder, MessageDescriptor> = {
+  alphabetical: msg`Alphabetical`,
+  nearest: msg`Nearest`,
+  country: msg`Country`,
+  dedication: msg`Dedication date`,
+  size: msg`Size`,
 };
 
-const ALLOW_LOCATION = "Allow location to sort by distance";
+const ALLOW_LOCATION = msg`Allow location to sort by distance`;
 
 export const NEAREST_HINTS = {
   known: undefined,
   unasked: ALLOW_LOCATION,
   denied: ALLOW_LOCATION,
-  searching: "Finding your location…",
-  "no-fix": "Your location could not be found. Check that location is turned on, then choose Nearest again.",
+  searching: msg`Finding your location…`,
+  "no-fix": msg`Your location could not be found. Check that location is turned on, then choose Nearest again.`,
 };
 
-export const LAST_POSITION_HINT = "Your location could not be found just now. Distances are from where you last were.";
+export const LAST_POSITION_HINT = msg`Your location could not be found just now. Distances are from where you last were.`;
 
 export interface PlaceFilter {
   /** None chosen means all. */
@@ -85,13 +90,16 @@ export function searchAndFilter(listed: KeyedPlace[], typed: string, filter: Pla
   return { places, named: filterPlaces(named, filter, visits), hidden: isHidden ? sought : [] };
 }
 
-export const describeHidden = ([first, ...others]: Place[]) =>
-  others.length === 0 ? `The filter hides ${first?.name}.` : `The filter hides ${formatCount(others.length + 1)} places that match.`;
+export function describeHidden(places: Place[]) {
+  const [count, name = ""] = [places.length, places[0]?.name];
+  if (count === 1) return t`The filter hides ${name}.`;
+  return plural(count, { one: "The filter hides # place that matches.", other: "The filter hides # places that match." });
+}
 
 export const describeFilter = ({ categories, statuses, visited }: PlaceFilter) => [
-  ...categories.map((category) => CATEGORY_NAMES[category].many),
-  ...statuses.map((status) => STATUS_NAMES[status]),
-  ...(visited === "all" ? [] : [VISITED_NAMES[visited]]),
+  ...categories.map((category) => t(CATEGORY_NAMES[category].many)),
+  ...statuses.map((status) => t(STATUS_NAMES[status])),
+  ...(visited === "all" ? [] : [t(VISITED_NAMES[visited])]),
 ];
 
 const GENERAL_ORDERS = ["alphabetical", "nearest", "country"] as const;
@@ -131,7 +139,11 @@ export function putNamedFirst(sorted: KeyedPlace[], named: KeyedPlace[], order: 
 export function buildCountryHeadings(sorted: KeyedPlace[], counted: KeyedPlace[], visits: VisitsPerPlace) {
   const byCountry = new Map<string, { title: string; visited: number; total: number }>();
   for (const place of counted) {
-    const heading = byCountry.get(place.countryKey) ?? { title: (!place.own && place.country) || "Elsewhere", visited: 0, total: 0 };
+    const heading = byCountry.get(place.countryKey) ?? {
+      title: (!place.own && place.country) || t({ message: "Elsewhere", comment: "Heads the places that have no country." }),
+      visited: 0,
+      total: 0,
+    };
     heading.visited += Number(visits.has(place.id));
     heading.total++;
     byCountry.set(place.countryKey, heading);

@@ -77,7 +77,7 @@ function describe(place: Place) {
   const { city = "", region = null, country = "", formerNames = [], otherNames = [] } = place.own ? {} : place;
   const names = [place.name, ...formerNames, ...otherNames].map(toSearchWords);
   const [cityWords, regionWords, countryWords] = [wordsOfArea(city), wordsOfArea(region ?? ""), wordsOfArea(country)];
-  const others = [STATE_CODES.get(region ?? "") ?? "", CATEGORY_NAMES[place.category].one];
+  const others = [STATE_CODES.get(region ?? "") ?? "", CATEGORY_NAMES[place.category].one.message];
   return {
     /** The current name first. */
     names,

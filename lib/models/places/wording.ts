@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { formatCount } from "../wording";
 import { CATEGORY_NAMES, isUnbuilt, STATUS_NAMES, getShownStatus, type CataloguePlace, type Place } from "./place";
 
@@ -7,7 +8,7 @@ const COUNTRIES_OF_STATES = ["United States", "Canada", "Australia"];
 
 export const formatLocality = (place: Place) =>
   place.own
-    ? "Your own place"
+    ? t`Your own place`
     : joinKnown([
         place.city,
         ...(COUNTRIES_OF_STATES.includes(place.country) ? [place.region] : []),
@@ -25,13 +26,14 @@ export const formatAddress = (place: CataloguePlace) => joinKnown([place.address
 
 const SQUARE_METRES_PER_SQUARE_FOOT = 0.09290304;
 
-export const formatFloorArea = (sqFt: number) => `${formatCount(sqFt)} sq ft (${formatCount(sqFt * SQUARE_METRES_PER_SQUARE_FOOT)} m²)`;
+export const formatFloorArea = (sqFt: number) =>
+  t`${{ feet: formatCount(sqFt) }} sq ft (${{ metres: formatCount(sqFt * SQUARE_METRES_PER_SQUARE_FOOT) }} m²)`;
 
 /** What a traveller must know before setting out, if anything. */
 export function formatCondition(place: Place) {
   if (place.own) return null;
-  if (place.retired) return "Retired";
-  return place.closed || isUnbuilt(place) ? STATUS_NAMES[getShownStatus(place)] : null;
+  if (place.retired) return t({ message: "Retired", context: "a place’s status", comment: "It is no longer in the catalogue." });
+  return place.closed || isUnbuilt(place) ? t(STATUS_NAMES[getShownStatus(place)]) : null;
 }
 
 export function getDrawingSubject(place: Place) {
@@ -42,6 +44,8 @@ export function getDrawingSubject(place: Place) {
 
 /** "Temple · Operating". A historical site is not also called historical. */
 export function describeKind(place: Place) {
-  const status = place.own ? "Your own place" : (formatCondition(place) ?? (place.status !== place.category && STATUS_NAMES[place.status]));
-  return [CATEGORY_NAMES[place.category].one, status].filter(Boolean).join(" · ");
+  const status = place.own
+    ? t`Your own place`
+    : (formatCondition(place) ?? (place.status !== place.category && t(STATUS_NAMES[place.status])));
+  return [t(CATEGORY_NAMES[place.category].one), status].filter(Boolean).join(" · ");
 }

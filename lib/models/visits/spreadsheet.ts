@@ -1,7 +1,6 @@
 // The app's own CSV, and the guard that keeps a cell from being run as a formula.
 import Papa from "papaparse";
 import type { Snapshot } from "../backup/snapshot";
-import { CATEGORY_NAMES } from "../places/place";
 import { inJournalOrder, ORDINANCE_NAMES, ORDINANCE_TYPES, type Visit } from "./visit";
 
 /** In the "Place ID" column, stands before the id of a place of one's own, whose name must not be matched to the catalogue. */
@@ -12,13 +11,15 @@ const guardCell = (text: string) => text.replace(/^(?='*\s*[=+\-@])/, "'");
 
 export const unguardCell = (cell: string) => cell.replace(/^'(?='*\s*[=+\-@])/, "");
 
+const CATEGORY_CELLS = { temple: "Temple", historic: "Historical site", visitors_center: "Visitors’ center", other: "Other" };
+
 type Column = [heading: string, cellOf: (visit: Visit, place: Snapshot["places"][number]) => string | number];
 
 const COLUMNS: Record<Exclude<keyof Visit, "photo">, Column[]> = {
   date: [["Date", ({ date }) => date]],
   placeId: [
     ["Place", (_, { name }) => name],
-    ["Category", (_, { category }) => CATEGORY_NAMES[category].one],
+    ["Category", (_, { category }) => CATEGORY_CELLS[category]],
     ["Place ID", (_, { own, id }) => (own ? `${OWN_PLACE_MARK}:${id}` : id)],
   ],
   title: [["Title", ({ title }) => title]],

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -15,12 +16,12 @@ export function EmptyMapNotice({ nearest, onGoTo }: Props) {
   return (
     <View className="absolute bottom-8 left-4 right-20 max-w-sm gap-2 rounded-card bg-card p-3" style={FLOATING_SHADOW}>
       <AppText kind="control" aria-live="polite" className="text-center">
-        {nearest ? "No places in view" : "No places match"}
+        {nearest ? t`No places in view` : t`No places match`}
       </AppText>
       {nearest ? (
-        <Button compact label="Go to the nearest" look="tinted" onPress={() => onGoTo(nearest)} />
+        <Button compact label={t`Go to the nearest`} look="tinted" onPress={() => onGoTo(nearest)} />
       ) : (
-        <Button compact label="Show all places" look="tinted" onPress={clearPlaceFilter} />
+        <Button compact label={t`Show all places`} look="tinted" onPress={clearPlaceFilter} />
       )}
     </View>
   );

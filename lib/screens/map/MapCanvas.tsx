@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 import MapView, { Callout, Marker, PROVIDER_GOOGLE } from "react-native-maps";
@@ -46,7 +47,7 @@ function PlacePin({ id, name, caption, category, visited, lat, lon, onOpen }: Pi
         <View style={styles.callout}>
           <Text style={styles.name}>{name}</Text>
           <Text style={styles.caption}>{caption}</Text>
-          <Text style={styles.link}>Open details ›</Text>
+          <Text style={styles.link}>{t`Open details`} ›</Text>
         </View>
       </Callout>
     </Marker>

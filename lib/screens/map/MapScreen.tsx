@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
@@ -48,8 +49,8 @@ function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> })
   async function locate() {
     const found = await ask();
     if (found.state === "known") canvas.current?.moveTo(cameraOn(found.point, camera), animated);
-    else if (found.state === "no-fix") showToast("Your location could not be found. Check that location is turned on.");
-    else showToast("Allow location for this app to see where you are on the map.");
+    else if (found.state === "no-fix") showToast(t`Your location could not be found. Check that location is turned on.`);
+    else showToast(t`Allow location for this app to see where you are on the map.`);
   }
 
   return (
@@ -71,7 +72,7 @@ function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> })
           />
         )}
         <IconButton
-          label="Show my location"
+          label={t`Show my location`}
           icon="locate"
           look="raised"
           className="absolute bottom-8 right-4 border border-edge"
@@ -97,8 +98,8 @@ export function MapScreen() {
 
   return (
     <ScreenFrame
-      title="Map"
-      controls={available && <BandButton label="Filter" icon="funnel-outline" onPress={() => setFiltering(true)} />}
+      title={t`Map`}
+      controls={available && <BandButton label={t`Filter`} icon="funnel-outline" onPress={() => setFiltering(true)} />}
       toolbar={<ActivePlaceFilter />}
     >
       <PlaceFilterSheet open={filtering} onClose={() => setFiltering(false)} matches={places.length} />
@@ -108,10 +109,10 @@ export function MapScreen() {
         <TabPage>
           <EmptyState
             icon="map-outline"
-            title="The map is not available"
-            message="This build of the app has no Google Maps key. Every place is in Places, with a button that opens it in your maps app."
+            title={t`The map is not available`}
+            message={t`This build of the app has no Google Maps key. Every place is in Places, with a button that opens it in your maps app.`}
           >
-            <Button label="Go to Places" onPress={() => router.navigate("/places")} />
+            <Button label={t`Go to Places`} onPress={() => router.navigate("/places")} />
           </EmptyState>
         </TabPage>
       )}

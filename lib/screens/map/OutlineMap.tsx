@@ -1,5 +1,6 @@
 import "leaflet/dist/leaflet.css";
 import "./outlineMap.css";
+import { t } from "@lingui/core/macro";
 import * as Leaflet from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { usePalette } from "@/hooks/useAppearance";
@@ -76,6 +77,11 @@ export default function OutlineMap({ ref, markers, here, initialCamera, onCamera
   }, [here, card, emphasis]);
 
   return (
-    <div ref={frame} role="application" aria-label="Map of places" style={{ position: "absolute", inset: 0, zIndex: 0, background: sky }} />
+    <div
+      ref={frame}
+      role="application"
+      aria-label={t`Map of places`}
+      style={{ position: "absolute", inset: 0, zIndex: 0, background: sky }}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import * as Leaflet from "leaflet";
 import { clusterBox, clusterColours, PIN_BOX, pinMarkup } from "@/config/drawings";
 import type { Cluster, Pin } from "@/models/places/clusters";
@@ -18,7 +19,7 @@ function calloutFor({ name, caption }: Pin, onOpen: () => void) {
   const button = Leaflet.DomUtil.create("button", "flex min-h-12 flex-col text-left");
   Leaflet.DomUtil.create("span", "font-strong text-body text-ink", button).textContent = name;
   Leaflet.DomUtil.create("span", "font-regular text-caption text-muted", button).textContent = caption;
-  Leaflet.DomUtil.create("span", "font-strong text-caption text-emphasis", button).textContent = "Open details ›";
+  Leaflet.DomUtil.create("span", "font-strong text-caption text-emphasis", button).textContent = `${t`Open details`} ›`;
   button.addEventListener("click", onOpen);
   return button;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { CatalogueRow } from "@/components/places/CatalogueRow";
 import { Heading } from "@/components/ui/AppText";
@@ -13,7 +14,7 @@ export function NearbyPlaces({ place }: { place: CataloguePlace }) {
   if (nearby.length === 0) return null;
   return (
     <View className="-mx-4">
-      <Heading className="px-5 pb-1">Nearby</Heading>
+      <Heading className="px-5 pb-1">{t`Nearby`}</Heading>
       {nearby.map((other) => (
         <CatalogueRow key={other.id} place={other} visited={listed?.visits.get(other.id)} here={place} />
       ))}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useState } from "react";
 import { EditOwnPlaceButton } from "@/components/places/EditOwnPlaceButton";
@@ -13,12 +14,12 @@ import { placeRoute } from "@/hooks/routes";
 import { useOrdinanceTotalsAt } from "@/hooks/visits/useOrdinanceTotalsAt";
 import type { OwnPlace } from "@/models/places/place";
 import { describeOrdinances } from "@/models/visits/visit";
-import { pluralize } from "@/models/wording";
 
 export function OwnPlaceCard({ place, visits }: { place: OwnPlace; visits: number }) {
   const [sheet, setSheet] = useState<"pick" | "confirm" | null>(null);
   const [targetId, setTargetId] = useState("");
   const target = usePlacesById()?.get(targetId);
+  const name = target?.name ?? "";
   const ordinances = useOrdinanceTotalsAt(place.id);
   const cleared = ordinances && target?.category !== "temple" && describeOrdinances(ordinances);
   const moving = useMoveVisits();
@@ -30,10 +31,10 @@ export function OwnPlaceCard({ place, visits }: { place: OwnPlace; visits: numbe
   }
 
   return (
-    <Card title="Your own place">
+    <Card title={t`Your own place`}>
       <EditOwnPlaceButton place={place} />
-      <AppText tone="muted">If this place is in the catalogue under another name, move its visits there.</AppText>
-      {visits > 0 && <Button label="Move its visits" icon="arrow-redo-outline" look="tinted" onPress={startMove} />}
+      <AppText tone="muted">{t`If this place is in the catalogue under another name, move its visits there.`}</AppText>
+      {visits > 0 && <Button label={t`Move its visits`} icon="arrow-redo-outline" look="tinted" onPress={startMove} />}
       <InlineError text={moving.problem} />
       <PlacePicker
         open={sheet === "pick"}
@@ -44,14 +45,14 @@ export function OwnPlaceCard({ place, visits }: { place: OwnPlace; visits: numbe
       <ConfirmSheet
         open={sheet === "confirm" && ordinances !== undefined}
         onClose={close}
-        title={`Move ${pluralize(visits, "visit")}?`}
+        title={plural(visits, { one: "Move # visit?", other: "Move # visits?" })}
         message={
           cleared
-            ? `${target?.name} is not a temple, so moving there clears ${cleared}. This cannot be undone.`
-            : `They will be at ${target?.name}.`
+            ? t`${name} is not a temple, so moving there clears ${{ ordinances: cleared }}. This cannot be undone.`
+            : t`They will be at ${name}.`
         }
-        confirmLabel={cleared ? "Clear and move" : "Move"}
-        cancelLabel="Leave them"
+        confirmLabel={cleared ? t`Clear and move` : t`Move`}
+        cancelLabel={t`Leave them`}
         onConfirm={() => moving.mutate({ from: place.id, to: targetId }, { onSuccess: () => router.replace(placeRoute(targetId)) })}
       />
     </Card>

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -9,10 +10,9 @@ import { Heading, AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { formatDate, onDate } from "@/models/calendar";
+import { formatDate, isDay, type VisitDate } from "@/models/calendar";
 import { describeKind } from "@/models/places/wording";
 import { unlockedAtPlace } from "@/models/achievements/status";
-import { pluralize } from "@/models/wording";
 import { showOnlyVisits } from "@/stores/visitListStore";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
@@ -26,12 +26,19 @@ function showVisitsAt(placeId: string) {
   router.dismissTo("/visits");
 }
 
+function describeTally({ visits, lastDate }: { visits: number; lastDate: VisitDate }) {
+  const date = formatDate(lastDate);
+  return isDay(lastDate)
+    ? plural(visits, { one: `# visit, most recently on ${date}`, other: `# visits, most recently on ${date}` })
+    : plural(visits, { one: `# visit, most recently in ${date}`, other: `# visits, most recently in ${date}` });
+}
+
 export function PlaceDetailsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const places = usePlacesById();
   const visits = useVisitsPerPlace();
   const achievements = unlockedAtPlace(useAchievements() ?? [], id);
-  if (!places || !visits) return <WaitingScreen title="Place Details" />;
+  if (!places || !visits) return <WaitingScreen title={t`Place Details`} />;
   const place = places.get(id);
   if (!place) return <NotFoundScreen what="Place" />;
   const tally = visits.get(id);
@@ -40,8 +47,8 @@ export function PlaceDetailsScreen() {
   return (
     <ScreenFrame
       stacked
-      title="Place Details"
-      footer={<Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute({ place: id }))} />}
+      title={t`Place Details`}
+      footer={<Button label={t`Record Visit`} icon="add" onPress={() => router.navigate(recordRoute({ place: id }))} />}
     >
       <Page>
         <Card>
@@ -57,21 +64,19 @@ export function PlaceDetailsScreen() {
             <View className="gap-1">
               <AppText selectable>{place.about}</AppText>
               <AppText kind="caption" tone="muted">
-                Written by a language model from published histories. No historian has checked it.
+                {t`Written by a language model from published histories. No historian has checked it.`}
               </AppText>
             </View>
           )}
           {!place.own && <PlaceFacts place={place} />}
         </Card>
-        <Card title="Your visits">
-          <AppText>
-            {tally ? `${pluralize(tally.visits, "visit")}, most recently ${onDate(tally.lastDate)}` : "You have not recorded a visit here."}
-          </AppText>
-          {tally && <Button label="See your visits here" icon="book-outline" look="tinted" onPress={() => showVisitsAt(id)} />}
+        <Card title={t`Your visits`}>
+          <AppText>{tally ? describeTally(tally) : t`You have not recorded a visit here.`}</AppText>
+          {tally && <Button label={t`See your visits here`} icon="book-outline" look="tinted" onPress={() => showVisitsAt(id)} />}
         </Card>
         {place.own && <OwnPlaceCard place={place} visits={tally?.visits ?? 0} />}
         {achievements.length > 0 && (
-          <Card title="Reached here">
+          <Card title={t`Reached here`}>
             {achievements.map((achievement) => (
               <AchievementRow key={achievement.id} achievement={achievement} caption={formatDate(achievement.unlock.date)} />
             ))}

@@ -1,24 +1,25 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { formatDate } from "@/models/calendar";
 import type { CataloguePlace } from "@/models/places/place";
-import { formatAddress, formatFloorArea } from "@/models/places/wording";
+import { formatAddress, formatCondition, formatFloorArea } from "@/models/places/wording";
 
 export function PlaceFacts({ place }: { place: CataloguePlace }) {
   const isTemple = place.category === "temple";
-  const facts = {
-    "In the scriptures": place.scripture,
-    Address: formatAddress(place),
-    Dedicated: isTemple && place.dedicationDate && formatDate(place.dedicationDate),
-    "Floor area": isTemple && place.sizeSqFt !== null && formatFloorArea(place.sizeSqFt),
-    Progress: place.progressNote,
-    "On the map": place.locationApproximate && "The position is approximate.",
-    Retired: place.retired && "This place is no longer in the catalogue. Your visits to it are kept.",
-  };
-  return Object.entries(facts).map(
-    ([name, fact]) =>
+  const facts = [
+    [t`In the scriptures`, place.scripture],
+    [t`Address`, formatAddress(place)],
+    [t`Dedicated`, isTemple && place.dedicationDate && formatDate(place.dedicationDate)],
+    [t`Floor area`, isTemple && place.sizeSqFt !== null && formatFloorArea(place.sizeSqFt)],
+    [t`Progress`, place.progressNote],
+    [t`On the map`, place.locationApproximate && t`The position is approximate.`],
+    [formatCondition(place), place.retired && t`This place is no longer in the catalogue. Your visits to it are kept.`],
+  ];
+  return facts.map(
+    ([name, fact], index) =>
       !!fact && (
-        <View key={name}>
+        <View key={index}>
           <AppText kind="label" tone="muted">
             {name}
           </AppText>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Platform, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { openLink } from "@/device/links";
@@ -7,9 +8,14 @@ import { showToast } from "@/stores/toastStore";
 
 export function QuickLinks({ place }: { place: CataloguePlace }) {
   const links = [
-    { label: "Map", icon: "navigate-outline", url: mapsLink(place, Platform.OS), failure: "The maps app could not be opened." },
-    { label: "Call", icon: "call-outline", url: phoneLink(place), failure: `The call was not placed. The number is ${place.phone}.` },
-    { label: "Website", icon: "globe-outline", url: websiteLink(place), failure: "The website could not be opened." },
+    { label: t`Map`, icon: "navigate-outline", url: mapsLink(place, Platform.OS), failure: t`The maps app could not be opened.` },
+    {
+      label: t`Call`,
+      icon: "call-outline",
+      url: phoneLink(place),
+      failure: t`The call was not placed. The number is ${{ number: place.phone ?? "" }}.`,
+    },
+    { label: t`Website`, icon: "globe-outline", url: websiteLink(place), failure: t`The website could not be opened.` },
   ] as const;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -17,7 +23,7 @@ export function QuickLinks({ place }: { place: CataloguePlace }) {
         ({ label, icon, url, failure }) =>
           url && (
             <Button
-              key={label}
+              key={icon}
               label={label}
               icon={icon}
               look="tinted"

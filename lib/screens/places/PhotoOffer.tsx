@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -10,10 +11,10 @@ export function PhotoOffer() {
   if (useSettingsStore(({ placePhotos }) => placePhotos !== "unasked")) return null;
   return (
     <Card>
-      <AppText>{`Show photos of the temples? They load from ${CHURCH_SITE}, which sees those requests.`}</AppText>
+      <AppText>{t`Show photos of the temples? They load from ${{ site: CHURCH_SITE }}, which sees those requests.`}</AppText>
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Show photos" className="grow" onPress={() => changeSettings({ placePhotos: "on" })} />
-        <Button label="No thanks" look="tinted" className="grow" onPress={() => changeSettings({ placePhotos: "off" })} />
+        <Button label={t`Show photos`} className="grow" onPress={() => changeSettings({ placePhotos: "on" })} />
+        <Button label={t`No thanks`} look="tinted" className="grow" onPress={() => changeSettings({ placePhotos: "off" })} />
       </View>
     </Card>
   );

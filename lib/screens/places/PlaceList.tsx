@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CatalogueRow } from "@/components/places/CatalogueRow";
@@ -20,7 +21,6 @@ import {
   putNamedFirst,
   sortPlaces,
 } from "@/models/places/placeList";
-import { pluralize } from "@/models/wording";
 import { clearPlaceFilter, showAllPlaces, usePlaceSearchStore } from "@/stores/placeListStore";
 import { PhotoOffer } from "./PhotoOffer";
 
@@ -40,7 +40,7 @@ function HiddenMatch({ hidden }: Pick<FoundPlaces, "hidden">) {
   return (
     <Card>
       <AppText aria-live="polite">{text}</AppText>
-      <Button label="Search without the filter" look="tinted" onPress={clearPlaceFilter} />
+      <Button label={t`Search without the filter`} look="tinted" onPress={clearPlaceFilter} />
     </Card>
   );
 }
@@ -49,8 +49,9 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
   const resets = usePlaceSearchStore((state) => state.resets);
   const here = order === "nearest" ? location.lastPoint : location.here;
   const largeText = useLargeText();
+  const count = places.length;
   const searching = search.trim() !== "";
-  const description = [...describeFilter(filter), order === "alphabetical" && searching ? "Best match first" : ORDER_NAMES[order]].join(
+  const description = [...describeFilter(filter), order === "alphabetical" && searching ? t`Best match first` : t(ORDER_NAMES[order])].join(
     " · "
   );
   const sorted = putNamedFirst(sortPlaces(places, order, here), named, order);
@@ -68,7 +69,9 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
         const heading = headings?.get(item);
         return (
           <>
-            {heading && <ListHeading title={heading.title} count={`${heading.visited} of ${heading.total} visited`} />}
+            {heading && (
+              <ListHeading title={heading.title} count={t`${{ visited: heading.visited }} of ${{ total: heading.total }} visited`} />
+            )}
             <CatalogueRow place={item} visited={listed.visits.get(item.id)} here={here} order={order} />
             {/* At the top, it would leave no room for a place. */}
             {largeText && !searching && item === sorted[0] && (
@@ -83,15 +86,15 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
       ListHeaderComponent={
         <Header
           offersPhotos={!searching && !largeText}
-          text={`${pluralize(places.length, "place")} · ${description}${hint ? `\n${hint}` : ""}`}
+          text={`${plural(count, { one: "# place", other: "# places" })} · ${description}${hint ? `\n${hint}` : ""}`}
         >
           {hidden.length > 0 && <HiddenMatch hidden={hidden} />}
         </Header>
       }
       ListEmptyComponent={
         hidden.length > 0 ? null : (
-          <EmptyState icon="search" title="No places match" message="Try fewer words, or clear the search and filter.">
-            <Button label="Clear search and filter" onPress={showAllPlaces} />
+          <EmptyState icon="search" title={t`No places match`} message={t`Try fewer words, or clear the search and filter.`}>
+            <Button label={t`Clear search and filter`} onPress={showAllPlaces} />
           </EmptyState>
         )
       }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { ActivePlaceFilter } from "@/components/places/ActivePlaceFilter";
@@ -15,7 +16,7 @@ import { SortSheet } from "./SortSheet";
 function PlaceSearchField() {
   const typed = usePlaceSearchStore((state) => state.typed);
   const onChange = (next: string) => usePlaceSearchStore.setState({ typed: next });
-  return <SearchField label="Search places" placeholder="Name, city or country" value={typed} onChange={onChange} />;
+  return <SearchField label={t`Search places`} placeholder={t`Name, city or country`} value={typed} onChange={onChange} />;
 }
 
 export function PlacesScreen() {
@@ -25,11 +26,11 @@ export function PlacesScreen() {
 
   return (
     <ScreenFrame
-      title="Places"
+      title={t`Places`}
       controls={
         <View className="flex-row gap-2">
-          <BandButton label="Filter" icon="funnel-outline" onPress={() => setSheet("filter")} />
-          <BandButton label="Sort" icon="swap-vertical" onPress={() => setSheet("sort")} />
+          <BandButton label={t`Filter`} icon="funnel-outline" onPress={() => setSheet("filter")} />
+          <BandButton label={t`Sort`} icon="swap-vertical" onPress={() => setSheet("sort")} />
         </View>
       }
       toolbar={

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { ChoiceRow } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
@@ -13,15 +14,15 @@ export function SortSheet({ ordering: { order, location }, ...sheet }: SheetCont
   const choose = useChooseOrder(location, sheet);
 
   return (
-    <Sheet title="Sort places" {...sheet}>
-      <View role="radiogroup" aria-label="Sort by">
+    <Sheet title={t`Sort places`} {...sheet}>
+      <View role="radiogroup" aria-label={t`Sort by`}>
         {orders.map((option) => (
           <ChoiceRow
             key={option}
-            label={ORDER_NAMES[option]}
+            label={t(ORDER_NAMES[option])}
             chosen={option === order}
             disabled={option === "nearest" && state === "denied"}
-            hint={option === "nearest" && state !== "unasked" ? NEAREST_HINTS[state] : undefined}
+            hint={option === "nearest" && state !== "unasked" && state !== "known" ? t(NEAREST_HINTS[state]) : undefined}
             onPress={() => void choose(option)}
           />
         ))}

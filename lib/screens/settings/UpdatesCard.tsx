@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
@@ -15,23 +16,23 @@ export function UpdatesCard() {
   useAnnounce(outcome?.succeeded ? outcome.message : undefined);
 
   return (
-    <Card title="Place updates">
+    <Card title={t`Place updates`}>
       {stamp && (
         <AppText tone="muted">
           {stamp.origin === "feed"
-            ? `Last updated ${formatMoment(new Date(stamp.appliedAt))} (version ${stamp.version}).`
-            : `Showing the places that came with the app (version ${stamp.version}).`}
+            ? t`Last updated ${{ moment: formatMoment(new Date(stamp.appliedAt)) }} (version ${{ version: stamp.version }}).`
+            : t`Showing the places that came with the app (version ${{ version: stamp.version }}).`}
         </AppText>
       )}
       {feedUrl ? (
         <Button
-          label={isPending ? "Checking…" : "Check for place updates"}
+          label={isPending ? t`Checking…` : t`Check for place updates`}
           look="tinted"
           disabled={isPending}
           onPress={() => check(feedUrl)}
         />
       ) : (
-        <AppText>This build has no update source. New places arrive with new versions of the app.</AppText>
+        <AppText>{t`This build has no update source. New places arrive with new versions of the app.`}</AppText>
       )}
       {outcome?.succeeded ? <AppText role="status">{outcome.message}</AppText> : <InlineError text={outcome?.message} />}
     </Card>

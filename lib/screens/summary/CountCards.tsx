@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -13,7 +14,7 @@ import { pluralize, formatCount } from "@/models/wording";
 export const PlacesCard = ({ places, visits, period }: Summary) => (
   <Card title="Places visited" aside={<AppText tone="muted">{`${pluralize(visits, "visit")} ${duringPeriod(period)}`}</AppText>}>
     {places.map(({ category, visited, total }) => (
-      <StatRow key={category} name={CATEGORY_NAMES[category].many} reading={`${formatCount(visited)} / ${formatCount(total)}`} />
+      <StatRow key={category} name={t(CATEGORY_NAMES[category].many)} reading={`${formatCount(visited)} / ${formatCount(total)}`} />
     ))}
   </Card>
 );

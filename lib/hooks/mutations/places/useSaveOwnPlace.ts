@@ -1,4 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { saveOwnPlace } from "@/journal/ownPlaces";
 import { useWrite } from "../useWrite";
 
-export const useSaveOwnPlace = () => useWrite(saveOwnPlace, "The place was not saved.");
+export const useSaveOwnPlace = () => useWrite(saveOwnPlace, t`The place was not saved.`);
