@@ -126,7 +126,8 @@ test.each([
   "UPDATE visits SET date = '2020-02-30'",
   "UPDATE visits SET date = 'yesterday'",
   "UPDATE visits SET sealing = -1",
-  "INSERT INTO goals (id, year, type, target) VALUES ('g', 2020, 'visits', 0)",
+  "INSERT INTO goals (personId, id, year, type, target) SELECT id, 'g', 2020, 'visits', 0 FROM people",
+  "UPDATE visits SET personId = ''",
 ])("the schema refuses: %s", async (statement) => {
   const app = await emptyJournal();
   await app.save({ id: "a", place: "t1" });

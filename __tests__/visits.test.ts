@@ -1,5 +1,6 @@
 import { storage } from "expo-file-system";
 import { disk, replaceFile } from "expo-sqlite";
+import { getFirstPersonId } from "./support/asPerson";
 import { casePlaces, emptyJournal, entry, everythingStored, failEveryStatement, freezeClock, restart, rowsOf } from "./support/journal";
 
 const pick = (content) => app.addPhoto({ bytes: Buffer.from(content), extension: "jpg" });
@@ -55,7 +56,9 @@ test("undoing a delete returns the visit, its photo, its order within the day an
 
 test("overlapping writes all land, and a read among them never sees one that fails", async () => {
   const doomed = app.write(async (sql) => {
-    await app.storeVisits(sql, [app.startRecord({ ...app.NO_DETAILS, id: "x", placeId: "t1", date: "2020-01-01" }, "")]);
+    await app.storeVisits(sql, [
+      app.startRecord({ ...app.NO_DETAILS, id: "x", personId: getFirstPersonId(), placeId: "t1", date: "2020-01-01" }, ""),
+    ]);
     await new Promise((resolve) => setTimeout(resolve, 5));
     throw new Error("late failure");
   });
@@ -200,7 +203,7 @@ test("a listener that throws or rejects neither fails the save nor silences the 
   app.onCommit((change) => heard.push(change));
   expect(await app.save({ id: "a", place: "t1" })).toEqual(["visits-1"]);
   await expect(app.save({ id: "b", place: "nowhere" })).rejects.toThrow();
-  expect(heard).toEqual(["visits"]);
+  expect(heard).toEqual([{ kind: "visits", personIds: [getFirstPersonId()] }]);
 });
 
 test("visits are listed newest first, the last entered first within a day, and keep to their year", async () => {

@@ -20,11 +20,13 @@ export const toVisit = ({ place, ordinances, ...rest }: SampleVisit): Visit => (
 
 const ENTERED = "2020-01-01T00:00:00.000Z";
 
-/** Inserts rows directly, so achievements follow only at the app's next launch or write. */
-export function insertVisits(database: Database, visits: SampleVisit[]) {
+/** Inserts rows directly, as the first person's unless one is named. So achievements follow only at the app's next launch or write. */
+export function insertVisits(database: Database, visits: SampleVisit[], personId?: string) {
+  const owner = personId ?? String(database.exec("SELECT id FROM people ORDER BY seq")[0]?.values[0]?.[0]);
   const columns = [
     "id",
     "placeId",
+    "personId",
     "date",
     "title",
     "starred",
@@ -39,7 +41,13 @@ export function insertVisits(database: Database, visits: SampleVisit[]) {
     VALUES ((SELECT category FROM places WHERE id = ?2), '${ENTERED}', '${ENTERED}', ${columns.map((_, index) => `?${index + 1}`).join(", ")})`);
   database.run("BEGIN");
   for (const visit of visits.map(toVisit)) {
-    const row = { ...visit, ...visit.ordinances, ordinances: sumOfOrdinances(visit.ordinances), starred: Number(visit.starred) };
+    const row = {
+      ...visit,
+      personId: owner,
+      ...visit.ordinances,
+      ordinances: sumOfOrdinances(visit.ordinances),
+      starred: Number(visit.starred),
+    };
     insert.run(columns.map((column) => row[column]));
   }
   database.run("COMMIT");

@@ -4,7 +4,7 @@ import { MANTI } from "../support/places";
 
 withFreshPhone();
 
-const TEMPLE_VISITS = /json_group_array\(seq\).* FROM visits WHERE category = 'temple'/;
+const TEMPLE_VISITS = /json_group_array\(seq\).* FROM visits WHERE personId = \? AND category = 'temple'/;
 const ENDOWMENTS = /json_group_array\(endowment\)/;
 const BAPTISMS = /json_group_array\(baptism\)/;
 

@@ -2,6 +2,7 @@ import { storage } from "expo-file-system";
 import { disk, replaceFile } from "expo-sqlite";
 import { readdirSync } from "node:fs";
 import { toVisit } from "../../scripts/sampleJournal";
+import { asPerson, getFirstPersonId } from "./asPerson";
 
 export const entry = (id, overrides = {}) => ({
   id,
@@ -35,15 +36,8 @@ export function restart(beforeLoading = () => undefined) {
     (name) => `@/models/${name}`
   );
   const app = Object.assign({}, ...[...modulesIn("journal"), ...modulesIn("db"), ...models].map((name) => jest.requireActual(name)));
-  return {
-    ...app,
-    save: (...visits) => app.saveVisits(visits.map((visit) => toVisit({ date: "2020-01-01", ...visit }))),
-    publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed"),
-    achievements: () => app.read(app.selectAchievements),
-    lastEntered: async () => (await app.read(app.selectRecentlyEntered))[0] ?? null,
-    newest: (period, count) => app.read((sql) => app.selectVisitRange(sql, { ...app.WHOLE_JOURNAL, period }, 0, count)),
-    visit: (id) => app.read((sql) => app.selectVisit(sql, id)),
-  };
+  const modules = { ...app, publish: (places, version = "test") => app.applyCatalogue(app.parseCatalogue({ version, places }), "feed") };
+  return { ...asPerson(modules, getFirstPersonId), as: (personId) => asPerson(modules, () => personId) };
 }
 
 export async function eraseDevice(databaseBytes = undefined) {

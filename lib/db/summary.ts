@@ -1,4 +1,5 @@
 import { MONTH_NUMBERS, getSpan, getYear, type Period, type VisitDate } from "@/models/calendar";
+import type { PersonId } from "@/models/people/person";
 import { CATEGORIES, type Category } from "@/models/places/place";
 import { byOrdinance, ORDINANCE_TYPES, type Ordinances } from "@/models/visits/visit";
 import type { Sql } from "./sql";
@@ -12,11 +13,11 @@ const COUNTED = `category IN (${CATEGORIES.map((category) => `'${category}'`).jo
 const TALLY = `
   SELECT category, count(*) AS visits, count(DISTINCT placeId) AS visited, sum(minutesServed) AS minutesServed,
     ${ORDINANCE_TYPES.map((type) => `sum(${type}) AS ${type}`).join(", ")}
-  FROM visits WHERE ${COUNTED} AND date BETWEEN ? AND ?
+  FROM visits WHERE personId = ? AND ${COUNTED} AND date BETWEEN ? AND ?
   GROUP BY category`;
 
-export async function selectTally(sql: Sql, period: Period) {
-  const rows = await sql.all<TallyRow>(TALLY, ...getSpan(period));
+export async function selectTally(sql: Sql, personId: PersonId, period: Period) {
+  const rows = await sql.all<TallyRow>(TALLY, personId, ...getSpan(period));
   const sumOf = (column: Exclude<keyof TallyRow, "category">, category?: Category) =>
     rows.reduce((sum, row) => sum + (!category || row.category === category ? row[column] : 0), 0);
   return {
@@ -30,37 +31,43 @@ export async function selectTally(sql: Sql, period: Period) {
 
 const LISTED_PER_CATEGORY = `
   SELECT category, count(*) AS total FROM places
-  WHERE (retired = 0 AND own = 0) OR EXISTS (SELECT 1 FROM visits WHERE placeId = places.id) GROUP BY category`;
+  WHERE (retired = 0 AND own = 0) OR EXISTS (SELECT 1 FROM visits WHERE personId = ? AND placeId = places.id) GROUP BY category`;
 
 const MOST_VISITED = `
   SELECT id, name, visits FROM (
-    SELECT placeId, count(*) AS visits FROM visits WHERE ${COUNTED} AND date BETWEEN ? AND ? GROUP BY +placeId
+    SELECT placeId, count(*) AS visits FROM visits WHERE personId = ? AND ${COUNTED} AND date BETWEEN ? AND ? GROUP BY +placeId
   ) JOIN places ON id = placeId ORDER BY visits DESC, name LIMIT 3`;
 
 const VISITS_WITHIN = `
-  SELECT value AS date, (SELECT count(*) FROM visits WHERE ${COUNTED} AND date BETWEEN value AND value || '~') AS visits FROM json_each(?)`;
+  SELECT value AS date, (SELECT count(*) FROM visits WHERE personId = ? AND ${COUNTED} AND date BETWEEN value AND value || '~') AS visits
+  FROM json_each(?)`;
 
 /** A year's months, or the journal's years from its first to its last. */
-async function partsOf(sql: Sql, period: Period) {
+async function partsOf(sql: Sql, personId: PersonId, period: Period) {
   if (period !== "overall") return MONTH_NUMBERS.map((month) => `${period}-${month}`);
   const [span] = await sql.all<{ first: string | null; last: string }>(
-    "SELECT (SELECT min(date) FROM visits) AS first, (SELECT max(date) FROM visits) AS last"
+    "SELECT (SELECT min(date) FROM visits WHERE personId = ?1) AS first, (SELECT max(date) FROM visits WHERE personId = ?1) AS last",
+    personId
   );
   if (!span?.first) return [];
   const first = getYear(span.first);
   return Array.from({ length: getYear(span.last) - first + 1 }, (_, index) => String(first + index));
 }
 
-export async function selectSummary(sql: Sql, period: Period) {
-  const { visitedIn, ...tally } = await selectTally(sql, period);
-  const totals = await sql.all<{ category: Category; total: number }>(LISTED_PER_CATEGORY);
+export async function selectSummary(sql: Sql, personId: PersonId, period: Period) {
+  const { visitedIn, ...tally } = await selectTally(sql, personId, period);
+  const totals = await sql.all<{ category: Category; total: number }>(LISTED_PER_CATEGORY, personId);
   const places = CATEGORIES.map((category) => ({
     category,
     visited: visitedIn(category),
     total: totals.find((row) => row.category === category)?.total ?? 0,
   }));
-  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(MOST_VISITED, ...getSpan(period));
-  const overTime = await sql.all<{ date: VisitDate; visits: number }>(VISITS_WITHIN, JSON.stringify(await partsOf(sql, period)));
+  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(MOST_VISITED, personId, ...getSpan(period));
+  const overTime = await sql.all<{ date: VisitDate; visits: number }>(
+    VISITS_WITHIN,
+    personId,
+    JSON.stringify(await partsOf(sql, personId, period))
+  );
   return { period, ...tally, places, mostVisited, overTime };
 }
 

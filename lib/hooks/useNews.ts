@@ -2,7 +2,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { selectGoalsToAnnounce } from "@/db/goals";
-import { sqlQueryOptions } from "@/query/invalidation";
+import type { PersonId } from "@/models/people/person";
+import { personalQueryOptions } from "@/query/invalidation";
+import { usePersonId } from "@/stores/peopleStore";
 import { showToast } from "@/stores/toastStore";
 import { useUnannounced } from "./achievements/useAchievements";
 import { useAcknowledgeUnlocks } from "./mutations/achievements/useAcknowledgeUnlocks";
@@ -29,6 +31,9 @@ function useNews<Item extends { id: string }>(stored: Item[] | undefined, acknow
 export const useAchievementNews = () => useNews(useUnannounced(), useAcknowledgeUnlocks());
 
 // Read above the screens, where there is no error page to show.
-const goalsToAnnounceQuery = { ...sqlQueryOptions("goals/toAnnounce", selectGoalsToAnnounce), throwOnError: false };
+const goalsToAnnounceQuery = (personId: PersonId) => ({
+  ...personalQueryOptions("goals/toAnnounce", selectGoalsToAnnounce, personId),
+  throwOnError: false,
+});
 
-export const useGoalNews = () => useNews(useQuery(goalsToAnnounceQuery).data, useAcknowledgeGoals());
+export const useGoalNews = () => useNews(useQuery(goalsToAnnounceQuery(usePersonId())).data, useAcknowledgeGoals());

@@ -19,6 +19,7 @@ import { useBackupStore } from "@/stores/backupStore";
 import { useCameraStore } from "@/stores/cameraStore";
 import { useDraftStore } from "@/stores/draftStore";
 import { loadLanguage } from "@/stores/language";
+import { useChosenPeopleStore } from "@/stores/peopleStore";
 import { usePlaceListStore } from "@/stores/placeListStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { showOffer } from "@/stores/toastStore";
@@ -29,7 +30,7 @@ void SplashScreen.preventAutoHideAsync();
 
 onDamage(() => useTroubleStore.setState({ trouble: "damaged" }));
 
-const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore];
+const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore, useChosenPeopleStore];
 
 async function openEverything() {
   // First, so that a journal that cannot be opened is explained in the right language.
@@ -48,7 +49,7 @@ export function useStartup() {
   const settled = !isPending && (fontsLoaded || fontError !== null);
 
   useEffect(() => onCommit(refreshAfter), []);
-  useEffect(() => onCommit((change) => (change === "visits" || change === "goals") && askToKeepStorage()), []);
+  useEffect(() => onCommit(({ kind }) => (kind === "visits" || kind === "goals") && askToKeepStorage()), []);
   useEffect(() => onForeground(() => focusManager.onFocus()), []);
   useEffect(() => {
     if (settled) SplashScreen.hide();

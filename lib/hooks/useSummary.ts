@@ -1,26 +1,32 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
 import { selectSummary } from "@/db/summary";
 import type { Period } from "@/models/calendar";
+import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/invalidation";
+import { keepPreviousDataOf, personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
+import { getPersonId, usePersonId } from "@/stores/peopleStore";
 import { useThisYear } from "./useToday";
 import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
 
-const summaryQuery = (period: Period) => sqlQueryOptions("summary/period", selectSummary, period);
-const goalsQuery = (year: number) => sqlQueryOptions("goals/ofYear", selectGoals, year);
+const summaryQuery = (personId: PersonId, period: Period) => personalQueryOptions("summary/period", selectSummary, personId, period);
+const goalsQuery = (personId: PersonId, year: number) => personalQueryOptions("goals/ofYear", selectGoals, personId, year);
 const quotesQuery = sqlQueryOptions("once/quotes", selectQuotes);
 
-export const useSummary = (period: Period) => useQuery({ ...summaryQuery(period), placeholderData: keepPreviousData }).data;
+export function useSummary(period: Period) {
+  const personId = usePersonId();
+  return useQuery({ ...summaryQuery(personId, period), placeholderData: keepPreviousDataOf(personId) }).data;
+}
 
-export const useGoals = (year: number) => useQuery(goalsQuery(year)).data;
+export const useGoals = (year: number) => useQuery(goalsQuery(usePersonId(), year)).data;
 
 /** Reads the periods while the user chooses among them. One at a time, so that no other read or write waits for them all. */
 export async function readPeriodsAhead(periods: Period[]) {
+  const personId = getPersonId();
   for (const period of periods) {
-    await appQueryClient.prefetchQuery(summaryQuery(period));
-    if (period !== "overall") await appQueryClient.prefetchQuery(goalsQuery(period));
+    await appQueryClient.prefetchQuery(summaryQuery(personId, period));
+    if (period !== "overall") await appQueryClient.prefetchQuery(goalsQuery(personId, period));
   }
 }
 
@@ -31,16 +37,16 @@ export const readSummaryAhead = (year: number) =>
   Promise.all([
     readPeriodsAhead([year]),
     appQueryClient.prefetchQuery(quotesQuery),
-    appQueryClient.prefetchQuery(goalsQuery(year - 1)),
-    appQueryClient.prefetchQuery(usualVisitQuery),
-    appQueryClient.prefetchQuery(visitsPerYearQuery),
+    appQueryClient.prefetchQuery(goalsQuery(getPersonId(), year - 1)),
+    appQueryClient.prefetchQuery(usualVisitQuery(getPersonId())),
+    appQueryClient.prefetchQuery(visitsPerYearQuery(getPersonId())),
   ]);
 
 /** This year and last, every year with a visit or a goal, and any others given, newest first. */
 export function useJournalYears(others?: number[]) {
   const thisYear = useThisYear();
   const withVisits = useVisitsPerYear();
-  const withGoals = useQuery(sqlQueryOptions("goals/years", selectGoalYears)).data;
+  const withGoals = useQuery(personalQueryOptions("goals/years", selectGoalYears, usePersonId())).data;
   const years = [thisYear, thisYear - 1, withVisits?.map(({ year }) => year), withGoals, others].flatMap((some) => some ?? []);
   return [...new Set(years)].sort((a, b) => b - a);
 }

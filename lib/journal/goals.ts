@@ -2,23 +2,30 @@ import { eraseGoal, selectGoals, storeAnnouncedGoals, storeGoal, storeMissingGoa
 import { newId } from "@/device/ids";
 import { parseOrRefuse } from "@/models/errors";
 import { goalTargetSchema, type Goal } from "@/models/goals/goal";
+import type { PersonId } from "@/models/people/person";
 import { commit } from "./commit";
 
 /** Adds the goal for that year and type, or changes its target. */
-export const setGoal = ({ year, type, target }: Pick<Goal, "year" | "type" | "target">) =>
-  commit("goals", (sql) => storeGoal(sql, { id: newId(), year, type, target: parseOrRefuse(goalTargetSchema, target) }));
+export const setGoal = (personId: PersonId, { year, type, target }: Pick<Goal, "year" | "type" | "target">) =>
+  commit({ kind: "goals", personIds: [personId] }, (sql) =>
+    storeGoal(sql, personId, { id: newId(), year, type, target: parseOrRefuse(goalTargetSchema, target) })
+  );
 
 /** Gives the year the goals of the one before. */
-export const repeatGoals = (year: number) =>
-  commit("goals", async (sql) =>
+export const repeatGoals = (personId: PersonId, year: number) =>
+  commit({ kind: "goals", personIds: [personId] }, async (sql) =>
     storeMissingGoals(
       sql,
-      (await selectGoals(sql, year - 1)).map(({ type, target, isPrimary }) => ({ id: newId(), year, type, target, isPrimary }))
+      personId,
+      (await selectGoals(sql, personId, year - 1)).map(({ type, target, isPrimary }) => ({ id: newId(), year, type, target, isPrimary }))
     )
   );
 
-export const setPrimaryGoal = (id: string) => commit("goals", (sql) => storePrimaryGoal(sql, id));
+export const setPrimaryGoal = (personId: PersonId, id: string) =>
+  commit({ kind: "goals", personIds: [personId] }, (sql) => storePrimaryGoal(sql, personId, id));
 
-export const acknowledgeGoals = (ids: string[]) => commit("goals", (sql) => storeAnnouncedGoals(sql, ids));
+export const acknowledgeGoals = (personId: PersonId, ids: string[]) =>
+  commit({ kind: "goals", personIds: [personId] }, (sql) => storeAnnouncedGoals(sql, personId, ids));
 
-export const removeGoal = (id: string) => commit("goals", (sql) => eraseGoal(sql, id));
+export const removeGoal = (personId: PersonId, id: string) =>
+  commit({ kind: "goals", personIds: [personId] }, (sql) => eraseGoal(sql, personId, id));

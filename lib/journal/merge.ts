@@ -3,6 +3,7 @@ import { mergeUnlocks, selectUnlockRows } from "@/db/achievements/unlocks";
 import { selectAllGoals, storeMissingGoals } from "@/db/goals";
 import { forgetLastMerge, storeLastMerge, storeMergedVisits, type MergedVisit, type MergeKind } from "@/db/merge/lastMerge";
 import { storePlaceAliases } from "@/db/merge/placeAliases";
+import { selectFirstPersonId } from "@/db/people";
 import { storeMissingPlaces, storeOwnPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectVisitsById, storeVisits } from "@/db/visits/visits";
@@ -13,7 +14,7 @@ import { changesPhone } from "@/models/merge/mergeFields";
 import type { IncomingVisit } from "@/models/merge/mergeVisit";
 import { isUpdate, LEFT_ALONE, planMerge, type MergeChoices, type MergePlan } from "@/models/merge/planMerge";
 import { ignoreProgress, type ReportProgress } from "@/utils/progress";
-import { reevaluate } from "./achievements";
+import { reevaluateEveryone } from "./achievements";
 import { commit } from "./commit";
 import { discardPhotos } from "./photos";
 import { takeSnapshot } from "./snapshot";
@@ -49,8 +50,9 @@ interface CommitTerms {
 
 /** One commit, with one re-evaluation. It deletes no visit. */
 const commitMerge = (comparison: Comparison, { kind, choices, findPhoto }: CommitTerms) =>
-  commit("all", async (sql) => {
+  commit({ kind: "all" }, async (sql) => {
     const { newPlaces, placeAliases, goals, achievements } = comparison;
+    const personId = await selectFirstPersonId(sql);
     const current = await selectVisitsById(
       sql,
       comparison.visits.map(({ phone, file }) => (phone ?? file).id)
@@ -66,17 +68,21 @@ const commitMerge = (comparison: Comparison, { kind, choices, findPhoto }: Commi
     );
     await storePlaceAliases(sql, placeAliases, { replace: kind === "import" });
     await storeVisits(sql, [
-      ...plan.changed.map(({ visit, phone }) => ({ ...visit, photo: takePhoto(visit.photo, current.get(phone.id)?.photo ?? null) })),
-      ...plan.added.map((visit) => (visit.photo ? { ...visit, photo: takePhoto(visit.photo, null) } : visit)),
+      ...plan.changed.map(({ visit, phone }) => ({
+        ...visit,
+        personId,
+        photo: takePhoto(visit.photo, current.get(phone.id)?.photo ?? null),
+      })),
+      ...plan.added.map((visit) => ({ ...visit, personId, photo: takePhoto(visit.photo, null) })),
     ]);
-    await storeMissingGoals(sql, goals);
-    await mergeUnlocks(sql, achievements);
+    await storeMissingGoals(sql, personId, goals);
+    await mergeUnlocks(sql, personId, achievements);
 
     const newGoals = (await selectAllGoals(sql)).filter(({ id }) => !goalsBefore.some((goal) => goal.id === id));
     const freed = kind
       ? await keepForUndo(sql, kind, plan, { unlocksBefore, unlockIds: achievements.map(({ id }) => id), goals: newGoals })
       : [];
-    return { plan, freed, unlocked: await reevaluate(sql) };
+    return { plan, freed, unlocked: await reevaluateEveryone(sql) };
   });
 
 /** All or nothing: the photos are strays until the one commit names them. */

@@ -1,12 +1,14 @@
 import { read, write } from "@/db/connection";
+import { selectPeople } from "@/db/people";
 import { selectCatalogueStamp, storeBundledVersion } from "@/db/places";
 import { selectQuotes, storeQuotes } from "@/db/quotes";
 import { fillSearchText } from "@/db/visits/visits";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
 import type { CatalogueOrigin, CataloguePlace } from "@/models/places/place";
+import { usePeopleStore } from "@/stores/peopleStore";
 import bundledCatalogue from "../../assets/data/catalogue.json";
 import bundledQuotes from "../../assets/data/quotes.json";
-import { reevaluate } from "./achievements";
+import { reevaluateEveryone } from "./achievements";
 import { applyCatalogue, previewCatalogue } from "./catalogue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
@@ -25,6 +27,7 @@ async function considerBundled(origin: CatalogueOrigin | undefined) {
 
 /** Opens the database and brings it up to this release: its catalogue, quotes and achievements. Returns the visited places that this retired. */
 export async function openJournal() {
+  usePeopleStore.setState(await read(selectPeople), true);
   const stamp = await read(selectCatalogueStamp);
   let retired: CataloguePlace[] = [];
   // Only the first seeding is essential. The rest can wait for the next launch, so a full phone still opens its journal.
@@ -35,7 +38,7 @@ export async function openJournal() {
     write(async (sql) => {
       if (JSON.stringify(await selectQuotes(sql)) !== JSON.stringify(bundledQuotes)) await storeQuotes(sql, bundledQuotes);
       await fillSearchText(sql);
-      await reevaluate(sql);
+      await reevaluateEveryone(sql);
     })
   );
   return retired;

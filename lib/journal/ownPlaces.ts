@@ -8,12 +8,12 @@ import { editVisit } from "@/models/merge/mergeVisit";
 import { ownPlaceSchema, type OwnPlace } from "@/models/places/place";
 import { toSortKey } from "@/models/search";
 import { ordinancesAt } from "@/models/visits/visit";
-import { reevaluate } from "./achievements";
+import { reevaluateEveryone } from "./achievements";
 import { commit } from "./commit";
 
 /** Renames or recategorises the place with that id, or adds one. Adding the same place again finds the first. Returns its id. */
 export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "category"> & { id?: string }) =>
-  commit("all", async (sql) => {
+  commit({ kind: "all" }, async (sql) => {
     const places = await selectOwnPlaces(sql);
     const stored = places.find((other) =>
       id ? other.id === id : other.category === category && toSortKey(other.name) === toSortKey(name)
@@ -21,13 +21,13 @@ export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "ca
     const place = parseOrRefuse(ownPlaceSchema, { own: true, id: id ?? stored?.id ?? newId(), name, category });
     await storeOwnPlaces(sql, [stored ? editPlace(stored, place, newId()) : place]);
     await markNamed(sql, place.id);
-    await reevaluate(sql);
+    await reevaluateEveryone(sql);
     return place.id;
   });
 
-/** Moves every visit at one place to another, as editing each would. */
+/** Moves everyone's visits at one place to another, as editing each would. */
 export const moveVisits = ({ from, to }: { from: string; to: string }) =>
-  commit("visits", async (sql) => {
+  commit({ kind: "all" }, async (sql) => {
     const place = await selectPlace(sql, to);
     if (!place) throw new UserFacingError("That place is not in the catalogue. Choose another.");
     const edit = { id: newId(), at: new Date().toISOString() };
@@ -36,6 +36,6 @@ export const moveVisits = ({ from, to }: { from: string; to: string }) =>
       sql,
       visits.map((visit) => editVisit(visit, { ...visit, placeId: to, ordinances: ordinancesAt(place, visit.ordinances, visit) }, edit))
     );
-    await reevaluate(sql);
+    await reevaluateEveryone(sql);
     await moveUnlocks(sql, from, to);
   });

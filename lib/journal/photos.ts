@@ -1,4 +1,4 @@
-// A photo file is written before its visit and erased after it. In between it is a stray, and only strays are ever erased.
+// A photo file is written before its first visit and erased after its last. In between it is a stray, and only strays are ever erased.
 import { read, write } from "@/db/connection";
 import { forgetStrayPhotos, selectStrayPhotos, storeStrayPhotos } from "@/db/visits/strayPhotos";
 import { newId } from "@/device/ids";
@@ -9,10 +9,21 @@ import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 /** Call before writing files of these names, so that they are swept up if their visits are never stored. */
 export const expectPhotos = (names: string[]) => write((sql) => storeStrayPhotos(sql, names));
 
+const holds = new Set<Set<string | null>>();
+
+/** Keeps these for an Undo until the returned function is called, even if another visit that shared one gives it up meanwhile. */
+export function holdPhotos(names: (string | null)[]) {
+  const hold = new Set(names);
+  holds.add(hold);
+  return () => void holds.delete(hold);
+}
+
+const isHeld = (name: string) => [...holds].some((hold) => hold.has(name));
+
 const eraseStrays = (isDue: (name: string) => boolean) =>
   runIgnoringErrors(() =>
     read(async (sql) => {
-      const names = (await selectStrayPhotos(sql)).filter(isDue);
+      const names = (await selectStrayPhotos(sql)).filter((name) => isDue(name) && !isHeld(name));
       for (const name of names) await Promise.all([erasePhoto(name), erasePhoto(getThumbnailName(name))]);
       if (names.length > 0) await forgetStrayPhotos(sql, names);
     })

@@ -2,6 +2,7 @@ import { selectUnlocks } from "@/db/achievements/unlocks";
 import { read } from "@/db/connection";
 import { selectAllGoals } from "@/db/goals";
 import { selectPlaceAliases } from "@/db/merge/placeAliases";
+import { selectFirstPersonId } from "@/db/people";
 import { selectPlaces } from "@/db/places";
 import { selectVisitsAfter } from "@/db/visits/visits";
 import { placeIdsIn, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
@@ -12,7 +13,7 @@ export async function readAllVisits() {
   for (let after = 0; ;) {
     const page = await read((sql) => selectVisitsAfter(sql, after));
     if (page.length === 0) return visits;
-    for (const { seq, ...visit } of page) {
+    for (const { seq, personId, ...visit } of page) {
       visits.push(visit);
       after = seq;
     }
@@ -22,7 +23,7 @@ export async function readAllVisits() {
 export async function takeSnapshot(): Promise<Snapshot> {
   const savedAt = new Date().toISOString();
   const visits = await readAllVisits();
-  const achievements = await read(selectUnlocks);
+  const achievements = await read(async (sql) => selectUnlocks(sql, await selectFirstPersonId(sql)));
   const named = placeIdsIn({ visits, achievements });
   const places = (await read(selectPlaces))
     .filter(({ id }) => named.has(id))

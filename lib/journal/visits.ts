@@ -2,12 +2,13 @@ import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements/unlocks";
 import { selectCategory } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
-import { eraseVisits, selectVisit, storeVisits, type VisitToStore } from "@/db/visits/visits";
+import { eraseVisits, selectVisit, selectVisitsById, storeVisits, type VisitToStore } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
 import { findScope } from "@/models/achievements/crossings";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import { editVisit, mergeVisit } from "@/models/merge/mergeVisit";
+import type { Personal, PersonId } from "@/models/people/person";
 import type { OwnCategory } from "@/models/places/place";
 import {
   ordinancesAt,
@@ -23,22 +24,31 @@ import { commit } from "./commit";
 import { discardPhotos } from "./photos";
 
 /** `changed` holds each changed visit as it was and as it is. */
-async function reevaluateFor(sql: Sql, changed: (Visit | null)[]) {
-  const visits = changed.filter((visit) => visit !== null);
+async function reevaluateFor(sql: Sql, personId: PersonId, changed: (Personal<Visit> | null)[]) {
+  const visits = changed.flatMap((visit) => (visit?.personId === personId ? visit : []));
   const categories: (OwnCategory | undefined)[] = [];
   for (const placeId of new Set(visits.map((visit) => visit.placeId))) categories.push(await selectCategory(sql, placeId));
-  return reevaluate(sql, findScope(visits, categories));
+  return reevaluate(sql, personId, findScope(visits, categories));
 }
 
-/** Records typed visits, or replaces those with their ids, in one commit. Returns the ids of the achievements that this newly unlocks. */
-export async function saveVisits(typed: Visit[]) {
-  const visits = typed.map((visit) => parseOrRefuse(visitSchema, visit));
-  const replaced: (Visit | null)[] = [];
-  const unlocked = await commit("visits", async (sql) => {
+/**
+ * Records typed visits, or replaces those with their ids, in one commit. They may be several people's, and share a photo. Returns the
+ * ids of the achievements that this newly unlocks.
+ */
+export async function saveVisits(typed: Personal<Visit>[]) {
+  const visits = typed.map((visit) => ({ ...parseOrRefuse(visitSchema, visit), personId: visit.personId }));
+  const personIds = [...new Set(visits.map(({ personId }) => personId))];
+  const replaced: (StoredVisit | null)[] = [];
+  const unlocked = await commit({ kind: "visits", personIds }, async (sql) => {
+    const storedById = await selectVisitsById(
+      sql,
+      visits.map(({ id }) => id)
+    );
     const now = new Date().toISOString();
     const checked: VisitToStore[] = [];
     for (const visit of visits) {
-      const stored = await selectVisit(sql, visit.id);
+      const stored = storedById.get(visit.id) ?? null;
+      if (stored && stored.personId !== visit.personId) throw new UserFacingError("It has been moved to someone else’s journal.");
       const category = await selectCategory(sql, visit.placeId);
       if (!category) throw new UserFacingError("That place is not in the catalogue. Choose another.");
       const problem =
@@ -51,33 +61,38 @@ export async function saveVisits(typed: Visit[]) {
       const photo = isGone ? (stored?.photo ?? null) : visit.photo;
       replaced.push(stored);
       const saved = { ...visit, photo, ordinances: ordinancesAt({ id: visit.placeId, category }, visit.ordinances, stored) };
-      checked.push(stored ? editVisit(stored, saved, { id: newId(), at: now }) : startRecord(saved, now));
+      const record = stored ? editVisit(stored, saved, { id: newId(), at: now }) : startRecord(saved, now);
+      checked.push({ ...record, personId: visit.personId });
     }
     await storeVisits(sql, checked);
-    return reevaluateFor(sql, [...replaced, ...checked]);
+    const reached: string[] = [];
+    for (const personId of personIds) reached.push(...(await reevaluateFor(sql, personId, [...replaced, ...checked])));
+    return reached;
   });
   await discardPhotos(replaced.map((visit) => visit?.photo));
   return unlocked;
 }
 
 /** Returns what `undoDelete` needs, or null if the visit was gone already. Its photo stays, as a stray, until it is discarded. */
-export const deleteVisit = (id: string) =>
-  commit("visits", async (sql) => {
-    const visit = await selectVisit(sql, id);
-    const achievementIds = await selectUnlocksOfVisit(sql, id);
+export const deleteVisit = (personId: PersonId, id: string) =>
+  commit({ kind: "visits", personIds: [personId] }, async (sql) => {
+    const visit = await selectVisit(sql, personId, id);
+    if (!visit) return null;
+    const achievementIds = await selectUnlocksOfVisit(sql, personId, id);
     await eraseVisits(sql, [id]);
-    await reevaluateFor(sql, [visit]);
-    return visit && { visit, achievementIds };
+    await reevaluateFor(sql, personId, [visit]);
+    return { visit, achievementIds };
   });
 
 /** A file may have brought the visit back meanwhile. Then the two are merged, so that nothing written on either is lost. */
 export async function undoDelete({ visit, achievementIds }: { visit: StoredVisit; achievementIds: string[] }) {
-  const photos = await commit("visits", async (sql) => {
-    const back = await selectVisit(sql, visit.id);
-    await storeVisits(sql, [back ? mergeVisit(back, visit, { link: "copy", editId: newId() }).visit : visit]);
+  const { personId } = visit;
+  const photos = await commit({ kind: "visits", personIds: [personId] }, async (sql) => {
+    const back = await selectVisit(sql, personId, visit.id);
+    await storeVisits(sql, [back ? { ...mergeVisit(back, visit, { link: "copy", editId: newId() }).visit, personId } : visit]);
     // Re-evaluation would find the supported ones again, but not the kept.
-    await relinkUnlocks(sql, achievementIds, visit.id);
-    await reevaluate(sql);
+    await relinkUnlocks(sql, personId, achievementIds, visit.id);
+    await reevaluate(sql, personId);
     return back ? [back.photo, visit.photo] : [];
   });
   await discardPhotos(photos);

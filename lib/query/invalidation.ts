@@ -1,7 +1,8 @@
-import { queryOptions } from "@tanstack/react-query";
+import { queryOptions, type QueryKey } from "@tanstack/react-query";
 import { read } from "@/db/connection";
 import type { Sql } from "@/db/sql";
 import type { Change } from "@/models/change";
+import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "./client";
 
 /** Each topic, with the writes that outdate its queries. They refresh in this order, so what a save usually returns to comes first. */
@@ -12,21 +13,50 @@ const OUTDATED_BY = {
   visits: ["visits", "all"],
   summary: ["visits", "all"],
   goals: ["visits", "all", "goals"],
+  allVisits: ["visits", "all"],
   once: [],
-} satisfies Record<string, Change[]>;
+} satisfies Record<string, Change["kind"][]>;
 
 type Topic = keyof typeof OUTDATED_BY;
 
-/** A query on the database. Its name starts with its topic, as in "visits/perYear". */
+/** These are one person's, so another's write leaves them current. */
+const PERSONAL_TOPICS = ["visitList", "achievements", "visits", "summary", "goals"] as const satisfies Topic[];
+
+type PersonalTopic = (typeof PERSONAL_TOPICS)[number];
+
+/** A query on what is shared, or on everyone at once. Its name starts with its topic, as in "places/one". */
 export const sqlQueryOptions = <Result, Parameters extends unknown[]>(
-  name: `${Topic}/${string}`,
+  name: `${Exclude<Topic, PersonalTopic>}/${string}`,
   select: (sql: Sql, ...parameters: Parameters) => Promise<Result>,
   ...parameters: Parameters
 ) => queryOptions({ queryKey: [...name.split("/"), ...parameters], queryFn: () => read((sql) => select(sql, ...parameters)) });
 
+/** A query on one person's journal. Its name starts with its topic, as in "visits/perYear". */
+export function personalQueryOptions<Result, Parameters extends unknown[]>(
+  name: `${PersonalTopic | "once"}/${string}`,
+  select: (sql: Sql, personId: PersonId, ...parameters: Parameters) => Promise<Result>,
+  personId: PersonId,
+  ...parameters: Parameters
+) {
+  const [topic, query] = name.split("/");
+  return queryOptions({
+    queryKey: [topic, personId, query, ...parameters],
+    queryFn: () => read((sql) => select(sql, personId, ...parameters)),
+  });
+}
+
+/** For `placeholderData`: shows the last result while the next is read, unless it was someone else's. */
+export const keepPreviousDataOf =
+  (personId: PersonId) =>
+  <Data>(data: Data | undefined, query?: { queryKey: QueryKey }) =>
+    query?.queryKey[1] === personId ? data : undefined;
+
 export function refreshAfter(change: Change) {
-  const outdated = Object.entries<Change[]>(OUTDATED_BY).filter(([, changes]) => changes.includes(change));
-  return Promise.all(outdated.map(([topic]) => appQueryClient.invalidateQueries({ queryKey: [topic] })));
+  const outdated = Object.entries<Change["kind"][]>(OUTDATED_BY).filter(([, kinds]) => kinds.includes(change.kind));
+  const keys = outdated.flatMap(([topic]) =>
+    "personIds" in change && PERSONAL_TOPICS.some((personal) => personal === topic) ? change.personIds.map((id) => [topic, id]) : [[topic]]
+  );
+  return Promise.all(keys.map((queryKey) => appQueryClient.invalidateQueries({ queryKey })));
 }
 
 /** For when no earlier result may be shown, not even until the next arrives. */

@@ -51,7 +51,7 @@ const tapSchema = z.object({ place: z.string(), date: z.string() });
 /** Runs as the app's code loads, with or without a screen. */
 export function registerReminders() {
   defineRegionTasks({ onCrossing: handleCrossing, onLost: forgetRegions, onMovement: (here) => rewatch(here) });
-  onCommit((change) => (change === "visits" ? withdrawSettled() : change === "all" && rewatch(null)));
+  onCommit(({ kind }) => (kind === "visits" ? withdrawSettled() : kind === "all" && rewatch(null)));
 }
 
 /** Runs while the app has a screen: rechecks the permissions, and reports each tapped reminder once. Returns its own stop. */

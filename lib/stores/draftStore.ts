@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { findPerson, type PersonId } from "@/models/people/person";
 import { storedDraftSchema, type StoredDraft } from "@/models/visits/storedDraft";
+import { usePeopleStore } from "./peopleStore";
 import { savedStore } from "./savedStore";
 
 /** Every changed visit form that has been neither saved nor discarded, the last touched first. */
@@ -27,12 +29,16 @@ export function trackOpenDraft(key: string) {
   return () => useOpenKeys.setState((open) => open.filter((other) => other !== key), true);
 }
 
-const omitOpen = (drafts: StoredDraft[], openKeys: string[]) => drafts.filter(({ key }) => !openKeys.includes(key));
+export const getDraftPersonId = ({ personId }: StoredDraft) => findPerson(usePeopleStore.getState(), personId).id;
 
-/** The drafts that no form holds. */
-export const getUnfinishedDrafts = () => omitOpen(useDraftStore.getState().drafts, useOpenKeys.getState());
+const listUnfinished = (drafts: StoredDraft[], openKeys: string[], personId: PersonId) =>
+  drafts.filter((draft) => getDraftPersonId(draft) === personId && !openKeys.includes(draft.key));
 
-export function useUnfinishedDrafts() {
+/** That person's drafts that no form holds. */
+export const getUnfinishedDrafts = (personId: PersonId) =>
+  listUnfinished(useDraftStore.getState().drafts, useOpenKeys.getState(), personId);
+
+export function useUnfinishedDrafts(personId: PersonId) {
   const openKeys = useOpenKeys();
-  return useDraftStore(useShallow(({ drafts }) => omitOpen(drafts, openKeys)));
+  return useDraftStore(useShallow(({ drafts }) => listUnfinished(drafts, openKeys, personId)));
 }

@@ -1,5 +1,6 @@
 // The one list of messages. Those about the journal hold only what to look up, so that their cards say what is true when they are shown.
 import { create } from "zustand";
+import type { PersonId } from "@/models/people/person";
 import type { StoredDraft } from "@/models/visits/storedDraft";
 import type { Visit } from "@/models/visits/visit";
 
@@ -17,7 +18,7 @@ interface Declinable {
 type Subject =
   | { kind: "discardedDraft"; draft: StoredDraft; undo: () => unknown }
   | ({ kind: "offer" } & Offer)
-  | { kind: "reset"; achievementIds: string[] }
+  | { kind: "reset"; personId: PersonId; achievementIds: string[] }
   | { kind: "draft"; draftKey: string }
   | { kind: "unlocks" }
   | { kind: "goals" }
@@ -34,7 +35,8 @@ const ORDER: Message["kind"][] = ["discardedDraft", "offer", "reset", "draft", "
 
 function replaces(newer: Subject, older: Subject) {
   if (older.kind === "draft") return newer.kind === "draft" && newer.draftKey === older.draftKey;
-  if (older.kind === "reset" || older.kind === "deletedVisit") return newer.kind === older.kind;
+  if (older.kind === "reset") return newer.kind === "reset" && newer.personId === older.personId;
+  if (older.kind === "deletedVisit") return newer.kind === older.kind;
   // Drafts are offered at launch, when a toast may be waiting to be seen.
   return older.kind === "toast" && newer.kind !== "draft";
 }
@@ -66,7 +68,9 @@ export const showToast = (text: string) => showMessage({ kind: "toast", text });
 export const showOffer = (offer: Offer & Declinable) => showMessage({ kind: "offer", ...offer });
 
 /** Adds these achievements to any offer to reset that still waits. */
-export function offerReset(achievementIds: string[]) {
-  const waiting = useMessageStore.getState().flatMap((message) => (message.kind === "reset" ? message.achievementIds : []));
-  if (achievementIds.length > 0) showMessage({ kind: "reset", achievementIds: [...waiting, ...achievementIds] });
+export function offerReset(personId: PersonId, achievementIds: string[]) {
+  const waiting = useMessageStore
+    .getState()
+    .flatMap((message) => (message.kind === "reset" && message.personId === personId ? message.achievementIds : []));
+  if (achievementIds.length > 0) showMessage({ kind: "reset", personId, achievementIds: [...waiting, ...achievementIds] });
 }

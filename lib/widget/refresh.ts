@@ -1,10 +1,13 @@
 import { read } from "@/db/connection";
 import { selectGoals } from "@/db/goals";
+import { selectPeople } from "@/db/people";
 import { selectLastTemple } from "@/db/visits/counts";
 import { onCommit } from "@/journal/commit";
 import { today, getYear } from "@/models/calendar";
 import { findPrimaryGoal } from "@/models/goals/goal";
+import { findPerson } from "@/models/people/person";
 import { loadLanguage } from "@/stores/language";
+import { useChosenPeopleStore } from "@/stores/peopleStore";
 import { createQueue } from "@/utils/queue";
 import { buildWidgetSummary } from "@/models/widgetContent";
 import { homeWidget } from "./homeWidget";
@@ -15,12 +18,14 @@ export const refreshWidget = () =>
   enqueue(async () => {
     if (!homeWidget) return;
     await loadLanguage();
+    await useChosenPeopleStore.load();
     const year = getYear(today());
     const summary = await read(async (sql) => {
-      const years = [await selectGoals(sql, year), await selectGoals(sql, year + 1)];
+      const { id } = findPerson(await selectPeople(sql), useChosenPeopleStore.getState().widgetId);
+      const years = [await selectGoals(sql, id, year), await selectGoals(sql, id, year + 1)];
       return buildWidgetSummary(
         years.flatMap((goals) => findPrimaryGoal(goals) ?? []),
-        await selectLastTemple(sql)
+        await selectLastTemple(sql, id)
       );
     });
     await homeWidget.show(summary, year);
@@ -29,5 +34,5 @@ export const refreshWidget = () =>
 /** Runs as the app's code loads, with or without a screen. */
 export function registerWidget() {
   homeWidget?.register?.();
-  onCommit((change) => change !== "achievements" && refreshWidget());
+  onCommit(({ kind }) => kind !== "achievements" && refreshWidget());
 }

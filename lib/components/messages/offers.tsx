@@ -8,9 +8,16 @@ import { describeDraft, formatDraftOffer, type StoredDraft } from "@/models/visi
 import type { Message } from "@/stores/toastStore";
 import { OfferCard } from "./OfferCard";
 
-export function ResetOffer({ message, kept }: { message: Message; kept: AchievementStatus[] }) {
+export function ResetOffer({ message, kept }: { message: Extract<Message, { kind: "reset" }>; kept: AchievementStatus[] }) {
   const choices = [
-    { label: "Reset", run: () => resetAchievements(kept.map(({ id }) => id)) },
+    {
+      label: "Reset",
+      run: () =>
+        resetAchievements(
+          message.personId,
+          kept.map(({ id }) => id)
+        ),
+    },
     { label: "Keep", run: () => undefined },
   ];
   return <OfferCard message={message} text={formatResetOffer(kept)} choices={choices} />;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useKeptAchievements } from "@/hooks/achievements/useAchievements";
 import { useAchievementNews, useGoalNews } from "@/hooks/useNews";
 import { useUnfinishedDrafts } from "@/stores/draftStore";
+import { usePersonId } from "@/stores/peopleStore";
 import { declineMessage, useMessageStore, type Message } from "@/stores/toastStore";
 import { UnlockCard } from "../achievements/UnlockCard";
 import { GoalMetCard } from "../goals/GoalMetCard";
@@ -34,7 +35,8 @@ export function useCards(pathname: string) {
   const unlocks = useAchievementNews();
   const goals = useGoalNews();
   const kept = useKeptAchievements() ?? [];
-  const drafts = useUnfinishedDrafts();
+  const personId = usePersonId();
+  const drafts = useUnfinishedDrafts(personId);
 
   function toCard(message: Message): MessageCard | null {
     const [key, dismiss] = [String(message.id), () => declineMessage(message)];
@@ -45,7 +47,7 @@ export function useCards(pathname: string) {
       case "offer":
         return dock(<OfferCard message={message} text={message.text} choices={message.choices} />);
       case "reset": {
-        const stillKept = kept.filter(({ id }) => message.achievementIds.includes(id));
+        const stillKept = kept.filter(({ id }) => message.personId === personId && message.achievementIds.includes(id));
         return stillKept.length > 0 ? dock(<ResetOffer message={message} kept={stillKept} />) : null;
       }
       case "draft": {

@@ -1,6 +1,7 @@
 import type { Scope } from "@/models/achievements/crossings";
 import { byMetric, highestThreshold, METRIC_IDS, METRICS, type Amount, type Metric } from "@/models/achievements/metrics";
 import { buildMeasurement, measureCount, offsetsForAmounts, type Measurement, type Measurements } from "@/models/achievements/rules";
+import type { PersonId } from "@/models/people/person";
 import type { Category } from "@/models/places/place";
 import { onRollback, type Sql } from "../sql";
 import { selectVisitsPerYear } from "../visits/counts";
@@ -14,14 +15,14 @@ import {
   type FirstVisit,
 } from "./metricQueries";
 
-async function measureSum(sql: Sql, metric: Metric, amount: Amount) {
+async function measureSum(sql: Sql, personId: PersonId, metric: Metric, amount: Amount) {
   const amounts: number[] = [];
   for (;;) {
-    const page = await selectAmountsPage(sql, amount, amounts.length);
+    const page = await selectAmountsPage(sql, personId, amount, amounts.length);
     amounts.push(...page);
     const { progress, offsets } = offsetsForAmounts(metric, amounts);
     const isDone = page.length < AMOUNTS_PER_PAGE || progress === highestThreshold(metric);
-    if (isDone) return buildMeasurement(metric, progress, await selectSeqsAtOffsets(sql, amount, offsets));
+    if (isDone) return buildMeasurement(metric, progress, await selectSeqsAtOffsets(sql, personId, amount, offsets));
   }
 }
 
@@ -31,30 +32,30 @@ function findFirstSeqPerCountry(visits: FirstVisit[]) {
   return [...seqs.values()];
 }
 
-async function measureYears(sql: Sql, category: Category, years: number[], before: Measurement): Promise<Measurement> {
+async function measureYears(sql: Sql, personId: PersonId, category: Category, years: number[], before: Measurement): Promise<Measurement> {
   const crossings = new Map([...before.crossings].filter(([year]) => !years.includes(year)));
-  for (const { year, seq } of await selectCompleteYears(sql, category, years)) crossings.set(year, seq);
+  for (const { year, seq } of await selectCompleteYears(sql, personId, category, years)) crossings.set(year, seq);
   return { progress: 0, crossings };
 }
 
 /** Measures what is in scope, and takes the rest from before. */
-async function measureScope(sql: Sql, { metrics, years }: Scope, before: Measurements) {
+async function measureScope(sql: Sql, personId: PersonId, { metrics, years }: Scope, before: Measurements) {
   const firstVisits: Partial<Record<Category, FirstVisit[]>> = {};
 
   async function measureMetric(metric: Metric) {
     const { measure } = METRICS[metric];
     switch (measure.kind) {
       case "visits":
-        return measureCount(metric, await selectEarliestSeqs(sql, measure.category, highestThreshold(metric)));
+        return measureCount(metric, await selectEarliestSeqs(sql, personId, measure.category, highestThreshold(metric)));
       case "places":
       case "countries": {
-        const visits = (firstVisits[measure.category] ??= await selectFirstVisits(sql, measure.category));
+        const visits = (firstVisits[measure.category] ??= await selectFirstVisits(sql, personId, measure.category));
         return measureCount(metric, measure.kind === "places" ? visits.map(({ seq }) => seq) : findFirstSeqPerCountry(visits));
       }
       case "sum":
-        return measureSum(sql, metric, measure.of);
+        return measureSum(sql, personId, metric, measure.of);
       case "months":
-        return measureYears(sql, measure.category, years, before[metric]);
+        return measureYears(sql, personId, measure.category, years, before[metric]);
     }
   }
 
@@ -65,22 +66,23 @@ async function measureScope(sql: Sql, { metrics, years }: Scope, before: Measure
 
 const EMPTY_JOURNAL = byMetric((metric) => buildMeasurement(metric, 0, []));
 
-export async function measureEverything(sql: Sql) {
-  const years = (await selectVisitsPerYear(sql)).map(({ year }) => year);
-  return measureScope(sql, { metrics: METRIC_IDS, years }, EMPTY_JOURNAL);
+export async function measureEverything(sql: Sql, personId: PersonId) {
+  const years = (await selectVisitsPerYear(sql, personId)).map(({ year }) => year);
+  return measureScope(sql, personId, { metrics: METRIC_IDS, years }, EMPTY_JOURNAL);
 }
 
-/** By connection. Every write that can move a metric measures it again, so these stay true until the next. */
-const lastMeasured = new WeakMap<Sql, Measurements>();
+/** By connection and person. Every write that can move a metric measures it again, so these stay true until the next. */
+const lastMeasured = new WeakMap<Sql, Map<PersonId, Measurements>>();
 
 /** For a write, once it has made its changes. Without a scope, anything may have moved. */
-export async function remeasure(sql: Sql, scope?: Scope) {
-  const before = lastMeasured.get(sql);
-  const measurements = await (scope && before ? measureScope(sql, scope, before) : measureEverything(sql));
-  lastMeasured.set(sql, measurements);
+export async function remeasure(sql: Sql, personId: PersonId, scope?: Scope) {
+  const before = lastMeasured.get(sql)?.get(personId);
+  const measurements = await (scope && before ? measureScope(sql, personId, scope, before) : measureEverything(sql, personId));
+  lastMeasured.set(sql, new Map(lastMeasured.get(sql)).set(personId, measurements));
   onRollback(sql, () => lastMeasured.delete(sql));
   return measurements;
 }
 
 /** For a read: what the last write measured, if there was one. */
-export const loadMeasurements = async (sql: Sql) => lastMeasured.get(sql) ?? measureEverything(sql);
+export const loadMeasurements = async (sql: Sql, personId: PersonId) =>
+  lastMeasured.get(sql)?.get(personId) ?? measureEverything(sql, personId);

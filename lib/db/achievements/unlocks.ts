@@ -3,6 +3,7 @@ import { METRICS } from "@/models/achievements/metrics";
 import type { Measurements } from "@/models/achievements/rules";
 import { isUnlocked, buildStatuses } from "@/models/achievements/status";
 import type { Snapshot } from "@/models/backup/snapshot";
+import type { PersonId } from "@/models/people/person";
 import type { OwnCategory } from "@/models/places/place";
 import type { Sql } from "../sql";
 import { loadMeasurements, measureEverything } from "./measurements";
@@ -17,12 +18,13 @@ const AMOUNT = `CASE ${METRIC}
     .map(([metric, { measure }]) => (measure.kind === "sum" ? `WHEN '${metric}' THEN v.${measure.of} ` : ""))
     .join("")} END`;
 
-export async function selectCrossings(sql: Sql) {
+export async function selectCrossings(sql: Sql, personId: PersonId) {
   type Tuple = [string, string, string, number | null, string, string, OwnCategory, number];
   const tuples = await selectList<Tuple>(
     sql,
     `json_array(a.id, a.date, a.placeId, v.seq, v.date, v.placeId, v.category, ${AMOUNT})`,
-    WITH_VISITS
+    `${WITH_VISITS} WHERE a.personId = ?`,
+    personId
   );
   return new Map<string, StoredCrossing>(
     tuples.map(([id, storedDate, storedPlaceId, seq, date, placeId, category, amount]) => [
@@ -32,12 +34,13 @@ export async function selectCrossings(sql: Sql) {
   );
 }
 
-async function selectStatuses(sql: Sql, measurements: Measurements) {
+async function selectStatuses(sql: Sql, personId: PersonId, measurements: Measurements) {
   type Tuple = [string, string | null, string, string, string, number, number | null];
   const tuples = await selectList<Tuple>(
     sql,
     "json_array(a.id, a.visitId, a.date, a.placeId, p.name, a.announced, v.seq)",
-    `${WITH_VISITS} JOIN places p ON p.id = a.placeId`
+    `${WITH_VISITS} JOIN places p ON p.id = a.placeId WHERE a.personId = ?`,
+    personId
   );
   const unlocks = new Map<string, Unlock>(
     tuples.map(([id, visitId, date, placeId, placeName, announced, seq]) => [
@@ -49,56 +52,67 @@ async function selectStatuses(sql: Sql, measurements: Measurements) {
 }
 
 /** As the last re-evaluation left them, without measuring again. This is what the screens read. */
-export const selectEvaluatedAchievements = async (sql: Sql) => selectStatuses(sql, await loadMeasurements(sql));
+export const selectEvaluatedAchievements = async (sql: Sql, personId: PersonId) =>
+  selectStatuses(sql, personId, await loadMeasurements(sql, personId));
 
 /** Measures the journal anew, so it is also right halfway through a write. */
-export const selectAchievements = async (sql: Sql) => selectStatuses(sql, await measureEverything(sql));
+export const selectAchievements = async (sql: Sql, personId: PersonId) =>
+  selectStatuses(sql, personId, await measureEverything(sql, personId));
 
 const UPSERT_UNLOCKS = `
-  INSERT INTO achievements (id, visitId, date, placeId, announced)
-  SELECT key, visits.id, date, placeId, 0 FROM json_each(?) CROSS JOIN visits WHERE seq = value
-  ON CONFLICT (id) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
+  INSERT INTO achievements (personId, id, visitId, date, placeId, announced)
+  SELECT personId, key, visits.id, date, placeId, 0 FROM json_each(?) CROSS JOIN visits WHERE seq = value
+  ON CONFLICT (personId, id) DO UPDATE SET visitId = excluded.visitId, date = excluded.date, placeId = excluded.placeId`;
 
-export async function storeCrossings(sql: Sql, updates: CrossingUpdate[]) {
+export async function storeCrossings(sql: Sql, personId: PersonId, updates: CrossingUpdate[]) {
   if (updates.length === 0) return;
   await sql.run(UPSERT_UNLOCKS, JSON.stringify(Object.fromEntries(updates.map(({ achievementId, seq }) => [achievementId, seq]))));
   for (const { achievementId, seq } of updates)
-    if (seq === null) await sql.run("UPDATE achievements SET visitId = NULL WHERE id = ?", achievementId);
+    if (seq === null) await sql.run("UPDATE achievements SET visitId = NULL WHERE personId = ? AND id = ?", personId, achievementId);
 }
 
-export const storeAnnounced = (sql: Sql, achievementIds: string[]) =>
-  sql.run("UPDATE achievements SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(achievementIds));
-
-export const eraseUnlock = (sql: Sql, achievementId: string) => sql.run("DELETE FROM achievements WHERE id = ?", achievementId);
-
-export const selectUnlocksOfVisit = async (sql: Sql, visitId: string) =>
-  (await sql.all<{ id: string }>("SELECT id FROM achievements WHERE visitId = ?", visitId)).map(({ id }) => id);
-
-export const relinkUnlocks = (sql: Sql, achievementIds: string[], visitId: string) =>
+export const storeAnnounced = (sql: Sql, personId: PersonId, achievementIds: string[]) =>
   sql.run(
-    "UPDATE achievements SET visitId = ? WHERE visitId IS NULL AND id IN (SELECT value FROM json_each(?))",
-    visitId,
+    "UPDATE achievements SET announced = 1 WHERE personId = ? AND id IN (SELECT value FROM json_each(?))",
+    personId,
     JSON.stringify(achievementIds)
   );
 
+export const eraseUnlock = (sql: Sql, personId: PersonId, achievementId: string) =>
+  sql.run("DELETE FROM achievements WHERE personId = ? AND id = ?", personId, achievementId);
+
+export const selectUnlocksOfVisit = async (sql: Sql, personId: PersonId, visitId: string) =>
+  (await sql.all<{ id: string }>("SELECT id FROM achievements WHERE personId = ? AND visitId = ?", personId, visitId)).map(({ id }) => id);
+
+export const relinkUnlocks = (sql: Sql, personId: PersonId, achievementIds: string[], visitId: string) =>
+  sql.run(
+    "UPDATE achievements SET visitId = ? WHERE personId = ? AND visitId IS NULL AND id IN (SELECT value FROM json_each(?))",
+    visitId,
+    personId,
+    JSON.stringify(achievementIds)
+  );
+
+/** Everyone's. */
 export const moveUnlocks = (sql: Sql, from: string, to: string) =>
   sql.run("UPDATE achievements SET placeId = ? WHERE placeId = ?", to, from);
 
 const MERGE_UNLOCKS = `
-  INSERT INTO achievements (id, visitId, date, placeId, announced)
-  SELECT value ->> 'id', (SELECT id FROM visits WHERE id = value ->> 'visitId'), value ->> 'date', value ->> 'placeId', value ->> 'announced'
-  FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET announced = announced OR excluded.announced`;
+  INSERT INTO achievements (personId, id, visitId, date, placeId, announced)
+  SELECT ?1, value ->> 'id', (SELECT id FROM visits WHERE personId = ?1 AND id = value ->> 'visitId'),
+    value ->> 'date', value ->> 'placeId', value ->> 'announced'
+  FROM json_each(?2) WHERE true
+  ON CONFLICT (personId, id) DO UPDATE SET announced = announced OR excluded.announced`;
 
 /** Adds the unlocks that are not stored. One that was announced on either side stays announced. */
-export const mergeUnlocks = (sql: Sql, unlocks: Snapshot["achievements"]) => sql.run(MERGE_UNLOCKS, JSON.stringify(unlocks));
+export const mergeUnlocks = (sql: Sql, personId: PersonId, unlocks: Snapshot["achievements"]) =>
+  sql.run(MERGE_UNLOCKS, personId, JSON.stringify(unlocks));
 
-export const selectUnlocks = async (sql: Sql): Promise<Snapshot["achievements"]> =>
-  (await selectAchievements(sql))
+export const selectUnlocks = async (sql: Sql, personId: PersonId): Promise<Snapshot["achievements"]> =>
+  (await selectAchievements(sql, personId))
     .filter(isUnlocked)
     .map(({ id, kept, unlock: { visitId, date, placeId, announced } }) => ({ id, visitId, date, placeId, announced, kept }));
 
-/** Reads no other table, so it cannot tell which are kept. Re-evaluation will. */
+/** Everyone's. Reads no other table, so it cannot tell which are kept. Re-evaluation will. */
 export async function selectUnlockRows(sql: Sql): Promise<Snapshot["achievements"]> {
   const rows = await sql.all<Snapshot["achievements"][number]>("SELECT id, visitId, date, placeId, announced FROM achievements");
   return rows.map((row) => ({ ...row, announced: Boolean(row.announced), kept: false }));

@@ -1,8 +1,10 @@
 import type { Day } from "@/models/calendar";
+import type { PersonId } from "@/models/people/person";
 import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import { buildSearchText } from "@/models/visits/searchText";
 import { memoize } from "@/utils/memoize";
+import { OF_ANYONE } from "../people";
 import type { Parameter, Sql } from "../sql";
 
 type JsonColumn = "edits" | "sourceIds";
@@ -14,6 +16,7 @@ export type VisitRow = Omit<StoredVisit, "ordinances" | "starred" | JsonColumn> 
 const COLUMNS = Object.keys({
   seq: true,
   id: true,
+  personId: true,
   createdAt: true,
   editedAt: true,
   edits: true,
@@ -38,28 +41,30 @@ export const toVisit = ({ baptism, confirmation, initiatory, endowment, sealing,
   ordinances: { baptism, confirmation, initiatory, endowment, sealing },
 });
 
-export const selectVisit = async (sql: Sql, id: string) =>
-  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE id = ?`, id)).map(toVisit)[0] ?? null;
+export const selectVisit = async (sql: Sql, personId: PersonId, id: string) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE personId = ? AND id = ?`, personId, id)).map(toVisit)[0] ?? null;
 
 /** The last entered first. */
-export const selectRecentlyEntered = async (sql: Sql) =>
-  (await sql.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq DESC LIMIT ${RECENT_VISITS}`)).map(toVisit);
+export const selectRecentlyEntered = async (sql: Sql, personId: PersonId) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE personId = ? ORDER BY seq DESC LIMIT ${RECENT_VISITS}`, personId)).map(toVisit);
 
-export async function selectUsualVisit(sql: Sql) {
-  const source = `${SELECT_VISITS} WHERE category = 'temple' ORDER BY date DESC, seq DESC LIMIT ${RECENT_VISITS}`;
-  return usualVisitAmong((await sql.all<VisitRow>(source)).map(toVisit));
+export async function selectUsualVisit(sql: Sql, personId: PersonId) {
+  const source = `${SELECT_VISITS} WHERE personId = ? AND category = 'temple' ORDER BY date DESC, seq DESC LIMIT ${RECENT_VISITS}`;
+  return usualVisitAmong((await sql.all<VisitRow>(source, personId)).map(toVisit));
 }
 
-export const selectStarredVisits = async (sql: Sql) =>
-  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE starred = 1 ORDER BY date`)).map(toVisit);
+export const selectStarredVisits = async (sql: Sql, personId: PersonId) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE personId = ? AND starred = 1 ORDER BY date`, personId)).map(toVisit);
 
+/** Everyone's. */
 export const selectVisitsAt = async (sql: Sql, placeId: string) =>
-  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE placeId = ?`, placeId)).map(toVisit);
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE ${OF_ANYONE} AND placeId = ?`, placeId)).map(toVisit);
 
-/** The next page in the order of entry. */
+/** The next page of everyone's visits, in the order of entry. */
 export const selectVisitsAfter = async (sql: Sql, seq: number) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE seq > ? ORDER BY seq LIMIT 500`, seq)).map(toVisit);
 
+/** Whoever they belong to. No two people have a visit with the same id. */
 export async function selectVisitsById(sql: Sql, ids: string[]) {
   const rows = await sql.all<VisitRow>(`${SELECT_VISITS} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids));
   return new Map(rows.map((row) => [row.id, toVisit(row)]));
@@ -67,8 +72,9 @@ export async function selectVisitsById(sql: Sql, ids: string[]) {
 
 export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM visits LIMIT 1")).length > 0;
 
+/** Anyone's. */
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
-  (await sql.all("SELECT 1 FROM visits WHERE placeId = ? AND date = ? LIMIT 1", placeId, date)).length > 0;
+  (await sql.all(`SELECT 1 FROM visits WHERE ${OF_ANYONE} AND placeId = ? AND date = ? LIMIT 1`, placeId, date)).length > 0;
 
 function cellReaderOf(column: keyof VisitRow): (visit: VisitToStore) => Parameter {
   if (isOrdinanceType(column)) return ({ ordinances }) => ordinances[column];
@@ -102,7 +108,7 @@ const BATCH_SIZES = [1000, 100, 10];
 /** Without a `seq`, a new visit is entered after all others. */
 export type VisitToStore = Omit<StoredVisit, "seq"> & { seq?: number };
 
-/** The one way that visits are stored. Adds them in the order given; one whose id is stored already is replaced where it stands. */
+/** The one way that visits are stored. Adds them in the order given; one whose id is stored already is replaced where it stands, person and all. */
 export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
   for (let start = 0; start < visits.length;) {
     const size = BATCH_SIZES.find((rows) => start + rows <= visits.length) ?? 1;

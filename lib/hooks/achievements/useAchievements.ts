@@ -1,18 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
 import { selectEvaluatedAchievements } from "@/db/achievements/unlocks";
 import { unannounced } from "@/models/achievements/status";
+import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/invalidation";
+import { personalQueryOptions } from "@/query/invalidation";
+import { usePersonId } from "@/stores/peopleStore";
 
-const achievementsQuery = sqlQueryOptions("achievements/all", selectEvaluatedAchievements);
+const achievementsQuery = (personId: PersonId) => personalQueryOptions("achievements/all", selectEvaluatedAchievements, personId);
 
-export const loadAchievements = () => appQueryClient.fetchQuery(achievementsQuery);
+export const loadAchievements = (personId: PersonId) => appQueryClient.fetchQuery(achievementsQuery(personId));
 
-export const useAchievements = () => useQuery(achievementsQuery).data;
+export const useAchievements = () => useQuery(achievementsQuery(usePersonId())).data;
 
 /** For use above the screens, where there is no error page to show. */
-const quietQuery = { ...achievementsQuery, throwOnError: false };
+const quietQuery = (personId: PersonId) => ({ ...achievementsQuery(personId), throwOnError: false });
 
-export const useUnannounced = () => useQuery({ ...quietQuery, select: unannounced }).data;
+export const useUnannounced = () => useQuery({ ...quietQuery(usePersonId()), select: unannounced }).data;
 
-export const useKeptAchievements = () => useQuery({ ...quietQuery, select: (all) => all.filter(({ kept }) => kept) }).data;
+export const useKeptAchievements = () => useQuery({ ...quietQuery(usePersonId()), select: (all) => all.filter(({ kept }) => kept) }).data;

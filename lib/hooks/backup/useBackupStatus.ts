@@ -18,10 +18,10 @@ export type BackupStatus = Awaited<ReturnType<typeof selectStatus>>;
 
 export function useBackupStatus() {
   const { lastBackupAt, reminderDismissedAt: at, changedAtDismissal: count } = useBackupStore();
-  return useQuery(sqlQueryOptions("summary/backup", selectStatus, lastBackupAt, { at, count }, useToday())).data;
+  return useQuery(sqlQueryOptions("allVisits/backup", selectStatus, lastBackupAt, { at, count }, useToday())).data;
 }
 
 export const dismissBackupReminder = (changedAtDismissal: number) =>
   void useBackupStore.save({ reminderDismissedAt: new Date().toISOString(), changedAtDismissal }).catch(console.warn);
 
-export const useLastMerge = () => useQuery(sqlQueryOptions("summary/lastMerge", selectLastMerge)).data;
+export const useLastMerge = () => useQuery(sqlQueryOptions("allVisits/lastMerge", selectLastMerge)).data;

@@ -4,7 +4,8 @@ import type { Sql } from "@/db/sql";
 import { selectVisitsPerPlace } from "@/db/visits/counts";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/invalidation";
+import { personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
+import { usePersonId } from "@/stores/peopleStore";
 
 async function selectKeyedPlaces(sql: Sql) {
   const all = keyPlaces(await selectPlaces(sql));
@@ -12,7 +13,6 @@ async function selectKeyedPlaces(sql: Sql) {
 }
 
 const placesQuery = { ...sqlQueryOptions("places/all", selectKeyedPlaces), structuralSharing: false, gcTime: Infinity };
-const visitsPerPlaceQuery = sqlQueryOptions("visits/perPlace", selectVisitsPerPlace);
 
 export const loadPlaces = async () => (await appQueryClient.fetchQuery(placesQuery)).all;
 
@@ -22,7 +22,7 @@ export const usePlacesById = () => useQuery(placesQuery).data?.byId;
 /** For a screen that has no need of the whole catalogue. */
 export const usePlace = (id: string) => useQuery(sqlQueryOptions("places/one", selectPlace, id)).data;
 
-export const useVisitsPerPlace = () => useQuery(visitsPerPlaceQuery).data;
+export const useVisitsPerPlace = () => useQuery(personalQueryOptions("visits/perPlace", selectVisitsPerPlace, usePersonId())).data;
 
 /** The places that lists and the map show, alphabetically, with the user's visits to them. */
 export function useListedPlaces() {

@@ -6,7 +6,7 @@ import { recoverPickedPhoto } from "@/device/photos/photoPicker";
 import { addPhoto, discardPhotos, sweepPhotos } from "@/journal/photos";
 import { applyEdit, type StoredDraft } from "@/models/visits/storedDraft";
 import { draftsDiffer, toDraft } from "@/models/visits/visitDraft";
-import { forgetDraft, getUnfinishedDrafts, keepDraft, useDraftStore } from "@/stores/draftStore";
+import { forgetDraft, getDraftPersonId, getUnfinishedDrafts, keepDraft, useDraftStore } from "@/stores/draftStore";
 import { showMessage } from "@/stores/toastStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
@@ -29,18 +29,18 @@ export function discardDraft(draft: StoredDraft) {
   });
 }
 
-const findUnfinished = (key: string | undefined) => getUnfinishedDrafts().find((draft) => draft.key === key);
+const findUnfinished = (left: StoredDraft) => getUnfinishedDrafts(getDraftPersonId(left)).find(({ key }) => key === left.key);
 
 /** The draft as the journal now stands: an edit whose visit is gone becomes a new visit, and one with nothing to add is forgotten. */
-async function checkAgainstJournal({ id, key }: StoredDraft): Promise<StoredDraft | undefined> {
-  const stored = await read((sql) => selectVisit(sql, id));
-  const draft = findUnfinished(key);
+async function checkAgainstJournal(left: StoredDraft): Promise<StoredDraft | undefined> {
+  const stored = await read((sql) => selectVisit(sql, getDraftPersonId(left), left.id));
+  const draft = findUnfinished(left);
   if (!draft) return;
   if (!stored) return draft.original ? { ...draft, id: newId(), original: null } : draft;
   const current = toDraft(stored);
   if (draftsDiffer(applyEdit(draft, current).draft, current)) return { ...draft, original: draft.original ?? current };
   // The app may have ended between saving the visit and forgetting its draft.
-  await forgetDraft(key);
+  await forgetDraft(left.key);
 }
 
 /** In a form of its own, over any that is on screen. */
@@ -58,7 +58,7 @@ export async function offerDrafts() {
   await runIgnoringErrors(async () => {
     const picked = drafts[0] && (await recoverPickedPhoto());
     const photo = picked && (await addPhoto(picked));
-    const draft = findUnfinished(drafts[0]?.key);
+    const draft = drafts[0] && findUnfinished(drafts[0]);
     if (draft && photo) await keepDraft({ ...draft, photo });
   });
   for (const left of [...drafts].reverse()) {

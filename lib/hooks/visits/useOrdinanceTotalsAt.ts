@@ -3,4 +3,4 @@ import { selectOrdinanceTotalsAt } from "@/db/visits/ordinanceTotals";
 import { sqlQueryOptions } from "@/query/invalidation";
 
 export const useOrdinanceTotalsAt = (placeId: string) =>
-  useQuery(sqlQueryOptions("visits/ordinanceTotals", selectOrdinanceTotalsAt, placeId)).data;
+  useQuery(sqlQueryOptions("allVisits/ordinanceTotals", selectOrdinanceTotalsAt, placeId)).data;

@@ -1,27 +1,30 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { selectReadingPage, selectVisitWindow } from "@/db/visits/list";
 import type { Period } from "@/models/calendar";
+import type { PersonId } from "@/models/people/person";
 import { SEARCH_PAUSE_MS } from "@/models/search";
 import { toSelectionKey, type VisitSelection } from "@/models/visits/visitList";
 import { parseSearchTerms } from "@/models/visits/visitSearch";
 import { appQueryClient } from "@/query/client";
-import { sqlQueryOptions } from "@/query/invalidation";
+import { keepPreviousDataOf, personalQueryOptions } from "@/query/invalidation";
+import { usePersonId } from "@/stores/peopleStore";
 import { useVisitListStore } from "@/stores/visitListStore";
 import { useAchievements } from "../achievements/useAchievements";
 import { usePlacesById } from "../places/usePlaces";
 import { useDebouncedSearch } from "../useDebouncedSearch";
 
-const SHORT_LIVED = { placeholderData: keepPreviousData, gcTime: 0 };
+const shortLived = (personId: PersonId) => ({ placeholderData: keepPreviousDataOf(personId), gcTime: 0 });
 
 /** The window moves by this many visits, and holds three times as many. */
 const STEP = 20;
 
-const windowQuery = (selection: VisitSelection, start: number) =>
-  sqlQueryOptions("visitList/window", selectVisitWindow, selection, start, 3 * STEP);
+const windowQuery = (personId: PersonId, selection: VisitSelection, start: number) =>
+  personalQueryOptions("visitList/window", selectVisitWindow, personId, selection, start, 3 * STEP);
 
 /** What the Visits tab's search and filter select within a period. */
 export function useVisitSelection(period: Period): VisitSelection {
+  const personId = usePersonId();
   const { typed, filter } = useVisitListStore();
   const places = usePlacesById();
   const achievements = useAchievements();
@@ -34,7 +37,7 @@ export function useVisitSelection(period: Period): VisitSelection {
   function readAhead(search: string) {
     // Not while SQLite is busy, or fast typing would queue a search for every letter.
     if (appQueryClient.isFetching({ queryKey: ["visitList"] }) > 0) return;
-    void appQueryClient.prefetchQuery({ ...windowQuery(selectionFor(search), 0), gcTime: 4 * SEARCH_PAUSE_MS });
+    void appQueryClient.prefetchQuery({ ...windowQuery(personId, selectionFor(search), 0), gcTime: 4 * SEARCH_PAUSE_MS });
   }
 
   return selectionFor(useDebouncedSearch(typed, readAhead));
@@ -42,10 +45,11 @@ export function useVisitSelection(period: Period): VisitSelection {
 
 /** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */
 export function useVisitWindow(selection: VisitSelection) {
+  const personId = usePersonId();
   const key = toSelectionKey(selection);
   const [window, setWindow] = useState({ key, start: 0 });
   if (window.key !== key) setWindow({ key, start: 0 });
-  const { data } = useQuery({ ...windowQuery(selection, window.start), ...SHORT_LIVED });
+  const { data } = useQuery({ ...windowQuery(personId, selection, window.start), ...shortLived(personId) });
 
   function moveTo(position: number) {
     const start = Math.max(0, Math.floor(position / STEP) - 1) * STEP;
@@ -55,5 +59,8 @@ export function useVisitWindow(selection: VisitSelection) {
   return { window: data, moveTo };
 }
 
-export const useReadingPage = (selection: VisitSelection, wanted: { id?: string; position: number }) =>
-  useQuery({ ...sqlQueryOptions("visitList/page", selectReadingPage, selection, wanted), ...SHORT_LIVED }).data;
+export function useReadingPage(selection: VisitSelection, wanted: { id?: string; position: number }) {
+  const personId = usePersonId();
+  return useQuery({ ...personalQueryOptions("visitList/page", selectReadingPage, personId, selection, wanted), ...shortLived(personId) })
+    .data;
+}

@@ -1,35 +1,41 @@
 import { useQuery } from "@tanstack/react-query";
 import { selectPlace } from "@/db/places";
+import type { Sql } from "@/db/sql";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
 import { selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import { locateThumbnail } from "@/device/photos/thumbnails";
 import type { Day } from "@/models/calendar";
-import { sqlQueryOptions } from "@/query/invalidation";
+import type { PersonId } from "@/models/people/person";
+import { personalQueryOptions } from "@/query/invalidation";
+import { usePersonId } from "@/stores/peopleStore";
 
-export const visitsPerYearQuery = sqlQueryOptions("visits/perYear", selectVisitsPerYear);
+export const visitsPerYearQuery = (personId: PersonId) => personalQueryOptions("visits/perYear", selectVisitsPerYear, personId);
 
-export const useVisitsPerYear = () => useQuery(visitsPerYearQuery).data;
+export const useVisitsPerYear = () => useQuery(visitsPerYearQuery(usePersonId())).data;
 
-export const useVisit = (id: string) => useQuery(sqlQueryOptions("visits/one", selectVisit, id)).data;
+export const useVisit = (id: string) => useQuery(personalQueryOptions("visits/one", selectVisit, usePersonId(), id)).data;
 
 /** Read once for each opening of the form, so that its own save or delete does not replace it. */
-export const useVisitToEdit = (id: string) => useQuery({ ...sqlQueryOptions("once/visitToEdit", selectVisit, id), gcTime: 0 }).data;
+export const useVisitToEdit = (id: string) =>
+  useQuery({ ...personalQueryOptions("once/visitToEdit", selectVisit, usePersonId(), id), gcTime: 0 }).data;
 
-export const useRecentlyEntered = () => useQuery(sqlQueryOptions("visits/recentlyEntered", selectRecentlyEntered)).data;
+export const useRecentlyEntered = () => useQuery(personalQueryOptions("visits/recentlyEntered", selectRecentlyEntered, usePersonId())).data;
 
-export const useStarredVisits = () => useQuery(sqlQueryOptions("visits/starred", selectStarredVisits)).data;
+export const useStarredVisits = () => useQuery(personalQueryOptions("visits/starred", selectStarredVisits, usePersonId())).data;
 
-export const usualVisitQuery = sqlQueryOptions("summary/usual", async (sql) => {
-  const visit = await selectUsualVisit(sql);
+async function selectUsualVisitWithPlace(sql: Sql, personId: PersonId) {
+  const visit = await selectUsualVisit(sql, personId);
   const place = visit && (await selectPlace(sql, visit.placeId));
   return visit && place ? { visit, place } : null;
-});
+}
 
-export const useUsualVisit = () => useQuery(usualVisitQuery).data;
+export const usualVisitQuery = (personId: PersonId) => personalQueryOptions("summary/usual", selectUsualVisitWithPlace, personId);
 
-export const useOnThisDay = (today: Day) => useQuery(sqlQueryOptions("summary/onThisDay", selectOnThisDay, today)).data;
+export const useUsualVisit = () => useQuery(usualVisitQuery(usePersonId())).data;
+
+export const useOnThisDay = (today: Day) => useQuery(personalQueryOptions("summary/onThisDay", selectOnThisDay, usePersonId(), today)).data;
 
 /** Undefined while looking; null when the file is missing. */
 export const useStoredPhoto = (name: string) =>

@@ -24,7 +24,7 @@ export const toVisitValues = ({ placeId, date, title, starred, ordinances, minut
 export type VisitField = keyof ReturnType<typeof toVisitValues>;
 
 /** The stored visit with these values, and the edit that made them. */
-export const editVisit = (stored: VisitRecord, visit: Visit, edit: { id: string; at: string }): VisitRecord => ({
+export const editVisit = <Stored extends VisitRecord>(stored: Stored, visit: Visit, edit: { id: string; at: string }): Stored => ({
   ...stored,
   ...visit,
   editedAt: edit.at,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { formatDate } from "../calendar";
+import { personIdSchema } from "../people/person";
 import { describeOrdinances } from "./visit";
 import { readDraft, visitDraftSchema, type VisitDraft } from "./visitDraft";
 
@@ -7,6 +8,8 @@ import { readDraft, visitDraftSchema, type VisitDraft } from "./visitDraft";
 export const storedDraftSchema = visitDraftSchema
   .extend({
     key: z.string().optional(),
+    /** Without one, it is the first person's. */
+    personId: personIdSchema.optional(),
     /** The visit as it was when its edit began. */
     original: visitDraftSchema.nullable().default(null),
   })

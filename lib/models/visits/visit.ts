@@ -2,6 +2,7 @@ import { z } from "zod";
 import { getFirstDay, getYear, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Edits } from "../merge/history";
+import type { PersonId } from "../people/person";
 import type { Place } from "../places/place";
 import { pluralize, formatCount } from "../wording";
 import { describeTimeServed } from "./timeServed";
@@ -73,6 +74,7 @@ export interface VisitRecord extends Visit {
 }
 
 export interface StoredVisit extends VisitRecord {
+  personId: PersonId;
   /** The order of entry, which orders the visits of one date. */
   seq: number;
 }

@@ -6,6 +6,7 @@ import { discardPhotos } from "@/journal/photos";
 import { applyEdit, findChangedFields, type StoredDraft } from "@/models/visits/storedDraft";
 import { draftsDiffer, visitDraftSchema, type VisitDraft } from "@/models/visits/visitDraft";
 import { forgetDraft, getUnfinishedDrafts, keepDraft, trackOpenDraft, useUnfinishedDrafts } from "@/stores/draftStore";
+import { usePersonId } from "@/stores/peopleStore";
 
 interface Fields {
   key: string;
@@ -27,23 +28,24 @@ export function useDraft(initial: VisitDraft, editing: boolean, atRisk: boolean)
     resumed: earlier,
   });
 
+  const personId = usePersonId();
   const askedKey = useLocalSearchParams<{ draft?: string }>().draft;
   const [baseline, setBaseline] = useState(initial);
   const [{ key, draft, resumed }, setFields] = useState((): Fields => {
-    const asked = getUnfinishedDrafts().find((earlier) => earlier.key === askedKey && belongsHere(earlier));
+    const asked = getUnfinishedDrafts(personId).find((earlier) => earlier.key === askedKey && belongsHere(earlier));
     return asked && !wouldOverwrite(asked, initial) ? take(asked, initial) : { key: newId(), draft: initial };
   });
   const changed = draftsDiffer(draft, baseline);
-  const offered = useUnfinishedDrafts().filter(belongsHere);
+  const offered = useUnfinishedDrafts(personId).filter(belongsHere);
   useLayoutEffect(() => trackOpenDraft(key), [key]);
 
   const wanted = changed || atRisk;
   const forget = useEffectEvent(() => !wanted && void forgetDraft(key));
   useEffect(() => {
     if (!wanted) return;
-    void keepDraft({ ...draft, key, original: editing ? baseline : null });
+    void keepDraft({ ...draft, key, personId, original: editing ? baseline : null });
     return () => void forget();
-  }, [draft, key, editing, baseline, wanted]);
+  }, [draft, key, personId, editing, baseline, wanted]);
 
   const { photo } = draft;
   function change(patch: Partial<VisitDraft> | ((current: VisitDraft) => Partial<VisitDraft>)) {

@@ -11,11 +11,13 @@ import { formatDate } from "@/models/calendar";
 import type { Visit } from "@/models/visits/visit";
 import { blankDraft, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
 import { pluralize } from "@/models/wording";
+import { usePersonId } from "@/stores/peopleStore";
 import { showToast } from "@/stores/toastStore";
 import { useDraft } from "./useDraft";
 
 export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
   const navigation = useNavigation();
+  const personId = usePersonId();
   const picking = usePickPhoto();
   const saving = useSaveVisits();
   const deleting = useDeleteVisit();
@@ -39,7 +41,7 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
 
   /** With `addAnother`, the form stays, emptied but for its place and date. */
   function save(addAnother: boolean) {
-    const { visits } = review;
+    const visits = review.visits?.map((visit) => ({ ...visit, personId }));
     if (!visits) return;
     deleting.reset();
     saving.mutate(visits, {

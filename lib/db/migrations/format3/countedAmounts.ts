@@ -2,6 +2,6 @@
 export const COUNTED_AMOUNTS = ["ordinances", "baptism", "confirmation", "initiatory", "endowment", "sealing", "minutesServed"].flatMap(
   (amount) => [
     `DROP INDEX visitsWith_${amount}`,
-    `CREATE INDEX visitsWith_${amount} ON visits (date, seq, ${amount}, category) WHERE ${amount} > 0 AND category <> 'other'`,
+    `CREATE INDEX visitsWith_${amount} ON visits (personId, date, seq, ${amount}, category) WHERE ${amount} > 0 AND category <> 'other'`,
   ]
 );

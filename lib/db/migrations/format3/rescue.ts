@@ -6,6 +6,9 @@ export const RESCUE = [
   "CREATE TABLE changeLog (seq INTEGER PRIMARY KEY, id TEXT, deleted INTEGER NOT NULL) STRICT",
   "INSERT INTO changeLog (id, deleted) SELECT NULL, false FROM catalogue",
 
+  logChange("AddedPerson", "INSERT ON people", "new"),
+  logChange("EditedPerson", "UPDATE ON people", "new"),
+  logChange("DeletedPerson", "DELETE ON people", "old"),
   logChange("AddedVisit", "INSERT ON visits", "new"),
   // Filling in the search text stores each visit as it was read, which must not vouch for it.
   logChange("EditedVisit", "UPDATE ON visits", "new", "old.searchText IS NOT NULL OR new.editedAt <> old.editedAt"),

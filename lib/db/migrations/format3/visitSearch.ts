@@ -1,5 +1,5 @@
 export const VISIT_SEARCH = [
-  "CREATE INDEX visitsWithNotes ON visits (date) WHERE trim(notes, char(9, 10, 13, 32)) <> ''",
+  "CREATE INDEX visitsWithNotes ON visits (personId, date) WHERE trim(notes, char(9, 10, 13, 32)) <> ''",
   // Opening the journal fills these in again, with the words that follow an apostrophe.
   "UPDATE visits SET searchText = NULL WHERE title || notes GLOB '*[''`´‘’ʻʼ]*'",
 ];

@@ -1,4 +1,4 @@
 import { acknowledgeUnlocks } from "@/journal/achievements";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useAcknowledgeUnlocks = () => useWrite(acknowledgeUnlocks, "You may see that achievement announced again.");
+export const useAcknowledgeUnlocks = () => usePersonalWrite(acknowledgeUnlocks, "You may see that achievement announced again.");

@@ -1,4 +1,4 @@
 import { resetAchievements } from "@/journal/achievements";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useResetAchievements = () => useWrite(resetAchievements, "The achievement was not reset.");
+export const useResetAchievements = () => usePersonalWrite(resetAchievements, "The achievement was not reset.");

@@ -1,4 +1,4 @@
 import { acknowledgeGoals } from "@/journal/goals";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useAcknowledgeGoals = () => useWrite(acknowledgeGoals, "You may see that goal announced again.");
+export const useAcknowledgeGoals = () => usePersonalWrite(acknowledgeGoals, "You may see that goal announced again.");

@@ -1,4 +1,4 @@
 import { removeGoal } from "@/journal/goals";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useRemoveGoal = () => useWrite(removeGoal, "The goal was not removed.");
+export const useRemoveGoal = () => usePersonalWrite(removeGoal, "The goal was not removed.");

@@ -1,4 +1,4 @@
 import { repeatGoals } from "@/journal/goals";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useRepeatGoals = () => useWrite(repeatGoals, "The goals were not set.");
+export const useRepeatGoals = () => usePersonalWrite(repeatGoals, "The goals were not set.");

@@ -1,4 +1,4 @@
 import { setGoal } from "@/journal/goals";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useSetGoal = () => useWrite(setGoal, "The goal was not saved.");
+export const useSetGoal = () => usePersonalWrite(setGoal, "The goal was not saved.");

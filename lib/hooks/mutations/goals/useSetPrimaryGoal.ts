@@ -1,4 +1,4 @@
 import { setPrimaryGoal } from "@/journal/goals";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
-export const useSetPrimaryGoal = () => useWrite(setPrimaryGoal, "The primary goal was not changed.");
+export const useSetPrimaryGoal = () => usePersonalWrite(setPrimaryGoal, "The primary goal was not changed.");

@@ -1,24 +1,31 @@
-import { discardPhotos } from "@/journal/photos";
+import { discardPhotos, holdPhotos } from "@/journal/photos";
 import { deleteVisit, undoDelete } from "@/journal/visits";
 import { formatDate } from "@/models/calendar";
+import type { PersonId } from "@/models/people/person";
 import { forgetDraft, getUnfinishedDrafts, keepDraft } from "@/stores/draftStore";
 import { showMessage, showToast } from "@/stores/toastStore";
-import { useWrite } from "../useWrite";
+import { usePersonalWrite } from "../usePersonalWrite";
 
 /** The visit's unfinished edits go with it, and come back with it. */
-async function deleteWithUndo(id: string) {
-  const deleted = await deleteVisit(id);
+async function deleteWithUndo(personId: PersonId, id: string) {
+  const deleted = await deleteVisit(personId, id);
   if (!deleted) return;
   const { visit } = deleted;
-  const drafts = getUnfinishedDrafts().filter((draft) => draft.id === id);
+  const releasePhoto = holdPhotos([visit.photo]);
+  const drafts = getUnfinishedDrafts(personId).filter((draft) => draft.id === id);
   for (const { key } of drafts) await forgetDraft(key);
 
   const undo = async () => {
     await undoDelete(deleted);
+    releasePhoto();
     for (const draft of drafts) await keepDraft(draft);
     showToast(`The visit of ${formatDate(visit.date)} is back.`);
   };
-  showMessage({ kind: "deletedVisit", visit, undo, onDecline: () => void discardPhotos([visit, ...drafts].map(({ photo }) => photo)) });
+  const onDecline = () => {
+    releasePhoto();
+    void discardPhotos([visit, ...drafts].map(({ photo }) => photo));
+  };
+  showMessage({ kind: "deletedVisit", visit, undo, onDecline });
 }
 
-export const useDeleteVisit = () => useWrite(deleteWithUndo, "The visit was not deleted.");
+export const useDeleteVisit = () => usePersonalWrite(deleteWithUndo, "The visit was not deleted.");
