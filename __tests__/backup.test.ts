@@ -103,7 +103,7 @@ describe("with a backup of two visits", () => {
 
   test("a file past the limit is refused unread", async () => {
     const read = jest.fn();
-    await expect(tools().previewRestore({ size: 6e10, read }, noProgress)).rejects.toThrow("larger than 50,000 MB");
+    await expect(tools().openRestore({ size: 6e10, read }, noProgress)).rejects.toThrow("larger than 50,000 MB");
     expect(read).not.toHaveBeenCalled();
   });
 

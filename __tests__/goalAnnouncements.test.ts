@@ -11,11 +11,12 @@ const setTarget = (target) => app.setGoal({ year: 2020, type: "endowment", targe
 const record = (endowment) => app.save({ id: "a", place: "t1", ordinances: { endowment } });
 
 async function moveToNewPhone(editFile = (json) => json, prepare = async () => undefined) {
-  const { parseSnapshot, serializeSnapshot } = jest.requireActual("@/models/backup/snapshot");
+  const { parseSnapshot } = jest.requireActual("@/models/backup/parseSnapshot");
+  const { serializeSnapshot } = jest.requireActual("@/models/backup/snapshot");
   const file = editFile(serializeSnapshot(await app.takeSnapshot()));
   await newPhone();
   await prepare();
-  await app.mergeSnapshot(parseSnapshot(file));
+  await app.mergeSnapshot(await parseSnapshot(file));
 }
 
 beforeEach(async () => {

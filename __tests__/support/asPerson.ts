@@ -47,6 +47,7 @@ export function asPerson(modules, getId) {
   };
   return {
     ...app,
+    getPersonId: getId,
     save: (...visits) => app.saveVisits(visits.map((visit) => toVisit({ date: "2020-01-01", personId: getId(), ...visit }))),
     achievements: () => app.read(app.selectAchievements),
     lastEntered: async () => (await app.read(app.selectRecentlyEntered))[0] ?? null,

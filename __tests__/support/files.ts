@@ -1,4 +1,5 @@
 import { storage } from "expo-file-system";
+import { getFirstPersonId } from "./asPerson";
 
 export const noProgress = async () => undefined;
 
@@ -14,9 +15,9 @@ const bytesOf = async ({ file }) => Buffer.from(await file.read(0, file.size));
 
 export const backUp = () => tools().makeBackup(noProgress).then(bytesOf);
 
-export const exportCsv = () => tools().makeSpreadsheet().then(bytesOf);
+export const exportCsv = () => tools().makeSpreadsheet(getFirstPersonId()).then(bytesOf);
 
-const LEFT_ALONE = { isSameVisit: {}, sides: {} };
+const LEFT_ALONE = { isSameVisit: {}, sides: {}, names: {} };
 
 /** With what the preview shows when it is left alone. */
 function withPlan(preview) {
@@ -24,13 +25,20 @@ function withPlan(preview) {
   return { ...preview, plan, counts: jest.requireActual("@/models/merge/countChanges").countChanges(preview.comparison, plan) };
 }
 
-export const previewOf = (bytes) => tools().previewRestore(fileOf(bytes), noProgress).then(withPlan);
+/** Asked whose a file is, the user says that it is their own. */
+export async function previewAsOwner(previewWith, answers = {}) {
+  const preview = await previewWith(answers, noProgress);
+  const asked = preview.comparison.parts.find(({ isUndecided }) => isUndecided);
+  return asked ? previewWith({ ...answers, destinations: { [asked.person.id]: getFirstPersonId() } }, noProgress) : preview;
+}
+
+export const previewOf = async (bytes) => withPlan(await previewAsOwner(await tools().openRestore(fileOf(bytes), noProgress)));
 
 export const restoreFrom = async (bytes, report = noProgress, choices = {}) =>
   tools().restore(await previewOf(bytes), { ...LEFT_ALONE, ...choices }, report);
 
 export const previewImport = async (content, answers = {}) =>
-  withPlan(await (await tools().openImport(fileOf(content), noProgress))(answers, noProgress));
+  withPlan(await previewAsOwner(await tools().openImport(fileOf(content), getFirstPersonId(), noProgress), answers));
 
 export const acceptImport = (preview, choices = {}, report = noProgress) =>
   tools().importVisits(preview, { ...LEFT_ALONE, ...choices }, report);
@@ -39,14 +47,15 @@ export const importFrom = async (content, answers = {}) => acceptImport(await pr
 
 export const addPhoto = (app, content) => app.addPhoto({ bytes: Buffer.from(content), extension: "jpg" });
 
-/** All that the journal holds, with each photo's content in place of its name. */
+/** All that the journal holds, with photos and people as any phone would know them. */
 export async function wholeJournal(app) {
-  const { visits, goals, achievements, places } = await app.takeSnapshot();
+  const { people, visits, goals, achievements, places } = await app.takeSnapshot();
+  const withName = ({ personId, ...item }) => ({ ...item, person: people.find(({ id }) => id === personId).name });
   const contentOf = (photo) => photo && storage.files.get(`${storage.document}/photos/${photo}`)?.toString("latin1");
   return {
-    visits: visits.map((visit) => ({ ...visit, photo: contentOf(visit.photo) })),
-    goals,
-    achievements,
+    visits: visits.map((visit) => ({ ...visit, photo: contentOf(visit.photo) })).map(withName),
+    goals: goals.map(withName),
+    achievements: achievements.map(withName),
     places: places.sort((a, b) => a.id.localeCompare(b.id)),
   };
 }

@@ -69,8 +69,10 @@ export async function outcomeOf(app) {
 const fromCase = ({ minutes = 0, ...visit }) => ({ ...visit, minutesServed: minutes });
 
 async function importAtOnce(app, visits) {
-  const records = visits.map((visit) => app.startRecord(visit, new Date().toISOString()));
-  return (await app.mergeSnapshot({ visits: records, goals: [], achievements: [], places: [], placeAliases: {} })).unlocked;
+  const personId = app.getPersonId();
+  const records = visits.map((visit) => ({ ...app.startRecord(visit, new Date().toISOString()), personId }));
+  const people = (await app.read(app.selectPeople)).filter(({ id }) => id === personId);
+  return (await app.mergeSnapshot({ people, visits: records, goals: [], achievements: [], places: [], placeAliases: {} })).unlocked;
 }
 
 /** Plays one step of the cases' format. Returns what it newly unlocks. */

@@ -1,8 +1,8 @@
 import { listZip, readEntry } from "@/device/files/zip";
-import { NOT_OUR_BACKUP, parseSnapshot } from "@/models/backup/snapshot";
+import { explainForeignZip, parseSnapshot } from "@/models/backup/parseSnapshot";
 import { UserFacingError } from "@/models/errors";
 import { refuseOver, UNREADABLE_WORKBOOK, type ReadableFile } from "@/models/files";
-import { ignoreProgress } from "@/utils/progress";
+import { CancelledError, ignoreProgress, reportStage } from "@/utils/progress";
 import { getPhotoEntryName, JOURNAL_ENTRY } from "./entryNames";
 
 const LARGEST_BACKUP_MB = 50_000;
@@ -15,18 +15,19 @@ const WORKBOOK_ENTRY = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 /** Reads a backup's journal, or refuses the file with the cause. */
 export async function openBackup(file: ReadableFile, report = ignoreProgress) {
   refuseOver(LARGEST_BACKUP_MB, file.size, "This file");
-  const entries = await listZip(file, report);
+  const entries = await listZip(file, reportStage(report, 0, 0.2));
 
   // Zipped again by a computer, the backup lies in a folder.
   const [journal, another] = entries.filter(({ filename }) => filename.split(/[\\/]/).at(-1) === JOURNAL_ENTRY);
   if (!journal) {
     const isWorkbook = entries.some(({ filename }) => WORKBOOK_ENTRY.test(filename));
-    throw new UserFacingError(isWorkbook ? UNREADABLE_WORKBOOK : NOT_OUR_BACKUP);
+    throw isWorkbook ? new UserFacingError(UNREADABLE_WORKBOOK) : explainForeignZip();
   }
   if (another) throw new UserFacingError("This zip file holds several backups. Zip each folder by itself, and restore them in turn.");
   if (journal.encrypted) throw new UserFacingError("This zip file has a password. Unzip it, and zip it again without one.");
   refuseOver(LARGEST_JOURNAL_MB, journal.uncompressedSize, "The journal in this backup");
-  const bytes = await readEntry(journal).catch(() => {
+  const bytes = await readEntry(journal, reportStage(report, 0.2, 0.4)).catch((error: unknown) => {
+    if (error instanceof CancelledError) throw error;
     throw new UserFacingError("The journal in this backup is damaged: it does not match its checksum. Try another copy of the file.");
   });
 
@@ -40,5 +41,7 @@ export async function openBackup(file: ReadableFile, report = ignoreProgress) {
     return entry;
   }
 
-  return { snapshot: parseSnapshot(new TextDecoder().decode(bytes)), findPhoto };
+  const json = new TextDecoder().decode(bytes);
+  await report(0.4);
+  return { snapshot: await parseSnapshot(json, reportStage(report, 0.4, 1)), findPhoto };
 }

@@ -1,11 +1,14 @@
 import { salvageDatabase } from "@/db/backup/salvage";
-import { setDatabaseAside } from "@/db/connection";
+import { setDatabaseAside, write } from "@/db/connection";
+import { erasePerson, selectPeople, storePerson } from "@/db/people";
 import { eraseRescueCopies, writeRescueCopy } from "@/device/files/rescueFiles";
+import { newId } from "@/device/ids";
 import { mergeSnapshot } from "@/journal/merge";
 import { bundledPlaces, openJournal } from "@/journal/open";
 import { takeSnapshot } from "@/journal/snapshot";
 import { takeBestOfBoth } from "@/models/backup/rescue";
 import { serializeSnapshot, type Snapshot } from "@/models/backup/snapshot";
+import { startPerson, UNKNOWN_PERSON } from "@/models/people/person";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { findRescueCopy, holdCopies } from "./rescueCopy";
 
@@ -21,6 +24,12 @@ export const rebuildJournal = (snapshot: Snapshot | null) =>
     await (snapshot ? writeRescueCopy(serializeSnapshot(snapshot)) : eraseRescueCopies());
     await openJournal();
     if (!snapshot) return;
+    // The people keep their ids, by which drafts, settings and other phones know them.
+    await write(async (sql) => {
+      for (const { id } of await selectPeople(sql)) await erasePerson(sql, id);
+      for (const person of snapshot.people)
+        await storePerson(sql, startPerson(person.id === UNKNOWN_PERSON.id ? newId() : person.id, person.name));
+    });
     await mergeSnapshot(snapshot);
     // The merge may have joined two things into one, which the next check must not take for a loss.
     await runIgnoringErrors(async () => writeRescueCopy(serializeSnapshot(await takeSnapshot())));

@@ -7,9 +7,11 @@ import { hasAnyVisit } from "@/db/visits/visits";
 import { keepCopyAsEarlier, readRescueCopy, writeRescueCopy } from "@/device/files/rescueFiles";
 import { onCommit, onFailedCommit } from "@/journal/commit";
 import { takeSnapshot } from "@/journal/snapshot";
+import { parseSnapshot } from "@/models/backup/parseSnapshot";
 import { agreesWithCopy, type RescueCopy } from "@/models/backup/rescue";
-import { parseSnapshot, serializeSnapshot } from "@/models/backup/snapshot";
+import { serializeSnapshot } from "@/models/backup/snapshot";
 import { DamageError, UserFacingError } from "@/models/errors";
+import { ignoreProgress, type ReportProgress } from "@/utils/progress";
 import { createQueue } from "@/utils/queue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
@@ -21,10 +23,10 @@ export const holdCopies = createQueue();
 let checkedSinceLaunch = false;
 
 /** The latest that a restore would accept: the journal's, or that of one that was set aside. */
-export async function findRescueCopy(setAsideAt?: number): Promise<RescueCopy | null> {
+export async function findRescueCopy(setAsideAt?: number, report = ignoreProgress): Promise<RescueCopy | null> {
   for (const age of ["latest", "earlier"] as const) {
     const copy = await readRescueCopy(age, setAsideAt)
-      .then((json) => (json ? parseSnapshot(json) : null))
+      .then((json) => (json ? parseSnapshot(json, report) : null))
       .catch(() => null);
     if (copy) return { ...copy, isLatest: age === "latest" };
   }
@@ -37,23 +39,24 @@ function blameContents(error: unknown): never {
 }
 
 /** Null if the journal was written to meanwhile, since its parts may then disagree. */
-async function readChecked(checkFile: (sql: Sql) => Promise<void>) {
+async function readChecked(checkFile: (sql: Sql) => Promise<void>, report: ReportProgress) {
   await read(checkFile);
   await read(checkTexts);
   const lastChange = await read(selectLastChange);
   const json = serializeSnapshot(await takeSnapshot());
   if ((await read(selectLastChange)) !== lastChange) return null;
-  const journal = parseSnapshot(json);
-  const copy = await findRescueCopy();
+  const journal = await parseSnapshot(json, report);
+  const copy = await findRescueCopy(undefined, report);
   if (copy && !agreesWithCopy(journal, copy, await read(selectChangeLog)))
     throw new DamageError("The journal differs from its copy by more than was written.");
   return { json, lastChange, hasLatestCopy: copy?.isLatest };
 }
 
-const inspect = (checkFile: (sql: Sql) => Promise<void>) => readChecked(checkFile).catch(blameContents).catch(reportDamageAndThrow);
+const inspect = (checkFile: (sql: Sql) => Promise<void>, report = ignoreProgress) =>
+  readChecked(checkFile, report).catch(blameContents).catch(reportDamageAndThrow);
 
 /** If the journal is damaged, this leads to the rescue, and throws. */
-export const checkJournal = () => holdCopies(async () => void (await inspect(checkIntegrity)));
+export const checkJournal = (report?: ReportProgress) => holdCopies(async () => void (await inspect(checkIntegrity, report)));
 
 export const lookForDamage = () => void runIgnoringErrors(checkJournal);
 

@@ -7,12 +7,14 @@ import { applyMerge, type MergePreview } from "@/journal/merge";
 import { expectPhotos } from "@/journal/photos";
 import { takeSnapshot } from "@/journal/snapshot";
 import type { ReadableFile } from "@/models/files";
-import { compareJournals } from "@/models/merge/compareJournals";
+import { compareJournals, type Comparison } from "@/models/merge/compareJournals";
+import { findParts, type Destinations } from "@/models/merge/destinations";
 import { hasChanged } from "@/models/merge/history";
 import { mergeVisit } from "@/models/merge/mergeVisit";
 import type { Pair } from "@/models/merge/pairVisits";
 import type { MergeChoices } from "@/models/merge/planMerge";
 import { getThumbnailName } from "@/models/visits/photo";
+import { memoize } from "@/utils/memoize";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { openBackup } from "./openBackup";
@@ -34,46 +36,61 @@ async function isPartOf(photo: string, entry: ZipEntry) {
 const differInPhoto = ({ phone, file, link }: Pair) =>
   mergeVisit(phone, file, { link, editId: "" }).differences.some(({ field }) => field === "photo");
 
-/** Works out what restoring this file would change, and checks every photo that it could take. Writes nothing. */
-export async function previewRestore(file: ReadableFile, report: ReportProgress) {
-  const { snapshot, findPhoto } = await openBackup(file);
-  const journal = await takeSnapshot();
-  const comparison = await compareJournals(journal, snapshot, reportStage(report, 0, 0.2));
+type FindPhoto = (photo: string) => ZipEntry | undefined;
 
-  for (const [index, entry] of comparison.visits.entries()) {
-    if (!entry.file.photo) continue;
-    await report(0.2 + (0.7 * index) / comparison.visits.length);
-    if (!entry.phone || differInPhoto(entry)) entry.file.photoIsDamaged = !(await isIntact(findPhoto(entry.file.photo)));
-  }
-
+/** By each stored photo that is missing or cut short, the entry that holds it whole. */
+async function findRepairs({ knownPairs }: Comparison, findPhoto: FindPhoto, report: ReportProgress) {
   const repairs = new Map<string, ZipEntry>();
-  for (const { phone, file: theirs } of comparison.knownPairs) {
-    const entry = phone.photo && theirs.photo && !hasChanged(phone.edits, "photo", theirs.edits) && findPhoto(theirs.photo);
+  for (const { phone, file } of knownPairs) {
+    const entry = phone.photo && file.photo && !hasChanged(phone.edits, "photo", file.edits) && findPhoto(file.photo);
     if (!phone.photo || !entry) continue;
-    await report(0.9);
+    await report(1);
     if (await isPartOf(phone.photo, entry)) repairs.set(phone.photo, entry);
   }
+  return repairs;
+}
 
-  // No name from the file is used, since it would become a path. A damaged photo gets a name too, for a good copy to fill.
-  const copyPhotos: MergePreview["copyPhotos"] = async (visits, onCopy, reportCopying) => {
-    const copies = visits.map(({ photo, photoIsDamaged }) => ({
-      photo: String(photo),
-      photoIsDamaged,
-      name: `${newId()}.${photo?.endsWith(".webp") ? "webp" : "jpg"}`,
+/** No name from the file is used, since it would become a path. A damaged photo gets a name too, for a good copy to fill. */
+const copyPhotosFrom =
+  (findPhoto: FindPhoto): MergePreview["copyPhotos"] =>
+  async (visits, onCopy, report) => {
+    const damageByPhoto = new Map(visits.map(({ photo, photoIsDamaged }) => [String(photo), photoIsDamaged]));
+    const copies = [...damageByPhoto].map(([photo, isDamaged]) => ({
+      photo,
+      isDamaged,
+      name: `${newId()}.${photo.endsWith(".webp") ? "webp" : "jpg"}`,
     }));
     await expectPhotos(copies.map(({ name }) => name));
-    for (const [index, { photo, photoIsDamaged, name }] of copies.entries()) {
-      await reportCopying(index / copies.length);
+    for (const [index, { photo, isDamaged, name }] of copies.entries()) {
+      await report(index / copies.length);
       onCopy(photo, name);
-      const entry = !photoIsDamaged && findPhoto(photo);
+      const entry = !isDamaged && findPhoto(photo);
       if (entry) await writePhoto(name, await readEntry(entry));
     }
   };
 
-  return { kind: "restore" as const, comparison, copyPhotos, repairs, snapshot, isNewPhone: journal.visits.length === 0 };
+/** Reads the file and the journal. Returns the function that works out what restoring would change, and checks the photos that it could take. */
+export async function openRestore(file: ReadableFile, reportReading: ReportProgress) {
+  const { snapshot, findPhoto } = await openBackup(file, reportStage(reportReading, 0, 0.7));
+  const journal = await takeSnapshot(reportStage(reportReading, 0.7, 1));
+  const checkPhoto = memoize((photo: string) => isIntact(findPhoto(photo)));
+
+  return async (answers: { destinations?: Destinations }, report: ReportProgress) => {
+    const parts = await findParts(journal, snapshot, { answers: answers.destinations ?? {}, newId }, reportStage(report, 0, 0));
+    const comparison = await compareJournals(journal, snapshot, parts, reportStage(report, 0, 0.2));
+    for (const [index, entry] of comparison.visits.entries()) {
+      if (!entry.file.photo) continue;
+      await report(0.2 + (0.8 * index) / comparison.visits.length);
+      if (!entry.phone || differInPhoto(entry)) entry.file.photoIsDamaged = !(await checkPhoto(entry.file.photo));
+    }
+    const repairs = await findRepairs(comparison, findPhoto, report);
+    const isNewPhone = journal.visits.length === 0;
+    return { kind: "restore" as const, answers, comparison, copyPhotos: copyPhotosFrom(findPhoto), repairs, snapshot, isNewPhone };
+  };
 }
 
-export type RestorePreview = Awaited<ReturnType<typeof previewRestore>>;
+export type PreviewRestore = Awaited<ReturnType<typeof openRestore>>;
+export type RestorePreview = Awaited<ReturnType<PreviewRestore>>;
 
 export async function restore(preview: RestorePreview, choices: MergeChoices, report: ReportProgress) {
   for (const [name, entry] of preview.repairs) {

@@ -1,20 +1,13 @@
 import { isMet, type Goal, type TrackedGoal } from "@/models/goals/goal";
-import type { PersonId } from "@/models/people/person";
+import type { Personal, PersonId } from "@/models/people/person";
 import type { Sql } from "./sql";
 import { selectTally } from "./summary";
 
-type GoalRow = Omit<Goal, "isPrimary" | "announced"> & { isPrimary: number; announced: number };
+type GoalRow = Omit<Personal<Goal>, "isPrimary" | "announced"> & { isPrimary: number; announced: number };
 
-const SELECT_GOALS = "SELECT id, year, type, target, isPrimary, announced FROM goals";
+const SELECT_GOALS = "SELECT id, year, type, target, isPrimary, announced, personId FROM goals";
 
-const toGoal = ({ id, year, type, target, isPrimary, announced }: GoalRow): Goal => ({
-  id,
-  year,
-  type,
-  target,
-  isPrimary: isPrimary === 1,
-  announced: announced === 1,
-});
+const toGoal = (row: GoalRow): Personal<Goal> => ({ ...row, isPrimary: row.isPrimary === 1, announced: row.announced === 1 });
 
 async function addProgress(sql: Sql, personId: PersonId, goals: Goal[]) {
   const tallies = new Map<number, Awaited<ReturnType<typeof selectTally>>>();

@@ -1,4 +1,4 @@
-import { findPerson, type Person } from "@/models/people/person";
+import { type Person, type PersonId } from "@/models/people/person";
 import type { Sql } from "./sql";
 
 /** A condition that every visit meets. It lets a question about everyone use an index that leads with the person. */
@@ -7,4 +7,20 @@ export const OF_ANYONE = "personId IN (SELECT id FROM people)";
 /** In the order they were added. There is always at least one. */
 export const selectPeople = (sql: Sql) => sql.all<Person>("SELECT id, name FROM people ORDER BY seq");
 
-export const selectFirstPersonId = async (sql: Sql) => findPerson(await selectPeople(sql), null).id;
+export const selectPersonSeq = async (sql: Sql, id: PersonId) =>
+  (await sql.all<{ seq: number }>("SELECT seq FROM people WHERE id = ?", id))[0]?.seq;
+
+const UPSERT_PERSON = "INSERT INTO people (seq, id, name) VALUES (?, ?, ?) ON CONFLICT (id) DO UPDATE SET name = excluded.name";
+
+/** Without a `seq`, a new person comes after all others. */
+export const storePerson = (sql: Sql, { id, name }: Person, seq: number | null = null) => sql.run(UPSERT_PERSON, seq, id, name);
+
+/** With everything of theirs. */
+export async function erasePerson(sql: Sql, id: PersonId) {
+  for (const table of ["achievements", "goals", "visits"]) await sql.run(`DELETE FROM ${table} WHERE personId = ?`, id);
+  await sql.run("DELETE FROM people WHERE id = ?", id);
+}
+
+const HAS_ENTRIES = "SELECT 1 FROM visits WHERE personId = ?1 UNION ALL SELECT 1 FROM goals WHERE personId = ?1 LIMIT 1";
+
+export const hasVisitsOrGoals = async (sql: Sql, id: PersonId) => (await sql.all(HAS_ENTRIES, id)).length > 0;

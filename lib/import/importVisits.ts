@@ -1,5 +1,6 @@
 import { read } from "@/db/connection";
 import { selectPlaces } from "@/db/places";
+import { newId } from "@/device/ids";
 import { scalePhoto } from "@/device/photos/scalePhoto";
 import { applyMerge, type MergePreview } from "@/journal/merge";
 import { addPhoto } from "@/journal/photos";
@@ -8,8 +9,10 @@ import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
 import { compareJournals } from "@/models/merge/compareJournals";
+import { findParts, type Destinations } from "@/models/merge/destinations";
 import { indexVisits } from "@/models/merge/pairVisits";
 import type { MergeChoices } from "@/models/merge/planMerge";
+import { findPerson, isSameName, LONGEST_PERSON_NAME, startPerson, tidyName, UNKNOWN_PERSON, type PersonId } from "@/models/people/person";
 import { isInCatalogue, type Place } from "@/models/places/place";
 import { PHOTO_PIXELS } from "@/models/visits/photo";
 import { reportStage, type ReportProgress } from "@/utils/progress";
@@ -22,14 +25,15 @@ import { toIncoming, type PlaceAnswers } from "./toIncoming";
 /** The user's answers about how the file is read. They come before any visit is compared. */
 export interface ReadingAnswers extends TableAnswers {
   places?: PlaceAnswers;
+  destinations?: Destinations;
 }
 
 /** A photo's name in the file is its row's number. */
 const copyPhotosFrom =
   (file: ReadableFile): MergePreview["copyPhotos"] =>
-  (visits, onCopy, report) => {
+  async (visits, onCopy, report) => {
     const wanted = new Set(visits.map(({ photo }) => Number(photo)));
-    return readXml(file, report, async ({ number }, picture) => {
+    await readXml(file, report, async ({ number }, picture) => {
       if (!wanted.has(number)) return;
       // A bad photo costs only itself.
       const photo = await scalePhoto(sourceOfPicture(picture), PHOTO_PIXELS).catch((error: unknown) =>
@@ -39,25 +43,34 @@ const copyPhotosFrom =
     });
   };
 
+/** Holy Places calls its first profile this until it is renamed. */
+const DEFAULT_PROFILE = "me";
+
 /** Reads the file and the journal. Returns the function that works out what importing would do. Writes nothing. */
-export async function openImport(file: ReadableFile, reportReading: ReportProgress) {
-  const journal = await takeSnapshot();
+export async function openImport(file: ReadableFile, currentId: PersonId, reportReading: ReportProgress) {
+  const journal = await takeSnapshot(reportStage(reportReading, 0, 0));
   const visited = new Set(journal.places.map(({ id }) => id));
   const places = (await read(selectPlaces)).filter((place) => visited.has(place.id) || isInCatalogue(place));
   const readWith = await readImportFile(file, places, today(), reportReading);
-  const stored = indexVisits(journal.visits);
 
   return async (answers: ReadingAnswers, report: ReportProgress) => {
     const { visits, ...reading } = await readWith(answers, reportStage(report, 0, 0.3));
-    const identified = await identify(visits, stored, reportStage(report, 0.3, 0.5));
+    const isDefaultProfile = isSameName(reading.profile, DEFAULT_PROFILE);
+    const person = startPerson(UNKNOWN_PERSON.id, isDefaultProfile ? "" : tidyName(reading.profile).slice(0, LONGEST_PERSON_NAME));
+    const identified = await identify(visits, indexVisits(journal.visits), reportStage(report, 0.3, 0.5));
     const { incoming, unmatched, names } = await toIncoming(
       identified,
-      journal,
-      places,
-      answers.places ?? {},
+      person,
+      { journal, places, answers: answers.places ?? {} },
       reportStage(report, 0.5, 0.7)
     );
-    const comparison = await compareJournals(journal, incoming, reportStage(report, 0.7, 1));
+    const terms = {
+      answers: answers.destinations ?? {},
+      currentId: findPerson(journal.people, isDefaultProfile ? null : currentId).id,
+      newId,
+    };
+    const parts = await findParts(journal, incoming, terms, reportStage(report, 0.7, 0.7));
+    const comparison = await compareJournals(journal, incoming, parts, reportStage(report, 0.7, 1));
     const newRowIds = new Set(comparison.visits.map(({ file: { rowId } }) => rowId));
     return {
       kind: "import" as const,

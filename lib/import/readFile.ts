@@ -64,7 +64,7 @@ export async function readImportFile(file: ReadableFile, places: Place[], today:
   // The first match would otherwise work out every place's words in one turn.
   await forEachInTurns(places, reportStage(reportReading, 0, 0), wordsOfPlace);
   const xmlRows: Row[] = [];
-  if (kind === "xml") await readXml(file, reportReading, (row) => xmlRows.push(row));
+  const profile = kind === "xml" ? await readXml(file, reportReading, (row) => xmlRows.push(row)) : "";
   const tables = kind === "xml" ? [] : await readTables(file, kind, places, reportReading);
   if (tables.length + xmlRows.length === 0) throw new UserFacingError("This file holds no visits.");
   const sheets = tables.map(({ name, lines }) => ({ name, rows: lines.length }));
@@ -74,7 +74,7 @@ export async function readImportFile(file: ReadableFile, places: Place[], today:
     const columns = answers.columns ?? table?.columns ?? [];
     const written = table ? await toRows(table, columns, reportStage(report, 0, 0.2)) : { rows: xmlRows, writer: "holyPlaces" as const };
     const read = await readVisits(written, { places, today, answer: dateOrder }, reportStage(report, 0.2, 1));
-    return { ...read, rows: written.rows.length, writer: written.writer, sheets, sheet, columns };
+    return { ...read, rows: written.rows.length, writer: written.writer, sheets, sheet, columns, profile };
   };
 }
 

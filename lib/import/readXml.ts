@@ -9,7 +9,9 @@ import { checkRowCount, createDecoder, type Field, type Row } from "./rows";
 const LARGEST_FILE_MB = 20_000;
 const LARGEST_VISIT_MB = 100;
 
-const FIELDS = new Map<string, Field | "picture">(
+type Tagged = Field | "picture" | "profile";
+
+const FIELDS = new Map<string, Tagged>(
   Object.entries({
     holyPlace: "place",
     type: "category",
@@ -23,6 +25,7 @@ const FIELDS = new Map<string, Field | "picture">(
     endowments: "endowment",
     sealings: "sealing",
     picture: "picture",
+    Profile: "profile",
   } as const)
 );
 
@@ -84,7 +87,7 @@ async function readPieces(file: ReadableFile, report: ReportProgress, isLast: (p
 const MARGIN = 200;
 
 interface OpenField {
-  field: Field | "picture";
+  field: Tagged;
   closingTag: string;
   /** The content that has been searched already. Only its first piece shows whether it is CDATA. */
   pieces: string[];
@@ -99,13 +102,14 @@ function findEnd({ closingTag, pieces }: OpenField, text: string) {
   return end;
 }
 
-/** Hands over one visit at a time, with its picture in base64, and keeps none. */
+/** Hands over one visit at a time, with its picture in base64, and keeps none. Returns the name of the profile, if the file has one. */
 export async function readXml(file: ReadableFile, report: ReportProgress, onVisit: (row: Row, picture: string) => unknown) {
   refuseOver(LARGEST_FILE_MB, file.size, "This file");
   let text = "";
   let open: OpenField | null = null;
   let visitLength = 0;
   let number = 0;
+  let profile = "";
   let fields: Partial<Record<Field | "picture", string>> | null = null;
 
   async function finishVisit() {
@@ -123,10 +127,12 @@ export async function readXml(file: ReadableFile, report: ReportProgress, onVisi
     text += piece;
     refuseOver(LARGEST_VISIT_MB, (visitLength += piece.length), "One visit in this file");
     for (;;) {
-      if (open && fields) {
+      if (open) {
         const end = findEnd(open, text);
         if (end < 0) break;
-        fields[open.field] = textOf(open.pieces.join("") + text.slice(0, end));
+        const content = textOf(open.pieces.join("") + text.slice(0, end));
+        if (open.field === "profile") profile = content;
+        else if (fields) fields[open.field] = content;
         text = text.slice(end + open.closingTag.length);
         open = null;
       }
@@ -135,7 +141,7 @@ export async function readXml(file: ReadableFile, report: ReportProgress, onVisi
       const [tag, name = ""] = match;
       text = text.slice(match.index + tag.length);
       const field = FIELDS.get(name);
-      if (field && fields) open = { field, closingTag: `</${name}>`, pieces: [] };
+      if (field && (field === "profile") === !fields) open = { field, closingTag: `</${name}>`, pieces: [] };
       else if (["Visit", "/Visit", "/Document"].includes(name)) {
         await finishVisit();
         if (name === "/Document") return true;
@@ -149,4 +155,5 @@ export async function readXml(file: ReadableFile, report: ReportProgress, onVisi
     }
     return false;
   });
+  return profile;
 }

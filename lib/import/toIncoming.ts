@@ -1,12 +1,13 @@
 // Turns the visits read from a table into what a merge takes: each with its id and its place.
-import type { Snapshot } from "@/models/backup/snapshot";
+import type { Snapshot, SnapshotVisit } from "@/models/backup/snapshot";
 import type { IncomingJournal } from "@/models/merge/compareJournals";
 import { startFromSpreadsheet } from "@/models/merge/history";
 import { toPlaceVersion } from "@/models/merge/mergePlace";
 import { mergeVisit, toVisitValues, type IncomingVisit } from "@/models/merge/mergeVisit";
 import { indexVisits } from "@/models/merge/pairVisits";
+import type { Person } from "@/models/people/person";
 import type { OwnPlace, Place } from "@/models/places/place";
-import { startRecord, type VisitRecord } from "@/models/visits/visit";
+import { startRecord } from "@/models/visits/visit";
 import { forEachInTurns, reportStage, type ReportProgress } from "@/utils/progress";
 import { guessCategory } from "./readPlace";
 import type { ReadVisit } from "./readVisits";
@@ -61,7 +62,7 @@ async function gatherUnmatched(visits: IdentifiedVisit[], places: Place[], answe
 }
 
 /** Of the rows that carry one visit's id, the one that is that visit. The others were copied from it, and are new. */
-function findOriginal(rows: IncomingVisit[], stored: VisitRecord | undefined, known: Map<string, VisitRecord>) {
+function findOriginal(rows: IncomingVisit[], stored: SnapshotVisit | undefined, known: Map<string, SnapshotVisit>) {
   if (!stored) return rows.length === 1 ? rows[0] : undefined;
   const countDifferences = (row: IncomingVisit) => mergeVisit(stored, row, { link: "exportedRow", editId: "" }).differences.length;
   // One that was imported before as a visit of its own stays that.
@@ -71,9 +72,8 @@ function findOriginal(rows: IncomingVisit[], stored: VisitRecord | undefined, kn
 
 export async function toIncoming(
   visits: IdentifiedVisit[],
-  journal: Snapshot,
-  places: Place[],
-  answers: PlaceAnswers,
+  person: Person,
+  { journal, places, answers }: { journal: Snapshot; places: Place[]; answers: PlaceAnswers },
   report: ReportProgress
 ) {
   const now = new Date().toISOString();
@@ -90,7 +90,7 @@ export async function toIncoming(
     const match = `${placeId}|${place.name}`;
     matches.set(match, { name: place.name, placeId, visits: (matches.get(match)?.visits ?? 0) + 1 });
     const photo = row.photo === "readable" ? String(row.number) : null;
-    const incoming = { ...startRecord({ ...content, id: rowId, placeId, photo }, now), rowId, sourceIds: [rowId] };
+    const incoming = { ...startRecord({ ...content, id: rowId, placeId, photo }, now), personId: person.id, rowId, sourceIds: [rowId] };
     rows.set(visit, incoming);
     const id = readId(row.cells.id);
     if (id && !byWrittenId.get(id)?.push(incoming)) byWrittenId.set(id, [incoming]);
@@ -104,6 +104,7 @@ export async function toIncoming(
 
   const unmatched = [...names.values()];
   const incoming: IncomingJournal = {
+    people: [person],
     visits: [...rows.values()],
     places: unmatched.flatMap(({ ownPlace, placeId }) => (placeId === ownPlace.id ? ownPlace : [])),
     placeAliases: Object.fromEntries(unmatched.map(({ ownPlace, placeId }) => [ownPlace.id, placeId])),

@@ -21,6 +21,7 @@ import {
 } from "@/models/visits/visit";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
+import { giveFreeIds } from "./freeIds";
 import { discardPhotos } from "./photos";
 
 /** `changed` holds each changed visit as it was and as it is. */
@@ -89,9 +90,9 @@ export async function undoDelete({ visit, achievementIds }: { visit: StoredVisit
   const { personId } = visit;
   const photos = await commit({ kind: "visits", personIds: [personId] }, async (sql) => {
     const back = await selectVisit(sql, personId, visit.id);
-    await storeVisits(sql, [back ? { ...mergeVisit(back, visit, { link: "copy", editId: newId() }).visit, personId } : visit]);
+    await storeVisits(sql, back ? [mergeVisit(back, visit, { link: "copy", editId: newId() }).visit] : await giveFreeIds(sql, [visit]));
     // Re-evaluation would find the supported ones again, but not the kept.
-    await relinkUnlocks(sql, personId, achievementIds, visit.id);
+    if (await selectVisit(sql, personId, visit.id)) await relinkUnlocks(sql, personId, achievementIds, visit.id);
     await reevaluate(sql, personId);
     return back ? [back.photo, visit.photo] : [];
   });

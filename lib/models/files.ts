@@ -1,4 +1,6 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { UserFacingError } from "./errors";
+import { toSortKey } from "./search";
 import { formatCount } from "./wording";
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -25,3 +27,9 @@ export const UNREADABLE_WORKBOOK =
   "This kind of workbook cannot be read. In your spreadsheet program, save it without a password as an Excel workbook (.xlsx) or as “CSV UTF-8”.";
 
 export const isZip = async (file: ReadableFile) => ["80,75,3,4", "80,75,5,6"].includes(String(await file.read(0, 4)));
+
+/** To the second, since Android cannot safely write over a file in a chosen folder. Of the subject, only plain letters and digits are used. */
+export function nameFile(subject: string, extension: string) {
+  const words = toSortKey(subject).match(/[a-z\d]+/g) ?? [];
+  return `${["temple-visits", ...words, lightFormat(Date.now(), "yyyy-MM-dd-HHmmss")].join("-")}.${extension}`;
+}

@@ -37,18 +37,19 @@ export async function mapInTurns<Item, Result>(
 const LONGEST_TURN_MS = 12;
 const SHOWN_EVERY_MS = 100;
 
-export function trackProgress(show: (share: number) => void, signal: AbortSignal): ReportProgress {
+/** Without arguments, it only gives the screen its turns. */
+export function trackProgress(show?: (share: number) => void, signal?: AbortSignal): ReportProgress {
   let turnStart = Date.now();
   let lastShown = turnStart;
   return async (share) => {
     if (Date.now() - turnStart > LONGEST_TURN_MS) {
       if (Date.now() - lastShown > SHOWN_EVERY_MS) {
-        show(share);
+        show?.(share);
         lastShown = Date.now();
       }
       await new Promise((resolve) => setTimeout(resolve));
       turnStart = Date.now();
     }
-    if (signal.aborted) throw new CancelledError();
+    if (signal?.aborted) throw new CancelledError();
   };
 }

@@ -2,9 +2,10 @@ import type { CrossingUpdate, StoredCrossing, Unlock } from "@/models/achievemen
 import { METRICS } from "@/models/achievements/metrics";
 import type { Measurements } from "@/models/achievements/rules";
 import { isUnlocked, buildStatuses } from "@/models/achievements/status";
-import type { Snapshot } from "@/models/backup/snapshot";
+import type { SnapshotUnlock } from "@/models/backup/snapshot";
 import type { PersonId } from "@/models/people/person";
 import type { OwnCategory } from "@/models/places/place";
+import { selectPeople } from "../people";
 import type { Sql } from "../sql";
 import { loadMeasurements, measureEverything } from "./measurements";
 import { selectList } from "./selectList";
@@ -98,22 +99,28 @@ export const moveUnlocks = (sql: Sql, from: string, to: string) =>
 
 const MERGE_UNLOCKS = `
   INSERT INTO achievements (personId, id, visitId, date, placeId, announced)
-  SELECT ?1, value ->> 'id', (SELECT id FROM visits WHERE personId = ?1 AND id = value ->> 'visitId'),
+  SELECT value ->> 'personId', value ->> 'id', (SELECT id FROM visits WHERE id = value ->> 'visitId' AND +personId = value ->> 'personId'),
     value ->> 'date', value ->> 'placeId', value ->> 'announced'
-  FROM json_each(?2) WHERE true
+  FROM json_each(?) WHERE true
   ON CONFLICT (personId, id) DO UPDATE SET announced = announced OR excluded.announced`;
 
 /** Adds the unlocks that are not stored. One that was announced on either side stays announced. */
-export const mergeUnlocks = (sql: Sql, personId: PersonId, unlocks: Snapshot["achievements"]) =>
-  sql.run(MERGE_UNLOCKS, personId, JSON.stringify(unlocks));
+export const mergeUnlocks = (sql: Sql, unlocks: SnapshotUnlock[]) => sql.run(MERGE_UNLOCKS, JSON.stringify(unlocks));
 
-export const selectUnlocks = async (sql: Sql, personId: PersonId): Promise<Snapshot["achievements"]> =>
+export const selectUnlocks = async (sql: Sql, personId: PersonId): Promise<SnapshotUnlock[]> =>
   (await selectAchievements(sql, personId))
     .filter(isUnlocked)
-    .map(({ id, kept, unlock: { visitId, date, placeId, announced } }) => ({ id, visitId, date, placeId, announced, kept }));
+    .map(({ id, kept, unlock: { visitId, date, placeId, announced } }) => ({ id, visitId, date, placeId, announced, kept, personId }));
+
+/** Everyone's. */
+export async function selectAllUnlocks(sql: Sql) {
+  const unlocks: SnapshotUnlock[] = [];
+  for (const { id } of await selectPeople(sql)) unlocks.push(...(await selectUnlocks(sql, id)));
+  return unlocks;
+}
 
 /** Everyone's. Reads no other table, so it cannot tell which are kept. Re-evaluation will. */
-export async function selectUnlockRows(sql: Sql): Promise<Snapshot["achievements"]> {
-  const rows = await sql.all<Snapshot["achievements"][number]>("SELECT id, visitId, date, placeId, announced FROM achievements");
+export async function selectUnlockRows(sql: Sql): Promise<SnapshotUnlock[]> {
+  const rows = await sql.all<SnapshotUnlock>("SELECT id, visitId, date, placeId, announced, personId FROM achievements");
   return rows.map((row) => ({ ...row, announced: Boolean(row.announced), kept: false }));
 }

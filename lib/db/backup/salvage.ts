@@ -8,6 +8,7 @@ import { readUnmigrated } from "../connection";
 import { selectAllGoals } from "../goals";
 import { selectPlaceAliases } from "../merge/placeAliases";
 import { MIGRATIONS, selectFormat } from "../migrations";
+import { selectPeople } from "../people";
 import { selectPlace } from "../places";
 import { sqlOver, type Sql } from "../sql";
 import { SELECT_VISITS, toVisit, type VisitRow } from "../visits/visits";
@@ -15,7 +16,9 @@ import { selectChangeLog } from "./changeLog";
 import { isCutOff } from "./integrity";
 
 /** What a snapshot is made from, in any format. */
-const TABLES = ["places", "visits", "goals", "achievements", "aliases", "placeAliases"];
+const TABLES = ["people", "places", "visits", "goals", "achievements", "aliases", "placeAliases"];
+
+const FORMAT_WITH_PEOPLE = 3;
 
 const ROWS_AT_ONCE = 100;
 const MOST_FAILURES_IN_A_ROW = 500;
@@ -87,20 +90,23 @@ async function salvage(damaged: Sql): Promise<Salvage> {
   try {
     await scratch.exec("PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY");
     for (const script of MIGRATIONS.slice(0, format).flat()) await scratch.exec(script);
+    // A migration adds the first person, whom this file has already.
+    if (format >= FORMAT_WITH_PEOPLE) await scratch.exec("DELETE FROM people");
     const cutIds = new Set<string>();
     for (const table of TABLES) for (const id of await copyTable(damaged, scratch, table)) cutIds.add(id);
     for (const script of [...MIGRATIONS.slice(format).flat(), CLEAR_GARBLED_HISTORY]) await scratch.exec(script);
 
     const visits = (await scratch.all<VisitRow>(`${SELECT_VISITS} ORDER BY seq`)).map(toVisit);
     const achievements = await selectUnlockRows(scratch);
+    const people = await selectPeople(scratch).catch(() => []);
     const places: Salvage["places"] = [];
-    for (const id of placeIdsIn({ visits, achievements })) {
+    for (const id of placeIdsIn({ people, visits, achievements })) {
       const place = await selectPlace(scratch, id).catch(() => null);
       if (place) places.push(place);
     }
     const placeAliases = Object.fromEntries((await selectPlaceAliases(scratch)).map(({ alias, placeId }) => [alias, placeId]));
     const changeLog = await selectChangeLog(damaged).catch(() => NO_CHANGE_LOG);
-    return { visits, goals: await selectAllGoals(scratch), achievements, places, placeAliases, cutIds, changeLog };
+    return { people, visits, goals: await selectAllGoals(scratch), achievements, places, placeAliases, cutIds, changeLog };
   } finally {
     await scratch.close();
   }

@@ -1,25 +1,27 @@
 // What undoing the last restore or import takes.
-import type { Snapshot } from "@/models/backup/snapshot";
+import type { Snapshot, SnapshotVisit } from "@/models/backup/snapshot";
+import type { Person } from "@/models/people/person";
 import type { OwnPlace } from "@/models/places/place";
-import type { VisitRecord } from "@/models/visits/visit";
 import type { Sql } from "../sql";
 
 export type MergeKind = "restore" | "import";
 
-interface MergeChanges {
+export interface MergeChanges {
   unlocksBefore: Snapshot["achievements"];
   /** Those that the file held. */
-  unlockIds: string[];
+  unlockKeys: string[];
   /** Those that it added. */
   goals: { id: string; target: number }[];
   places: { before: OwnPlace; after: OwnPlace }[];
+  /** One that it added has no `before`. */
+  people: { before?: Person; after: Person }[];
 }
 
 /** One that is only linked gained an id or an edit, and looks as it did. */
 export interface MergedVisit {
   id: string;
   change: "added" | "updated" | "linked";
-  before?: VisitRecord;
+  before?: SnapshotVisit;
 }
 
 const INSERT_VISITS = `
@@ -52,13 +54,14 @@ export async function selectMergeChanges(sql: Sql) {
       ...(JSON.parse(merge.changes) as MergeChanges),
       added: rows.filter(({ change }) => change === "added"),
       /** Those that were edited since have no earlier state to go back to. */
-      earlierVisits: rows.flatMap(({ before }): VisitRecord[] => (before ? [JSON.parse(before)] : [])),
+      earlierVisits: rows.flatMap(({ before }): SnapshotVisit[] => (before ? [JSON.parse(before)] : [])),
     }
   );
 }
 
 const LAST_MERGE = `
-  SELECT kind, mergedAt, json_array_length(changes, '$.goals') + json_array_length(changes, '$.places') AS others, counts.*
+  SELECT kind, mergedAt, counts.*,
+    json_array_length(changes, '$.goals') + json_array_length(changes, '$.places') + json_array_length(changes, '$.people') AS others
   FROM lastMerge, (
     SELECT total(change = 'added') AS added, total(change = 'added' AND editedSince) AS addedAndEdited,
       total(change = 'updated' AND NOT editedSince) AS updated, total(change = 'updated' AND editedSince) AS updatedAndEdited

@@ -62,7 +62,7 @@ export const selectVisitsAt = async (sql: Sql, placeId: string) =>
 
 /** The next page of everyone's visits, in the order of entry. */
 export const selectVisitsAfter = async (sql: Sql, seq: number) =>
-  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE seq > ? ORDER BY seq LIMIT 500`, seq)).map(toVisit);
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE seq > ? ORDER BY seq LIMIT 250`, seq)).map(toVisit);
 
 /** Whoever they belong to. No two people have a visit with the same id. */
 export async function selectVisitsById(sql: Sql, ids: string[]) {

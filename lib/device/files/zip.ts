@@ -44,12 +44,13 @@ export const checkEntry = (entry: ZipEntry, write?: (bytes: Bytes) => void | Pro
   entry.getData(new WritableStream({ write }), { checkCrc32: true });
 
 /** Also throws if the entry unpacks to more than it declares. */
-export async function readEntry(entry: ZipEntry) {
+export async function readEntry(entry: ZipEntry, report = ignoreProgress) {
   const bytes = new Uint8Array(entry.uncompressedSize);
   let filled = 0;
   await checkEntry(entry, (chunk) => {
     bytes.set(chunk, filled);
     filled += chunk.length;
+    return report(filled / bytes.length);
   });
   return bytes;
 }

@@ -1,8 +1,8 @@
 // The whole journal as one value. It is journal.json, in a backup and in the rescue copy; docs/backup.md describes it.
 import { z } from "zod";
-import { UserFacingError } from "../errors";
 import { GOAL_TYPES, goalTargetSchema, type Goal } from "../goals/goal";
-import { editsSchema, UNKNOWN_FIELDS } from "../merge/history";
+import { editsSchema } from "../merge/history";
+import { belongingTo, personIdSchema, personSchema, UNKNOWN_PERSON, type Personal, type PersonId } from "../people/person";
 import { entrySchema } from "../places/catalogueSchema";
 import { ownPlaceSchema } from "../places/place";
 import { visitDateSchema, visitSchema } from "../visits/visit";
@@ -11,12 +11,22 @@ export const SNAPSHOT_HEADER = { app: "temple-visit-tracker", version: 2 } as co
 
 const moment = z.iso.datetime();
 
+// Format 1 holds one person's journal, and does not say whose.
+const personId = personIdSchema.default(UNKNOWN_PERSON.id);
+
+const recordSchema = visitSchema.extend({
+  personId,
+  createdAt: moment,
+  editedAt: moment,
+  edits: editsSchema.default({}),
+  sourceIds: z.array(z.string()).default([]),
+});
+
 export const snapshotSchema = z.object({
   savedAt: moment,
+  people: z.array(personSchema).min(1).default([UNKNOWN_PERSON]),
   /** In their order of entry. */
-  visits: z.array(
-    visitSchema.extend({ createdAt: moment, editedAt: moment, edits: editsSchema.default({}), sourceIds: z.array(z.string()).default([]) })
-  ),
+  visits: z.array(recordSchema),
   goals: z.array(
     z.object({
       id: z.string(),
@@ -25,6 +35,7 @@ export const snapshotSchema = z.object({
       target: goalTargetSchema,
       isPrimary: z.boolean(),
       announced: z.boolean().optional(),
+      personId,
     }) satisfies z.ZodType<Goal>
   ),
   achievements: z.array(
@@ -35,6 +46,7 @@ export const snapshotSchema = z.object({
       placeId: z.string(),
       announced: z.boolean(),
       kept: z.boolean(),
+      personId,
     })
   ),
   /** Those that the visits and achievements name. */
@@ -48,45 +60,29 @@ export const snapshotSchema = z.object({
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type SnapshotVisit = Snapshot["visits"][number];
 
-export const NOT_OUR_BACKUP = "This zip file is not a backup from Temple Visit Tracker.";
+export type SnapshotUnlock = Snapshot["achievements"][number];
 
-export const placeIdsIn = ({ visits, achievements }: Pick<Snapshot, "visits" | "achievements">) =>
+/** Each person has their own achievement of an id. */
+export const toUnlockKey = ({ personId, id }: Personal<{ id: string }>) => `${personId}/${id}`;
+
+export const placeIdsIn = ({ visits, achievements }: Pick<Snapshot, "people" | "visits" | "achievements">) =>
   new Set([...visits, ...achievements].map(({ placeId }) => placeId));
 
-const damaged = (detail: string) => new UserFacingError(`The journal in this backup is damaged: ${detail}.`);
-
-/** Format 1 knew only when something was last edited, and marked an imported visit by giving it a UUID of version 5. */
-function migrateFormat1({ visits, places }: Snapshot) {
-  for (const visit of visits) {
-    if (visit.editedAt !== visit.createdAt) visit.edits = { [visit.editedAt]: [UNKNOWN_FIELDS] };
-    if (visit.id[14] === "5") visit.sourceIds = [visit.id];
-  }
-  for (const place of places) {
-    if (!place.own || !place.editedAt) continue;
-    place.edits = { [place.editedAt]: [UNKNOWN_FIELDS] };
-    delete place.editedAt;
-  }
+/** Leaves out the places, and their aliases, that nothing else in it names. */
+export function dropUnusedPlaces(snapshot: Snapshot): Snapshot {
+  const named = placeIdsIn(snapshot);
+  const aliases = Object.entries(snapshot.placeAliases).filter(([, id]) => named.has(id));
+  return { ...snapshot, places: snapshot.places.filter(({ id }) => named.has(id)), placeAliases: Object.fromEntries(aliases) };
 }
 
-export function parseSnapshot(json: string): Snapshot {
-  let input: { app?: unknown; version?: unknown } | null;
-  try {
-    input = JSON.parse(json);
-  } catch {
-    throw damaged("it is not valid JSON");
-  }
-  if (input?.app !== SNAPSHOT_HEADER.app) throw new UserFacingError(NOT_OUR_BACKUP);
-  if (Number(input.version) > SNAPSHOT_HEADER.version)
-    throw new UserFacingError("This backup was made by a newer version of the app. Update the app to restore it.");
-
-  const { data: snapshot, error } = z.compile(snapshotSchema).safeParse(input);
-  if (!snapshot) throw damaged(`“${error.issues[0]?.path.join(" ")}” is not valid`);
-  if (new Set(snapshot.visits.map(({ id }) => id)).size < snapshot.visits.length) throw damaged("two visits have the same id");
-  const unlisted = placeIdsIn(snapshot);
-  for (const { id } of snapshot.places) unlisted.delete(id);
-  if (unlisted.size > 0) throw damaged("it names a place that it does not list");
-  if (input.version === 1) migrateFormat1(snapshot);
-  return snapshot;
-}
+/** Holds nothing of anyone else. */
+export const narrowToPerson = (snapshot: Snapshot, id: PersonId) =>
+  dropUnusedPlaces({
+    ...snapshot,
+    people: snapshot.people.filter((person) => person.id === id),
+    visits: belongingTo(id, snapshot.visits),
+    goals: belongingTo(id, snapshot.goals),
+    achievements: belongingTo(id, snapshot.achievements),
+  });
 
 export const serializeSnapshot = (snapshot: Snapshot) => JSON.stringify({ ...SNAPSHOT_HEADER, ...snapshot });

@@ -1,8 +1,13 @@
+import { forEachInTurns, mapInTurns } from "@/utils/progress";
 import { reportStage, type ReportProgress } from "../../utils/progress";
-import type { Snapshot } from "../backup/snapshot";
+import { toUnlockKey, type Snapshot, type SnapshotVisit } from "../backup/snapshot";
+import type { Goal } from "../goals/goal";
+import { belongingTo, type Personal, type PersonId } from "../people/person";
 import type { OwnPlace } from "../places/place";
 import { toSortKey } from "../search";
+import type { Part } from "./destinations";
 import { mergeVisit, type IncomingVisit } from "./mergeVisit";
+import { trackMoves } from "./movedVisits";
 import { pairVisits, type Pair } from "./pairVisits";
 
 /** What a backup or a table brings. */
@@ -29,41 +34,60 @@ function pairPlaces(ours: Snapshot, theirs: IncomingJournal) {
   return pairs;
 }
 
-/** Sets a file beside the journal, under this journal's ids for places. This is the slow part of a merge, and needs no answers. */
-export async function compareJournals(ours: Snapshot, theirs: IncomingJournal, report: ReportProgress) {
+async function pairEachPerson(stored: SnapshotVisit[], incoming: IncomingVisit[], report: ReportProgress) {
+  const pairs = new Map<IncomingVisit, Pair>();
+  const personIds = [...new Set(incoming.map(({ personId }) => personId))];
+  for (const [index, id] of personIds.entries()) {
+    const stage = reportStage(report, index / personIds.length, (index + 1) / personIds.length);
+    for (const [file, pair] of await pairVisits(belongingTo(id, stored), belongingTo(id, incoming), stage)) pairs.set(file, pair);
+  }
+  return pairs;
+}
+
+/** Sets a file beside the journal, under this journal's ids for people and places. This is the slow part of a merge. */
+export async function compareJournals(ours: Snapshot, theirs: IncomingJournal, parts: Part[], report: ReportProgress) {
   const placePairs = pairPlaces(ours, theirs);
   const findIdHere = (id: string) => placePairs.get(id)?.phone.id ?? id;
-  const withPlaceHere = <Item extends { placeId: string }>(item: Item) =>
-    placePairs.has(item.placeId) ? { ...item, placeId: findIdHere(item.placeId) } : item;
-  const incoming = theirs.visits.map(withPlaceHere);
-  const pairs = await pairVisits(ours.visits, incoming, reportStage(report, 0, 0.7));
+  const personIds = new Map(parts.map(({ person, personId }) => [person.id, personId]));
+  const withPersonHere = <Item extends { personId: PersonId }>(item: Item) => ({
+    ...item,
+    personId: personIds.get(item.personId) ?? item.personId,
+  });
+  const findMove = trackMoves(ours.visits);
+  const incoming = await mapInTurns(theirs.visits, reportStage(report, 0, 0.1), (visit) => {
+    const file = withPersonHere(visit);
+    return Object.assign(file, { placeId: findIdHere(file.placeId), personId: findMove(file) ?? file.personId });
+  });
+  const pairs = await pairEachPerson(ours.visits, incoming, reportStage(report, 0.1, 0.7));
 
-  /** In the file's order, without those that bring nothing. */
-  const visits: (Pair | { file: IncomingVisit; phone?: undefined })[] = [];
-  for (const [index, file] of incoming.entries()) {
-    await report(0.7 + (0.3 * index) / incoming.length);
+  /** In the file's order, without those that bring nothing. `leftAlone` is what merging gives with no answer. */
+  const visits: ((Pair & { leftAlone: ReturnType<typeof mergeVisit> }) | { file: IncomingVisit; phone?: undefined })[] = [];
+  await forEachInTurns(incoming, reportStage(report, 0.7, 1), (file) => {
     const pair = pairs.get(file);
-    if (!pair || pair.onlyResembles || bringsAnything(pair)) visits.push(pair ?? { file });
-  }
+    if (!pair) return visits.push({ file });
+    const leftAlone = mergeVisit(pair.phone, file, { link: pair.link, editId: "" });
+    const bringsAnything = leftAlone.differences.length > 0 || hasLongerHistory(leftAlone.visit, pair.phone);
+    return (pair.onlyResembles || bringsAnything) && visits.push({ ...pair, leftAlone });
+  });
 
   const aliases = [...Object.entries(theirs.placeAliases), ...[...placePairs.keys()].map((id) => [id, id] as const)];
+  const goals = theirs.goals.map(withPersonHere);
+  const toGoalKey = ({ personId, year, type }: Personal<Goal>) => `${personId} ${year} ${type}`;
+  const achievements = theirs.achievements.map((unlock) => ({ ...withPersonHere(unlock), placeId: findIdHere(unlock.placeId) }));
+  const known = new Set([...ours.goals.map(toGoalKey), ...ours.achievements.map(toUnlockKey)]);
   return {
+    parts,
     visits,
     knownPairs: [...pairs.values()].filter(({ link }) => link === "copy"),
     identical: incoming.length - visits.length,
     placePairs: [...placePairs.values()],
     newPlaces: theirs.places.filter(({ id }) => !placePairs.has(id)),
     placeAliases: Object.fromEntries(aliases.map(([alias, id]) => [alias, findIdHere(id)])),
-    goals: theirs.goals,
-    newGoals: theirs.goals.filter(({ year, type }) => !ours.goals.some((goal) => goal.year === year && goal.type === type)).length,
-    achievements: theirs.achievements.map(withPlaceHere),
-    newAchievements: theirs.achievements.filter(({ id }) => !ours.achievements.some((unlock) => unlock.id === id)).length,
+    goals,
+    newGoals: goals.filter((goal) => !known.has(toGoalKey(goal))).length,
+    achievements,
+    newAchievements: achievements.filter((unlock) => !known.has(toUnlockKey(unlock))).length,
   };
-}
-
-function bringsAnything({ phone, file, link }: Pair) {
-  const { visit, differences } = mergeVisit(phone, file, { link, editId: "" });
-  return differences.length > 0 || hasLongerHistory(visit, phone);
 }
 
 export const hasLongerHistory = (merged: Pair["phone"], phone: Pair["phone"]) =>

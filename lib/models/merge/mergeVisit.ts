@@ -1,8 +1,9 @@
+import type { Personal } from "../people/person";
 import { byOrdinance, type Visit, type VisitRecord } from "../visits/visit";
 import { recordEdit } from "./history";
 import { changesPhone, mergeFields, type MergeTerms } from "./mergeFields";
 
-export interface IncomingVisit extends VisitRecord {
+export interface IncomingVisit extends Personal<VisitRecord> {
   /** For a table's row, the id that its content gives. A row of the app's own spreadsheet also has the visit's, as `id`. */
   rowId?: string;
   fromOwnSpreadsheet?: boolean;
@@ -33,7 +34,7 @@ export const editVisit = <Stored extends VisitRecord>(stored: Stored, visit: Vis
 
 const toVersion = (visit: VisitRecord) => ({ values: toVisitValues(visit), edits: visit.edits });
 
-export function mergeVisit(phone: VisitRecord, file: IncomingVisit, terms: MergeTerms) {
+export function mergeVisit(phone: Personal<VisitRecord>, file: IncomingVisit, terms: MergeTerms) {
   const sparesPhoto = file.photoIsDamaged && phone.photo !== null;
   const { values, edits, differences } = mergeFields(
     toVersion(phone),
@@ -44,7 +45,7 @@ export function mergeVisit(phone: VisitRecord, file: IncomingVisit, terms: Merge
   if (sparesPhoto)
     for (const [id, fields] of Object.entries(file.edits)) if (fields.includes("photo") && !phone.edits[id]) delete edits[id];
   const { baptism, confirmation, initiatory, endowment, sealing, ...rest } = values;
-  const visit: VisitRecord = {
+  const visit: Personal<VisitRecord> = {
     ...phone,
     ...rest,
     ordinances: { baptism, confirmation, initiatory, endowment, sealing },

@@ -1,4 +1,5 @@
 import { reportStage, type ReportProgress } from "../../utils/progress";
+import type { SnapshotVisit } from "../backup/snapshot";
 import { getFirstDay } from "../calendar";
 import { ORDINANCE_TYPES, type Visit, type VisitRecord } from "../visits/visit";
 import { collapseSpaces } from "./joinTexts";
@@ -6,7 +7,7 @@ import type { Link } from "./mergeFields";
 import type { IncomingVisit } from "./mergeVisit";
 
 export interface Pair {
-  phone: VisitRecord;
+  phone: SnapshotVisit;
   file: IncomingVisit;
   link: Link;
   /** They are two visits unless the user says otherwise. */
@@ -14,8 +15,8 @@ export interface Pair {
 }
 
 /** By every id that a visit is known under. */
-export function indexVisits(visits: VisitRecord[]) {
-  const byId = new Map<string, VisitRecord>();
+export function indexVisits(visits: SnapshotVisit[]) {
+  const byId = new Map<string, SnapshotVisit>();
   for (const visit of visits) for (const id of visit.sourceIds) byId.set(id, visit);
   for (const visit of visits) byId.set(visit.id, visit);
   return byId;
@@ -68,7 +69,7 @@ async function groupBy<Kind extends Visit>(visits: Map<Kind, ReturnType<typeof d
   return groups;
 }
 
-async function pairLookalikes(stored: VisitRecord[], incoming: IncomingVisit[], report: ReportProgress) {
+async function pairLookalikes(stored: SnapshotVisit[], incoming: IncomingVisit[], report: ReportProgress) {
   const pairs: Pair[] = [];
   if (stored.length === 0 || incoming.length === 0) return pairs;
   async function describeAll<Kind extends Visit>(visits: Kind[]) {
@@ -102,7 +103,7 @@ async function pairLookalikes(stored: VisitRecord[], incoming: IncomingVisit[], 
 }
 
 /** Finds the stored visit that each incoming one is, or resembles. Only those that the file does not name can be resembled, each once. */
-export async function pairVisits(stored: VisitRecord[], incoming: IncomingVisit[], report: ReportProgress) {
+export async function pairVisits(stored: SnapshotVisit[], incoming: IncomingVisit[], report: ReportProgress) {
   const byId = indexVisits(stored);
   const pairs = new Map<IncomingVisit, Pair>();
   const unnamed = new Set(stored);

@@ -1,22 +1,24 @@
-import type { VisitRecord } from "../visits/visit";
+import type { SnapshotVisit } from "../backup/snapshot";
 import { hasLongerHistory, type Comparison } from "./compareJournals";
 import { changesPhone, type Difference, type Side } from "./mergeFields";
 import { mergePlace } from "./mergePlace";
 import { mergeVisit, type IncomingVisit } from "./mergeVisit";
 import type { Pair } from "./pairVisits";
 
-/** The user's answers, by the id that a visit or place has in the file. */
+/** The user's answers, by the id that a visit, place or person has in the file. */
 export interface MergeChoices {
   isSameVisit: Record<string, boolean>;
   sides: Record<string, Record<string, Side>>;
+  /** What to call a new person, where it is not as in the file. */
+  names: Record<string, string>;
 }
 
-export const LEFT_ALONE: MergeChoices = { isSameVisit: {}, sides: {} };
+export const LEFT_ALONE: MergeChoices = { isSameVisit: {}, sides: {}, names: {} };
 
 export const isTakenAsSame = ({ file, onlyResembles }: Pair, { isSameVisit }: MergeChoices) => isSameVisit[file.id] ?? !onlyResembles;
 
 export interface MergedPair extends Pair {
-  visit: VisitRecord;
+  visit: SnapshotVisit;
   differences: Difference[];
 }
 
@@ -24,7 +26,7 @@ export interface MergedPair extends Pair {
 const asNewVisit = (row: IncomingVisit, id = row.rowId ?? row.id): IncomingVisit => ({ ...row, id, sourceIds: [id], edits: {} });
 
 /** What a merge does with these answers. The preview shows it, and the commit works it out again from the visits as they are by then. */
-export function planMerge(comparison: Comparison, choices: MergeChoices, editId = "", current?: Map<string, VisitRecord>) {
+export function planMerge(comparison: Comparison, choices: MergeChoices, editId = "", current?: Map<string, SnapshotVisit>) {
   const added: IncomingVisit[] = [];
   const merged: MergedPair[] = [];
   // Two of the file's visits may be one here.
@@ -36,12 +38,14 @@ export function planMerge(comparison: Comparison, choices: MergeChoices, editId 
       continue;
     }
     const phone = latest.get((entry.phone ?? file).id) ?? (current ? undefined : entry.phone);
-    if (!phone) {
+    if (!phone || (!entry.phone && phone.personId !== file.personId)) {
       if (!entry.phone) added.push(file);
       continue;
     }
     const pair: Pair = { link: "copy", onlyResembles: false, ...entry, phone };
-    const result = mergeVisit(phone, file, { link: pair.link, editId, sides: choices.sides[file.id] });
+    const sides = choices.sides[file.id];
+    const isLeftAlone = entry.phone === phone && !sides && !file.photoIsDamaged;
+    const result = isLeftAlone ? entry.leftAlone : mergeVisit(phone, file, { link: pair.link, editId, sides });
     latest.set(phone.id, result.visit);
     merged.push({ ...pair, ...result });
   }

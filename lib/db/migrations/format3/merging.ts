@@ -39,7 +39,8 @@ export const MERGING = [
   ) STRICT, WITHOUT ROWID`,
   "CREATE INDEX lastMergePhotos ON lastMergeVisits (photo) WHERE photo IS NOT NULL",
   `INSERT INTO lastMerge SELECT 1, 'import', importedAt,
-    json_object('unlocksBefore', changes -> 'unlocksBefore', 'unlockIds', json_array(), 'goals', json_array(), 'places', json_array())
+    json_object('unlockKeys', json_array(), 'goals', json_array(), 'places', json_array(), 'people', json_array(), 'unlocksBefore', json(
+      (SELECT json_group_array(json_set(value, '$.personId', (SELECT id FROM people))) FROM json_each(changes, '$.unlocksBefore'))))
     FROM lastImport`,
   `INSERT INTO lastMergeVisits (id, change, editedSince)
     SELECT visits.id, 'added', editedAt <> createdAt FROM lastImport, json_each(changes, '$.visitIds') CROSS JOIN visits ON visits.id = value`,

@@ -1,5 +1,7 @@
-const logChange = (name: string, event: string, row: "new" | "old", when = "true") =>
-  `CREATE TRIGGER log${name} AFTER ${event} WHEN ${when} BEGIN INSERT INTO changeLog (id, deleted) VALUES (${row}.id, ${row === "old"}); END`;
+function logChange(name: string, event: string, row: "new" | "old", when = "true") {
+  const id = event.endsWith("achievements") ? `${row}.personId || '/' || ${row}.id` : `${row}.id`;
+  return `CREATE TRIGGER log${name} AFTER ${event} WHEN ${when} BEGIN INSERT INTO changeLog (id, deleted) VALUES (${id}, ${row === "old"}); END`;
+}
 
 export const RESCUE = [
   // The ids of what was written since the rescue copy. Null stands for whatever was written before there was a log.
