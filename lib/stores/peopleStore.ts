@@ -16,6 +16,9 @@ export function useCurrentPerson() {
   return findPerson(usePeopleStore(), currentId);
 }
 
+/** Someone alone is never shown whose journal it is. */
+export const useIsFamily = () => usePeopleStore((people) => people.length > 1);
+
 export const usePersonId = () => useCurrentPerson().id;
 
 /** The current person, outside React. */

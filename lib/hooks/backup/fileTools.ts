@@ -2,6 +2,6 @@
 export { makeBackup, makeSpreadsheet } from "@/backup/makeBackup";
 export { findRescue, rebuildJournal } from "@/backup/rebuild";
 export { eraseSetAside } from "@/backup/setAside";
-export { previewRestore, restore } from "@/backup/restore";
+export { openRestore, restore } from "@/backup/restore";
 export { importVisits, openImport } from "@/import/importVisits";
 export { isWorkbook } from "@/import/workbook/readWorkbook";

@@ -6,6 +6,7 @@ import { askToKeepStorage } from "@/device/page";
 import type { ImportPreview } from "@/import/importVisits";
 import { isZip, type IncomingFile, type ReadableFile } from "@/models/files";
 import type { MergeChoices } from "@/models/merge/planMerge";
+import { getPersonId } from "@/stores/peopleStore";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { useLongWrite } from "../mutations/useLongWrite";
@@ -13,10 +14,15 @@ import { loadFileTools } from "./loadFileTools";
 
 /** Tells a backup from an import by its content. */
 async function previewFile(file: ReadableFile, report: ReportProgress) {
-  const { previewRestore, openImport, isWorkbook } = await loadFileTools();
-  if ((await isZip(file)) && !(await isWorkbook(file))) return { name: file.name, backup: await previewRestore(file, report) };
-  const previewWith = await openImport(file, reportStage(report, 0, 0.6));
-  return { name: file.name, table: { previewWith, firstPreview: await previewWith({}, reportStage(report, 0.6, 1)) } };
+  const { openRestore, openImport, isWorkbook } = await loadFileTools();
+  const reading = reportStage(report, 0, 0.5);
+  const start = async <Preview>(previewWith: (answers: object, report: ReportProgress) => Promise<Preview>) => ({
+    previewWith,
+    firstPreview: await previewWith({}, reportStage(report, 0.5, 1)),
+  });
+  const isBackup = (await isZip(file)) && !(await isWorkbook(file));
+  if (isBackup) return { name: file.name, backup: await start(await openRestore(file, reading)) };
+  return { name: file.name, table: await start(await openImport(file, getPersonId(), reading)) };
 }
 
 export type FilePreview = RestorePreview | ImportPreview;

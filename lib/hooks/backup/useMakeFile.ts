@@ -6,24 +6,27 @@ import { saveFile, shareFile } from "@/device/files/userFiles";
 import { eraseWorkFile } from "@/device/files/workFiles";
 import { recordBackup } from "@/journal/backups";
 import { onCommit } from "@/journal/commit";
+import type { PersonId } from "@/models/people/person";
 import type { ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { useLongWrite } from "../mutations/useLongWrite";
 import { useWrite } from "../mutations/useWrite";
 import { loadFileTools } from "./loadFileTools";
 
-export type FileKind = "backup" | "spreadsheet";
+/** A backup without a person is everyone's. Only that counts as the last backup. */
+export type FileOrder = { kind: "backup"; personId?: PersonId } | { kind: "spreadsheet"; personId: PersonId };
 
-async function make({ kind, earlier }: { kind: FileKind; earlier?: MadeFile }, report: ReportProgress) {
+async function make({ order, earlier }: { order: FileOrder; earlier?: MadeFile }, report: ReportProgress) {
   const { makeBackup, makeSpreadsheet } = await loadFileTools();
   // It may be taking the room that this one needs.
   if (earlier) await runIgnoringErrors(() => eraseWorkFile(earlier.file.name));
-  return { kind, ...(await (kind === "backup" ? makeBackup(report) : makeSpreadsheet())) };
+  const made = await (order.kind === "backup" ? makeBackup(report, order.personId) : makeSpreadsheet(order.personId));
+  return { ...made, kind: order.kind, isWholeBackup: !order.personId };
 }
 
-async function save(made: MadeFile & { kind: FileKind }, report: ReportProgress) {
+async function save(made: MadeFile & { isWholeBackup: boolean }, report: ReportProgress) {
   const saved = await saveFile(made.file, report);
-  if (saved && made.kind === "backup") await runIgnoringErrors(() => recordBackup(made));
+  if (saved && made.isWholeBackup) await runIgnoringErrors(() => recordBackup(made));
   return saved;
 }
 
@@ -45,9 +48,9 @@ export function useMakeFile() {
   const { data: made, reset } = making;
   useEffect(() => made && eraseWhenOutdated(made, reset), [made, reset]);
 
-  function start(kind: FileKind) {
+  function start(order: FileOrder) {
     for (const step of [saving, sharing, confirming]) step.reset();
-    making.mutate({ kind, earlier: made }, { onSuccess: (next) => shareFile || saving.mutate(next) });
+    making.mutate({ order, earlier: made }, { onSuccess: (next) => shareFile || saving.mutate(next) });
   }
 
   const problem = making.problem ?? saving.problem ?? sharing.problem ?? confirming.problem;

@@ -1,12 +1,10 @@
-import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { ShortList } from "@/components/ui/ShortList";
 import { WorkInProgress } from "@/components/ui/WorkInProgress";
-import { useLongWrite } from "@/hooks/mutations/useLongWrite";
 import type { DateOrder } from "@/import/dateOrder";
-import type { ImportPreview as Preview, PreviewImport, ReadingAnswers } from "@/import/importVisits";
+import type { ImportPreview as Preview } from "@/import/importVisits";
 import { formatDate } from "@/models/calendar";
 import { pluralize } from "@/models/wording";
 import { PreviewFrame, type PreviewProps } from "./PreviewFrame";
@@ -16,24 +14,12 @@ import { DoubtfulNames } from "./reading/DoubtfulNames";
 import { FirstVisits } from "./reading/FirstVisits";
 import { SheetChoice } from "./reading/SheetChoice";
 import { RestoreFrame } from "./RestoreFrame";
+import { useAnswers, type OpenedFile } from "./useAnswers";
 
-interface Props extends PreviewProps {
-  previewWith: PreviewImport;
-  firstPreview: Preview;
-}
-
-export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
-  const [preview, setPreview] = useState(firstPreview);
-  const [answers, setAnswers] = useState(firstPreview.answers);
-  const rereading = useLongWrite(previewWith, "The file could not be read with that answer.");
+export function ImportPreview({ opened, ...frame }: PreviewProps & { opened: OpenedFile<Preview> }) {
+  const reading = useAnswers(opened);
+  const { preview, answers, answerWith, rereading } = reading;
   const { question, rows, skipped, rowsWithBadPhoto } = preview;
-
-  function answerWith(change: ReadingAnswers) {
-    const next = { ...answers, ...change };
-    setAnswers(next);
-    rereading.cancel();
-    rereading.mutate(next, { onSuccess: setPreview });
-  }
 
   const answerOrder = (dateOrder: DateOrder) => answerWith({ dateOrder });
   const sheetChoice = (
@@ -66,8 +52,7 @@ export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
       {...frame}
       name={`${frame.name}\n${span}`.trim()}
       title={`A file of ${pluralize(rows, "visit")}`}
-      preview={preview}
-      rereadShare={preview.answers === answers ? undefined : rereading.share}
+      reading={reading}
       details={
         <ColumnsCard
           columns={answers.columns ?? preview.columns}
@@ -80,7 +65,6 @@ export function ImportPreview({ previewWith, firstPreview, ...frame }: Props) {
         { name: "Photos that cannot be read", count: rowsWithBadPhoto.length },
       ]}
     >
-      <InlineError text={rereading.problem} />
       {sheetChoice}
       <DateOrderCard preview={preview} order={answers.dateOrder ?? preview.order} onChange={answerOrder} />
       <FirstVisits preview={preview} />

@@ -8,9 +8,12 @@ import { StatRow } from "@/components/ui/StatRow";
 import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import type { FilePreview, useIncomingFile } from "@/hooks/backup/useIncomingFile";
 import { countChanges } from "@/models/merge/countChanges";
+import type { Destinations } from "@/models/merge/destinations";
 import { LEFT_ALONE, planMerge } from "@/models/merge/planMerge";
 import { formatCount, pluralize } from "@/models/wording";
+import { usePeopleStore } from "@/stores/peopleStore";
 import { ChangeCards } from "./merge/ChangeCards";
+import { DestinationsCard, findObstacle } from "./merge/DestinationsCard";
 import { LookalikesCard } from "./merge/LookalikesCard";
 import { RestoreFrame } from "./RestoreFrame";
 
@@ -22,18 +25,23 @@ export interface PreviewProps {
 
 interface Props extends PreviewProps {
   title: string;
-  preview: FilePreview;
+  reading: {
+    preview: FilePreview;
+    answers: { destinations?: Destinations };
+    answerWith: (change: { destinations: Destinations }) => void;
+    rereading: { share: number; problem?: string };
+  };
   /** Counts that only this kind of file has. */
   moreCounts?: { name: string; count: number }[];
-  /** Once an answer has changed, how much of the preview has been worked out again, from 0 to 1. */
-  rereadShare?: number;
   /** Comes after everything that may need an answer. */
   details?: ReactNode;
   children?: ReactNode;
 }
 
 /** What a file holds and would change, over the one button that writes it. */
-export function PreviewFrame({ name, title, preview, moreCounts = [], rereadShare, details, adding, onPickAnother, children }: Props) {
+export function PreviewFrame({ name, title, reading, moreCounts = [], details, adding, onPickAnother, children }: Props) {
+  const { preview, rereading } = reading;
+  const people = usePeopleStore();
   const [choices, setChoices] = useState(LEFT_ALONE);
   const plan = planMerge(preview.comparison, choices);
   const counts = countChanges(preview.comparison, plan);
@@ -50,7 +58,12 @@ export function PreviewFrame({ name, title, preview, moreCounts = [], rereadShar
   const photos = counts.photos + (preview.kind === "restore" ? preview.repairs.size : 0);
   // An answer about a name is worth remembering even where it shows that the visits are here already.
   const answers = preview.kind === "import" ? Object.keys(preview.answers.places ?? {}).length : 0;
-  const changes = answers + counts.added + counts.newer + counts.toCompare + photos + counts.places + counts.goals + counts.achievements;
+  const { parts } = preview.comparison;
+  const newPeople = parts.filter(({ destination }) => destination === "new").length;
+  const obstacle = findObstacle(parts, choices.names, people);
+  const isOutdated = preview.answers !== reading.answers;
+  const changes =
+    answers + newPeople + counts.added + counts.newer + counts.toCompare + photos + counts.places + counts.goals + counts.achievements;
   const rows = [
     { name: "Visits to add", count: counts.added },
     { name: "Already here", count: counts.same },
@@ -66,11 +79,16 @@ export function PreviewFrame({ name, title, preview, moreCounts = [], rereadShar
   const footer = (
     <>
       <InlineError text={adding.problem} />
-      {!!rereadShare && <ProgressBar value={rereadShare} of={1} />}
+      {isOutdated && rereading.share > 0 && <ProgressBar value={rereading.share} of={1} />}
+      {obstacle && (
+        <AppText role="status" kind="legend" tone="muted" className="text-center">
+          {obstacle}
+        </AppText>
+      )}
       {changes > 0 ? (
         <Button
           label={counts.added > 0 ? `Add ${pluralize(counts.added, "visit")}` : "Update my journal"}
-          disabled={rereadShare !== undefined}
+          disabled={isOutdated || obstacle !== undefined}
           onPress={() => adding.mutate({ preview, choices })}
         />
       ) : (
@@ -87,7 +105,13 @@ export function PreviewFrame({ name, title, preview, moreCounts = [], rereadShar
         </AppText>
         {rows.map((row, index) => row.count > 0 && <StatRow key={index} name={row.name} reading={formatCount(row.count)} />)}
         {changes === 0 && <AppText kind="strong">There is nothing to add from this file.</AppText>}
+        <InlineError text={rereading.problem} />
       </Card>
+      <DestinationsCard
+        merge={merge}
+        answers={reading.answers.destinations ?? {}}
+        onAnswer={(destinations) => reading.answerWith({ destinations })}
+      />
       {children}
       <LookalikesCard merge={merge} />
       <ChangeCards merge={merge} />

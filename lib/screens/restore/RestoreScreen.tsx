@@ -43,8 +43,8 @@ export function RestoreScreen() {
   if (adding.data) return <Done {...adding.data} />;
   const found = reading.data;
   const shared = { name: found?.name ?? "", adding, onPickAnother: pick };
-  if (found?.backup) return <BackupPreview {...shared} preview={found.backup} />;
-  if (found?.table) return <ImportPreview {...shared} {...found.table} />;
+  if (found?.backup) return <BackupPreview {...shared} opened={found.backup} />;
+  if (found?.table) return <ImportPreview {...shared} opened={found.table} />;
 
   return (
     <RestoreFrame footer={!reading.isPending && <Button label="Choose a file" icon="folder-open-outline" onPress={pick} />}>

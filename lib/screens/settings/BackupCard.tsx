@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { RestoreButton } from "@/components/backup/RestoreButton";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -8,7 +9,9 @@ import { useBackupStatus, type BackupStatus } from "@/hooks/backup/useBackupStat
 import { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { formatMoment } from "@/models/calendar";
+import { formatPerson } from "@/models/people/person";
 import { pluralize } from "@/models/wording";
+import { useCurrentPerson, useIsFamily } from "@/stores/peopleStore";
 import { MadeFileNote } from "./MadeFileNote";
 import { UndoMergeButton } from "./UndoMergeButton";
 
@@ -23,29 +26,31 @@ function describeStatus({ lastBackupAt, changed, isCountSure }: BackupStatus) {
 
 export function BackupCard() {
   const status = useBackupStatus();
+  const person = useCurrentPerson();
+  const isFamily = useIsFamily();
   const maker = useMakeFile();
   const { start, making } = maker;
 
   // Summary's reminder leads here.
-  useLinkRequest("backup", () => making.isPending || start("backup"));
+  useLinkRequest("backup", () => making.isPending || start({ kind: "backup" }));
 
   return (
     <Card title="Backup">
       {making.isPending ? (
-        <WorkInProgress label={making.variables.kind === "backup" ? "Making the backup" : "Making the spreadsheet"} work={making} />
+        <WorkInProgress label={making.variables.order.kind === "backup" ? "Making the backup" : "Making the spreadsheet"} work={making} />
       ) : (
-        <Button label="Back up now" icon="archive-outline" onPress={() => start("backup")} />
+        <Button label="Back up now" icon="archive-outline" onPress={() => start({ kind: "backup" })} />
       )}
       <MadeFileNote {...maker} />
       <InlineError text={maker.problem} />
       {status && <AppText tone="muted">{describeStatus(status)}</AppText>}
       <RestoreButton />
       <Button
-        label="Export as a spreadsheet"
+        label={isFamily ? t`Export as a spreadsheet: ${{ name: formatPerson(person) }}` : t`Export as a spreadsheet`}
         icon="grid-outline"
         look="tinted"
         disabled={making.isPending}
-        onPress={() => start("spreadsheet")}
+        onPress={() => start({ kind: "spreadsheet", personId: person.id })}
       />
       <UndoMergeButton />
     </Card>

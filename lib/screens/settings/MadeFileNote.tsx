@@ -24,14 +24,14 @@ export function MadeFileNote({ making: { data: made }, saving, sharing, confirmi
       {dates.length > 0 && (
         <AppText kind="label">{`It lacks ${pluralize(dates.length, "photo")} that this device no longer has, from ${formatList(named)}.`}</AppText>
       )}
-      {sharing?.isSuccess && !isSaved && made.kind === "backup" && (
+      {sharing?.isSuccess && !isSaved && made.isWholeBackup && (
         <>
           <AppText kind="strong">Was the file saved where you sent it?</AppText>
           <Button label="Yes, it was saved" disabled={confirming.isPending} onPress={() => confirming.mutate(made)} />
           <Button label="No, not yet" look="raised" onPress={sharing.reset} />
         </>
       )}
-      {sharing && (isSaved || !sharing.isSuccess || made.kind !== "backup") && (
+      {sharing && (isSaved || !sharing.isSuccess || !made.isWholeBackup) && (
         <>
           {saving.isPending && <WorkInProgress label="Saving the file" work={saving} />}
           {!saving.data && !saving.isPending && (
