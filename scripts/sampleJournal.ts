@@ -1,7 +1,6 @@
 // Made-up journals for benchmarks, browser flows and screenshots. Nothing here ships in the app.
 import type { Database } from "sql.js";
 import { DAY_MS } from "../lib/models/calendar";
-import { SUGGESTED_TITLES } from "../lib/models/visits/habits";
 import { NO_DETAILS, ORDINANCE_TYPES, sumOfOrdinances, type Ordinances, type Visit } from "../lib/models/visits/visit";
 
 export interface SampleVisit extends Partial<Omit<Visit, "placeId" | "ordinances">> {
@@ -87,7 +86,7 @@ export function generateLifetime(count: number, { places, mostOrdinances, mostHo
       ordinances: category === "temple" && mostOrdinances > 0 ? { [any(ORDINANCE_TYPES)]: 1 + random(mostOrdinances) } : {},
       minutesServed: 30 * random(2 * mostHours + 1),
       notes: random(20) === 0 ? LONG_NOTE : any(NOTES),
-      ...(random(100) === 0 && { title: any(SUGGESTED_TITLES), starred: true }),
+      ...(random(100) === 0 && { title: any(["Family wedding", "Open house", "Ward temple day", "Youth trip"]), starred: true }),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
@@ -8,11 +9,11 @@ import { useLaunchTasks } from "@/hooks/useLaunchTasks";
 import { CrashScreen } from "@/screens/TroubleScreens";
 
 const TABS = [
-  { name: "index", title: "Summary", icon: "home" },
-  { name: "places", title: "Places", icon: "list" },
-  { name: "map", title: "Map", icon: "map" },
-  { name: "visits", title: "Visits", icon: "book" },
-  { name: "settings", title: "Settings", icon: "settings" },
+  { name: "index", title: msg`Summary`, icon: "home" },
+  { name: "places", title: msg`Places`, icon: "list" },
+  { name: "map", title: msg`Map`, icon: "map" },
+  { name: "visits", title: msg`Visits`, icon: "book" },
+  { name: "settings", title: msg`Settings`, icon: "settings" },
 ] as const;
 
 export default function TabBar() {
@@ -41,8 +42,8 @@ export default function TabBar() {
           key={name}
           name={name}
           options={{
-            title,
-            tabBarButtonTestID: `tab-${title.toLowerCase()}`,
+            title: t(title),
+            tabBarButtonTestID: `tab-${name === "index" ? "summary" : name}`,
             tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? "emphasis" : "muted"} size={26} />,
           }}
         />

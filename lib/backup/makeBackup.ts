@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { toVisitVersion, type VisitVersion } from "@/db/visits/backedUp";
 import { eraseWorkFile, openWorkFile, writeWorkFile } from "@/device/files/workFiles";
 import { checkEntry, listZip, writeZip } from "@/device/files/zip";
@@ -48,7 +49,7 @@ async function pack(name: string, snapshot: Snapshot, report: ReportProgress) {
 }
 
 function refuseUnreadable(): never {
-  throw new UserFacingError("The file did not read back as it was written. This device’s storage may be full or failing.");
+  throw new UserFacingError(t`The file did not read back as it was written. This device’s storage may be full or failing.`);
 }
 
 async function readBack(file: ReadableFile, report: ReportProgress) {

@@ -1,4 +1,5 @@
 // The app's own copy of journal.json, outside the database. Only a journal that passes every check replaces it.
+import { t } from "@lingui/core/macro";
 import { forgetChanges, selectChangeLog, selectLastChange } from "@/db/backup/changeLog";
 import { checkIntegrity, checkPages, checkTexts } from "@/db/backup/integrity";
 import { read, reportDamageAndThrow, write } from "@/db/connection";
@@ -48,7 +49,7 @@ async function readChecked(checkFile: (sql: Sql) => Promise<void>, report: Repor
   const journal = await parseSnapshot(json, report);
   const copy = await findRescueCopy(undefined, report);
   if (copy && !agreesWithCopy(journal, copy, await read(selectChangeLog)))
-    throw new DamageError("The journal differs from its copy by more than was written.");
+    throw new DamageError(t`The journal differs from its copy by more than was written.`);
   return { json, lastChange, hasLatestCopy: copy?.isLatest };
 }
 

@@ -5,7 +5,8 @@ import { UserFacingError } from "@/models/errors";
 
 const LARGEST_CATALOGUE_MB = 10;
 
-export const checkCatalogueSize = (bytes: number) => refuseOver(LARGEST_CATALOGUE_MB, bytes, "The catalogue");
+export const checkCatalogueSize = (bytes: number) =>
+  refuseOver(LARGEST_CATALOGUE_MB, bytes, (limit) => t`The catalogue is larger than ${limit} MB.`);
 
 function parseJson(bytes: Uint8Array): unknown {
   let text: string;

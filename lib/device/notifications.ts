@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import * as Notifications from "expo-notifications";
 
 const CHANNEL = "leave-reminders";
@@ -10,7 +11,7 @@ Notifications.setNotificationHandler({
 export async function mayNotify(ask: boolean) {
   // Android shows no prompt until a channel exists, and lets the user silence the channel alone.
   const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: "Leave reminders",
+    name: t`Leave reminders`,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
   const { granted } = await (ask ? Notifications.requestPermissionsAsync() : Notifications.getPermissionsAsync());

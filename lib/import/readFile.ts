@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { Day } from "@/models/calendar";
 import { UserFacingError } from "@/models/errors";
 import { SAVE_AS_CSV, UNREADABLE_WORKBOOK, type ReadableFile } from "@/models/files";
@@ -32,12 +33,13 @@ async function findKind(file: ReadableFile) {
   if (await isWorkbook(file)) return "workbook";
   const bytes = await file.read(0, HEAD_BYTES);
   const head = new TextDecoder().decode(bytes).trim();
-  if (head === "" && file.size <= HEAD_BYTES) throw new UserFacingError("This file is empty.");
-  if (String(bytes.subarray(0, 4)) === COMPOUND_FILE_START) throw new UserFacingError(UNREADABLE_WORKBOOK);
+  if (head === "" && file.size <= HEAD_BYTES) throw new UserFacingError(t`This file is empty.`);
+  if (String(bytes.subarray(0, 4)) === COMPOUND_FILE_START) throw new UserFacingError(t(UNREADABLE_WORKBOOK));
   if (head.startsWith("%PDF") || (bytes.some((byte) => byte < TAB) && !UTF_16_STARTS.includes(String(bytes.subarray(0, 2)))))
-    throw new UserFacingError("This is not a journal file. Choose a backup, a Holy Places export, an Excel workbook or a UTF-8 CSV file.");
+    throw new UserFacingError(t`This is not a journal file. Choose a backup, a Holy Places export, an Excel workbook or a UTF-8 CSV file.`);
   if (!head.startsWith("<")) return "csv";
-  if (!head.includes("<Document")) throw new UserFacingError(`This file is cut off, or is not a Holy Places export. ${SAVE_AS_CSV}`);
+  if (!head.includes("<Document"))
+    throw new UserFacingError(`${t`This file is cut off, or is not a Holy Places export.`} ${t(SAVE_AS_CSV)}`);
   return "xml";
 }
 
@@ -50,7 +52,7 @@ async function readTables(file: ReadableFile, kind: "csv" | "workbook", places: 
   }
   if (tables.length === 0)
     throw new UserFacingError(
-      "No table of visits was found in this file. It needs a column of dates and one of places, under headings such as “Date” and “Place”."
+      t`No table of visits was found in this file. It needs a column of dates and one of places, under headings such as “Date” and “Place”.`
     );
   return tables.filter(({ lines }) => lines.length > 0);
 }
@@ -66,7 +68,7 @@ export async function readImportFile(file: ReadableFile, places: Place[], today:
   const xmlRows: Row[] = [];
   const profile = kind === "xml" ? await readXml(file, reportReading, (row) => xmlRows.push(row)) : "";
   const tables = kind === "xml" ? [] : await readTables(file, kind, places, reportReading);
-  if (tables.length + xmlRows.length === 0) throw new UserFacingError("This file holds no visits.");
+  if (tables.length + xmlRows.length === 0) throw new UserFacingError(t`This file holds no visits.`);
   const sheets = tables.map(({ name, lines }) => ({ name, rows: lines.length }));
 
   return async ({ sheet = 0, dateOrder, ...answers }: TableAnswers, report: ReportProgress) => {

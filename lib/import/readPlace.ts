@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { VisitDate } from "@/models/calendar";
 import { problemWith } from "@/models/errors";
 import { ownPlaceSchema, type OwnCategory, type Place } from "@/models/places/place";
@@ -53,7 +54,7 @@ function findRemark({ catalogue, areas, byName }: PlaceIndex, written: string) {
 export function readPlace(index: PlaceIndex, written: string, type: string, id: string) {
   const { places, byId, byName } = index;
   const name = ownPlaceSchema.shape.name.safeParse(written).data;
-  if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : "It has no place.";
+  if (!name) return written.trim() ? String(problemWith(ownPlaceSchema.shape.name, written)) : t`It has no place.`;
   const category = readCategory(type);
   const own = id.split(":")[0] === OWN_PLACE_MARK;
   const writtenId = (own && id.slice(OWN_PLACE_MARK.length + 1)) || null;

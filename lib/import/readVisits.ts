@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
 import type { Day } from "@/models/calendar";
 import type { Place } from "@/models/places/place";
 import { readTimeServed } from "@/models/visits/timeServed";
-import { byOrdinance, MOST_PER_ORDINANCE, visitSchema, type OrdinanceType } from "@/models/visits/visit";
+import { byOrdinance, MOST_PER_ORDINANCE, nameOrdinances, visitSchema, type OrdinanceType } from "@/models/visits/visit";
+import { formatQuoted } from "@/models/wording";
 import { memoize } from "@/utils/memoize";
 import { forEachInTurns, mapInTurns, reportStage, type ReportProgress } from "@/utils/progress";
 import { chooseDate, settleOrder, type DateOrder } from "./dateOrder";
@@ -40,13 +42,13 @@ function readCount(cell = "") {
 
 const contentSchema = visitSchema.omit({ id: true, placeId: true, photo: true });
 
-const shown = (cell = "") => `“${cell.trim().slice(0, 60)}”`;
+const shown = (cell = "") => formatQuoted(cell.trim().slice(0, 60));
 
 /** The row's content, or why it has none. */
 function readContent(cells: Row["cells"], date: string | null, today: Day) {
-  if (!cells.date?.trim()) return "It has no date.";
-  if (!date) return `Its date, ${shown(cells.date)}, could not be read.`;
-  if (date > today) return `Its date, ${shown(cells.date)}, is in the future.`;
+  if (!cells.date?.trim()) return t`It has no date.`;
+  if (!date) return t`Its date, ${{ cell: shown(cells.date) }}, could not be read.`;
+  if (date > today) return t`Its date, ${{ cell: shown(cells.date) }}, is in the future.`;
   const { data, error } = contentSchema.safeParse({
     date,
     title: cells.title ?? "",
@@ -58,8 +60,8 @@ function readContent(cells: Row["cells"], date: string | null, today: Day) {
   if (data) return data;
   const type = error.issues[0]?.path[1] as OrdinanceType | undefined;
   return type
-    ? `Its ${type} count, ${shown(cells[type])}, is not a whole number from 0 to ${MOST_PER_ORDINANCE}.`
-    : `Its hours, ${shown(cells.minutesServed)}, are not a time of up to 24 hours.`;
+    ? t`${{ ordinances: nameOrdinances(type) }}: ${{ cell: shown(cells[type]) }} is not a whole number from 0 to ${MOST_PER_ORDINANCE}.`
+    : t`Its hours, ${{ cell: shown(cells.minutesServed) }}, are not a time of up to 24 hours.`;
 }
 
 /** Holy Places starts every new note with these words. */

@@ -1,5 +1,6 @@
 // Holy Places' XML. Some versions escape nothing, or leave a visit unclosed, so no XML parser can be given the whole file.
 // Each field is cut out at its own closing tag instead, and only then parsed.
+import { t } from "@lingui/core/macro";
 import sax from "sax";
 import { UserFacingError } from "@/models/errors";
 import { CHUNK_BYTES, refuseOver, type ReadableFile } from "@/models/files";
@@ -80,7 +81,7 @@ async function readPieces(file: ReadableFile, report: ReportProgress, isLast: (p
       start = end;
     }
   }
-  throw new UserFacingError("This file is cut off. Export it again, or copy it again.");
+  throw new UserFacingError(t`This file is cut off. Export it again, or copy it again.`);
 }
 
 /** How much text beside a tag is looked at, to tell whether it is within CDATA. */
@@ -104,7 +105,7 @@ function findEnd({ closingTag, pieces }: OpenField, text: string) {
 
 /** Hands over one visit at a time, with its picture in base64, and keeps none. Returns the name of the profile, if the file has one. */
 export async function readXml(file: ReadableFile, report: ReportProgress, onVisit: (row: Row, picture: string) => unknown) {
-  refuseOver(LARGEST_FILE_MB, file.size, "This file");
+  refuseOver(LARGEST_FILE_MB, file.size);
   let text = "";
   let open: OpenField | null = null;
   let visitLength = 0;
@@ -125,7 +126,7 @@ export async function readXml(file: ReadableFile, report: ReportProgress, onVisi
 
   await readPieces(file, report, async (piece) => {
     text += piece;
-    refuseOver(LARGEST_VISIT_MB, (visitLength += piece.length), "One visit in this file");
+    refuseOver(LARGEST_VISIT_MB, (visitLength += piece.length), (limit) => t`One visit in this file is larger than ${limit} MB.`);
     for (;;) {
       if (open) {
         const end = findEnd(open, text);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { UserFacingError } from "@/models/errors";
 import { SAVE_AS_CSV } from "@/models/files";
 import type { OwnCategory } from "@/models/places/place";
@@ -20,10 +21,10 @@ export interface Row {
 }
 
 const CATEGORY_WORDS = Object.entries({
-  temple: /^(t|c|a|temple)$/,
-  historic: /^(h$|historic)/,
-  visitors_center: /^(v$|visitor)/,
-  other: /^(o|other)$/,
+  temple: /^(t|c|a|templ[eo]s?|tempel|tempio)$/,
+  historic: /^h$|\bhistori[cq]/,
+  visitors_center: /^v$|\bvisit(or|ante|eur)/,
+  other: /^(o|other|otros?|outros?|autres?)$/,
 } satisfies Record<OwnCategory, RegExp>);
 
 export const readCategory = (cell: string) =>
@@ -40,7 +41,7 @@ export const isTrueOrFalse = (cell = "") => TRUE_OR_FALSE.test(cell.trim());
 export const MOST_ROWS = 200_000;
 
 export function checkRowCount(count: number) {
-  if (count > MOST_ROWS) throw new UserFacingError(`This file has more than ${formatCount(MOST_ROWS)} visits.`);
+  if (count > MOST_ROWS) throw new UserFacingError(t`This file has more than ${{ limit: formatCount(MOST_ROWS) }} visits.`);
 }
 
 /** Returns a function that turns a file's pieces, in order, into text. */
@@ -50,7 +51,7 @@ export function createDecoder() {
     try {
       return decoder.decode(bytes, { stream: true });
     } catch {
-      throw new UserFacingError(`This file is not UTF-8 text. ${SAVE_AS_CSV}`);
+      throw new UserFacingError(`${t`This file is not UTF-8 text.`} ${t(SAVE_AS_CSV)}`);
     }
   };
 }

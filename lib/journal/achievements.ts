@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { remeasure } from "@/db/achievements/measurements";
 import { eraseUnlock, selectEvaluatedAchievements, selectCrossings, storeAnnounced, storeCrossings } from "@/db/achievements/unlocks";
 import { selectPeople } from "@/db/people";
@@ -29,6 +30,6 @@ export const resetAchievements = (personId: PersonId, achievementIds: string[]) 
     const supported = (await selectEvaluatedAchievements(sql, personId)).some(
       ({ id, unlock, kept }) => achievementIds.includes(id) && unlock && !kept
     );
-    if (supported) throw new UserFacingError("Your journal supports this achievement, so it cannot be reset.");
+    if (supported) throw new UserFacingError(t`Your journal supports this achievement, so it cannot be reset.`);
     for (const id of achievementIds) await eraseUnlock(sql, personId, id);
   });

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { moveUnlocks } from "@/db/achievements/unlocks";
 import { markNamed, selectOwnPlaces, selectPlace, storeOwnPlaces } from "@/db/places";
 import { selectVisitsAt, storeVisits } from "@/db/visits/visits";
@@ -29,7 +30,7 @@ export const saveOwnPlace = ({ id, name, category }: Pick<OwnPlace, "name" | "ca
 export const moveVisits = ({ from, to }: { from: string; to: string }) =>
   commit({ kind: "all" }, async (sql) => {
     const place = await selectPlace(sql, to);
-    if (!place) throw new UserFacingError("That place is not in the catalogue. Choose another.");
+    if (!place) throw new UserFacingError(t`That place is not in the catalogue. Choose another.`);
     const edit = { id: newId(), at: new Date().toISOString() };
     const visits = await selectVisitsAt(sql, from);
     await storeVisits(

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements/unlocks";
 import { selectCategory } from "@/db/places";
 import type { Sql } from "@/db/sql";
@@ -49,9 +50,9 @@ export async function saveVisits(typed: Personal<Visit>[]) {
     const checked: VisitToStore[] = [];
     for (const visit of visits) {
       const stored = storedById.get(visit.id) ?? null;
-      if (stored && stored.personId !== visit.personId) throw new UserFacingError("It has been moved to someone else’s journal.");
+      if (stored && stored.personId !== visit.personId) throw new UserFacingError(t`It has been moved to someone else’s journal.`);
       const category = await selectCategory(sql, visit.placeId);
-      if (!category) throw new UserFacingError("That place is not in the catalogue. Choose another.");
+      if (!category) throw new UserFacingError(t`That place is not in the catalogue. Choose another.`);
       const problem =
         problemWithDate(visit.date, today(), stored) ??
         problemWithLength("notes", visit.notes, stored) ??

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { lightFormat } from "date-fns/lightFormat";
 import { getLocale } from "@/config/i18n";
 import { memoize } from "@/utils/memoize";
@@ -58,7 +59,12 @@ export const formatDate = (date: VisitDate) => (date.includes("-") ? formatAs(is
 export const formatMonth = (month: string, style: "name" | "abbreviation" | "initial" = "name") => formatAs(style, `2000-${month}`);
 
 /** "on 7 March 2026", or "in 1974". */
-export const onDate = (date: VisitDate) => `${isDay(date) ? "on" : "in"} ${formatDate(date)}`;
+export function formatWhen(visitDate: VisitDate) {
+  const date = formatDate(visitDate);
+  return isDay(visitDate)
+    ? t({ message: `on ${date}`, comment: "A day, within a sentence." })
+    : t({ message: `in ${date}`, comment: "A month or year, within a sentence." });
+}
 
 export const formatDateWithWeekday = (date: VisitDate) => (isDay(date) ? formatAs("weekday", date) : formatDate(date));
 
@@ -68,15 +74,15 @@ export const duringPeriod = (period: Period) => (period === "overall" ? "overall
 export const formatMoment = (moment: Date) =>
   getDateFormat(getLocale(), "moment").format(moment.getTime() - moment.getTimezoneOffset() * 60_000);
 
-export const DATE_PRECISIONS = ["Day", "Month", "Year"] as const;
+export const DATE_PRECISIONS = ["day", "month", "year"] as const;
 export type DatePrecision = (typeof DATE_PRECISIONS)[number];
 
 /** Also of a date that is half typed. */
-export const getPrecision = (date: string) => DATE_PRECISIONS[3 - date.split("-").length] ?? "Day";
+export const getPrecision = (date: string) => DATE_PRECISIONS[3 - date.split("-").length] ?? "day";
 
 /** A month that is not known yet is left empty, to be chosen. */
 export function withPrecision(date: string, precision: DatePrecision, today: Day) {
   const [year = "", month = ""] = date.split("-");
-  if (precision === "Day") return /^[12]\d{3}$/.test(year) ? getFirstDay(month ? date : year) : today;
-  return precision === "Year" ? year : `${year}-${month}`;
+  if (precision === "day") return /^[12]\d{3}$/.test(year) ? getFirstDay(month ? date : year) : today;
+  return precision === "year" ? year : `${year}-${month}`;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ZodType } from "zod";
 
 /** A failure whose message is already written for the user. */
@@ -27,11 +28,11 @@ export const isDamage = (error: unknown) =>
 /** The cause of a failure, as a sentence. */
 export function explain(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
-  if (isDamage(error)) return "The journal’s file is damaged.";
-  if (isOutOfSpace(error)) return "This device’s storage is full. Free some space and try again.";
+  if (isDamage(error)) return t`The journal’s file is damaged.`;
+  if (isOutOfSpace(error)) return t`This device’s storage is full. Free some space and try again.`;
   const detail = (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, "");
   // A browser reports a full disk to SQLite as a plain file error.
   if (/disk I\/O error|unable to open database file/i.test(detail))
-    return "This device’s storage could not be used. It may be full: free some space and try again.";
-  return `The device reported: ${detail}`;
+    return t`This device’s storage could not be used. It may be full: free some space and try again.`;
+  return t`The device reported: ${detail}`;
 }

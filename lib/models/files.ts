@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { lightFormat } from "date-fns/lightFormat";
 import { UserFacingError } from "./errors";
 import { toSortKey } from "./search";
@@ -17,14 +18,13 @@ export type IncomingFile = ReadableFile & { forget: () => Promise<void> };
 
 export const CHUNK_BYTES = 1 << 20;
 
-export function refuseOver(megabytes: number, bytes: number, what: string) {
-  if (bytes > megabytes * 1e6) throw new UserFacingError(`${what} is larger than ${formatCount(megabytes)} MB.`);
+export function refuseOver(megabytes: number, bytes: number, word = (limit: string) => t`This file is larger than ${limit} MB.`) {
+  if (bytes > megabytes * 1e6) throw new UserFacingError(word(formatCount(megabytes)));
 }
 
-export const SAVE_AS_CSV = "In your spreadsheet program, choose Save As or Export, then “CSV UTF-8”, and pick that file here.";
+export const SAVE_AS_CSV = msg`In your spreadsheet program, choose Save As or Export, then “CSV UTF-8”, and pick that file here.`;
 
-export const UNREADABLE_WORKBOOK =
-  "This kind of workbook cannot be read. In your spreadsheet program, save it without a password as an Excel workbook (.xlsx) or as “CSV UTF-8”.";
+export const UNREADABLE_WORKBOOK = msg`This kind of workbook cannot be read. In your spreadsheet program, save it without a password as an Excel workbook (.xlsx) or as “CSV UTF-8”.`;
 
 export const isZip = async (file: ReadableFile) => ["80,75,3,4", "80,75,5,6"].includes(String(await file.read(0, 4)));
 

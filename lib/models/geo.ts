@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { formatCount, formatTenths } from "./wording";
 
 export interface Point {
@@ -35,8 +36,8 @@ export function formatDistance(km: number, units: Units) {
   const length = units === "km" ? km : km / KM_PER_MILE;
   if (length < (units === "km" ? 0.995 : 0.19)) {
     const distance = formatCount(Math.round(length * (units === "km" ? 100 : FEET_PER_MILE / 10)) * 10);
-    return units === "km" ? `${distance} m` : `${distance} ft`;
+    return units === "km" ? t`${distance} m` : t`${distance} ft`;
   }
   const distance = length < 9.95 ? formatTenths(length) : formatCount(length);
-  return units === "km" ? `${distance} km` : `${distance} mi`;
+  return units === "km" ? t`${distance} km` : t`${distance} mi`;
 }

@@ -19,7 +19,7 @@ export type WidgetSummary = z.infer<typeof widgetSummarySchema>;
 export const buildWidgetSummary = (goals: TrackedGoal[], lastTemple: { name: string; date: Day } | null): WidgetSummary => ({
   goals: goals.map((goal) => ({
     year: goal.year,
-    label: `${goalName(goal.type)} in ${goal.year}`,
+    label: t`${{ what: goalName(goal.type) }} in ${{ year: goal.year }}`,
     reading: `${formatCount(goal.progress)} / ${goal.target}`,
     percent: getPercent(goal),
   })),

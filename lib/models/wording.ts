@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { getLanguage, getLocale, INTERNATIONAL_ENGLISH } from "@/config/i18n";
 import { memoize } from "@/utils/memoize";
 
@@ -23,10 +24,11 @@ export function formatList(items: string[]) {
   return getListFormat(isInternational ? INTERNATIONAL_ENGLISH : getLanguage()).format(items);
 }
 
-export function ordinal(count: number) {
-  const isTeen = Math.floor(count / 10) % 10 === 1;
-  return `${formatCount(count)}${(!isTeen && ["th", "st", "nd", "rd"][count % 10]) || "th"}`;
-}
+export const formatShare = (part: number, whole: number) => t`${{ part: formatCount(part) }} of ${{ whole: formatCount(whole) }}`;
+
+export const formatQuoted = (text: string) => t`“${text}”`;
+
+export const formatVisitCount = (count: number) => plural(count, { one: "# visit", other: "# visits" });
 
 /** A whole number as a person types it, or NaN. NFKC turns the full-width digits of Asian keyboards into plain ones. */
 export function readWholeNumber(typed: string) {

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 import { onForeground } from "@/device/lifecycle";
 import { currentPoint } from "@/device/location";
@@ -42,7 +43,7 @@ async function recheck() {
   if (!missing) return startTracking();
   // People switch location off for a while.
   if (missing === "location-services") return;
-  showToast(MISSING_PERMISSION_WORDS[missing]);
+  showToast(t(MISSING_PERMISSION_WORDS[missing]));
   await turnOff(missing);
 }
 

@@ -1,13 +1,14 @@
+import { t } from "@lingui/core/macro";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { goBack } from "@/hooks/routes";
 
-export const NotFoundScreen = ({ what = "Page" }: { what?: string }) => (
-  <ScreenFrame stacked title={what}>
+export const NotFoundScreen = ({ title }: { title?: string }) => (
+  <ScreenFrame stacked title={t`Sorry`}>
     <Page>
-      <EmptyState icon="help-circle-outline" title={`${what} not found`} message="The link may be mistyped or out of date.">
-        <Button label="Go back" onPress={goBack} />
+      <EmptyState icon="help-circle-outline" title={title ?? t`Page not found`} message={t`The link may be mistyped or out of date.`}>
+        <Button label={t`Go back`} onPress={goBack} />
       </EmptyState>
     </Page>
   </ScreenFrame>

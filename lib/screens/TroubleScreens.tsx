@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router, type ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 import { lookForDamage } from "@/backup/rescueCopy";
@@ -12,16 +13,16 @@ const HELD_BY_ANOTHER_TAB = /Access Handle|NoModificationAllowed/i;
 
 export function UnopenedScreen({ error, onRetry }: { error: Error; onRetry: () => void }) {
   useEffect(() => lookForDamage(), [error]);
-  const cause = HELD_BY_ANOTHER_TAB.test(String(error)) ? "It is open in another tab or window. Close that one first." : explain(error);
+  const cause = HELD_BY_ANOTHER_TAB.test(String(error)) ? t`It is open in another tab or window. Close that one first.` : explain(error);
   return (
-    <ScreenFrame title="Temple Visit Tracker">
+    <ScreenFrame title={t`Temple Visit Tracker`}>
       <Page>
         <EmptyState
           icon="book-outline"
-          title="Your journal could not be opened"
-          message={`${cause}\n\nNothing has been changed or deleted.`}
+          title={t`Your journal could not be opened`}
+          message={`${cause}\n\n${t`Nothing has been changed or deleted.`}`}
         >
-          <Button label="Try again" onPress={onRetry} />
+          <Button label={t`Try again`} onPress={onRetry} />
         </EmptyState>
       </Page>
     </ScreenFrame>
@@ -42,11 +43,11 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <ScreenFrame title="Sorry">
+    <ScreenFrame title={t`Sorry`}>
       <Page>
-        <EmptyState icon="alert-circle-outline" title="This screen could not be shown" message={explain(error)}>
-          <Button label="Try again" onPress={() => void tryAgain()} />
-          <Button label="Go to Summary" look="tinted" onPress={goToSummary} />
+        <EmptyState icon="alert-circle-outline" title={t`This screen could not be shown`} message={explain(error)}>
+          <Button label={t`Try again`} onPress={() => void tryAgain()} />
+          <Button label={t`Go to Summary`} look="tinted" onPress={goToSummary} />
         </EmptyState>
       </Page>
     </ScreenFrame>

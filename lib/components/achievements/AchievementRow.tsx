@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { achievementRoute } from "@/hooks/routes";
 import { useLargeText } from "@/hooks/useAppearance";
-import { formatProgress, formatTitle, whenAndWhere } from "@/models/achievements/wording";
+import { formatProgress, formatTitle, markKept, whenAndWhere } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 import { Tappable } from "../ui/Tappable";
 import { Emblem } from "./Emblem";
@@ -25,8 +25,7 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
   const detail = (
     <>
       <AppText kind="caption" tone="muted">
-        {achievement.kept && "Kept · "}
-        {caption ?? (unlocked ? whenAndWhere(achievement) : formatProgress(achievement))}
+        {markKept(achievement, caption ?? (unlocked ? whenAndWhere(achievement) : formatProgress(achievement)))}
       </AppText>
       <AchievementProgress achievement={achievement} />
     </>

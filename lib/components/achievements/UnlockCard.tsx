@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { achievementRoute } from "@/hooks/routes";
@@ -16,7 +17,8 @@ export function UnlockCard({ achievements, onDismiss }: { achievements: Unlocked
   const today = useToday();
   const only = achievements.length === 1 ? achievements[0] : undefined;
   const largeText = useLargeText();
-  const heading = only ? "Achievement reached" : `${achievements.length}\u00a0achievements`;
+  const count = achievements.length;
+  const heading = plural(count, { one: "Achievement reached", other: "# achievements" });
   const listed = toAnnounce(achievements);
   useAnnounce(
     [`${heading}.`, ...listed.map((achievement) => `${formatTitle(achievement)}. ${formatAnnouncement(achievement, today)}`)].join(" ")
@@ -27,7 +29,7 @@ export function UnlockCard({ achievements, onDismiss }: { achievements: Unlocked
     router.navigate(only ? achievementRoute(only.id) : "/achievements");
   }
 
-  const footer = <Button compact label={only ? "View" : `View all ${achievements.length}`} className="mx-3" onPress={open} />;
+  const footer = <Button compact label={only ? t`View` : t`View all ${count}`} className="mx-3" onPress={open} />;
   return (
     <MomentCard gold testID="unlock-card" heading={heading} footer={footer} onDismiss={onDismiss}>
       {listed.map((achievement) =>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { unlockedByVisit } from "@/models/achievements/status";
 import { Card } from "../ui/Card";
@@ -7,7 +8,7 @@ export function VisitAchievements({ visitId }: { visitId: string }) {
   const achievements = unlockedByVisit(useAchievements() ?? [], visitId);
   if (achievements.length === 0) return null;
   return (
-    <Card title="Reached with this visit">
+    <Card title={t`Reached with this visit`}>
       {achievements.map((achievement) => (
         <AchievementLine key={achievement.id} achievement={achievement} />
       ))}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { useAnnounce } from "@/hooks/useAnnounce";
 import { describeTarget, type Goal } from "@/models/goals/goal";
@@ -7,7 +8,7 @@ import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 
 export function GoalMetCard({ goals, onDismiss }: { goals: Goal[]; onDismiss: () => void }) {
-  const heading = goals.length === 1 ? "You met your goal" : "You met your goals";
+  const heading = goals.length === 1 ? t`You met your goal` : t`You met your goals`;
   const targets = formatList(goals.map(describeTarget));
   useAnnounce(`${heading}: ${targets}`);
   return (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRepeatGoals } from "@/hooks/mutations/goals/useRepeatGoals";
 import { useGoals } from "@/hooks/useSummary";
 import { useThisYear } from "@/hooks/useToday";
@@ -11,7 +12,7 @@ export function RepeatGoalsButton({ year }: { year: number }) {
   if (year < useThisYear() || !previous?.length) return null;
   return (
     <>
-      <Button label={`Use my ${year - 1} goals again`} icon="repeat" onPress={() => repeating.mutate(year)} />
+      <Button label={t`Use my ${{ year: year - 1 }} goals again`} icon="repeat" onPress={() => repeating.mutate(year)} />
       <InlineError text={repeating.problem} />
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { FLOATING_SHADOW } from "@/config/palette";
@@ -25,7 +26,7 @@ export const MomentCard = ({ testID, heading, gold, footer, onDismiss, children 
       <Heading kind="compact" tone={gold ? "gold-ink" : "emphasis"} className="flex-1">
         {heading}
       </Heading>
-      <IconButton label="Dismiss" icon="close" look="bare" onPress={onDismiss} />
+      <IconButton label={t`Dismiss`} icon="close" look="bare" onPress={onDismiss} />
     </View>
     <ScrollView tabIndex={0} persistentScrollbar>
       <View className="gap-3 px-3 pb-1">{children}</View>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ScrollView, View } from "react-native";
 import { useAnnounce } from "@/hooks/useAnnounce";
 import { useLargeText } from "@/hooks/useAppearance";
@@ -12,7 +13,7 @@ async function choose(message: Message, run: () => unknown) {
   try {
     await run();
   } catch (error) {
-    showMessage({ ...message, problem: `That did not work. ${explain(error)}` });
+    showMessage({ ...message, problem: t`That did not work. ${{ cause: explain(error) }}` });
   }
 }
 
@@ -47,7 +48,7 @@ export function OfferCard({ message, text, detail, choices }: Props) {
             onPress={() => void choose(message, run)}
           />
         ))}
-        <IconButton label="Dismiss" icon="close" look="bare" onPress={() => declineMessage(message)} />
+        <IconButton label={t`Dismiss`} icon="close" look="bare" onPress={() => declineMessage(message)} />
       </View>
     </View>
   );

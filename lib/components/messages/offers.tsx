@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { usePlace } from "@/hooks/places/usePlaces";
 import { continueDraft, discardDraft } from "@/hooks/visits/offerDrafts";
 import { resetAchievements } from "@/journal/achievements";
@@ -11,14 +12,14 @@ import { OfferCard } from "./OfferCard";
 export function ResetOffer({ message, kept }: { message: Extract<Message, { kind: "reset" }>; kept: AchievementStatus[] }) {
   const choices = [
     {
-      label: "Reset",
+      label: t`Reset`,
       run: () =>
         resetAchievements(
           message.personId,
           kept.map(({ id }) => id)
         ),
     },
-    { label: "Keep", run: () => undefined },
+    { label: t`Keep`, run: () => undefined },
   ];
   return <OfferCard message={message} text={formatResetOffer(kept)} choices={choices} />;
 }
@@ -27,22 +28,22 @@ export function DraftOffer({ message, draft }: { message: Message; draft: Stored
   const place = usePlace(draft.placeId ?? "");
   if (place === undefined) return null;
   const choices = [
-    { label: "Continue", run: () => continueDraft(draft) },
-    { label: "Discard", run: () => discardDraft(draft) },
+    { label: t`Continue`, run: () => continueDraft(draft) },
+    { label: t`Discard`, run: () => discardDraft(draft) },
   ];
   return <OfferCard message={message} text={formatDraftOffer(draft, place?.name)} detail={describeDraft(draft)} choices={choices} />;
 }
 
 export function DiscardedDraftOffer({ message }: { message: Extract<Message, { kind: "discardedDraft" }> }) {
   const { draft, undo } = message;
-  const text = draft.original ? "The unfinished edit was discarded." : "The unfinished visit was discarded.";
-  return <OfferCard message={message} text={text} detail={describeDraft(draft)} choices={[{ label: "Undo", run: undo }]} />;
+  const text = draft.original ? t`The unfinished edit was discarded.` : t`The unfinished visit was discarded.`;
+  return <OfferCard message={message} text={text} detail={describeDraft(draft)} choices={[{ label: t`Undo`, run: undo }]} />;
 }
 
 export function DeletedVisitOffer({ message }: { message: Extract<Message, { kind: "deletedVisit" }> }) {
   const { visit, undo } = message;
   const place = usePlace(visit.placeId);
   if (place === undefined) return null;
-  const text = place ? `The visit to ${place.name} was deleted.` : "The visit was deleted.";
-  return <OfferCard message={message} text={text} detail={formatDate(visit.date)} choices={[{ label: "Undo", run: undo }]} />;
+  const text = place ? t`The visit to ${{ place: place.name }} was deleted.` : t`The visit was deleted.`;
+  return <OfferCard message={message} text={text} detail={formatDate(visit.date)} choices={[{ label: t`Undo`, run: undo }]} />;
 }

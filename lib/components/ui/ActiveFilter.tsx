@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "./AppText";
 import { BandButton } from "./Button";
@@ -10,7 +11,7 @@ export function ActiveFilter({ names, onClear }: { names: string[]; onClear: () 
       <AppText testID="active-filter" kind="legend" tone="on-band" numberOfLines={3} className="flex-1 pl-1 !font-strong">
         {names.join(" · ")}
       </AppText>
-      <BandButton label="Clear filter" icon="close" onPress={onClear} />
+      <BandButton label={t`Clear filter`} icon="close" onPress={onClear} />
     </View>
   );
 }

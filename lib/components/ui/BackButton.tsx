@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "expo-router";
 import { goBack } from "@/hooks/routes";
 import { IconButton } from "./Button";
@@ -7,5 +8,5 @@ export function BackButton() {
   const navigation = useNavigation();
   // The router would only queue the step, and this screen would still be in front at the next tap.
   const leave = () => navigation.isFocused() && (navigation.canGoBack() ? navigation.goBack() : goBack());
-  return <IconButton repeatable label="Back" icon="chevron-back" look="band" className="-ml-3 -mr-2" onPress={leave} />;
+  return <IconButton repeatable label={t`Back`} icon="chevron-back" look="band" className="-ml-3 -mr-2" onPress={leave} />;
 }

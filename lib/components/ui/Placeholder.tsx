@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
@@ -9,7 +10,7 @@ export function Placeholder({ blocks = 3 }: { blocks?: number }) {
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={pulse}>
+    <Animated.View role="progressbar" aria-label={t`Loading`} style={pulse}>
       <View className="gap-3">
         {Array.from({ length: blocks }, (_, index) => (
           <View key={index} className="h-20 rounded-card bg-line" />

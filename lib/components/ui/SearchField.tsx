@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { TextInput, View } from "react-native";
 import { useLargeText, usePalette } from "@/hooks/useAppearance";
 import { IconButton } from "./Button";
@@ -16,7 +17,7 @@ export function SearchField({ label, placeholder, value, onChange }: Props) {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={useLargeText() ? "Search" : placeholder}
+        placeholder={useLargeText() ? t`Search` : placeholder}
         placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChange}
@@ -29,7 +30,7 @@ export function SearchField({ label, placeholder, value, onChange }: Props) {
         <Icon name="search" tone="muted" />
       </View>
       {value !== "" && (
-        <IconButton label="Clear search" icon="close-circle" look="bare" className="absolute right-0" onPress={() => onChange("")} />
+        <IconButton label={t`Clear search`} icon="close-circle" look="bare" className="absolute right-0" onPress={() => onChange("")} />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -60,7 +61,7 @@ export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, foote
             <Heading kind="title" className="flex-1">
               {title}
             </Heading>
-            <IconButton label="Close" icon="close" look="bare" onPress={onClose} />
+            <IconButton label={t`Close`} icon="close" look="bare" onPress={onClose} />
           </View>
           <SheetDepth value={depth + 1}>
             {tall ? (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState, type ReactNode } from "react";
 import { formatCount } from "@/models/wording";
 import { Button } from "./Button";
@@ -11,7 +12,11 @@ export function ShortList<Item>({ items, render }: { items: Item[]; render: (ite
     <>
       {items.slice(0, count).map(render)}
       {items.length > count && (
-        <Button label={`Show more (${formatCount(items.length - count)} left)`} look="tinted" onPress={() => setCount(count * 3)} />
+        <Button
+          label={t`Show more (${{ left: formatCount(items.length - count) }} left)`}
+          look="tinted"
+          onPress={() => setCount(count * 3)}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import type { Period } from "@/models/calendar";
@@ -18,10 +19,10 @@ interface Props<Value> {
   overallName?: string;
 }
 
-export function YearPicker<Value extends Period>({ options, value, onChange, onOpen, overallName = "Overall" }: Props<Value>) {
+export function YearPicker<Value extends Period>({ options, value, onChange, onOpen, overallName }: Props<Value>) {
   const [open, setOpen] = useState(false);
   const list = useRef<ScrollView>(null);
-  const nameOf = (period: Period) => (period === "overall" ? overallName : String(period));
+  const nameOf = (period: Period) => (period === "overall" ? (overallName ?? t`Overall`) : String(period));
 
   function show() {
     setOpen(true);
@@ -36,7 +37,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
   return (
     <>
       <Tappable
-        aria-label={`Year: ${nameOf(value)}`}
+        aria-label={t`Year: ${{ year: nameOf(value) }}`}
         onPress={show}
         className="min-h-12 flex-row items-center gap-1 rounded-full bg-card pl-4 pr-3"
       >
@@ -45,9 +46,9 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
         </AppText>
         <Icon name="chevron-down" size={20} />
       </Tappable>
-      <Sheet scrollsItself title="Choose a year" open={open} onClose={() => setOpen(false)}>
+      <Sheet scrollsItself title={t`Choose a year`} open={open} onClose={() => setOpen(false)}>
         <ScrollView ref={list}>
-          <View role="radiogroup" aria-label="Year" className="px-4 pb-5">
+          <View role="radiogroup" aria-label={t`Year`} className="px-4 pb-5">
             {options.map((period) => (
               <View
                 key={period}

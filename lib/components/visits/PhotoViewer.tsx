@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import { useRef } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
@@ -19,22 +20,22 @@ export function PhotoViewer({ uri, shape, onClose }: { uri: string; shape: numbe
   const { visible } = useSheetTurn({ open: true, onClose });
 
   return (
-    <Modal visible={visible} aria-label="Photo" statusBarTranslucent onRequestClose={onClose}>
+    <Modal visible={visible} aria-label={t`Photo`} statusBarTranslucent onRequestClose={onClose}>
       {/* On Android, a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: "black", overflow: "hidden" }}>
         <ResumableZoom ref={zoom} maxScale={LARGEST_ZOOM} extendGestures>
           <Image
             source={{ uri }}
             cachePolicy="none"
-            accessibilityLabel="Your photo, enlarged"
+            accessibilityLabel={t`Your photo, enlarged`}
             draggable={false}
             style={{ ...size, backgroundColor: "white" }}
           />
         </ResumableZoom>
         <View className="absolute right-3 flex-row gap-2" style={{ top: top + 12 }}>
-          <IconButton repeatable label="Zoom out" icon="remove" look="raised" onPress={() => zoomBy(1 / 2)} />
-          <IconButton repeatable label="Zoom in" icon="add" look="raised" onPress={() => zoomBy(2)} />
-          <IconButton label="Close" icon="close" look="raised" onPress={onClose} />
+          <IconButton repeatable label={t`Zoom out`} icon="remove" look="raised" onPress={() => zoomBy(1 / 2)} />
+          <IconButton repeatable label={t`Zoom in`} icon="add" look="raised" onPress={() => zoomBy(2)} />
+          <IconButton label={t`Close`} icon="close" look="raised" onPress={onClose} />
         </View>
         <DoubleTapShield />
       </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../ui/AppText";
@@ -9,7 +10,7 @@ export const VisitDateLine = ({ text, starred }: { text: ReactNode; starred: boo
       {text}
     </AppText>
     {starred && (
-      <View accessible role="img" aria-label="Starred">
+      <View accessible role="img" aria-label={t({ message: "Starred", context: "said of one visit" })}>
         <Icon name="star" size={18} />
       </View>
     )}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useStoredPhoto } from "@/hooks/visits/useVisits";
@@ -13,11 +14,13 @@ export function VisitPhoto({ photo }: { photo: string }) {
   const [shape, setShape] = useState(4 / 3);
   const [enlarged, setEnlarged] = useState(false);
   if (uri === null)
-    return <AppText tone="muted">This visit’s photo is missing from the device. Restoring a backup that has it brings it back.</AppText>;
+    return (
+      <AppText tone="muted">{t`This visit’s photo is missing from the device. Restoring a backup that has it brings it back.`}</AppText>
+    );
   return (
     <>
       <Tappable
-        aria-label="Enlarge the photo"
+        aria-label={t`Enlarge the photo`}
         onPress={() => setEnlarged(true)}
         className="w-full overflow-hidden rounded-field bg-tint"
         style={{ aspectRatio: Math.max(shape, TALLEST_SHAPE) }}
@@ -26,7 +29,7 @@ export function VisitPhoto({ photo }: { photo: string }) {
           <Image
             source={{ uri }}
             cachePolicy="none"
-            accessibilityLabel="Your photo of this visit"
+            accessibilityLabel={t`Your photo of this visit`}
             contentFit="contain"
             style={{ flex: 1 }}
             onLoad={({ source }) => setShape(source.width / source.height)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLargeText } from "@/hooks/useAppearance";
@@ -56,7 +57,7 @@ export function VisitPreview({ visit, placeName = "", words = [], children }: Pr
         <View
           accessible
           role="img"
-          aria-label="With a photo"
+          aria-label={t`With a photo`}
           className={`overflow-hidden rounded-field bg-tint ${largeText ? "h-28 w-40" : "h-[88px] w-[88px]"}`}
         >
           <Thumbnail photo={visit.photo} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { UserFacingError } from "@/models/errors";
 import { inTransaction, type Sql } from "../sql";
 import { FORMAT_1 } from "./format1";
@@ -13,7 +14,7 @@ export const selectFormat = async (sql: Sql) => (await sql.all<{ user_version: n
 export async function migrate(sql: Sql) {
   const format = await selectFormat(sql);
   if (format > MIGRATIONS.length) {
-    throw new UserFacingError("This journal was saved by a newer version of the app. Update the app to open it.");
+    throw new UserFacingError(t`This journal was saved by a newer version of the app. Update the app to open it.`);
   }
   for (const [index, scripts] of [...MIGRATIONS.entries()].slice(format)) {
     await sql.exec("PRAGMA foreign_keys = OFF");

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { File, type Directory } from "expo-file-system";
 import { Platform } from "react-native";
 import { UserFacingError } from "@/models/errors";
@@ -24,7 +25,7 @@ export async function copyToFolder(file: ReadableFile, folder: Directory, report
   if (copy.exists && copy.size === file.size) return;
   try {
     await (isAndroid ? writeInPieces(copy, file, report) : original.copy(copy, { overwrite: true }));
-    if (copy.size !== file.size) throw new UserFacingError("The file did not arrive whole in that folder. Try another.");
+    if (copy.size !== file.size) throw new UserFacingError(t`The file did not arrive whole in that folder. Try another.`);
   } catch (error) {
     await runIgnoringErrors(() => copy.delete());
     throw error;

@@ -1,8 +1,9 @@
+import { msg } from "@lingui/core/macro";
 import { shareAsync } from "expo-sharing";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-export const SHARE_PICTURE_LABEL = "Share picture";
+export const SHARE_PICTURE_LABEL = msg`Share picture`;
 
 export async function sharePicture(view: View, name: string) {
   // iOS gives a bare path.

@@ -1,6 +1,7 @@
 // Files on their way into or out of the app. They lie in its cache, and go at the next launch at the latest.
 import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-system";
 import type { Bytes, ReadableFile } from "@/models/files";
+import { blameFullDisk } from "./writeWhole";
 
 const folder = () => new Directory(Paths.cache, "work");
 
@@ -27,7 +28,7 @@ export async function openWorkFile(name: string): Promise<ReadableFile> {
 export async function writeWorkFile(name: string, fill: (append: (bytes: Bytes) => unknown) => Promise<unknown>) {
   const file = locateWorkFile(name);
   file.create({ overwrite: true });
-  await withHandle(file, FileMode.WriteOnly, (handle) => fill((bytes) => handle.writeBytes(bytes)));
+  await withHandle(file, FileMode.WriteOnly, (handle) => fill((bytes) => blameFullDisk(() => handle.writeBytes(bytes))));
 }
 
 export async function eraseWorkFile(name: string) {

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { isOutOfSpace, UserFacingError } from "@/models/errors";
@@ -9,9 +10,8 @@ export type PhotoOrigin = "camera" | "library";
 
 export class PhotoPermissionError extends UserFacingError {
   constructor(origin: PhotoOrigin) {
-    super(
-      `This app is not allowed to use your ${origin === "camera" ? "camera" : "photos"}. You can still save the visit without a photo.`
-    );
+    const refusal = origin === "camera" ? t`This app is not allowed to use your camera.` : t`This app is not allowed to use your photos.`;
+    super(`${refusal} ${t`You can still save the visit without a photo.`}`);
   }
 }
 
@@ -25,7 +25,7 @@ async function prepare({ assets }: ImagePicker.ImagePickerResult) {
     return await scalePhoto(picked, PHOTO_PIXELS);
   } catch (error) {
     if (isOutOfSpace(error)) throw error;
-    throw new UserFacingError("That file could not be read as a photo, or there is no room to copy it. Try another.");
+    throw new UserFacingError(t`That file could not be read as a photo, or there is no room to copy it. Try another.`);
   } finally {
     await runIgnoringErrors(() => eraseCopy(picked.uri));
   }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import type { MadeFile } from "@/backup/makeBackup";
 import { read } from "@/db/connection";
@@ -40,11 +41,11 @@ const eraseWhenOutdated = ({ file, visits }: MadeFile, onErased: () => void) =>
 
 /** Makes a backup or a spreadsheet. A browser downloads it at once; a phone then asks where it goes. */
 export function useMakeFile() {
-  const making = useLongWrite(make, "The file was not made.");
-  const saving = useLongWrite(save, "The file was not saved.");
-  const sharing = useWrite(async ({ file }: MadeFile) => shareFile?.(file), "The file was not shared.");
+  const making = useLongWrite(make, t`The file was not made.`);
+  const saving = useLongWrite(save, t`The file was not saved.`);
+  const sharing = useWrite(async ({ file }: MadeFile) => shareFile?.(file), t`The file was not shared.`);
   // The share sheet does not tell what became of a file, so the user does.
-  const confirming = useWrite(recordBackup, "The backup was not noted.");
+  const confirming = useWrite(recordBackup, t`The backup was not noted.`);
   const { data: made, reset } = making;
   useEffect(() => made && eraseWhenOutdated(made, reset), [made, reset]);
 

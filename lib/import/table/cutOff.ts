@@ -1,5 +1,6 @@
 // This app and Holy Places end every row with a line break, so their files show when a copy stopped short.
 // Some spreadsheet programs leave the last one off, so a file that one has saved again is cut off only if its last row is short.
+import { t } from "@lingui/core/macro";
 import { UserFacingError } from "@/models/errors";
 import { isTrueOrFalse } from "../rows";
 import { isFilled } from "./sheet";
@@ -34,4 +35,4 @@ export function isHolyPlacesCsvCutOff({ headings, cells, text }: Ending) {
 }
 
 export const explainCutOff = (row: number) =>
-  new UserFacingError(`This file is cut off, in row ${row}. Export it again, or copy it again.`);
+  new UserFacingError(t`This file is cut off, in row ${row}. Export it again, or copy it again.`);

@@ -1,4 +1,5 @@
 // Where a CSV's quoted cells end, and which of its quotation marks a person meant as text.
+import { t } from "@lingui/core/macro";
 import Papa from "papaparse";
 import { refuseOver } from "@/models/files";
 
@@ -72,7 +73,8 @@ export function* splitIntoTrueCsv(text: string, { delimiter, typed, width = Infi
     lineEnd = find("\n", lineStart);
     lineIsWhole = undefined;
     let broken = false;
-    const checkLength = () => refuseOver(LARGEST_ROW_MB, lineEnd - lineStart, "One row in this file");
+    const checkLength = () =>
+      refuseOver(LARGEST_ROW_MB, lineEnd - lineStart, (limit) => t`One row in this file is larger than ${limit} MB.`);
     for (checkLength(); mark < lineEnd; checkLength()) {
       let end = mark + 1;
       if (isEdge(mark - 1)) {

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { UserFacingError } from "@/models/errors";
 import { CHUNK_BYTES, refuseOver, type ReadableFile } from "@/models/files";
 import type { Place } from "@/models/places/place";
@@ -18,7 +19,7 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const BYTE_ORDER_MARK = "239,187,191";
 
 async function readText(file: ReadableFile, report: ReportProgress) {
-  refuseOver(LARGEST_CSV_MB, file.size, "This file");
+  refuseOver(LARGEST_CSV_MB, file.size);
   const decode = createDecoder();
   const pieces: string[] = [];
   for (let offset = 0, lineCount = 0; offset < file.size; offset += CHUNK_BYTES) {
@@ -28,7 +29,7 @@ async function readText(file: ReadableFile, report: ReportProgress) {
     lineCount += piece.match(/\r\n?|\n/g)?.length ?? 0;
     if (lineCount > MOST_LINES)
       throw new UserFacingError(
-        `This file has more than ${formatCount(MOST_LINES)} lines. The app reads up to ${formatCount(MOST_ROWS)} visits at a time.`
+        t`This file has more than ${{ lines: formatCount(MOST_LINES) }} lines. The app reads up to ${{ limit: formatCount(MOST_ROWS) }} visits at a time.`
       );
   }
   return pieces.join("");
@@ -75,7 +76,7 @@ export async function readCsv(file: ReadableFile, places: Place[], report: Repor
     if (brokenRow || isCutOff({ headings, cells: lastCells, text: stored, hasByteOrderMark }))
       throw explainCutOff(brokenRow ?? lines.at(-1)?.number ?? 1);
   }
-  if (brokenRow) throw new UserFacingError(`Row ${brokenRow} has a quotation mark that is not closed, or the file is cut off there.`);
+  if (brokenRow) throw new UserFacingError(t`Row ${brokenRow} has a quotation mark that is not closed, or the file is cut off there.`);
 
   // Typed by hand, a last column of notes may have commas and no quotes.
   const last = headings.length - 1;

@@ -1,4 +1,5 @@
 // The cells of a CSV file or of one sheet in a workbook, before anything is known of their meaning.
+import { t } from "@lingui/core/macro";
 import { UserFacingError } from "@/models/errors";
 import { formatCount } from "@/models/wording";
 import { checkRowCount } from "../rows";
@@ -28,11 +29,11 @@ const MOST_CELLS = 5_000_000;
 export const isFilled = (cell = "") => cell.trim() !== "";
 
 export function checkCellCount(count: number) {
-  if (count > MOST_CELLS) throw new UserFacingError(`This file has more than ${formatCount(MOST_CELLS)} cells.`);
+  if (count > MOST_CELLS) throw new UserFacingError(t`This file has more than ${{ limit: formatCount(MOST_CELLS) }} cells.`);
 }
 
 export function checkColumnCount(count: number) {
-  if (count > MOST_COLUMNS) throw new UserFacingError(`This file has more than ${formatCount(MOST_COLUMNS)} columns.`);
+  if (count > MOST_COLUMNS) throw new UserFacingError(t`This file has more than ${{ limit: formatCount(MOST_COLUMNS) }} columns.`);
 }
 
 /** Returns the function that adds a row to a sheet's lines, and refuses the file as soon as it passes a limit. */

@@ -1,9 +1,10 @@
+import { msg, t } from "@lingui/core/macro";
 import sax from "sax";
 import { checkEntry, type ZipEntry } from "@/device/files/zip";
 import { UserFacingError } from "@/models/errors";
 import { CancelledError, type ReportProgress } from "@/utils/progress";
 
-export const DAMAGED_WORKBOOK = "This workbook is damaged. Open it in your spreadsheet program, and save it again.";
+export const DAMAGED_WORKBOOK = msg`This workbook is damaged. Open it in your spreadsheet program, and save it again.`;
 
 /** Tags and attributes are named without their prefixes, which differ between programs. */
 export interface PartReader {
@@ -29,7 +30,7 @@ export async function readPart(entry: ZipEntry | undefined, report: ReportProgre
     const plain: Record<string, string> = {};
     for (const key in attributes) plain[dropPrefix(key)] = String(attributes[key]);
     open?.(tag, plain, path.at(-1));
-    if (path.push(tag) > DEEPEST_NESTING) throw new UserFacingError(DAMAGED_WORKBOOK);
+    if (path.push(tag) > DEEPEST_NESTING) throw new UserFacingError(t(DAMAGED_WORKBOOK));
     text = "";
   };
   parser.onclosetag = () => {
@@ -49,10 +50,10 @@ export async function readPart(entry: ZipEntry | undefined, report: ReportProgre
         parser.write(decoder.decode(bytes.subarray(start, start + BYTES_PER_TURN), { stream: true }));
         await report((done + start) / entry.uncompressedSize);
       }
-      if ((done += bytes.length) > entry.uncompressedSize) throw new UserFacingError(DAMAGED_WORKBOOK);
+      if ((done += bytes.length) > entry.uncompressedSize) throw new UserFacingError(t(DAMAGED_WORKBOOK));
     });
     parser.close();
   } catch (error) {
-    throw error instanceof UserFacingError || error instanceof CancelledError ? error : new UserFacingError(DAMAGED_WORKBOOK);
+    throw error instanceof UserFacingError || error instanceof CancelledError ? error : new UserFacingError(t(DAMAGED_WORKBOOK));
   }
 }

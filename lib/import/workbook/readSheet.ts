@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ZipEntry } from "@/device/files/zip";
 import { UserFacingError } from "@/models/errors";
 import { forEachInTurns, reportStage, type ReportProgress } from "@/utils/progress";
@@ -48,7 +49,7 @@ export async function readSheet(entry: ZipEntry, { strings, kinds, system, addLi
     // A formula that no program has worked out must not pass for an empty cell.
     if (type === "n") return value === "" && formula ? `=${formula}` : writeNumber(value, kinds[style] ?? "plain", system);
     const text = type === "s" && value !== "" ? strings[Number(value)] : value;
-    if (text === undefined) throw new UserFacingError(DAMAGED_WORKBOOK);
+    if (text === undefined) throw new UserFacingError(t(DAMAGED_WORKBOOK));
     return text;
   }
 

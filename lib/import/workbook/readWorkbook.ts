@@ -1,4 +1,5 @@
 // An .xlsx file, streamed through the zip and XML libraries. Those made for workbooks need a worker, or hold a whole sheet in memory.
+import { t } from "@lingui/core/macro";
 import { listZip, type ZipEntry } from "@/device/files/zip";
 import { UserFacingError } from "@/models/errors";
 import { isZip, refuseOver, type ReadableFile } from "@/models/files";
@@ -25,7 +26,7 @@ async function readContents(entry: ZipEntry | undefined, report: ReportProgress)
     open(tag, { date1904, name = "", id = "", state = "visible" }) {
       if (tag === "workbookPr" && (date1904 === "1" || date1904 === "true")) contents.system = 1904;
       if (tag === "sheet" && state === "visible" && contents.sheets.push({ name, id }) > MOST_SHEETS)
-        throw new UserFacingError(`This workbook has more than ${formatCount(MOST_SHEETS)} sheets.`);
+        throw new UserFacingError(t`This workbook has more than ${{ limit: formatCount(MOST_SHEETS) }} sheets.`);
     },
   });
   return contents;
@@ -73,11 +74,11 @@ export async function readWorkbook(file: ReadableFile, report: ReportProgress) {
   const waiting = reportStage(report, 0, 0);
   const entries = new Map((await listZip(file, waiting)).map((entry) => [entry.filename.replaceAll("\\", "/").toLowerCase(), entry]));
   const [contentsPart, pathsPart] = [entries.get("xl/workbook.xml"), entries.get("xl/_rels/workbook.xml.rels")];
-  if (!contentsPart || !pathsPart) throw new UserFacingError(DAMAGED_WORKBOOK);
+  if (!contentsPart || !pathsPart) throw new UserFacingError(t(DAMAGED_WORKBOOK));
 
   function measure(parts: (ZipEntry | undefined)[]) {
     const size = parts.reduce((sum, part) => sum + (part?.uncompressedSize ?? 0), 0);
-    refuseOver(LARGEST_UNPACKED_MB, size, "Unpacked, this workbook");
+    refuseOver(LARGEST_UNPACKED_MB, size, (limit) => t`Unpacked, this workbook is larger than ${limit} MB.`);
     return size;
   }
   measure([contentsPart, pathsPart]);
@@ -97,7 +98,7 @@ export async function readWorkbook(file: ReadableFile, report: ReportProgress) {
   const sheets: Sheet[] = [];
   for (const { name, id } of listed) {
     const part = findPart(id);
-    if (!part) throw new UserFacingError(DAMAGED_WORKBOOK);
+    if (!part) throw new UserFacingError(t(DAMAGED_WORKBOOK));
     sheets.push({ name, lines: await readSheet(part, shared, reportPart(id)), readSerial: (serial) => toSerialDay(serial, system) });
   }
   return sheets;

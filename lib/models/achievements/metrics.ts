@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
 import type { EmblemGlyph } from "@/config/emblemDrawings";
 import type { Category } from "../places/place";
 import { ORDINANCE_NAMES, type OrdinanceType } from "../visits/visit";
@@ -13,22 +15,19 @@ interface MetricRow {
   measure: Measure;
   /** Ascending. A new achievement is one more number; stored ids depend on the existing ones staying. */
   thresholds: number[];
-  heading: string;
-  nouns: [one: string, many: string];
-  explanation: string;
+  heading: MessageDescriptor;
+  explanation: MessageDescriptor;
   glyph: EmblemGlyph;
   /** The others are folded away until they are begun. */
   alwaysShown?: boolean;
 }
 
 function ordinanceMetric(type: OrdinanceType, glyph: EmblemGlyph): MetricRow {
-  const { one, many } = ORDINANCE_NAMES[type];
   return {
     measure: { kind: "sum", of: type, unit: 1 },
     thresholds: [10, 50, 100, 250, 500, 1000],
-    heading: many,
-    nouns: [one.toLowerCase(), many.toLowerCase()],
-    explanation: `${many} are added up over all your visits.`,
+    heading: ORDINANCE_NAMES[type],
+    explanation: msg`Ordinances of this kind are added up over all your visits.`,
     glyph,
   };
 }
@@ -37,52 +36,46 @@ const TABLE = {
   visits: {
     measure: { kind: "visits", category: "temple" },
     thresholds: [1, 10, 25, 50, 100, 200, 300, 400, 500, 750, 1000, 1500, 2000],
-    heading: "Temple visits",
-    nouns: ["temple visit", "temple visits"],
-    explanation: "Every visit to a temple counts, with or without ordinances. Two visits on one day count as two.",
+    heading: msg`Temple visits`,
+    explanation: msg`Every visit to a temple counts, with or without ordinances. Two visits on one day count as two.`,
     glyph: "temple",
     alwaysShown: true,
   },
   temples_distinct: {
     measure: { kind: "places", category: "temple" },
     thresholds: [5, 10, 25, 50, 75, 100, 150, 200],
-    heading: "Different temples",
-    nouns: ["different temple", "different temples"],
-    explanation: "Each temple counts once, on the day you first visited it.",
+    heading: msg`Different temples`,
+    explanation: msg`Each temple counts once, on the day you first visited it.`,
     glyph: "spires",
     alwaysShown: true,
   },
   ordinances: {
     measure: { kind: "sum", of: "ordinances", unit: 1 },
     thresholds: [100, 500, 1000, 2000, 3000, 5000],
-    heading: "Ordinances",
-    nouns: ["ordinance", "ordinances"],
-    explanation: "Baptisms, confirmations, initiatories, endowments and sealings all count, added up over all your visits.",
+    heading: msg`Ordinances`,
+    explanation: msg`Baptisms, confirmations, initiatories, endowments and sealings all count, added up over all your visits.`,
     glyph: "tree",
     alwaysShown: true,
   },
   historic_distinct: {
     measure: { kind: "places", category: "historic" },
     thresholds: [5, 10, 25, 50, 75, 100],
-    heading: "Historical sites",
-    nouns: ["historical site", "historical sites"],
-    explanation: "Each historical site counts once, on the day you first visited it.",
+    heading: msg`Historical sites`,
+    explanation: msg`Each historical site counts once, on the day you first visited it.`,
     glyph: "wagon",
   },
   centers_distinct: {
     measure: { kind: "places", category: "visitors_center" },
     thresholds: [3, 5, 10],
-    heading: "Visitors’ centers",
-    nouns: ["visitors’ center", "visitors’ centers"],
-    explanation: "Each visitors’ center counts once, on the day you first visited it.",
+    heading: msg`Visitors’ centers`,
+    explanation: msg`Each visitors’ center counts once, on the day you first visited it.`,
     glyph: "book",
   },
   countries: {
     measure: { kind: "countries", category: "temple" },
     thresholds: [2, 5, 10, 25],
-    heading: "Countries",
-    nouns: ["country", "countries"],
-    explanation: "Each country counts once, on the day you first visited a temple there.",
+    heading: msg`Countries`,
+    explanation: msg`Each country counts once, on the day you first visited a temple there.`,
     glyph: "globe",
   },
   baptisms: ordinanceMetric("baptism", "water"),
@@ -93,17 +86,15 @@ const TABLE = {
   hours: {
     measure: { kind: "sum", of: "minutesServed", unit: 60 },
     thresholds: [50, 100, 250, 500, 1000, 2500, 5000],
-    heading: "Hours served",
-    nouns: ["hour served", "hours served"],
-    explanation: "The hours that you enter under “More” on a visit, added up over all your visits.",
+    heading: msg`Hours served`,
+    explanation: msg`The hours that you enter under “More” on a visit, added up over all your visits.`,
     glyph: "hourglass",
   },
   every_month: {
     measure: { kind: "months", category: "temple" },
     thresholds: [12],
-    heading: "Every month",
-    nouns: ["month", "months"],
-    explanation: "One for each calendar year with a temple visit in every month.",
+    heading: msg`Every month`,
+    explanation: msg`One for each calendar year with a temple visit in every month.`,
     glyph: "calendar",
   },
 } satisfies Record<string, MetricRow>;

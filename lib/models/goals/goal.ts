@@ -1,6 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
-import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "../visits/visit";
-import { formatCount } from "../wording";
+import { METRIC_AMOUNTS } from "../achievements/wording";
+import { nameOrdinances, ORDINANCE_COUNTS, ORDINANCE_TYPES } from "../visits/visit";
+import { formatCount, formatPercent } from "../wording";
 
 export const GOAL_TYPES = ["visits", ...ORDINANCE_TYPES] as const;
 export type GoalType = (typeof GOAL_TYPES)[number];
@@ -18,21 +20,21 @@ export interface Goal {
 
 export type TrackedGoal = Goal & { progress: number };
 
-const TARGET_RULE = "A target is a whole number from 1 to 999.";
+const TARGET_RULE = { error: () => t`A target is a whole number from 1 to 999.` };
 export const goalTargetSchema = z.int(TARGET_RULE).min(1, TARGET_RULE).max(999, TARGET_RULE);
 
-const GOAL_NAMES = { visits: { one: "Temple visit", many: "Temple visits" }, ...ORDINANCE_NAMES };
+export const goalName = (type: GoalType) => (type === "visits" ? t`Temple visits` : nameOrdinances(type));
 
-export const goalName = (type: GoalType) => GOAL_NAMES[type].many;
-
-export const describeTarget = ({ type, target, year }: Goal) =>
-  `${target} ${GOAL_NAMES[type][target === 1 ? "one" : "many"].toLowerCase()} in ${year}`;
+export function describeTarget({ type, target, year }: Goal) {
+  const what = type === "visits" ? METRIC_AMOUNTS.visits(target) : ORDINANCE_COUNTS[type](target);
+  return t`${what} in ${year}`;
+}
 
 /** Rounded, though never up to 100. */
 export const getPercent = ({ progress, target }: TrackedGoal) =>
   Math.min(progress < target ? 99 : 100, Math.round((progress * 100) / target));
 
-export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}/${goal.target} (${getPercent(goal)}%)`;
+export const goalReading = (goal: TrackedGoal) => `${formatCount(goal.progress)}/${goal.target} (${formatPercent(getPercent(goal))})`;
 
 /** Among one year's goals, in the order they were added. */
 export const findPrimaryGoal = <Kind extends Goal>(goals: Kind[]): Kind | undefined =>

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { formatDate } from "../calendar";
 import { CATEGORY_NAMES, type OwnCategory } from "../places/place";
 import { describeTimeServed } from "../visits/timeServed";
-import { byOrdinance, ORDINANCE_NAMES } from "../visits/visit";
+import { byOrdinance, nameOrdinances } from "../visits/visit";
 import type { Value } from "./history";
 import type { VisitField } from "./mergeVisit";
 
@@ -12,7 +12,7 @@ export function getFieldName(field: string) {
     date: t`Date`,
     title: t`Title`,
     starred: t`Star`,
-    ...byOrdinance((type) => ORDINANCE_NAMES[type].many),
+    ...byOrdinance(nameOrdinances),
     minutesServed: t`Hours served`,
     notes: t`Notes`,
     photo: t`Photo`,

@@ -1,6 +1,7 @@
 // What a person's latest entries say about the next one.
+import { msg } from "@lingui/core/macro";
 import { toDay, isDay, type Day } from "../calendar";
-import { describeWork, type StoredVisit, type Visit } from "./visit";
+import { type StoredVisit, type Visit } from "./visit";
 
 export const RECENT_VISITS = 10;
 
@@ -25,7 +26,7 @@ function commonest(visits: Visit[], keyOf: (visit: Visit) => string) {
 export const usualVisitAmong = (newest: Visit[]): Visit | null =>
   commonest(
     commonest(newest, ({ placeId }) => placeId),
-    describeWork
+    ({ ordinances, minutesServed }) => JSON.stringify([ordinances, minutesServed])
   )[0] ?? null;
 
-export const SUGGESTED_TITLES = ["My endowment", "Our sealing", "Family wedding", "Open house"];
+export const SUGGESTED_TITLES = [msg`My endowment`, msg`Our sealing`, msg`Family wedding`, msg`Open house`];

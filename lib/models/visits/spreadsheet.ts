@@ -1,7 +1,7 @@
-// The app's own CSV, and the guard that keeps a cell from being run as a formula.
+// The app's own CSV, and the guard that keeps a cell from being run as a formula. Its words are English in every language.
 import Papa from "papaparse";
 import type { Snapshot } from "../backup/snapshot";
-import { inJournalOrder, ORDINANCE_NAMES, ORDINANCE_TYPES, type Visit } from "./visit";
+import { inJournalOrder, ORDINANCE_TYPES, type Visit } from "./visit";
 
 /** In the "Place ID" column, stands before the id of a place of one's own, whose name must not be matched to the catalogue. */
 export const OWN_PLACE_MARK = "own";
@@ -12,6 +12,14 @@ const guardCell = (text: string) => text.replace(/^(?='*\s*[=+\-@])/, "'");
 export const unguardCell = (cell: string) => cell.replace(/^'(?='*\s*[=+\-@])/, "");
 
 const CATEGORY_CELLS = { temple: "Temple", historic: "Historical site", visitors_center: "Visitors’ center", other: "Other" };
+
+export const ORDINANCE_HEADINGS = {
+  baptism: "Baptisms",
+  confirmation: "Confirmations",
+  initiatory: "Initiatories",
+  endowment: "Endowments",
+  sealing: "Sealings",
+};
 
 type Column = [heading: string, cellOf: (visit: Visit, place: Snapshot["places"][number]) => string | number];
 
@@ -24,7 +32,7 @@ const COLUMNS: Record<Exclude<keyof Visit, "photo">, Column[]> = {
   ],
   title: [["Title", ({ title }) => title]],
   starred: [["Starred", ({ starred }) => (starred ? "yes" : "")]],
-  ordinances: ORDINANCE_TYPES.map((type) => [ORDINANCE_NAMES[type].many, ({ ordinances }) => ordinances[type]]),
+  ordinances: ORDINANCE_TYPES.map((type) => [ORDINANCE_HEADINGS[type], ({ ordinances }) => ordinances[type]]),
   // Two decimals are finer than a minute.
   minutesServed: [["Hours served", ({ minutesServed }) => Number((minutesServed / 60).toFixed(2))]],
   notes: [["Notes", ({ notes }) => notes]],

@@ -1,6 +1,9 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { z } from "zod";
 import { formatDate } from "../calendar";
 import { personIdSchema } from "../people/person";
+import { formatQuoted } from "../wording";
 import { describeOrdinances } from "./visit";
 import { readDraft, visitDraftSchema, type VisitDraft } from "./visitDraft";
 
@@ -18,15 +21,15 @@ export const storedDraftSchema = visitDraftSchema
 export type StoredDraft = z.infer<typeof storedDraftSchema>;
 
 const CHANGE_NAMES = {
-  photo: "Photo changed",
-  notes: "Notes changed",
-  title: "Title changed",
-  placeId: "Place changed",
-  date: "Date changed",
-  ordinances: "Ordinances changed",
-  minutesServed: "Hours changed",
-  starred: "Star changed",
-} satisfies Record<Exclude<keyof VisitDraft, "id" | "alsoAt">, string>;
+  photo: msg`Photo changed`,
+  notes: msg`Notes changed`,
+  title: msg`Title changed`,
+  placeId: msg`Place changed`,
+  date: msg`Date changed`,
+  ordinances: msg`Ordinances changed`,
+  minutesServed: msg`Hours changed`,
+  starred: msg`Star changed`,
+} satisfies Record<Exclude<keyof VisitDraft, "id" | "alsoAt">, MessageDescriptor>;
 
 type Field = keyof typeof CHANGE_NAMES;
 
@@ -61,18 +64,20 @@ function quoteFirstWords({ title, notes, original }: StoredDraft) {
   const added = original && notes.startsWith(original.notes) ? notes.slice(original.notes.length).trim() : "";
   const letters = [...(added || notes.trim() || title.trim()).replace(/\s+/g, " ")];
   const words = letters.slice(0, QUOTED_LENGTH).join("");
-  return words && `“${letters.length > QUOTED_LENGTH ? `${words.replace(/ \S*$/, "")}…` : words}”`;
+  return words && formatQuoted(letters.length > QUOTED_LENGTH ? `${words.replace(/ \S*$/, "")}…` : words);
 }
 
 /** What tells one draft from another: its date, its first words, and its ordinances or what it changes. */
 export function describeDraft(draft: StoredDraft) {
   const contents = draft.original
-    ? findChangedFields(draft, draft.original).map((field) => (field === "photo" && !draft.photo ? "Photo removed" : CHANGE_NAMES[field]))
+    ? findChangedFields(draft, draft.original).map((field) =>
+        field === "photo" && !draft.photo ? t`Photo removed` : t(CHANGE_NAMES[field])
+      )
     : [describeOrdinances(readDraft(draft).ordinances)];
   return [formatDate(draft.date), quoteFirstWords(draft), ...contents].filter(Boolean).join(" · ");
 }
 
 export function formatDraftOffer({ original }: StoredDraft, placeName: string | undefined) {
-  if (!placeName) return "You were writing a visit.";
-  return original ? `You were editing a visit to ${placeName}.` : `You were writing a visit to ${placeName}.`;
+  if (!placeName) return t`You were writing a visit.`;
+  return original ? t`You were editing a visit to ${placeName}.` : t`You were writing a visit to ${placeName}.`;
 }

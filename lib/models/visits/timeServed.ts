@@ -1,4 +1,4 @@
-import { pluralize } from "../wording";
+import { plural, t } from "@lingui/core/macro";
 
 /** Minutes, from hours as a person types them: 4, 4.5, 4,5 or 4:30. Nothing typed is 0, and anything else is NaN. */
 export function readTimeServed(typed: string) {
@@ -18,7 +18,12 @@ export function typeTimeServed(minutes: number) {
 }
 
 /** "4 hours 30 minutes served", or nothing for none. */
-export function describeTimeServed(minutes: number) {
-  const parts = [minutes >= 60 && pluralize(Math.floor(minutes / 60), "hour"), minutes % 60 > 0 && pluralize(minutes % 60, "minute")];
-  return minutes > 0 ? `${parts.filter(Boolean).join(" ")} served` : "";
+export function describeTimeServed(total: number) {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours > 0 && minutes > 0)
+    return t`${plural(hours, { one: "# hour", other: "# hours" })} ${plural(minutes, { one: "# minute", other: "# minutes" })} served`;
+  if (minutes > 0) return plural(minutes, { one: "# minute served", other: "# minutes served" });
+  return hours > 0 ? formatHoursServed(hours) : "";
 }
+
+export const formatHoursServed = (count: number) => plural(count, { one: "# hour served", other: "# hours served" });

@@ -1,22 +1,33 @@
+import { msg, plural, t } from "@lingui/core/macro";
 import { z } from "zod";
 import { getFirstDay, getYear, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Edits } from "../merge/history";
 import type { PersonId } from "../people/person";
 import type { Place } from "../places/place";
-import { pluralize, formatCount } from "../wording";
+import { formatCount } from "../wording";
 import { describeTimeServed } from "./timeServed";
 
 export const ORDINANCE_TYPES = ["baptism", "confirmation", "initiatory", "endowment", "sealing"] as const;
 export type OrdinanceType = (typeof ORDINANCE_TYPES)[number];
 export type Ordinances = Record<OrdinanceType, number>;
 
-export const ORDINANCE_NAMES: Record<OrdinanceType, { one: string; many: string }> = {
-  baptism: { one: "Baptism", many: "Baptisms" },
-  confirmation: { one: "Confirmation", many: "Confirmations" },
-  initiatory: { one: "Initiatory", many: "Initiatories" },
-  endowment: { one: "Endowment", many: "Endowments" },
-  sealing: { one: "Sealing", many: "Sealings" },
+export const ORDINANCE_NAMES = {
+  baptism: msg`Baptisms`,
+  confirmation: msg`Confirmations`,
+  initiatory: msg`Initiatories`,
+  endowment: msg`Endowments`,
+  sealing: msg`Sealings`,
+};
+
+export const nameOrdinances = (type: OrdinanceType) => t(ORDINANCE_NAMES[type]);
+
+export const ORDINANCE_COUNTS: Record<OrdinanceType, (count: number) => string> = {
+  baptism: (count) => plural(count, { one: "# baptism", other: "# baptisms" }),
+  confirmation: (count) => plural(count, { one: "# confirmation", other: "# confirmations" }),
+  initiatory: (count) => plural(count, { one: "# initiatory", other: "# initiatories" }),
+  endowment: (count) => plural(count, { one: "# endowment", other: "# endowments" }),
+  sealing: (count) => plural(count, { one: "# sealing", other: "# sealings" }),
 };
 
 export const MOST_PER_ORDINANCE = 999;
@@ -32,18 +43,18 @@ export const NO_ORDINANCES = byOrdinance(() => 0);
 
 export const isOrdinanceType = (name: string): name is OrdinanceType => name in NO_ORDINANCES;
 
-const COUNT_RULE = `Enter a whole number from 0 to ${MOST_PER_ORDINANCE}.`;
+const COUNT_RULE = { error: () => t`Enter a whole number from 0 to ${MOST_PER_ORDINANCE}.` };
 export const ordinanceCountSchema = z.int(COUNT_RULE).min(0, COUNT_RULE).max(MOST_PER_ORDINANCE, COUNT_RULE);
 
-const TIME_RULE = "Enter up to 24 hours, like 4, 4.5 or 4:30.";
+const TIME_RULE = { error: () => t`Enter up to 24 hours, like 4, 4.5 or 4:30.` };
 export const minutesServedSchema = z.int(TIME_RULE).min(0, TIME_RULE).max(MOST_MINUTES_SERVED, TIME_RULE);
 
-const DATE_RULE = "Enter a complete date, or only a month or year.";
+const DATE_RULE = { error: () => t`Enter a complete date, or only a month or year.` };
 
 export const visitDateSchema = z
   .string(DATE_RULE)
   .refine((date) => /^\d{4}(-\d\d){0,2}$/.test(date) && z.regexes.date.test(getFirstDay(date)), DATE_RULE)
-  .refine((date) => getYear(date) >= EARLIEST_YEAR, `Check the year. The earliest is ${EARLIEST_YEAR}.`);
+  .refine((date) => getYear(date) >= EARLIEST_YEAR, { error: () => t`Check the year. The earliest is ${EARLIEST_YEAR}.` });
 
 // SQLite would end the text at a NUL.
 const textSchema = z.string().overwrite((text) => text.replaceAll("\0", ""));
@@ -105,25 +116,27 @@ export const NO_DETAILS: Omit<Visit, "id" | "placeId" | "date"> = {
 /** An emoji outside the basic plane is one character, not two. */
 export const lengthOfText = (text: string) => Array.from(text).length;
 
-const TYPING_LIMITS = { notes: { subject: "Notes", longest: LONGEST_NOTES }, title: { subject: "A title", longest: LONGEST_TITLE } };
+const TYPING_LIMITS = { notes: LONGEST_NOTES, title: LONGEST_TITLE };
 
 type TextField = keyof typeof TYPING_LIMITS;
 
 /** Text that was imported longer than the limit may stay that long. */
 export const longestAllowed = (field: TextField, stored: Visit | null) =>
-  Math.max(TYPING_LIMITS[field].longest, lengthOfText(stored?.[field] ?? ""));
+  Math.max(TYPING_LIMITS[field], lengthOfText(stored?.[field] ?? ""));
 
 export function problemWithLength(field: TextField, text: string, stored: Visit | null) {
   const longest = longestAllowed(field, stored);
   const excess = lengthOfText(text) - longest;
-  if (excess > 0)
-    return `${TYPING_LIMITS[field].subject} can hold ${formatCount(longest)} characters. Remove ${pluralize(excess, "character")} to save.`;
+  if (excess <= 0) return;
+  const limit = formatCount(longest);
+  const rule = field === "notes" ? t`Notes can hold ${limit} characters.` : t`A title can hold ${limit} characters.`;
+  return `${rule} ${plural(excess, { one: "Remove # character to save.", other: "Remove # characters to save." })}`;
 }
 
 /** A stored date may lie in the future: flying east to west can turn yesterday's "today" into tomorrow. */
 export const problemWithDate = (date: VisitDate, today: Day, stored: Visit | null) =>
   problemWith(visitDateSchema, date) ??
-  (date > today && date !== stored?.date ? "This date is in the future. Choose today or an earlier day." : undefined);
+  (date > today && date !== stored?.date ? t`This date is in the future. Choose today or an earlier day.` : undefined);
 
 /** What a visit to this place keeps of these. Ordinances belong to temples, and stay with a visit whose place later stopped being one. */
 export const ordinancesAt = (place: Pick<Place, "id" | "category">, ordinances: Ordinances, stored: Pick<Visit, "placeId"> | null) =>
@@ -133,7 +146,7 @@ export const sumOfOrdinances = (ordinances: Ordinances) => ORDINANCE_TYPES.reduc
 
 export const describeOrdinances = (ordinances: Ordinances) =>
   ORDINANCE_TYPES.filter((type) => ordinances[type] > 0)
-    .map((type) => `${ordinances[type]} ${ORDINANCE_NAMES[type][ordinances[type] === 1 ? "one" : "many"].toLowerCase()}`)
+    .map((type) => ORDINANCE_COUNTS[type](ordinances[type]))
     .join(", ");
 
 /** The ordinances and the time served, or nothing. */

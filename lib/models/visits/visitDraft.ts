@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { z } from "zod";
 import type { Day, VisitDate } from "../calendar";
 import { problemWith } from "../errors";
@@ -64,26 +65,26 @@ export const readDraft = (draft: VisitDraft) => ({
 
 export const draftsDiffer = (one: VisitDraft, other: VisitDraft) => JSON.stringify(readDraft(one)) !== JSON.stringify(readDraft(other));
 
-const FIELD_NAMES = {
-  date: "date",
-  title: "title",
-  notes: "notes",
-  minutesServed: "hours served",
-  ...byOrdinance((type) => `${type} count`),
+const OBSTACLES = {
+  date: msg`Correct the date to save.`,
+  title: msg`Correct the title to save.`,
+  notes: msg`Correct the notes to save.`,
+  minutesServed: msg`Correct the hours served to save.`,
+  ...byOrdinance(() => msg`Correct the ordinances to save.`),
 };
 
 function hintOnOrdinances(place: Place, entered: string, kept: boolean) {
-  if (!kept) return `This place is not a temple, so the visit’s ordinances (${entered}) will be cleared when you save.`;
-  if (place.category !== "temple") return `This place is not listed as a temple. The visit keeps its ${entered}.`;
+  if (!kept) return t`This place is not a temple, so the visit’s ordinances (${entered}) will be cleared when you save.`;
+  if (place.category !== "temple") return t`This place is not listed as a temple. The visit keeps its ${entered}.`;
   if (isUnbuilt(place) && !place.dedicationDate)
-    return "This temple is not yet listed as dedicated. If it is the one you mean, save as usual.";
+    return t`This temple is not yet listed as dedicated. If it is the one you mean, save as usual.`;
 }
 
 /** Checks a draft. `visits` is what a save would store, or null while a field has a problem or no place is chosen. */
 export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored: Visit | null, today: Day) {
   const { alsoAt, ...typed } = readDraft(draft);
   const ordinances = place ? ordinancesAt(place, typed.ordinances, stored) : typed.ordinances;
-  const problems: Record<keyof typeof FIELD_NAMES, string | undefined> = {
+  const problems: Record<keyof typeof OBSTACLES, string | undefined> = {
     date: problemWithDate(draft.date, today, stored),
     ...byOrdinance((type) => problemWith(ordinanceCountSchema, ordinances[type])),
     notes: problemWithLength("notes", draft.notes, stored),
@@ -91,7 +92,7 @@ export function reviewDraft(draft: VisitDraft, place: Place | undefined, stored:
     minutesServed: problemWith(minutesServedSchema, typed.minutesServed),
   };
   const faulty = (Object.keys(problems) as (keyof typeof problems)[]).find((field) => problems[field]);
-  const obstacle = place ? faulty && `Correct the ${FIELD_NAMES[faulty]} to save.` : "Choose a place to save.";
+  const obstacle = place ? faulty && t(OBSTACLES[faulty]) : t`Choose a place to save.`;
   const others = alsoAt.map((other) => ({ ...NO_DETAILS, ...other, date: draft.date }));
   const visits: Visit[] | null = place && !obstacle ? [{ ...typed, placeId: place.id, ordinances }, ...others] : null;
   const [entered, kept] = [describeOrdinances(typed.ordinances), describeOrdinances(ordinances)];

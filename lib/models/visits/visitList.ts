@@ -1,5 +1,6 @@
+import { t } from "@lingui/core/macro";
 import type { Day, Period } from "../calendar";
-import { ORDINANCE_NAMES, type OrdinanceType } from "./visit";
+import { nameOrdinances, type OrdinanceType } from "./visit";
 import type { SearchTerm } from "./visitSearch";
 
 export interface VisitFilter {
@@ -16,10 +17,10 @@ export const describeVisitFilter = ({ period, ordinance, starred, withPhoto, wit
   [
     period !== "overall" && String(period),
     placeName,
-    ordinance && ORDINANCE_NAMES[ordinance].many,
-    starred && "Starred",
-    withPhoto && "With a photo",
-    withNotes && "With notes",
+    ordinance && nameOrdinances(ordinance),
+    starred && t`Starred`,
+    withPhoto && t`With a photo`,
+    withNotes && t`With notes`,
   ].filter((name) => typeof name === "string");
 
 /** Which visits are listed or read. */

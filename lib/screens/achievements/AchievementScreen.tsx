@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -21,13 +22,13 @@ import { ShareButton } from "./ShareButton";
 export function AchievementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const achievements = useAchievements();
-  if (!achievements) return <WaitingScreen title="Achievement" />;
+  if (!achievements) return <WaitingScreen title={t`Achievement`} />;
   const achievement = findAchievement(achievements, id);
-  if (!achievement) return <NotFoundScreen what="Achievement" />;
+  if (!achievement) return <NotFoundScreen title={t`Achievement not found`} />;
   const { unlock } = achievement;
 
   return (
-    <ScreenFrame stacked title="Achievement" controls={unlock && <ShareButton achievement={{ ...achievement, unlock }} />}>
+    <ScreenFrame stacked title={t`Achievement`} controls={unlock && <ShareButton achievement={{ ...achievement, unlock }} />}>
       <Page>
         <View className={`gap-2 rounded-card border-2 px-4 py-6 ${unlock ? "border-gold bg-gold-tint" : "border-line bg-card"}`}>
           <View className="items-center">
@@ -44,9 +45,9 @@ export function AchievementScreen() {
         </View>
         {achievement.kept && <KeptCard achievement={achievement} />}
         {unlock && <CrossingCard unlock={unlock} />}
-        <Card title="What counts">
-          <AppText>{METRICS[achievement.metric].explanation}</AppText>
-          {!unlock && <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />}
+        <Card title={t`What counts`}>
+          <AppText>{t(METRICS[achievement.metric].explanation)}</AppText>
+          {!unlock && <Button label={t`Record Visit`} icon="add" onPress={() => router.navigate(recordRoute())} />}
         </Card>
       </Page>
     </ScreenFrame>

@@ -1,3 +1,4 @@
+import { msg, plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
@@ -14,7 +15,8 @@ import { AllKeptCard } from "./KeptCard";
 import { MetricGrid } from "./MetricGrid";
 import { Timeline } from "./Timeline";
 
-const VIEWS = ["Grid", "Timeline"] as const;
+const VIEWS = ["grid", "timeline"] as const;
+const VIEW_NAMES = { grid: msg`Grid`, timeline: msg`Timeline` };
 
 function Grid({ achievements }: { achievements: AchievementStatus[] }) {
   const [unfolded, setUnfolded] = useState(false);
@@ -27,7 +29,7 @@ function Grid({ achievements }: { achievements: AchievementStatus[] }) {
         <MetricGrid key={group.metric} metric={group.metric} achievements={group.achievements} />
       ))}
       {!unfolded && folded.length > 0 && (
-        <Button label="Show other achievements" icon="chevron-down" look="tinted" onPress={() => setUnfolded(true)} />
+        <Button label={t`Show other achievements`} icon="chevron-down" look="tinted" onPress={() => setUnfolded(true)} />
       )}
     </>
   );
@@ -36,29 +38,27 @@ function Grid({ achievements }: { achievements: AchievementStatus[] }) {
 export function AchievementsScreen() {
   const achievements = useAchievements();
   const starred = useStarredVisits() ?? [];
-  const [view, setView] = useState<(typeof VIEWS)[number]>("Grid");
-  if (!achievements) return <WaitingScreen title="Achievements" />;
+  const [view, setView] = useState<(typeof VIEWS)[number]>("grid");
+  if (!achievements) return <WaitingScreen title={t`Achievements`} />;
   const reached = achievements.filter(isUnlocked).length;
   const hasStory = reached + starred.length > 0;
 
   const header = (
-    <Card title={reached > 0 ? `${reached} reached` : "Begin with one visit"}>
+    <Card title={reached > 0 ? plural(reached, { one: "# reached", other: "# reached" }) : t`Begin with one visit`}>
       {hasStory ? (
-        <PillToggle label="Show as" options={VIEWS} nameOf={String} value={view} onChange={setView} />
+        <PillToggle label={t`Show as`} options={VIEWS} nameOf={(one) => t(VIEW_NAMES[one])} value={view} onChange={setView} />
       ) : (
         <>
-          <AppText tone="muted">
-            Your first temple visit is the first achievement. Visits from years ago count too, each on its own date.
-          </AppText>
-          <Button label="Record Visit" icon="add" onPress={() => router.navigate(recordRoute())} />
+          <AppText tone="muted">{t`Your first temple visit is the first achievement. Visits from years ago count too, each on its own date.`}</AppText>
+          <Button label={t`Record Visit`} icon="add" onPress={() => router.navigate(recordRoute())} />
         </>
       )}
     </Card>
   );
 
   return (
-    <ScreenFrame stacked title="Achievements">
-      {view === "Timeline" && hasStory ? (
+    <ScreenFrame stacked title={t`Achievements`}>
+      {view === "timeline" && hasStory ? (
         <Timeline header={header} achievements={achievements} starred={starred} />
       ) : (
         <Page>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -18,18 +19,18 @@ function CrossingVisit({ id }: { id: string }) {
       {visit.photo !== null && <VisitPhoto photo={visit.photo} />}
       {work !== "" && <AppText tone="muted">{work}</AppText>}
       {visit.notes.trim() !== "" && <AppText numberOfLines={4}>{visit.notes.trim()}</AppText>}
-      <Button label="Open this visit" icon="book-outline" look="tinted" onPress={() => router.navigate(readRoute(id))} />
+      <Button label={t`Open this visit`} icon="book-outline" look="tinted" onPress={() => router.navigate(readRoute(id))} />
     </>
   );
 }
 
 export const CrossingCard = ({ unlock }: { unlock: Unlock }) => (
-  <Card title="The visit that reached it">
+  <Card title={t`The visit that reached it`}>
     {unlock.visitId === null ? (
-      <AppText tone="muted">That visit was deleted or no longer counts. Its date and place are remembered.</AppText>
+      <AppText tone="muted">{t`That visit was deleted or no longer counts. Its date and place are remembered.`}</AppText>
     ) : (
       <CrossingVisit id={unlock.visitId} />
     )}
-    <Button label="Open this place" icon="location-outline" look="tinted" onPress={() => router.navigate(placeRoute(unlock.placeId))} />
+    <Button label={t`Open this place`} icon="location-outline" look="tinted" onPress={() => router.navigate(placeRoute(unlock.placeId))} />
   </Card>
 );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -10,7 +11,7 @@ import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
 import { formatDate } from "@/models/calendar";
 import { METRICS, type Metric } from "@/models/achievements/metrics";
-import { formatProgress, formatTitle } from "@/models/achievements/wording";
+import { formatProgress, formatTitle, markKept } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 
 const NARROWEST_TILE = 140;
@@ -33,8 +34,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
       {unlocked ? (
         <View className="w-full">
           <AppText kind="label" tone="gold-ink" className="text-center">
-            {achievement.kept && "Kept · "}
-            {formatDate(achievement.unlock.date)}
+            {markKept(achievement, formatDate(achievement.unlock.date))}
           </AppText>
           <AppText kind="caption" tone="muted" className="text-center">
             {achievement.unlock.placeName}
@@ -43,7 +43,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
       ) : (
         <View className="w-full grow justify-end gap-1.5">
           <AppText kind={achievement.next ? "label" : "caption"} tone={achievement.next ? "emphasis" : "muted"} className="text-center">
-            {`${achievement.next ? "Next · " : ""}${formatProgress(achievement)}`}
+            {achievement.next ? t`Next · ${{ progress: formatProgress(achievement) }}` : formatProgress(achievement)}
           </AppText>
           <AchievementProgress achievement={achievement} />
         </View>
@@ -58,8 +58,8 @@ export function MetricGrid({ metric, achievements }: { metric: Metric; achieveme
   const [showsAll, setShowsAll] = useState(false);
   const current = achievements.filter(({ unlock, next }) => unlock || next);
   const ahead = achievements.length - current.length;
-  const label = showsAll ? "Show fewer" : `${ahead} more`;
-  const { heading } = METRICS[metric];
+  const label = showsAll ? t`Show fewer` : t`${ahead} more`;
+  const heading = t(METRICS[metric].heading);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-1">

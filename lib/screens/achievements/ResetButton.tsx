@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { InlineError } from "@/components/ui/InlineError";
 import { useResetAchievements } from "@/hooks/mutations/achievements/useResetAchievements";
@@ -9,19 +10,19 @@ export function ResetButton({ kept }: { kept: AchievementStatus[] }) {
   const count = kept.length;
   const consequence =
     count === 1
-      ? "It will be locked until your journal reaches it again. Your visits stay as they are."
-      : "They will be locked until your journal reaches them again. Your visits stay as they are.";
+      ? t`It will be locked until your journal reaches it again. Your visits stay as they are.`
+      : t`They will be locked until your journal reaches them again. Your visits stay as they are.`;
   return (
     <>
       <InlineError text={reset.problem} />
       <ConfirmButton
-        label={count === 1 ? "Reset achievement" : `Reset ${count} achievements`}
+        label={plural(count, { one: "Reset achievement", other: "Reset # achievements" })}
         look="tinted"
         question={{
-          title: count === 1 ? "Reset this achievement?" : `Reset these ${count} achievements?`,
+          title: plural(count, { one: "Reset this achievement?", other: "Reset these # achievements?" }),
           message: [consequence, "", ...kept.map(formatTitle)].join("\n"),
-          confirmLabel: "Reset",
-          cancelLabel: count === 1 ? "Keep it" : "Keep them",
+          confirmLabel: t`Reset`,
+          cancelLabel: count === 1 ? t`Keep it` : t`Keep them`,
         }}
         onConfirm={() => reset.mutate(kept.map(({ id }) => id))}
       />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { Emblem } from "@/components/achievements/Emblem";
@@ -15,18 +16,22 @@ import { formatDate } from "@/models/calendar";
 export function ShareButton({ achievement }: { achievement: UnlockedAchievement }) {
   const [open, setOpen] = useState(false);
   const picture = useRef<View>(null);
-  const sharing = useWrite((view: View) => sharePicture(view, achievement.id), "The picture was not made.");
+  const sharing = useWrite((view: View) => sharePicture(view, achievement.id), t`The picture was not made.`);
   const footer = (
     <>
       <InlineError text={sharing.problem} />
-      <Button label={SHARE_PICTURE_LABEL} disabled={sharing.isPending} onPress={() => picture.current && sharing.mutate(picture.current)} />
+      <Button
+        label={t(SHARE_PICTURE_LABEL)}
+        disabled={sharing.isPending}
+        onPress={() => picture.current && sharing.mutate(picture.current)}
+      />
     </>
   );
 
   return (
     <>
-      <BandButton label="Share" icon="share-outline" onPress={() => setOpen(true)} />
-      <Sheet title="Share as a picture" open={open} onClose={() => setOpen(false)} footer={footer}>
+      <BandButton label={t`Share`} icon="share-outline" onPress={() => setOpen(true)} />
+      <Sheet title={t`Share as a picture`} open={open} onClose={() => setOpen(false)} footer={footer}>
         <View ref={picture} collapsable={false} testID="picture" className="bg-gold-tint p-3">
           <View className="items-center gap-1 border border-gold px-2 py-6">
             <Emblem achievement={achievement} unlocked size={190} />

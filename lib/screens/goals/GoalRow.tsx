@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -16,19 +17,19 @@ export function GoalRow({ goal, primary, onEdit }: { goal: TrackedGoal; primary:
   return (
     <Card testID={`goal-${goal.type}`}>
       <GoalBar goal={goal} />
-      <ChoiceRow label="Primary goal" chosen={primary} onPress={() => marking.mutate(goal.id)} />
+      <ChoiceRow label={t`Primary goal`} chosen={primary} onPress={() => marking.mutate(goal.id)} />
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Change target" aria-label={`Change target for ${name}`} look="tinted" className="grow" onPress={onEdit} />
+        <Button label={t`Change target`} aria-label={t`Change target for ${name}`} look="tinted" className="grow" onPress={onEdit} />
         <ConfirmButton
-          label="Remove"
-          aria-label={`Remove ${name}`}
+          label={t`Remove`}
+          aria-label={t`Remove ${name}`}
           look="bare"
           className="grow"
           question={{
-            title: "Remove this goal?",
-            message: `${name} for ${goal.year} will have no target. Your visits stay as they are.`,
-            confirmLabel: "Remove goal",
-            cancelLabel: "Keep goal",
+            title: t`Remove this goal?`,
+            message: t`${name} for ${{ year: goal.year }} will have no target. Your visits stay as they are.`,
+            confirmLabel: t`Remove goal`,
+            cancelLabel: t`Keep goal`,
           }}
           onConfirm={() => removing.mutate(goal.id)}
         />

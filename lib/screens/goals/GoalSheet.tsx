@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { PillToggle } from "@/components/ui/Choices";
@@ -30,12 +31,12 @@ function GoalFields({ year, goal, freeTypes, onClose }: Props) {
 
   return (
     <>
-      {!goal && <PillToggle label="Goal type" options={options} nameOf={goalName} value={type} onChange={setType} />}
-      <AppText kind="strong">{`Target for ${goalName(type).toLowerCase()}`}</AppText>
+      {!goal && <PillToggle label={t`Goal type`} options={options} nameOf={goalName} value={type} onChange={setType} />}
+      <AppText kind="strong">{t`Target: ${{ name: goalName(type) }}`}</AppText>
       <TextField
-        aria-label="Target"
+        aria-label={t`Target`}
         inputMode="numeric"
-        placeholder="1 to 999"
+        placeholder={t`1 to 999`}
         selectTextOnFocus
         value={typed}
         invalid={saving.isError}
@@ -43,13 +44,13 @@ function GoalFields({ year, goal, freeTypes, onClose }: Props) {
         onSubmitEditing={save}
       />
       <InlineError text={saving.problem} />
-      <Button label="Save goal" disabled={saving.isPending} onPress={save} />
+      <Button label={t`Save goal`} disabled={saving.isPending} onPress={save} />
     </>
   );
 }
 
 export const GoalSheet = (props: Props) => (
-  <Sheet title={`Goal for ${props.year}`} open={props.open} onClose={props.onClose}>
+  <Sheet title={t`Goal for ${{ year: props.year }}`} open={props.open} onClose={props.onClose}>
     <GoalFields {...props} />
   </Sheet>
 );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { RepeatGoalsButton } from "@/components/goals/RepeatGoalsButton";
@@ -31,17 +32,17 @@ export function GoalsScreen() {
   return (
     <ScreenFrame
       stacked
-      title="Goals"
+      title={t`Goals`}
       controls={<YearPicker options={years} value={year} onChange={setYear} />}
-      footer={<Button label="Add a goal" icon="add" disabled={!goals || freeTypes.length === 0} onPress={() => edit(null)} />}
+      footer={<Button label={t`Add a goal`} icon="add" disabled={!goals || freeTypes.length === 0} onPress={() => edit(null)} />}
     >
       <Page>
         {!goals && <Placeholder />}
         {goals?.length === 0 && (
           <EmptyState
             icon="flag-outline"
-            title={`No goals for ${year}`}
-            message="Add a goal for temple visits, or for one kind of ordinance."
+            title={t`No goals for ${year}`}
+            message={t`Add a goal for temple visits, or for one kind of ordinance.`}
           >
             <RepeatGoalsButton year={year} />
           </EmptyState>
@@ -49,11 +50,7 @@ export function GoalsScreen() {
         {goals?.map((goal) => (
           <GoalRow key={goal.id} goal={goal} primary={goal === findPrimaryGoal(goals)} onEdit={() => edit(goal)} />
         ))}
-        {!!goals?.length && (
-          <AppText kind="caption" tone="muted">
-            The home-screen widget shows this year’s primary goal.
-          </AppText>
-        )}
+        {!!goals?.length && <AppText kind="caption" tone="muted">{t`The home-screen widget shows this year’s primary goal.`}</AppText>}
       </Page>
       <GoalSheet open={open} onClose={() => setOpen(false)} year={year} goal={editing} freeTypes={freeTypes} />
     </ScreenFrame>

@@ -10,7 +10,7 @@ import { Heading, AppText } from "@/components/ui/AppText";
 import { recordRoute } from "@/hooks/routes";
 import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
-import { formatDate, isDay, type VisitDate } from "@/models/calendar";
+import { formatDate, formatWhen, type VisitDate } from "@/models/calendar";
 import { describeKind } from "@/models/places/wording";
 import { unlockedAtPlace } from "@/models/achievements/status";
 import { showOnlyVisits } from "@/stores/visitListStore";
@@ -27,10 +27,8 @@ function showVisitsAt(placeId: string) {
 }
 
 function describeTally({ visits, lastDate }: { visits: number; lastDate: VisitDate }) {
-  const date = formatDate(lastDate);
-  return isDay(lastDate)
-    ? plural(visits, { one: `# visit, most recently on ${date}`, other: `# visits, most recently on ${date}` })
-    : plural(visits, { one: `# visit, most recently in ${date}`, other: `# visits, most recently in ${date}` });
+  const when = formatWhen(lastDate);
+  return plural(visits, { one: `# visit, most recently ${when}`, other: `# visits, most recently ${when}` });
 }
 
 export function PlaceDetailsScreen() {
@@ -40,7 +38,7 @@ export function PlaceDetailsScreen() {
   const achievements = unlockedAtPlace(useAchievements() ?? [], id);
   if (!places || !visits) return <WaitingScreen title={t`Place Details`} />;
   const place = places.get(id);
-  if (!place) return <NotFoundScreen what="Place" />;
+  if (!place) return <NotFoundScreen title={t`Place not found`} />;
   const tally = visits.get(id);
   const closed = !place.own && place.closed;
 

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
@@ -6,7 +7,6 @@ import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import type { DateOrder } from "@/import/dateOrder";
 import type { ImportPreview as Preview } from "@/import/importVisits";
 import { formatDate } from "@/models/calendar";
-import { pluralize } from "@/models/wording";
 import { PreviewFrame, type PreviewProps } from "./PreviewFrame";
 import { ColumnsCard } from "./reading/ColumnsCard";
 import { DateOrderCard, DateQuestion } from "./reading/DateOrder";
@@ -35,7 +35,7 @@ export function ImportPreview({ opened, ...frame }: PreviewProps & { opened: Ope
         {sheetChoice}
         {rereading.isPending && rereading.share > 0 ? (
           <Card>
-            <WorkInProgress label="Reading the file" work={rereading} />
+            <WorkInProgress label={t`Reading the file`} work={rereading} />
           </Card>
         ) : (
           <DateQuestion date={question} onAnswer={answerOrder} />
@@ -46,12 +46,12 @@ export function ImportPreview({ opened, ...frame }: PreviewProps & { opened: Ope
   }
 
   const dates = preview.comparison.visits.map(({ file }) => file.date).sort();
-  const span = [...new Set([dates[0], dates.at(-1)])].flatMap((date) => (date ? formatDate(date) : [])).join(" to ");
+  const span = [...new Set([dates[0], dates.at(-1)])].flatMap((date) => (date ? formatDate(date) : [])).join(" – ");
   return (
     <PreviewFrame
       {...frame}
       name={`${frame.name}\n${span}`.trim()}
-      title={`A file of ${pluralize(rows, "visit")}`}
+      title={plural(rows, { one: "A file of # visit", other: "A file of # visits" })}
       reading={reading}
       details={
         <ColumnsCard
@@ -61,8 +61,8 @@ export function ImportPreview({ opened, ...frame }: PreviewProps & { opened: Ope
         />
       }
       moreCounts={[
-        { name: "Cannot be added", count: skipped.length },
-        { name: "Photos that cannot be read", count: rowsWithBadPhoto.length },
+        { name: t`Cannot be added`, count: skipped.length },
+        { name: t`Photos that cannot be read`, count: rowsWithBadPhoto.length },
       ]}
     >
       {sheetChoice}
@@ -74,9 +74,9 @@ export function ImportPreview({ opened, ...frame }: PreviewProps & { opened: Ope
         onChoose={(ownId, placeId) => answerWith({ places: { ...answers.places, [ownId]: placeId } })}
       />
       {skipped.length > 0 && (
-        <Card title="Rows that cannot be added">
-          <AppText tone="muted">You can correct these rows and bring the file in again. The others are not added twice.</AppText>
-          <ShortList items={skipped} render={({ row, reason }) => <AppText key={row}>{`Row ${row}: ${reason}`}</AppText>} />
+        <Card title={t`Rows that cannot be added`}>
+          <AppText tone="muted">{t`You can correct these rows and bring the file in again. The others are not added twice.`}</AppText>
+          <ShortList items={skipped} render={({ row, reason }) => <AppText key={row}>{t`Row ${row}: ${reason}`}</AppText>} />
         </Card>
       )}
     </PreviewFrame>

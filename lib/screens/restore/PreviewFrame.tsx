@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState, type ReactNode } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +11,7 @@ import type { FilePreview, useIncomingFile } from "@/hooks/backup/useIncomingFil
 import { countChanges } from "@/models/merge/countChanges";
 import type { Destinations } from "@/models/merge/destinations";
 import { LEFT_ALONE, planMerge } from "@/models/merge/planMerge";
-import { formatCount, pluralize } from "@/models/wording";
+import { formatCount } from "@/models/wording";
 import { usePeopleStore } from "@/stores/peopleStore";
 import { ChangeCards } from "./merge/ChangeCards";
 import { DestinationsCard, findObstacle } from "./merge/DestinationsCard";
@@ -49,7 +50,7 @@ export function PreviewFrame({ name, title, reading, moreCounts = [], details, a
     return (
       <RestoreFrame>
         <Card>
-          <WorkInProgress label="Adding to your journal" work={adding} />
+          <WorkInProgress label={t`Adding to your journal`} work={adding} />
         </Card>
       </RestoreFrame>
     );
@@ -58,6 +59,7 @@ export function PreviewFrame({ name, title, reading, moreCounts = [], details, a
   const photos = counts.photos + (preview.kind === "restore" ? preview.repairs.size : 0);
   // An answer about a name is worth remembering even where it shows that the visits are here already.
   const answers = preview.kind === "import" ? Object.keys(preview.answers.places ?? {}).length : 0;
+  const { added } = counts;
   const { parts } = preview.comparison;
   const newPeople = parts.filter(({ destination }) => destination === "new").length;
   const obstacle = findObstacle(parts, choices.names, people);
@@ -65,15 +67,15 @@ export function PreviewFrame({ name, title, reading, moreCounts = [], details, a
   const changes =
     answers + newPeople + counts.added + counts.newer + counts.toCompare + photos + counts.places + counts.goals + counts.achievements;
   const rows = [
-    { name: "Visits to add", count: counts.added },
-    { name: "Already here", count: counts.same },
-    { name: "Newer in the file, to update", count: counts.newer },
-    { name: "Newer here, to keep", count: counts.older },
-    { name: "To compare below", count: counts.toCompare },
-    { name: "Photos to add", count: photos },
-    { name: "Places of your own that differ", count: counts.places },
-    { name: "Goals to add", count: counts.goals },
-    { name: "Achievements to add", count: counts.achievements },
+    { name: t`Visits to add`, count: counts.added },
+    { name: t`Already here`, count: counts.same },
+    { name: t`Newer in the file, to update`, count: counts.newer },
+    { name: t`Newer here, to keep`, count: counts.older },
+    { name: t`To compare below`, count: counts.toCompare },
+    { name: t`Photos to add`, count: photos },
+    { name: t`Places of your own that differ`, count: counts.places },
+    { name: t`Goals to add`, count: counts.goals },
+    { name: t`Achievements to add`, count: counts.achievements },
     ...moreCounts,
   ];
   const footer = (
@@ -87,12 +89,12 @@ export function PreviewFrame({ name, title, reading, moreCounts = [], details, a
       )}
       {changes > 0 ? (
         <Button
-          label={counts.added > 0 ? `Add ${pluralize(counts.added, "visit")}` : "Update my journal"}
+          label={added > 0 ? plural(added, { one: "Add # visit", other: "Add # visits" }) : t`Update my journal`}
           disabled={isOutdated || obstacle !== undefined}
           onPress={() => adding.mutate({ preview, choices })}
         />
       ) : (
-        <Button label="Choose another file" look="tinted" onPress={onPickAnother} />
+        <Button label={t`Choose another file`} look="tinted" onPress={onPickAnother} />
       )}
     </>
   );
@@ -104,7 +106,7 @@ export function PreviewFrame({ name, title, reading, moreCounts = [], details, a
           {name}
         </AppText>
         {rows.map((row, index) => row.count > 0 && <StatRow key={index} name={row.name} reading={formatCount(row.count)} />)}
-        {changes === 0 && <AppText kind="strong">There is nothing to add from this file.</AppText>}
+        {changes === 0 && <AppText kind="strong">{t`There is nothing to add from this file.`}</AppText>}
         <InlineError text={rereading.problem} />
       </Card>
       <DestinationsCard

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -8,17 +9,17 @@ import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import { useIncomingFile, type AdditionResult } from "@/hooks/backup/useIncomingFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { useAnnounce } from "@/hooks/useAnnounce";
-import { pluralize, formatList } from "@/models/wording";
+import { formatList } from "@/models/wording";
 import { BackupPreview } from "./BackupPreview";
 import { ImportPreview } from "./ImportPreview";
 import { RestoreFrame } from "./RestoreFrame";
 
 function Done({ added, updated, rowsWithoutPhoto = [] }: AdditionResult) {
-  const title = added > 0 ? `${pluralize(added, "visit")} added` : "Your journal was updated";
+  const title = added > 0 ? plural(added, { one: "# visit added", other: "# visits added" }) : t`Your journal was updated`;
+  const [count, rows] = [rowsWithoutPhoto.length, formatList(rowsWithoutPhoto.map(String))];
   const lines = [
-    updated > 0 && `${pluralize(updated, "visit")} updated.`,
-    rowsWithoutPhoto.length > 0 &&
-      `A photo could not be read in ${rowsWithoutPhoto.length === 1 ? "row" : "rows"} ${formatList(rowsWithoutPhoto.map(String))}.`,
+    updated > 0 && plural(updated, { one: "# visit updated.", other: "# visits updated." }),
+    count > 0 && plural(count, { one: `A photo could not be read in row ${rows}.`, other: `A photo could not be read in rows ${rows}.` }),
   ];
   useAnnounce(title);
   return (
@@ -26,9 +27,9 @@ function Done({ added, updated, rowsWithoutPhoto = [] }: AdditionResult) {
       <EmptyState
         icon="checkmark-circle-outline"
         title={title}
-        message={[...lines, "If you change your mind, you can undo this in Settings."].filter(Boolean).join(" ")}
+        message={[...lines, t`If you change your mind, you can undo this in Settings.`].filter(Boolean).join(" ")}
       >
-        <Button label="See your visits" onPress={() => router.dismissTo("/visits")} />
+        <Button label={t`See your visits`} onPress={() => router.dismissTo("/visits")} />
       </EmptyState>
     </RestoreFrame>
   );
@@ -47,18 +48,15 @@ export function RestoreScreen() {
   if (found?.table) return <ImportPreview {...shared} opened={found.table} />;
 
   return (
-    <RestoreFrame footer={!reading.isPending && <Button label="Choose a file" icon="folder-open-outline" onPress={pick} />}>
+    <RestoreFrame footer={!reading.isPending && <Button label={t`Choose a file`} icon="folder-open-outline" onPress={pick} />}>
       {(reading.isPending || reading.problem) && (
         <Card>
-          {reading.isPending ? <WorkInProgress label="Reading the file" work={reading} /> : <InlineError text={reading.problem} />}
+          {reading.isPending ? <WorkInProgress label={t`Reading the file`} work={reading} /> : <InlineError text={reading.problem} />}
         </Card>
       )}
-      <Card title="What you can bring in">
-        <AppText>
-          A backup from this app, an export from Holy Places of the Lord, or an Excel or CSV spreadsheet with a date and a place for each
-          visit.
-        </AppText>
-        <AppText tone="muted">You will see what the file would add or change before it does. It never deletes a visit.</AppText>
+      <Card title={t`What you can bring in`}>
+        <AppText>{t`A backup from this app, an export from Holy Places of the Lord, or an Excel or CSV spreadsheet with a date and a place for each visit.`}</AppText>
+        <AppText tone="muted">{t`You will see what the file would add or change before it does. It never deletes a visit.`}</AppText>
       </Card>
     </RestoreFrame>
   );

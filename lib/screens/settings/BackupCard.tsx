@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { RestoreButton } from "@/components/backup/RestoreButton";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -10,18 +10,17 @@ import { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { formatMoment } from "@/models/calendar";
 import { formatPerson } from "@/models/people/person";
-import { pluralize } from "@/models/wording";
 import { useCurrentPerson, useIsFamily } from "@/stores/peopleStore";
 import { MadeFileNote } from "./MadeFileNote";
 import { UndoMergeButton } from "./UndoMergeButton";
 
 function describeStatus({ lastBackupAt, changed, isCountSure }: BackupStatus) {
   if (!lastBackupAt)
-    return "No backup yet. A backup is one file with your whole journal and its photos, which you keep wherever you choose.";
+    return t`No backup yet. A backup is one file with your whole journal and its photos, which you keep wherever you choose.`;
   const moment = formatMoment(new Date(lastBackupAt));
   return isCountSure
-    ? `Last backup: ${moment}. ${pluralize(changed, "visit")} added or changed since.`
-    : `Last backup: ${moment}. It may lack some of your visits.`;
+    ? t`Last backup: ${moment}. ${plural(changed, { one: "# visit added or changed since.", other: "# visits added or changed since." })}`
+    : t`Last backup: ${moment}. It may lack some of your visits.`;
 }
 
 export function BackupCard() {
@@ -35,11 +34,11 @@ export function BackupCard() {
   useLinkRequest("backup", () => making.isPending || start({ kind: "backup" }));
 
   return (
-    <Card title="Backup">
+    <Card title={t`Backup`}>
       {making.isPending ? (
-        <WorkInProgress label={making.variables.order.kind === "backup" ? "Making the backup" : "Making the spreadsheet"} work={making} />
+        <WorkInProgress label={making.variables.order.kind === "backup" ? t`Making the backup` : t`Making the spreadsheet`} work={making} />
       ) : (
-        <Button label="Back up now" icon="archive-outline" onPress={() => start({ kind: "backup" })} />
+        <Button label={t`Back up now`} icon="archive-outline" onPress={() => start({ kind: "backup" })} />
       )}
       <MadeFileNote {...maker} />
       <InlineError text={maker.problem} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -22,33 +23,30 @@ export function RemindersCard() {
   }
 
   return (
-    <Card title="Reminders">
+    <Card title={t`Reminders`}>
       <SwitchRow
-        label="Leave reminders"
+        label={t`Leave reminders`}
         on={reminderOn}
         disabled={switching.isPending}
         onChange={(on) => (on ? setExplaining(!explaining) : switchTo(false))}
       />
-      <AppText tone="muted">A notification to record your visit, a little after you leave a temple or site.</AppText>
+      <AppText tone="muted">{t`A notification to record your visit, a little after you leave a temple or site.`}</AppText>
       {explaining ? (
         <>
-          <AppText>
-            Your phone will ask for location and notifications. Choose precise location, and “Always” or “Allow all the time”, so that it
-            can notice you leaving while the app is closed. Your location stays on this phone.
-          </AppText>
-          <Button label="Turn on reminders" onPress={() => switchTo(true)} />
+          <AppText>{t`Your phone will ask for location and notifications. Choose precise location, and “Always” or “Allow all the time”, so that it can notice you leaving while the app is closed. Your location stays on this phone.`}</AppText>
+          <Button label={t`Turn on reminders`} onPress={() => switchTo(true)} />
         </>
       ) : (
         <>
-          <InlineError text={switching.problem ?? (missingPermission ? MISSING_PERMISSION_WORDS[missingPermission] : undefined)} />
+          <InlineError text={switching.problem ?? (missingPermission ? t(MISSING_PERMISSION_WORDS[missingPermission]) : undefined)} />
           {missingPermission && <SystemSettingsButton />}
         </>
       )}
-      <AppText kind="strong">Remind me after</AppText>
+      <AppText kind="strong">{t`Remind me after`}</AppText>
       <PillToggle
-        label="Remind me after"
+        label={t`Remind me after`}
         options={REMINDER_DELAYS}
-        nameOf={(minutes) => `${minutes} minutes`}
+        nameOf={(minutes) => t`${minutes} minutes`}
         value={reminderDelayMin}
         onChange={(minutes) => changeSettings({ reminderDelayMin: minutes })}
       />

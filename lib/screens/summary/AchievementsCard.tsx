@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -13,19 +14,19 @@ export function AchievementsCard() {
   const next = nearestNext(achievements);
   return (
     <Card
-      title="Achievements"
+      title={t`Achievements`}
       aside={
         <Button
-          label="See all"
-          aria-label="See all achievements"
+          label={t`See all`}
+          aria-label={t`See all achievements`}
           look="tinted"
           className="-my-1"
           onPress={() => router.navigate("/achievements")}
         />
       }
     >
-      {latest && <AchievementRow eyebrow="Latest" achievement={latest} />}
-      {next && <AchievementRow eyebrow="Next" achievement={next} />}
+      {latest && <AchievementRow eyebrow={t`Latest`} achievement={latest} />}
+      {next && <AchievementRow eyebrow={t`Next`} achievement={next} />}
     </Card>
   );
 }

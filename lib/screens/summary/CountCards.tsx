@@ -8,11 +8,11 @@ import type { Summary } from "@/db/summary";
 import { placeRoute } from "@/hooks/routes";
 import { duringPeriod } from "@/models/calendar";
 import { CATEGORY_NAMES } from "@/models/places/place";
-import { ORDINANCE_NAMES, ORDINANCE_TYPES, sumOfOrdinances } from "@/models/visits/visit";
+import { nameOrdinances, ORDINANCE_TYPES, sumOfOrdinances } from "@/models/visits/visit";
 import { pluralize, formatCount } from "@/models/wording";
 
 export const PlacesCard = ({ places, visits, period }: Summary) => (
-  <Card title="Places visited" aside={<AppText tone="muted">{`${pluralize(visits, "visit")} ${duringPeriod(period)}`}</AppText>}>
+  <Card title={t`Places visited`} aside={<AppText tone="muted">{`${pluralize(visits, "visit")} ${duringPeriod(period)}`}</AppText>}>
     {places.map(({ category, visited, total }) => (
       <StatRow key={category} name={t(CATEGORY_NAMES[category].many)} reading={`${formatCount(visited)} / ${formatCount(total)}`} />
     ))}
@@ -21,7 +21,7 @@ export const PlacesCard = ({ places, visits, period }: Summary) => (
 
 export const MostVisitedCard = ({ mostVisited }: Summary) =>
   mostVisited.length > 0 && (
-    <Card title="Most visited" className="!gap-1">
+    <Card title={t`Most visited`} className="!gap-1">
       {mostVisited.map(({ id, name, visits }, rank) => (
         <Tappable key={rank} onPress={() => router.navigate(placeRoute(id))} className="min-h-12 justify-center py-1">
           <StatRow name={name} reading={formatCount(visits)} bar={{ value: visits, of: mostVisited[0]?.visits ?? 0 }} />
@@ -34,15 +34,15 @@ export function OrdinanceCountsCard({ ordinances, period }: Summary) {
   const unused = ORDINANCE_TYPES.filter((type) => ordinances[type] === 0);
   return (
     <Card
-      title="Ordinances"
+      title={t`Ordinances`}
       aside={<AppText tone="muted">{`${formatCount(sumOfOrdinances(ordinances))} ${duringPeriod(period)}`}</AppText>}
     >
       {ORDINANCE_TYPES.map(
-        (type) => ordinances[type] > 0 && <StatRow key={type} name={ORDINANCE_NAMES[type].many} reading={formatCount(ordinances[type])} />
+        (type) => ordinances[type] > 0 && <StatRow key={type} name={nameOrdinances(type)} reading={formatCount(ordinances[type])} />
       )}
       {unused.length > 0 && (
         <AppText kind="caption" tone="muted">
-          {unused.map((type) => `0\u00a0${ORDINANCE_NAMES[type].many.toLowerCase()}`).join(", ")}
+          {unused.map((type) => `0\u00a0${nameOrdinances(type).toLowerCase()}`).join(", ")}
         </AppText>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -10,10 +11,10 @@ export function GoalsCard({ year }: { year: number }) {
   const goals = useGoals(year);
   return (
     <Card
-      title={`Goals for ${year}`}
+      title={t`Goals for ${year}`}
       aside={
         <Button
-          label={goals?.length ? "Edit goals" : "Set a goal"}
+          label={goals?.length ? t`Edit goals` : t`Set a goal`}
           look="tinted"
           className="-my-1"
           onPress={() => router.navigate({ pathname: "/goals", params: { year } })}
@@ -23,7 +24,7 @@ export function GoalsCard({ year }: { year: number }) {
       {goals?.map((goal) => (
         <GoalBar key={goal.id} goal={goal} />
       ))}
-      {goals?.length === 0 && <AppText tone="muted">Set a goal for temple visits or for an ordinance, and follow it here.</AppText>}
+      {goals?.length === 0 && <AppText tone="muted">{t`Set a goal for temple visits or for an ordinance, and follow it here.`}</AppText>}
       {goals?.length === 0 && <RepeatGoalsButton year={year} />}
     </Card>
   );

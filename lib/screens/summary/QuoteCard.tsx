@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
@@ -7,6 +8,7 @@ import { Placeholder } from "@/components/ui/Placeholder";
 import { AppText } from "@/components/ui/AppText";
 import { useQuotes } from "@/hooks/useSummary";
 import { quoteAt } from "@/models/quote";
+import { formatQuoted } from "@/models/wording";
 
 const anyPosition = () => Math.floor(Math.random() * 1e6);
 
@@ -21,15 +23,13 @@ export function QuoteCard() {
 
   return (
     <Tappable repeatable testID="quote" onPress={() => setPosition(position + 1)} className="gap-2 rounded-card bg-tint p-4">
-      <AppText aria-live="polite">{`“${quote.text}”`}</AppText>
+      <AppText aria-live="polite">{formatQuoted(quote.text)}</AppText>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText kind="label" tone="emphasis" className="shrink">
           {quote.source}
         </AppText>
         <View className="flex-row items-center">
-          <AppText kind="caption" tone="muted">
-            Next quote
-          </AppText>
+          <AppText kind="caption" tone="muted">{t`Next quote`}</AppText>
           <Icon name="chevron-forward" tone="muted" size={18} />
         </View>
       </View>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { YearPicker } from "@/components/ui/YearPicker";
@@ -25,7 +26,7 @@ export function SummaryScreen() {
 
   return (
     <ScreenFrame
-      title="Summary"
+      title={t`Summary`}
       controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setChosen} />}
     >
       <TabPage>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -27,8 +28,10 @@ export function VisitsChart({ overTime, period, visits: total }: Summary) {
 
   return (
     <Card
-      title={period === "overall" ? "Visits by year" : "Visits by month"}
-      aside={<Button label={asList ? "As a chart" : "As a list"} look="bare" className="-mx-3 -my-3" onPress={() => setAsList(!asList)} />}
+      title={period === "overall" ? t`Visits by year` : t`Visits by month`}
+      aside={
+        <Button label={asList ? t`As a chart` : t`As a list`} look="bare" className="-mx-3 -my-3" onPress={() => setAsList(!asList)} />
+      }
     >
       {asList ? (
         filled.map(({ name, visits }) => <StatRow key={name} name={name} reading={formatCount(visits)} />)

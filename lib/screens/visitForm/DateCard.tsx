@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -11,10 +12,12 @@ import { DayInput } from "./DayInput";
 import { RoughDateInput } from "./RoughDateInput";
 import type { FormProps } from "./useVisitForm";
 
+const PRECISION_NAMES = { day: msg`Day`, month: msg`Month`, year: msg`Year` };
+
 export function DateCard({ form: { draft, stored, review, change }, recent }: FormProps & { recent: StoredVisit[] }) {
   const today = useToday();
   const [precision, setPrecision] = useState(getPrecision(draft.date));
-  const [open, setOpen] = useState(precision !== "Day" || extrasUsedBy(recent).roughDate);
+  const [open, setOpen] = useState(precision !== "day" || extrasUsedBy(recent).roughDate);
   const previous = !stored && draft.date === today && dateToContinueFrom(recent, today);
 
   // So that trying Year, then Day again, gives the day back.
@@ -28,22 +31,26 @@ export function DateCard({ form: { draft, stored, review, change }, recent }: Fo
 
   return (
     <Card
-      title="Date"
-      aside={!open && <Button label="Not sure of the day?" look="bare" className="-mx-3 -my-3" onPress={() => setOpen(true)} />}
+      title={t`Date`}
+      aside={!open && <Button label={t`Not sure of the day?`} look="bare" className="-mx-3 -my-3" onPress={() => setOpen(true)} />}
     >
       {open && (
         <PillToggle
-          label="How much of the date you know"
+          label={t`How much of the date you know`}
           options={DATE_PRECISIONS}
-          nameOf={String}
+          nameOf={(one) => t(PRECISION_NAMES[one])}
           value={precision}
           onChange={(next) => setDate(withPrecision(fullest, next, today), next)}
         />
       )}
-      {precision === "Day" ? <DayInput value={draft.date} onChange={setDate} /> : <RoughDateInput value={draft.date} onChange={setDate} />}
+      {precision === "day" ? <DayInput value={draft.date} onChange={setDate} /> : <RoughDateInput value={draft.date} onChange={setDate} />}
       <InlineError text={review.problems.date} />
       {previous && (
-        <Button label={`Continue from ${formatDate(previous)}`} look="tinted" onPress={() => setDate(previous, getPrecision(previous))} />
+        <Button
+          label={t`Continue from ${{ date: formatDate(previous) }}`}
+          look="tinted"
+          onPress={() => setDate(previous, getPrecision(previous))}
+        />
       )}
     </Card>
   );

@@ -1,9 +1,11 @@
+import { t } from "@lingui/core/macro";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
 import { Tappable } from "@/components/ui/Tappable";
 import { Icon } from "@/components/ui/Icon";
 import { AppText } from "@/components/ui/AppText";
+import { getLocale } from "@/config/i18n";
 import { formatDateWithWeekday, type Day } from "@/models/calendar";
 
 export interface DayInputProps {
@@ -34,14 +36,14 @@ export function DayInput({ value, onChange }: DayInputProps) {
   return (
     <View>
       <Tappable
-        aria-label={`Date: ${formatDateWithWeekday(value)}`}
+        aria-label={t`Date: ${{ date: formatDateWithWeekday(value) }}`}
         onPress={open}
         className="min-h-12 flex-row items-center gap-2 rounded-field border border-edge px-3 py-2"
       >
         <AppText className="flex-1">{formatDateWithWeekday(value)}</AppText>
         <Icon name={wheelsShown ? "chevron-up" : "calendar-outline"} />
       </Tappable>
-      {wheelsShown && <DateTimePicker {...picker} testID="date-wheels" style={{ alignSelf: "center" }} />}
+      {wheelsShown && <DateTimePicker {...picker} locale={getLocale()} testID="date-wheels" style={{ alignSelf: "center" }} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useColorScheme } from "react-native";
 import type { DayInputProps } from "./DayInput";
 
@@ -5,7 +6,7 @@ export function DayInput({ value, onChange }: DayInputProps) {
   return (
     <input
       type="date"
-      aria-label="Date"
+      aria-label={t`Date`}
       // Holds the year to four digits.
       max="9999-12-31"
       value={value}

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -9,14 +10,14 @@ import { discardDraft } from "@/hooks/visits/offerDrafts";
 import { describeDraft, formatDraftOffer, type StoredDraft } from "@/models/visits/storedDraft";
 import type { FormProps } from "./useVisitForm";
 
-const RESUMED = "You are continuing what you left unfinished. It is not saved yet.";
+const RESUMED = msg`You are continuing what you left unfinished. It is not saved yet.`;
 
-const OVERWRITE_QUESTION = {
-  title: "Replace later changes?",
-  message: "You have changed some of the same details since. Continuing puts the earlier ones in their place. Notes from both are kept.",
-  confirmLabel: "Replace and continue",
-  cancelLabel: "Keep later changes",
-};
+const wordOverwriteQuestion = () => ({
+  title: t`Replace later changes?`,
+  message: t`You have changed some of the same details since. Continuing puts the earlier ones in their place. Notes from both are kept.`,
+  confirmLabel: t`Replace and continue`,
+  cancelLabel: t`Keep later changes`,
+});
 
 const DraftLines = ({ text, draft }: { text: string; draft: StoredDraft }) => (
   <View className="gap-1">
@@ -28,28 +29,28 @@ const DraftLines = ({ text, draft }: { text: string; draft: StoredDraft }) => (
 );
 
 function ResumedCard({ draft }: { draft: StoredDraft }) {
-  useAnnounce(RESUMED);
+  useAnnounce(t(RESUMED));
   return (
     <Card role="status" testID="resumed-draft">
-      <DraftLines text={RESUMED} draft={draft} />
+      <DraftLines text={t(RESUMED)} draft={draft} />
     </Card>
   );
 }
 
 function OfferedCard({ form: { unfinished, busy }, draft }: FormProps & { draft: StoredDraft }) {
   const place = usePlacesById()?.get(draft.placeId ?? "");
-  const button = { label: "Continue", className: "grow", disabled: busy };
+  const button = { label: t`Continue`, className: "grow", disabled: busy };
   const resume = () => unfinished.resume(draft);
   return (
     <Card testID="draft-card" className="border-2 border-emphasis">
       <DraftLines text={formatDraftOffer(draft, place?.name)} draft={draft} />
       <View className="flex-row flex-wrap gap-2">
         {unfinished.wouldOverwrite(draft) ? (
-          <ConfirmButton {...button} question={OVERWRITE_QUESTION} onConfirm={resume} />
+          <ConfirmButton {...button} question={wordOverwriteQuestion()} onConfirm={resume} />
         ) : (
           <Button {...button} onPress={resume} />
         )}
-        <Button {...button} label="Discard" look="tinted" onPress={() => discardDraft(draft)} />
+        <Button {...button} label={t`Discard`} look="tinted" onPress={() => discardDraft(draft)} />
       </View>
     </Card>
   );

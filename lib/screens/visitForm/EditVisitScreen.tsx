@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import { useVisitToEdit } from "@/hooks/visits/useVisits";
 import { toDraft } from "@/models/visits/visitDraft";
@@ -8,7 +9,7 @@ import { VisitForm } from "./VisitForm";
 export function EditVisitScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const visit = useVisitToEdit(id);
-  if (visit === undefined) return <WaitingScreen title="Edit Visit" />;
-  if (visit === null) return <NotFoundScreen what="Visit" />;
-  return <VisitForm key={id} title="Edit Visit" initial={toDraft(visit)} stored={visit} />;
+  if (visit === undefined) return <WaitingScreen title={t`Edit Visit`} />;
+  if (visit === null) return <NotFoundScreen title={t`Visit not found`} />;
+  return <VisitForm key={id} title={t`Edit Visit`} initial={toDraft(visit)} stored={visit} />;
 }

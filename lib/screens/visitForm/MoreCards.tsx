@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -13,10 +14,10 @@ import { readDraft } from "@/models/visits/visitDraft";
 import type { FormProps } from "./useVisitForm";
 
 const TitleCard = ({ form: { draft, review, change } }: FormProps) => (
-  <Card title="Title">
+  <Card title={t`Title`}>
     <TextField
-      aria-label="Title"
-      placeholder="The occasion"
+      aria-label={t`Title`}
+      placeholder={t`The occasion`}
       value={draft.title}
       invalid={review.problems.title !== undefined}
       onChangeText={(title) => change({ title })}
@@ -24,20 +25,20 @@ const TitleCard = ({ form: { draft, review, change } }: FormProps) => (
     <InlineError text={review.problems.title} />
     {draft.title === "" && (
       <View className="flex-row flex-wrap gap-2">
-        {SUGGESTED_TITLES.map((title) => (
+        {SUGGESTED_TITLES.map((title) => t(title)).map((title) => (
           <Button key={title} label={title} look="tinted" className="grow" onPress={() => change({ title })} />
         ))}
       </View>
     )}
-    <SwitchRow label="Star this visit" on={draft.starred} onChange={(starred) => change({ starred })} />
+    <SwitchRow label={t`Star this visit`} on={draft.starred} onChange={(starred) => change({ starred })} />
   </Card>
 );
 
 const TimeServedCard = ({ form: { draft, review, change } }: FormProps) => (
-  <Card title="Hours served">
+  <Card title={t`Hours served`}>
     {/* Not the decimal keypad, which has no colon. */}
     <TextField
-      aria-label="Hours served"
+      aria-label={t`Hours served`}
       keyboardType="numbers-and-punctuation"
       placeholder="4.5 or 4:30"
       value={draft.minutesServed}
@@ -47,7 +48,7 @@ const TimeServedCard = ({ form: { draft, review, change } }: FormProps) => (
     <InlineError text={review.problems.minutesServed} />
     {!review.problems.minutesServed && (
       <AppText kind="caption" tone="muted">
-        {describeTimeServed(readTimeServed(draft.minutesServed)) || "For a shift as a temple worker or volunteer."}
+        {describeTimeServed(readTimeServed(draft.minutesServed)) || t`For a shift as a temple worker or volunteer.`}
       </AppText>
     )}
   </Card>

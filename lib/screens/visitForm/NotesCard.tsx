@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Card } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
@@ -14,13 +15,13 @@ export function NotesCard({ form: { draft, stored, review, change } }: FormProps
     </AppText>
   );
   return (
-    <Card title="Notes" aside={count}>
+    <Card title={t`Notes`} aside={count}>
       {/* No maxLength, which would cut pasted text without a word. */}
       <TextField
-        aria-label="Notes"
+        aria-label={t`Notes`}
         multiline
         textAlignVertical="top"
-        placeholder="Who was with you, and what you want to remember"
+        placeholder={t`Who was with you, and what you want to remember`}
         value={draft.notes}
         invalid={problem !== undefined}
         onChangeText={(notes) => change({ notes })}

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -5,9 +6,17 @@ import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
-import { MOST_PER_ORDINANCE, ORDINANCE_NAMES, ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
+import { MOST_PER_ORDINANCE, nameOrdinances, ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
 import { readCount } from "@/models/visits/visitDraft";
 import type { FormProps } from "./useVisitForm";
+
+const STEP_LABELS = {
+  baptism: { fewer: msg`Fewer baptisms`, more: msg`More baptisms` },
+  confirmation: { fewer: msg`Fewer confirmations`, more: msg`More confirmations` },
+  initiatory: { fewer: msg`Fewer initiatories`, more: msg`More initiatories` },
+  endowment: { fewer: msg`Fewer endowments`, more: msg`More endowments` },
+  sealing: { fewer: msg`Fewer sealings`, more: msg`More sealings` },
+};
 
 type CountChange = (type: OrdinanceType, typed: string) => void;
 
@@ -19,7 +28,7 @@ interface StepperProps {
 }
 
 function Stepper({ type, typed, problem, onChange }: StepperProps) {
-  const name = ORDINANCE_NAMES[type].many;
+  const name = nameOrdinances(type);
   const count = readCount(typed) || 0;
   const step = (by: number) => onChange(type, String(Math.min(MOST_PER_ORDINANCE, count + by)));
   const largeText = useLargeText();
@@ -28,7 +37,7 @@ function Stepper({ type, typed, problem, onChange }: StepperProps) {
       <View className={largeText ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
         <AppText className="min-w-[116px]">{name}</AppText>
         <View className="flex-row items-center gap-2">
-          <IconButton repeatable label={`Fewer ${name.toLowerCase()}`} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
+          <IconButton repeatable label={t(STEP_LABELS[type].fewer)} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
           <TextField
             aria-label={name}
             inputMode="numeric"
@@ -41,7 +50,7 @@ function Stepper({ type, typed, problem, onChange }: StepperProps) {
           />
           <IconButton
             repeatable
-            label={`More ${name.toLowerCase()}`}
+            label={t(STEP_LABELS[type].more)}
             icon="add"
             disabled={count >= MOST_PER_ORDINANCE}
             onPress={() => step(1)}
@@ -58,7 +67,7 @@ export function OrdinancesCard({ form: { draft, place, review, change } }: FormP
   const atTemple = place?.category === "temple";
   if (!atTemple && !review.ordinanceHint) return null;
   return (
-    <Card title="Ordinances">
+    <Card title={t`Ordinances`}>
       {atTemple &&
         ORDINANCE_TYPES.map((type) => (
           <Stepper key={type} type={type} typed={draft.ordinances[type]} problem={review.problems[type]} onChange={changeCount} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -11,12 +12,12 @@ export function PhotoCard({ form: { draft, picking, change } }: FormProps) {
   const pick = (origin: PhotoOrigin) => picking.mutate(origin, { onSuccess: (photo) => photo && change({ photo }) });
   const button = { look: "tinted", className: "grow", disabled: picking.isPending } as const;
   return (
-    <Card title="Photo">
+    <Card title={t`Photo`}>
       {draft.photo && <VisitPhoto photo={draft.photo} />}
       <View className="flex-row flex-wrap gap-2">
-        <Button {...button} label="Take photo" icon="camera-outline" onPress={() => pick("camera")} />
-        <Button {...button} label="Choose photo" icon="images-outline" onPress={() => pick("library")} />
-        {draft.photo && <Button {...button} label="Remove photo" look="bare" onPress={() => change({ photo: null })} />}
+        <Button {...button} label={t`Take photo`} icon="camera-outline" onPress={() => pick("camera")} />
+        <Button {...button} label={t`Choose photo`} icon="images-outline" onPress={() => pick("library")} />
+        {draft.photo && <Button {...button} label={t`Remove photo`} look="bare" onPress={() => change({ photo: null })} />}
       </View>
       <InlineError text={picking.problem} />
       {picking.error instanceof PhotoPermissionError && <SystemSettingsButton />}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -28,22 +29,24 @@ export function PlaceCard({ form: { draft, stored, place, change } }: FormProps)
   return (
     <Card>
       {place ? (
-        <Tappable aria-label={`${place.name}. Change place`} onPress={() => setPicking(true)} className="flex-row items-center gap-3">
+        <Tappable
+          aria-label={t`${{ place: place.name }}. Change place`}
+          onPress={() => setPicking(true)}
+          className="flex-row items-center gap-3"
+        >
           {!largeText && <PlacePicture place={place} className="h-16 w-16 rounded-field" />}
           <View className="flex-1">
             <AppText kind="strong">{place.name}</AppText>
-            <AppText kind="label" tone="emphasis" className="underline">
-              Change place
-            </AppText>
+            <AppText kind="label" tone="emphasis" className="underline">{t`Change place`}</AppText>
           </View>
         </Tappable>
       ) : (
-        <Button label="Choose a place" icon="search" look="tinted" onPress={() => setPicking(true)} />
+        <Button label={t`Choose a place`} icon="search" look="tinted" onPress={() => setPicking(true)} />
       )}
       {place?.own && isNewlyNamed(place, today) && <EditOwnPlaceButton place={place} />}
-      {temple && <Button label={`At the ${temple.name} instead`} look="tinted" onPress={() => pick(temple.id)} />}
+      {temple && <Button label={t`At the ${{ temple: temple.name }} instead`} look="tinted" onPress={() => pick(temple.id)} />}
       {others.length > 0 && (
-        <AppText tone="muted">{`Also a visit each to ${formatList(others.map(({ name }) => name))}. Notes and the rest go with the place above.`}</AppText>
+        <AppText tone="muted">{t`Also a visit each to ${{ places: formatList(others.map(({ name }) => name)) }}. Notes and the rest go with the place above.`}</AppText>
       )}
       <PlacePicker
         several={stored ? undefined : place && others.length > 0 ? [place, ...others] : []}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import { BandButton } from "@/components/ui/Button";
 import { readRoute } from "@/hooks/routes";
@@ -6,5 +7,5 @@ import { readRoute } from "@/hooks/routes";
 export function ReadButton({ visitId }: { visitId: string }) {
   const { from } = useLocalSearchParams<{ from?: "page" }>();
   const read = () => (from === "page" && router.canGoBack() ? router.back() : router.replace(readRoute(visitId)));
-  return <BandButton label="Read" icon="book-outline" onPress={read} />;
+  return <BandButton label={t`Read`} icon="book-outline" onPress={read} />;
 }

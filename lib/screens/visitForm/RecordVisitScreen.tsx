@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { newId } from "@/device/ids";
@@ -8,16 +9,14 @@ import { blankDraft, draftRepeating, type VisitDraft } from "@/models/visits/vis
 import { WaitingScreen } from "../WaitingScreen";
 import { VisitForm } from "./VisitForm";
 
-const TITLE = "Record Visit";
-
 function RepeatVisit({ id, blank }: { id: string; blank: VisitDraft }) {
   const visit = useVisitToEdit(id);
-  if (visit === undefined) return <WaitingScreen title={TITLE} />;
-  return <VisitForm title={TITLE} initial={visit ? draftRepeating(visit, blank.id, blank.date) : blank} stored={null} />;
+  if (visit === undefined) return <WaitingScreen title={t`Record Visit`} />;
+  return <VisitForm title={t`Record Visit`} initial={visit ? draftRepeating(visit, blank.id, blank.date) : blank} stored={null} />;
 }
 
 export function RecordVisitScreen() {
   const { place, date, again } = useLocalSearchParams<{ place?: string; date?: string; again?: string }>();
   const [blank] = useState(() => blankDraft(newId(), place ?? null, visitDateSchema.safeParse(date).data ?? today()));
-  return again ? <RepeatVisit id={again} blank={blank} /> : <VisitForm title={TITLE} initial={blank} stored={null} />;
+  return again ? <RepeatVisit id={again} blank={blank} /> : <VisitForm title={t`Record Visit`} initial={blank} stored={null} />;
 }

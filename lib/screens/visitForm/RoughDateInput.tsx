@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { PillToggle } from "@/components/ui/Choices";
@@ -10,9 +11,9 @@ export function RoughDateInput({ value, onChange }: { value: string; onChange: (
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <AppText>In the year</AppText>
+        <AppText>{t`In the year`}</AppText>
         <TextField
-          aria-label="In the year"
+          aria-label={t`In the year`}
           inputMode="numeric"
           selectTextOnFocus
           value={year}
@@ -22,7 +23,7 @@ export function RoughDateInput({ value, onChange }: { value: string; onChange: (
       </View>
       {month !== undefined && (
         <PillToggle
-          label="In the month"
+          label={t`In the month`}
           options={MONTH_NUMBERS}
           nameOf={formatMonth}
           value={month}

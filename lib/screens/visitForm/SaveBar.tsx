@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -10,7 +11,7 @@ export function SaveBar({ form }: FormProps) {
   const { place, stored, review, failure, picking, busy, justSaved, changed, save, finish } = form;
   const [asking, setAsking] = useState(false);
   const [addAnother, setAddAnother] = useState(false);
-  const status = picking.isPending ? "Preparing the photo…" : review.obstacle;
+  const status = picking.isPending ? t`Preparing the photo…` : review.obstacle;
   // An untouched form after a save is usually the end of the run. "Save and add another" still records it as one more visit.
   const untouched = justSaved !== undefined && !changed;
   const disabled = busy || !review.visits;
@@ -31,21 +32,21 @@ export function SaveBar({ form }: FormProps) {
       )}
       <View className="flex-row gap-2">
         {!stored && (
-          <Button compact label="Save and add another" look="tinted" className="shrink" disabled={disabled} onPress={() => ask(true)} />
+          <Button compact label={t`Save and add another`} look="tinted" className="shrink" disabled={disabled} onPress={() => ask(true)} />
         )}
         {untouched ? (
-          <Button compact label="Done" className="grow" disabled={busy} onPress={finish} />
+          <Button compact label={t`Done`} className="grow" disabled={busy} onPress={finish} />
         ) : (
-          <Button compact={!stored} label="Save" className="grow" disabled={disabled} onPress={() => ask(false)} />
+          <Button compact={!stored} label={t`Save`} className="grow" disabled={disabled} onPress={() => ask(false)} />
         )}
       </View>
       <ConfirmSheet
         open={asking}
         onClose={() => setAsking(false)}
-        title="Clear the ordinances?"
-        message={`${review.clearedOrdinances} will be cleared, since ${place?.name} is not a temple.`}
-        confirmLabel="Clear and save"
-        cancelLabel="Keep editing"
+        title={t`Clear the ordinances?`}
+        message={t`${{ ordinances: review.clearedOrdinances }} will be cleared, since ${{ place: place?.name ?? "" }} is not a temple.`}
+        confirmLabel={t`Clear and save`}
+        cancelLabel={t`Keep editing`}
         onConfirm={() => save(addAnother)}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { VisitAchievements } from "@/components/achievements/VisitAchievements";
 import { AppText } from "@/components/ui/AppText";
@@ -31,12 +32,12 @@ function JustSaved({ text }: { text: string }) {
   );
 }
 
-const DELETE_QUESTION = {
-  title: "Delete this visit?",
-  message: "Its ordinances, notes and photo will be removed. Your achievements stay unlocked.",
-  confirmLabel: "Delete",
-  cancelLabel: "Keep visit",
-};
+const wordDeleteQuestion = () => ({
+  title: t`Delete this visit?`,
+  message: t`Its ordinances, notes and photo will be removed. Your achievements stay unlocked.`,
+  confirmLabel: t`Delete`,
+  cancelLabel: t`Keep visit`,
+});
 
 interface Props {
   title: string;
@@ -64,7 +65,7 @@ export function VisitForm({ title, initial, stored }: Props) {
         {stored && <VisitAchievements visitId={stored.id} />}
         {stored && (
           <Button
-            label="Repeat this visit today"
+            label={t`Repeat this visit today`}
             icon="repeat"
             look="tinted"
             onPress={() => router.replace(recordRoute({ again: stored.id }))}
@@ -72,11 +73,11 @@ export function VisitForm({ title, initial, stored }: Props) {
         )}
         {stored && (
           <ConfirmButton
-            label="Delete visit"
+            label={t`Delete visit`}
             icon="trash-outline"
             look="danger"
             disabled={form.busy}
-            question={DELETE_QUESTION}
+            question={wordDeleteQuestion()}
             onConfirm={form.remove}
           />
         )}
@@ -84,10 +85,10 @@ export function VisitForm({ title, initial, stored }: Props) {
       <ConfirmSheet
         open={form.guard.asking}
         onClose={form.guard.stopAsking}
-        title="Leave without saving?"
-        message="What you entered here will be lost."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
+        title={t`Leave without saving?`}
+        message={t`What you entered here will be lost.`}
+        confirmLabel={t`Discard changes`}
+        cancelLabel={t`Keep editing`}
         onConfirm={form.discard}
       />
     </ScreenFrame>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
 import { newId } from "@/device/ids";
@@ -10,7 +11,7 @@ import { useToday } from "@/hooks/useToday";
 import { formatDate } from "@/models/calendar";
 import type { Visit } from "@/models/visits/visit";
 import { blankDraft, reviewDraft, type VisitDraft } from "@/models/visits/visitDraft";
-import { pluralize } from "@/models/wording";
+import { formatVisitCount } from "@/models/wording";
 import { usePersonId } from "@/stores/peopleStore";
 import { showToast } from "@/stores/toastStore";
 import { useDraft } from "./useDraft";
@@ -46,7 +47,8 @@ export function useVisitForm(initial: VisitDraft, stored: Visit | null) {
     deleting.reset();
     saving.mutate(visits, {
       onSuccess(unlocked) {
-        const saved = `Saved: ${visits.length > 1 ? pluralize(visits.length, "visit") : place?.name}, ${formatDate(draft.date)}`;
+        const what = visits.length > 1 ? formatVisitCount(visits.length) : (place?.name ?? "");
+        const saved = t`Saved: ${what}, ${{ date: formatDate(draft.date) }}`;
         if (addAnother) {
           setJustSaved(saved);
           return close(blankDraft(newId(), draft.placeId, draft.date));

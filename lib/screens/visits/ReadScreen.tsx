@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
@@ -8,7 +9,7 @@ import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { visitRoute } from "@/hooks/routes";
 import { useReadingPage, useVisitSelection } from "@/hooks/visits/useVisitList";
 import { WHOLE_JOURNAL } from "@/models/visits/visitList";
-import { formatCount } from "@/models/wording";
+import { formatShare } from "@/models/wording";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { VisitPage } from "./VisitPage";
@@ -20,12 +21,16 @@ export function ReadScreen() {
   const [opening] = useState({ id: params.visit, position: parseInt(params.position ?? "", 10) || 0 });
   const [wanted, setWanted] = useState<{ id?: string; position: number }>(opening);
   const page = useReadingPage(params.visit || params.day ? { ...WHOLE_JOURNAL, onThisDay: params.day } : inVisitsTab, wanted);
-  if (page === undefined) return <WaitingScreen title="Journal" />;
-  if (wanted === opening && opening.id && page?.visit.id !== opening.id) return <NotFoundScreen what="Visit" />;
+  if (page === undefined) return <WaitingScreen title={t`Journal`} />;
+  if (wanted === opening && opening.id && page?.visit.id !== opening.id) return <NotFoundScreen title={t`Visit not found`} />;
   if (!page) {
     return (
-      <ScreenFrame stacked title="Journal">
-        <EmptyState icon="book-outline" title="No visits to read" message="Go back, and record a visit or clear the search and filter." />
+      <ScreenFrame stacked title={t`Journal`}>
+        <EmptyState
+          icon="book-outline"
+          title={t`No visits to read`}
+          message={t`Go back, and record a visit or clear the search and filter.`}
+        />
       </ScreenFrame>
     );
   }
@@ -44,17 +49,17 @@ export function ReadScreen() {
     <View className="flex-row items-center gap-1">
       <BandButton
         {...turn}
-        label="Previous"
+        label={t`Previous`}
         icon="chevron-back"
         disabled={position === 0}
         onPress={() => setWanted({ position: position - 1 })}
       />
       <AppText kind="caption" tone="muted" aria-live="polite" className="flex-1 text-center">
-        {listed ? `${formatCount(position + 1)} of ${formatCount(total)}` : "No longer a match"}
+        {listed ? formatShare(position + 1, total) : t`No longer a match`}
       </AppText>
       <BandButton
         {...turn}
-        label="Next"
+        label={t`Next`}
         icon="chevron-forward"
         className="!flex-row-reverse"
         disabled={next === total}
@@ -64,7 +69,7 @@ export function ReadScreen() {
   );
 
   return (
-    <ScreenFrame stacked title="Journal" controls={<BandButton label="Edit" icon="create-outline" onPress={edit} />} footer={footer}>
+    <ScreenFrame stacked title={t`Journal`} controls={<BandButton label={t`Edit`} icon="create-outline" onPress={edit} />} footer={footer}>
       <Page key={visit.id}>
         <VisitPage visit={visit} />
       </Page>

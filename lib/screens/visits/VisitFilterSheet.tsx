@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { PlacePicker } from "@/components/places/PlacePicker";
@@ -7,7 +8,7 @@ import { Pill, PillToggle } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useAfterSheet } from "@/hooks/useAfterSheet";
-import { ORDINANCE_NAMES, ORDINANCE_TYPES } from "@/models/visits/visit";
+import { nameOrdinances, ORDINANCE_TYPES } from "@/models/visits/visit";
 import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
 
 const ORDINANCE_OPTIONS = ["any", ...ORDINANCE_TYPES] as const;
@@ -20,23 +21,23 @@ export function VisitFilterSheet(sheet: SheetControl) {
 
   return (
     <>
-      <Sheet title="Filter visits" {...sheet} onGone={onGone} footer={<Button label="Show visits" onPress={sheet.onClose} />}>
+      <Sheet title={t`Filter visits`} {...sheet} onGone={onGone} footer={<Button label={t`Show visits`} onPress={sheet.onClose} />}>
         <View className="flex-row flex-wrap gap-2">
-          <Pill role="checkbox" label="Starred" chosen={starred} onPress={() => filterVisits({ starred: !starred })} />
-          <Pill role="checkbox" label="With notes" chosen={withNotes} onPress={() => filterVisits({ withNotes: !withNotes })} />
-          <Pill role="checkbox" label="With a photo" chosen={withPhoto} onPress={() => filterVisits({ withPhoto: !withPhoto })} />
+          <Pill role="checkbox" label={t`Starred`} chosen={starred} onPress={() => filterVisits({ starred: !starred })} />
+          <Pill role="checkbox" label={t`With notes`} chosen={withNotes} onPress={() => filterVisits({ withNotes: !withNotes })} />
+          <Pill role="checkbox" label={t`With a photo`} chosen={withPhoto} onPress={() => filterVisits({ withPhoto: !withPhoto })} />
         </View>
-        <Heading kind="strong">Place</Heading>
+        <Heading kind="strong">{t`Place`}</Heading>
         {place ? (
           <Pill role="checkbox" label={place.name} chosen onPress={() => filterVisits({ placeId: null })} />
         ) : (
-          <Button label="Choose a place" icon="search" look="tinted" onPress={() => closeThen(() => setPicking(true))} />
+          <Button label={t`Choose a place`} icon="search" look="tinted" onPress={() => closeThen(() => setPicking(true))} />
         )}
-        <Heading kind="strong">Ordinance</Heading>
+        <Heading kind="strong">{t`Ordinance`}</Heading>
         <PillToggle
-          label="Ordinance"
+          label={t`Ordinance`}
           options={ORDINANCE_OPTIONS}
-          nameOf={(type) => (type === "any" ? "Any" : ORDINANCE_NAMES[type].many)}
+          nameOf={(type) => (type === "any" ? t`Any` : nameOrdinances(type))}
           value={ordinance ?? "any"}
           onChange={(type) => filterVisits({ ordinance: type === "any" ? null : type })}
         />

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import type { Ref } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -12,7 +13,7 @@ import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
 import { buildVisitRows, sumVisits, toSelectionKey, WHOLE_JOURNAL, type VisitSelection, type YearCount } from "@/models/visits/visitList";
 import { listWordsToMark } from "@/models/visits/visitSearch";
-import { pluralize } from "@/models/wording";
+import { formatVisitCount } from "@/models/wording";
 import { showOnlyVisits } from "@/stores/visitListStore";
 import { VisitRow } from "./VisitRow";
 
@@ -27,7 +28,7 @@ const AT_ONCE = { minimumViewTime: 0 };
 
 const FoundCount = ({ total }: { total: number }) => (
   <AppText testID="visit-count" kind="caption" tone="muted" aria-live="polite" className="px-5 pt-3">
-    {`${pluralize(total, "visit")} found`}
+    {plural(total, { one: "# visit found", other: "# visits found" })}
   </AppText>
 );
 
@@ -52,7 +53,7 @@ export function VisitList({ ref, selection }: Props) {
       data={buildVisitRows(window.years)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => {
-        if (typeof item !== "number") return <ListHeading title={String(item.year)} count={pluralize(item.visits, "visit")} />;
+        if (typeof item !== "number") return <ListHeading title={String(item.year)} count={formatVisitCount(item.visits)} />;
         const visit = window.visits[item - window.start];
         if (!visit) return <View className="mx-4 my-1 h-24 rounded-card bg-line" />;
         return <VisitRow visit={visit} placeName={places.get(visit.placeId)?.name} words={words} achievements={achievements} />;
@@ -64,8 +65,8 @@ export function VisitList({ ref, selection }: Props) {
       }}
       ListHeaderComponent={key === toSelectionKey(WHOLE_JOURNAL) ? null : <FoundCount total={sumVisits(window.years)} />}
       ListEmptyComponent={
-        <EmptyState icon="search" title="No visits match" message="Try fewer words, or clear the search and filter.">
-          <Button label="Clear search and filter" onPress={() => showOnlyVisits()} />
+        <EmptyState icon="search" title={t`No visits match`} message={t`Try fewer words, or clear the search and filter.`}>
+          <Button label={t`Clear search and filter`} onPress={() => showOnlyVisits()} />
         </EmptyState>
       }
       ListFooterComponent={<View className="h-24" />}

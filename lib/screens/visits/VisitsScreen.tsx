@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { View } from "react-native";
@@ -32,13 +33,13 @@ function SearchBar() {
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
         <SearchField
-          label="Search visits"
-          placeholder="Notes, titles or places"
+          label={t`Search visits`}
+          placeholder={t`Notes, titles or places`}
           value={typed}
           onChange={(next) => useVisitListStore.setState({ typed: next })}
         />
       </View>
-      <IconButton label="Filter" icon="funnel-outline" look="raised" onPress={() => setFiltering(true)} />
+      <IconButton label={t`Filter`} icon="funnel-outline" look="raised" onPress={() => setFiltering(true)} />
       <VisitFilterSheet open={filtering} onClose={() => setFiltering(false)} />
     </View>
   );
@@ -72,17 +73,17 @@ function Journal({ years }: { years: number[] }) {
   const controls = (
     <View className="flex-row gap-2">
       {years.length > 1 && (
-        <YearPicker options={options} value={period} onChange={setPeriod} overallName={largeText ? "All" : "All years"} />
+        <YearPicker options={options} value={period} onChange={setPeriod} overallName={largeText ? t`All` : t`All years`} />
       )}
-      <BandButton label="Read" icon="book-outline" onPress={read} />
+      <BandButton label={t`Read`} icon="book-outline" onPress={read} />
     </View>
   );
 
   return (
-    <ScreenFrame title="Visits" controls={controls} toolbar={toolbar}>
+    <ScreenFrame title={t`Visits`} controls={controls} toolbar={toolbar}>
       <VisitList ref={list} selection={selection} />
       <Tappable
-        aria-label="Add a visit"
+        aria-label={t`Add a visit`}
         onPress={record}
         className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-emphasis"
         style={FLOATING_SHADOW}
@@ -98,10 +99,10 @@ export function VisitsScreen() {
   const resets = useVisitListStore((state) => state.resets);
   if (years?.length !== 0) return <Journal key={resets} years={years ?? []} />;
   return (
-    <ScreenFrame title="Visits">
+    <ScreenFrame title={t`Visits`}>
       <Page>
-        <EmptyState icon="book-outline" title="No visits yet" message="Record today’s visit, or one from years ago.">
-          <Button label="Record Visit" onPress={record} />
+        <EmptyState icon="book-outline" title={t`No visits yet`} message={t`Record today’s visit, or one from years ago.`}>
+          <Button label={t`Record Visit`} onPress={record} />
           <RestoreButton />
         </EmptyState>
       </Page>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { discardPhotos, holdPhotos } from "@/journal/photos";
 import { deleteVisit, undoDelete } from "@/journal/visits";
 import { formatDate } from "@/models/calendar";
@@ -19,7 +20,7 @@ async function deleteWithUndo(personId: PersonId, id: string) {
     await undoDelete(deleted);
     releasePhoto();
     for (const draft of drafts) await keepDraft(draft);
-    showToast(`The visit of ${formatDate(visit.date)} is back.`);
+    showToast(t`The visit of ${{ date: formatDate(visit.date) }} is back.`);
   };
   const onDecline = () => {
     releasePhoto();
@@ -28,4 +29,4 @@ async function deleteWithUndo(personId: PersonId, id: string) {
   showMessage({ kind: "deletedVisit", visit, undo, onDecline });
 }
 
-export const useDeleteVisit = () => usePersonalWrite(deleteWithUndo, "The visit was not deleted.");
+export const useDeleteVisit = () => usePersonalWrite(deleteWithUndo, t`The visit was not deleted.`);

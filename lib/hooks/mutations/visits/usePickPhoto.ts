@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { pickPhoto, type PhotoOrigin } from "@/device/photos/photoPicker";
 import { addPhoto } from "@/journal/photos";
 import { useWrite } from "../useWrite";
@@ -7,4 +8,4 @@ async function pickAndAdd(origin: PhotoOrigin) {
   return picked && addPhoto(picked);
 }
 
-export const usePickPhoto = () => useWrite(pickAndAdd, "No photo was added.");
+export const usePickPhoto = () => useWrite(pickAndAdd, t`No photo was added.`);

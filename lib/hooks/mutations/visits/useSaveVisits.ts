@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { saveVisits } from "@/journal/visits";
 import { newlyKept } from "@/models/achievements/status";
 import type { Personal } from "@/models/people/person";
@@ -22,4 +23,4 @@ async function saveAndCompare(visits: Personal<Visit>[]) {
   return unlocked;
 }
 
-export const useSaveVisits = () => useWrite(saveAndCompare, "The visit was not saved.");
+export const useSaveVisits = () => useWrite(saveAndCompare, t`The visit was not saved.`);

@@ -1,4 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { undoMerge } from "@/journal/undoMerge";
 import { useWrite } from "../useWrite";
 
-export const useUndoMerge = () => useWrite(undoMerge, "Nothing was undone.");
+export const useUndoMerge = () => useWrite(undoMerge, t`Nothing was undone.`);

@@ -9,6 +9,7 @@ import { TextField } from "@/components/ui/TextField";
 import type { Destination, Destinations, Part } from "@/models/merge/destinations";
 import type { MergeChoices } from "@/models/merge/planMerge";
 import { formatJournalOf, problemWithName, type Person } from "@/models/people/person";
+import { formatVisitCount } from "@/models/wording";
 import { usePeopleStore } from "@/stores/peopleStore";
 import type { MergeState } from "./mergeState";
 
@@ -37,9 +38,7 @@ function PartChoice({ part, merge: { choices, setChoices }, answers, onAnswer }:
   const newName = nameNewPerson(part, choices.names);
   const here = people.find((person) => person.id === chosen);
   const count = part.visits;
-  const source = name
-    ? plural(count, { one: `# visit of ${name}`, other: `# visits of ${name}` })
-    : plural(count, { one: "# visit", other: "# visits" });
+  const source = name ? plural(count, { one: `# visit of ${name}`, other: `# visits of ${name}` }) : formatVisitCount(count);
   const choose = (destination: Destination) => onAnswer({ ...answers, [id]: destination });
 
   return (

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -9,34 +11,35 @@ import { ShortList } from "@/components/ui/ShortList";
 import { Tappable } from "@/components/ui/Tappable";
 import { changeUse, type Column, type ColumnUse } from "@/import/table/columns";
 import type { Writer } from "@/import/table/headings";
-import { byOrdinance, ORDINANCE_NAMES } from "@/models/visits/visit";
+import { ORDINANCE_NAMES } from "@/models/visits/visit";
+import { formatQuoted } from "@/models/wording";
 
 /** In the order in which they are offered. */
-const USE_NAMES: Record<ColumnUse, string> = {
-  addedNotes: "Added to the notes",
-  date: "Date",
-  place: "Place",
-  notes: "Notes",
-  title: "Title",
-  ...byOrdinance((type) => ORDINANCE_NAMES[type].many),
-  ordinance: "Which ordinance",
-  amount: "How many ordinances",
-  minutesServed: "Hours served",
-  starred: "Star",
-  category: "Kind of place",
-  year: "Year",
-  month: "Month",
-  day: "Day of the month",
-  id: "Visit ID",
-  placeId: "Place ID",
+const USE_NAMES: Record<ColumnUse, MessageDescriptor> = {
+  addedNotes: msg`Added to the notes`,
+  date: msg`Date`,
+  place: msg`Place`,
+  notes: msg`Notes`,
+  title: msg`Title`,
+  ...ORDINANCE_NAMES,
+  ordinance: msg`Which ordinance`,
+  amount: msg`How many ordinances`,
+  minutesServed: msg`Hours served`,
+  starred: msg`Star`,
+  category: msg`Kind of place`,
+  year: msg`Year`,
+  month: msg`Month`,
+  day: msg`Day of the month`,
+  id: msg`Visit ID`,
+  placeId: msg`Place ID`,
 };
 
 /** Only the app's own spreadsheet has ids. */
 const OFFERED_USES = (Object.keys(USE_NAMES) as ColumnUse[]).filter((use) => use !== "id" && use !== "placeId");
 
-const nameUse = (use: Column["use"]) => (use ? USE_NAMES[use] : "Left out");
+const nameUse = (use: Column["use"]) => (use ? t(USE_NAMES[use]) : t`Left out`);
 
-const nameColumn = ({ heading, index }: Column) => heading || `Column ${index + 1}`;
+const nameColumn = ({ heading, index }: Column) => heading || t`Column ${{ number: index + 1 }}`;
 
 const ColumnRow = ({ column, onPress }: { column: Column; onPress: () => void }) => (
   <Tappable
@@ -45,7 +48,7 @@ const ColumnRow = ({ column, onPress }: { column: Column; onPress: () => void })
     onPress={onPress}
   >
     <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
-      <AppText className="shrink">{column.heading ? `“${column.heading}”` : nameColumn(column)}</AppText>
+      <AppText className="shrink">{column.heading ? formatQuoted(column.heading) : nameColumn(column)}</AppText>
       <AppText kind={column.use ? "strong" : "body"} tone={column.use ? "emphasis" : "muted"} className="shrink">
         {nameUse(column.use)}
       </AppText>
@@ -79,14 +82,14 @@ export function ColumnsCard({ columns, writer, onChange }: Props) {
   }
 
   return (
-    <Card title="Columns">
-      <AppText tone="muted">Tap a column to change what it is read as, or to add it to the notes.</AppText>
+    <Card title={t`Columns`}>
+      <AppText tone="muted">{t`Tap a column to change what it is read as, or to add it to the notes.`}</AppText>
       <View>
         <ShortList items={shown} render={(column) => <ColumnRow key={column.index} column={column} onPress={() => edit(column)} />} />
       </View>
       <Sheet title={edited ? nameColumn(edited) : ""} open={open} onClose={() => setOpen(false)}>
-        <AppText tone="muted" numberOfLines={3}>{`This column starts with “${edited?.example}”.`}</AppText>
-        <View role="radiogroup" aria-label="Read as">
+        <AppText tone="muted" numberOfLines={3}>{t`This column starts with “${{ example: edited?.example ?? "" }}”.`}</AppText>
+        <View role="radiogroup" aria-label={t`Read as`}>
           {[null, ...OFFERED_USES].map((use) => (
             <ChoiceRow key={String(use)} label={nameUse(use)} chosen={use === edited?.use} onPress={() => choose(use)} />
           ))}

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -6,13 +7,13 @@ import { chooseDate, DATE_ORDERS, type DateOrder, type WrittenDate } from "@/imp
 import type { ImportPreview } from "@/import/importVisits";
 import { formatDate } from "@/models/calendar";
 
-const ORDER_NAMES: Record<DateOrder, string> = { dmy: "Day first", mdy: "Month first" };
+const ORDER_NAMES = { dmy: msg`Day first`, mdy: msg`Month first` };
 
 const formatAs = (date: WrittenDate, order: DateOrder) => formatDate(chooseDate(date, order) ?? "");
 
 export const DateQuestion = ({ date, onAnswer }: { date: WrittenDate; onAnswer: (order: DateOrder) => void }) => (
-  <Card title={`Which date is “${date.written}”?`}>
-    <AppText tone="muted">This file does not make clear whether the day or the month comes first.</AppText>
+  <Card title={t`Which date is “${{ written: date.written }}”?`}>
+    <AppText tone="muted">{t`This file does not make clear whether the day or the month comes first.`}</AppText>
     {DATE_ORDERS.map((order) => (
       <Button key={order} label={formatAs(date, order)} look="tinted" onPress={() => onAnswer(order)} />
     ))}
@@ -29,12 +30,12 @@ export function DateOrderCard({ preview: { example, exceptions }, order, onChang
   if (!example || !order) return null;
   const [exception] = exceptions;
   return (
-    <Card title="Dates">
-      <PillToggle label="Order of dates" options={DATE_ORDERS} nameOf={(one) => ORDER_NAMES[one]} value={order} onChange={onChange} />
-      {example !== exception && <AppText>{`“${example.written}” is read as ${formatAs(example, order)}.`}</AppText>}
+    <Card title={t`Dates`}>
+      <PillToggle label={t`Order of dates`} options={DATE_ORDERS} nameOf={(one) => t(ORDER_NAMES[one])} value={order} onChange={onChange} />
+      {example !== exception && <AppText>{t`“${{ written: example.written }}” is read as ${{ date: formatAs(example, order) }}.`}</AppText>}
       {exception && (
         <AppText tone="muted">
-          {`A date that cannot be in this order is read the other way: “${exception.written}” is ${formatAs(exception, order)}.`}
+          {t`A date that cannot be in this order is read the other way: “${{ written: exception.written }}” is ${{ date: formatAs(exception, order) }}.`}
         </AppText>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { PlacePicker } from "@/components/places/PlacePicker";
@@ -9,9 +10,7 @@ import { ShortList } from "@/components/ui/ShortList";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import type { ImportPreview } from "@/import/importVisits";
 import type { UnmatchedName } from "@/import/toIncoming";
-import { pluralize } from "@/models/wording";
-
-const COUNTS_TOWARD_NOTHING = "Its visits will count toward no goal or achievement.";
+import { formatQuoted, formatVisitCount } from "@/models/wording";
 
 interface NameProps extends Pick<ImportPreview, "suggestionsFor"> {
   unmatched: UnmatchedName;
@@ -26,21 +25,21 @@ function DoubtfulName({ unmatched: { ownPlace, visits }, suggestionsFor, chosenI
   const searched = chosen && !suggestions.some(({ id }) => id === chosenId) ? [chosen] : [];
   return (
     <View className="gap-1 border-t border-line pt-3">
-      <AppText kind="strong">{`“${ownPlace.name}”, ${pluralize(visits.length, "visit")}`}</AppText>
+      <AppText kind="strong">{`${formatQuoted(ownPlace.name)}, ${formatVisitCount(visits.length)}`}</AppText>
       <View role="radiogroup" aria-label={ownPlace.name}>
-        {[{ ...ownPlace, name: "Keep as a place of my own" }, ...suggestions, ...searched].map(({ id, name }) => (
+        {[{ ...ownPlace, name: t`Keep as a place of my own` }, ...suggestions, ...searched].map(({ id, name }) => (
           <ChoiceRow
             key={id}
             label={name}
-            hint={id === ownPlace.id && ownPlace.category === "other" ? COUNTS_TOWARD_NOTHING : undefined}
+            hint={id === ownPlace.id && ownPlace.category === "other" ? t`Its visits will count toward no goal or achievement.` : undefined}
             chosen={id === chosenId}
             onPress={() => onChoose(id)}
           />
         ))}
       </View>
       <Button
-        label="Find another place"
-        aria-label={`Find another place for ${ownPlace.name}`}
+        label={t`Find another place`}
+        aria-label={t`Find another place for ${{ name: ownPlace.name }}`}
         icon="search"
         look="bare"
         onPress={onSearch}
@@ -58,7 +57,8 @@ interface Props {
 export function DoubtfulNames({ preview, choices, onChoose }: Props) {
   const [searchingFor, setSearchingFor] = useState<string | null>(null);
   const names = preview.unmatched.filter(({ doubtful }) => doubtful);
-  if (names.length === 0) return null;
+  const count = names.length;
+  if (count === 0) return null;
 
   function renderName(unmatched: UnmatchedName) {
     const { id } = unmatched.ownPlace;
@@ -75,8 +75,8 @@ export function DoubtfulNames({ preview, choices, onChoose }: Props) {
   }
 
   return (
-    <Card title={`${pluralize(names.length, "name")} to check`}>
-      <AppText tone="muted">The app is not sure which places these are. Their visits are added either way.</AppText>
+    <Card title={plural(count, { one: "# name to check", other: "# names to check" })}>
+      <AppText tone="muted">{t`The app is not sure which places these are. Their visits are added either way.`}</AppText>
       <ShortList items={names} render={renderName} />
       <PlacePicker
         open={searchingFor !== null}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -9,7 +10,7 @@ import { VisitPreview } from "@/components/visits/VisitPreview";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import type { ImportPreview } from "@/import/importVisits";
 import type { MatchedName } from "@/import/toIncoming";
-import { pluralize } from "@/models/wording";
+import { formatQuoted, formatVisitCount } from "@/models/wording";
 
 const VISITS_SHOWN = 3;
 
@@ -24,20 +25,20 @@ export function FirstVisits({ preview: { comparison, names } }: { preview: Impor
 
   const renderName = ({ name, placeId, visits: count }: MatchedName, index: number) => (
     <View key={index} accessible className="gap-0.5 border-t border-line pt-3">
-      <AppText kind="caption" tone="muted">{`“${name}”, ${pluralize(count, "visit")}`}</AppText>
-      <AppText kind="strong">{placesById?.get(placeId)?.name ?? "A new place of your own"}</AppText>
+      <AppText kind="caption" tone="muted">{`${formatQuoted(name)}, ${formatVisitCount(count)}`}</AppText>
+      <AppText kind="strong">{placesById?.get(placeId)?.name ?? t`A new place of your own`}</AppText>
     </View>
   );
 
   return (
-    <Card title="The first visits">
+    <Card title={t`The first visits`}>
       {visits.map(({ file }) => (
         <View key={file.id} className="border-t border-line pt-3">
           <VisitPreview visit={{ ...file, photo: null }} placeName={findPlace(file.placeId)?.name} />
         </View>
       ))}
-      <Button label="See how names were matched" look="tinted" onPress={() => setShowingNames(true)} />
-      <Sheet title="Names and their places" open={showingNames} onClose={() => setShowingNames(false)}>
+      <Button label={t`See how names were matched`} look="tinted" onPress={() => setShowingNames(true)} />
+      <Sheet title={t`Names and their places`} open={showingNames} onClose={() => setShowingNames(false)}>
         <ShortList items={names} render={renderName} />
       </Sheet>
     </Card>

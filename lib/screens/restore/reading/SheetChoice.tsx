@@ -1,9 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ChoiceRow } from "@/components/ui/Choices";
 import type { ImportPreview } from "@/import/importVisits";
-import { pluralize } from "@/models/wording";
+import { formatVisitCount } from "@/models/wording";
 
 interface Props extends Pick<ImportPreview, "sheets"> {
   chosen: number;
@@ -13,20 +14,18 @@ interface Props extends Pick<ImportPreview, "sheets"> {
 export function SheetChoice({ sheets, chosen, onChoose }: Props) {
   if (sheets.length < 2) return null;
   return (
-    <Card title="Which sheet?">
-      <View role="radiogroup" aria-label="Sheet">
+    <Card title={t`Which sheet?`}>
+      <View role="radiogroup" aria-label={t`Sheet`}>
         {sheets.map(({ name, rows }, sheet) => (
           <ChoiceRow
             key={sheet}
-            label={`${name} (${pluralize(rows, "visit")})`}
+            label={`${name} (${formatVisitCount(rows)})`}
             chosen={sheet === chosen}
             onPress={() => sheet !== chosen && onChoose(sheet)}
           />
         ))}
       </View>
-      <AppText kind="caption" tone="muted">
-        One sheet is added at a time. For another, choose this file again.
-      </AppText>
+      <AppText kind="caption" tone="muted">{t`One sheet is added at a time. For another, choose this file again.`}</AppText>
     </Card>
   );
 }
