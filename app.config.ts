@@ -4,10 +4,11 @@ import type { ExpoConfig } from "expo/config";
 import type { BuildSettings } from "./lib/config/build";
 import { isSafeFeedAddress } from "./lib/config/feedAddress";
 import { OPENABLE_FILE_TYPES } from "./lib/config/fileTypes";
-import { LANGUAGES } from "./lib/config/languages";
+import { LANGUAGES, TRANSLATED_LANGUAGES } from "./lib/config/languages";
 import { PALETTES } from "./lib/config/palette";
 import { WIDGET_NAME } from "./lib/config/widgetName";
 import { version } from "./package.json";
+import { withWidgetLabel } from "./plugins/withWidgetLabel";
 import { withoutReplayedIntents } from "./plugins/withoutReplayedIntents";
 import { withoutUnusedAbilities } from "./plugins/withoutUnusedAbilities";
 
@@ -23,6 +24,7 @@ if (feedUrl && !(URL.canParse(feedUrl) && isSafeFeedAddress(new URL(feedUrl)))) 
 }
 
 const REMINDER_LOCATION = "Your location is used to remind you to record a visit after you leave a temple or site. It stays on this phone.";
+const WIDGET_LABEL = "Temple goal";
 const WIDGET_TEXTS = { name: WIDGET_NAME, description: "Progress toward your goal, and the last temple you visited." };
 
 const config: ExpoConfig = {
@@ -71,6 +73,7 @@ const config: ExpoConfig = {
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
+  locales: Object.fromEntries(TRANSLATED_LANGUAGES.map((language) => [language, `./lib/locales/${language}/native.json`])),
   experiments: { reactCompiler: true, typedRoutes: true },
   web: { output: "single", favicon: "./assets/images/favicon.png" },
   plugins: [
@@ -111,7 +114,7 @@ const config: ExpoConfig = {
     ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
     [
       "expo-widgets",
-      { widgets: [{ ...WIDGET_TEXTS, displayName: "Temple goal", ios: { supportedFamilies: ["systemSmall", "systemMedium"] } }] },
+      { widgets: [{ ...WIDGET_TEXTS, displayName: WIDGET_LABEL, ios: { supportedFamilies: ["systemSmall", "systemMedium"] } }] },
     ],
     [
       "react-native-android-widget",
@@ -119,7 +122,7 @@ const config: ExpoConfig = {
         widgets: [
           {
             ...WIDGET_TEXTS,
-            label: "Temple goal",
+            label: "@string/widget_label",
             minWidth: "180dp",
             minHeight: "110dp",
             targetCellWidth: 3,
@@ -136,4 +139,4 @@ const config: ExpoConfig = {
 };
 
 // Mods run in the reverse of the order they were added, so these have the last word.
-export default withoutReplayedIntents(withoutUnusedAbilities(config));
+export default withWidgetLabel(withoutReplayedIntents(withoutUnusedAbilities(config)), WIDGET_LABEL);

@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
+import { TRANSLATED_LANGUAGES } from "@/config/languages";
 import { WIDGET_NAME } from "@/config/widgetName";
 import { runExpo } from "./expoCli";
 
@@ -50,6 +51,8 @@ function checkIos(folder: string) {
   );
   for (const use of uses) assert.match(info[use], / is used to /);
 
+  for (const language of TRANSLATED_LANGUAGES)
+    for (const use of uses) assert.ok(text(`TempleVisitTracker/Supporting/${language}.lproj/InfoPlist.strings`).includes(use));
   assert.ok(JSON.stringify(info.CFBundleDocumentTypes).includes("public.zip-archive"));
 
   const entitlements = plist.parse(text("TempleVisitTracker/TempleVisitTracker.entitlements"));
@@ -82,6 +85,8 @@ async function checkAndroid(folder: string) {
   assert.match(activity, /makeMainActivity.*super\.onCreate\(null\)/s);
 
   assert.ok(application.receiver?.some(({ $ }) => $["android:name"].endsWith(`.widget.${WIDGET_NAME}`)));
+  for (const values of ["values", ...TRANSLATED_LANGUAGES.map((language) => `values-b+${language}`)])
+    assert.match(readFileSync(join(folder, `res/${values}/strings.xml`), "utf8"), /name="widget_label">/);
   const provider = readdirSync(join(folder, "res/xml")).find((name) => name.includes(WIDGET_NAME.toLowerCase()));
   assert.match(readFileSync(join(folder, `res/xml/${provider}`), "utf8"), /updatePeriodMillis="1800000"/);
 }
@@ -90,7 +95,7 @@ async function main() {
   checkBundles();
   const scratch = mkdtempSync(join(tmpdir(), "temple-prebuild-"));
   try {
-    for (const path of ["app.config.ts", "package.json", "tsconfig.json", "assets", "lib/config", "plugins"])
+    for (const path of ["app.config.ts", "package.json", "tsconfig.json", "assets", "lib/config", "lib/locales", "plugins"])
       cpSync(path, join(scratch, path), { recursive: true });
     symlinkSync(resolve("node_modules"), join(scratch, "node_modules"));
     runExpo(["prebuild", "--no-install"], KEYS, scratch);
