@@ -20,6 +20,7 @@ import { NearbyPlaces } from "./NearbyPlaces";
 import { OwnPlaceCard } from "./OwnPlaceCard";
 import { PlaceFacts } from "./PlaceFacts";
 import { QuickLinks } from "./QuickLinks";
+import { StoryCard } from "./StoryCard";
 
 function showVisitsAt(placeId: string) {
   showOnlyVisits({ placeId });
@@ -80,6 +81,7 @@ export function PlaceDetailsScreen() {
             ))}
           </Card>
         )}
+        {!place.own && <StoryCard place={place} />}
         {!place.own && <NearbyPlaces place={place} />}
       </Page>
     </ScreenFrame>

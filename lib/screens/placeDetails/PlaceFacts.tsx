@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { formatDate } from "@/models/calendar";
 import type { CataloguePlace } from "@/models/places/place";
 import { formatAddress, formatCondition, formatFloorArea } from "@/models/places/wording";
 
@@ -10,9 +9,7 @@ export function PlaceFacts({ place }: { place: CataloguePlace }) {
   const facts = [
     [t`In the scriptures`, place.scripture],
     [t`Address`, formatAddress(place)],
-    [t`Dedicated`, isTemple && place.dedicationDate && formatDate(place.dedicationDate)],
     [t`Floor area`, isTemple && place.sizeSqFt !== null && formatFloorArea(place.sizeSqFt)],
-    [t`Progress`, place.progressNote],
     [t`On the map`, place.locationApproximate && t`The position is approximate.`],
     [formatCondition(place), place.retired && t`This place is no longer in the catalogue. Your visits to it are kept.`],
   ];
