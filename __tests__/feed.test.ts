@@ -57,6 +57,7 @@ test("the spec's example is read, with a byte-order mark, unknown fields, and bl
     scheduled: null,
     form: null,
     stone: null,
+    translations: null,
     setting: null,
     kind: null,
     about: null,

@@ -64,9 +64,12 @@ test("a country or region means a temple only where it is also the name of that 
 });
 
 test("a single word of the catalogue means a temple only if it starts that temple's name, or is a known short form", () => {
+  const isInName = (word, { name, translations }) =>
+    toSortKey(name).startsWith(`${word} `) ||
+    (word.length > 2 && new RegExp(`templ[eo] (d[aeou]l? (la )?|d)${word} `).test(toSortKey(JSON.stringify(translations))));
   const words = new Set(bundledPlaces.flatMap((place) => toSortKey(JSON.stringify(place)).split(" ")));
-  expect([...words].filter((word) => match(word) && !toSortKey(match(word).name).startsWith(`${word} `)).sort()).toEqual(
-    "chorley dc friedrichsdorf gila hague kailua kiev mckinney omaha prosper sl swiss timpanogos tooele vegas zollikofen".split(" ")
+  expect([...words].filter((word) => match(word) && !isInName(word, match(word))).sort()).toEqual(
+    "chorley dc gila hague kailua mckinney omaha prosper sl swiss timpanogos tooele vegas".split(" ")
   );
 });
 

@@ -39,7 +39,7 @@ test("the migration keeps every link, and a failure at any of its statements lea
   const unlocks = rowsOf("achievements");
   const app = restart();
   expect(await failEveryStatement(() => app.read(async () => undefined))).toBeGreaterThan(app.FORMAT_2.length);
-  expect(rowsOf("achievements")).toEqual(unlocks);
+  expect(rowsOf("achievements")).toEqual(unlocks.map((row) => [...row, app.getPersonId()]));
 });
 
 test.each(["catalogue", "places", "goals"])("release 1's visits are rescued when a page of %s is destroyed", async (table) => {

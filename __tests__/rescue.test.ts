@@ -188,7 +188,7 @@ describe("a released journal", () => {
     const { snapshot } = await (await reopen(readFixture(release))).findRescue();
     const app = await reopen(readFixture(release));
     expect(await app.launch()).toBe(false);
-    expect(JSON.parse(readCopy()).visits).toEqual(snapshot.visits);
+    expect(JSON.parse(readCopy()).visits).toEqual(snapshot.visits.map((visit) => ({ ...visit, personId: app.getPersonId() })));
   });
 
   test("may be ahead of its copy, but not differ in a note that was not edited", async () => {

@@ -88,7 +88,9 @@ test("no history loses a word or doubles a visit, and passing backups round make
   const property = fc.asyncProperty(anyHistory, async (history) => {
     for (const phone of phones) {
       for (const { id } of await phone.visits()) await phone.deleteVisit(id);
-      await phone.commit("all", (sql) => sql.exec("DELETE FROM achievements; DELETE FROM places WHERE own; DELETE FROM placeAliases"));
+      await phone.commit({ kind: "all" }, (sql) =>
+        sql.exec("DELETE FROM achievements; DELETE FROM places WHERE own; DELETE FROM placeAliases")
+      );
     }
     const standing = await play(phones, history);
     for (const [from, to] of [

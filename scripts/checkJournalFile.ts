@@ -4,7 +4,7 @@ import { parseArgs } from "node:util";
 import { chooseDate, DATE_ORDERS } from "@/import/dateOrder";
 import { readImportFile, type Reading } from "@/import/readFile";
 import { isWorkbook } from "@/import/workbook/readWorkbook";
-import { bundledPlaces } from "@/journal/open";
+import { loadBundledPlaces } from "@/journal/bundledCatalogue";
 import { today } from "@/models/calendar";
 import { isZip } from "@/models/files";
 import { ORDINANCE_TYPES } from "@/models/visits/visit";
@@ -29,7 +29,7 @@ async function check() {
   const file = await openNodeFile(pathOfArgument(path));
   if ((await isZip(file)) && !(await isWorkbook(file)))
     throw new Error("This zip file is not an Excel workbook. If it is a backup, restore it in the app.");
-  const readWith = await readImportFile(file, bundledPlaces(), today(), ignoreProgress);
+  const readWith = await readImportFile(file, await loadBundledPlaces(), today(), ignoreProgress);
   const reading = await readWith({ dateOrder }, ignoreProgress);
   const { question, visits, skipped } = reading;
   if (question) throw new Error(`Does the day or month come first in “${question.written}”? Answer with --dates dmy or --dates mdy.`);

@@ -190,3 +190,11 @@ test("switching the phone's location off for a while leaves reminders on", async
   await visit(MANTI);
   expect([isOn(app), waiting().length]).toEqual([true, 1]);
 });
+
+test("with the app closed, a reminder is in the phone's language", async () => {
+  await turnOn();
+  globalThis.phoneLocales = [{ languageCode: "es", regionCode: "PE" }];
+  await startHeadless();
+  await visit(MANTI);
+  expect(waiting()).toEqual(["Templo de Manti, Utah: ¿desea registrar su visita?"]);
+});

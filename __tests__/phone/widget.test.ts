@@ -95,3 +95,16 @@ test("a failing widget does not fail a save", async () => {
   expect(warn).toHaveBeenCalledTimes(1);
   warn.mockRestore();
 });
+
+test("with the app closed, the widget is in the phone's language", async () => {
+  globalThis.phoneLocales = [{ languageCode: "es", regionCode: "PE" }];
+  const journal = await startHeadless();
+  await journal.openJournal();
+  await journal.setGoal({ year: 2027, type: "visits", target: 12 });
+  await journal.save({ place: MANTI.id, date: "2027-01-05" });
+  await settle();
+  await startHeadless();
+  await system.process.widgetTask?.({ widgetName: "GoalProgress", widgetId: 1, widgetAction: "WIDGET_UPDATE" });
+  await settle();
+  expect(widgetNow().lines).toEqual(["Visitas al templo en 2027", "1 / 12", "Templo de Manti, Utah", "5 de enero de 2027"]);
+});

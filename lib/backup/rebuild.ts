@@ -3,8 +3,9 @@ import { setDatabaseAside, write } from "@/db/connection";
 import { erasePerson, selectPeople, storePerson } from "@/db/people";
 import { eraseRescueCopies, writeRescueCopy } from "@/device/files/rescueFiles";
 import { newId } from "@/device/ids";
+import { loadBundledPlaces } from "@/journal/bundledCatalogue";
 import { mergeSnapshot } from "@/journal/merge";
-import { bundledPlaces, openJournal } from "@/journal/open";
+import { openJournal } from "@/journal/open";
 import { takeSnapshot } from "@/journal/snapshot";
 import { takeBestOfBoth } from "@/models/backup/rescue";
 import { serializeSnapshot, type Snapshot } from "@/models/backup/snapshot";
@@ -14,7 +15,7 @@ import { findRescueCopy, holdCopies } from "./rescueCopy";
 
 /** The best that can be had of the journal, or of one that was set aside. Null if that is nothing. */
 export const findRescue = async (setAsideAt?: number) =>
-  takeBestOfBoth(await salvageDatabase(setAsideAt), await findRescueCopy(setAsideAt), bundledPlaces());
+  takeBestOfBoth(await salvageDatabase(setAsideAt), await findRescueCopy(setAsideAt), await loadBundledPlaces());
 
 /** Sets the journal aside and starts a new one, from the snapshot if there is one. The photos stay where they are. */
 export const rebuildJournal = (snapshot: Snapshot | null) =>

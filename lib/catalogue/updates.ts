@@ -1,8 +1,10 @@
 import { t } from "@lingui/core/macro";
+import { loadBundledPlaces } from "@/journal/bundledCatalogue";
 import { applyCatalogue, previewCatalogue } from "@/journal/catalogue";
 import { DAY_MS } from "@/models/calendar";
 import { explain } from "@/models/errors";
 import { describeChanges, describeRetired } from "@/models/places/catalogueChanges";
+import { fillInFromBundled } from "@/models/places/translation";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { fetchCatalogue, FeedUnreachableError } from "./fetchCatalogue";
@@ -13,7 +15,7 @@ async function update(url: string): Promise<UpdateOutcome> {
   await useSettingsStore.load();
   await runIgnoringErrors(() => useSettingsStore.save({ lastCheck: Date.now() }));
   try {
-    const catalogue = await fetchCatalogue(url);
+    const catalogue = fillInFromBundled(await fetchCatalogue(url), await loadBundledPlaces());
     const { changes, retired } = await previewCatalogue(catalogue);
     // Applied even under the same version, which its keeper may have forgotten to change.
     await applyCatalogue(catalogue, "feed");

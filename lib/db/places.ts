@@ -1,42 +1,35 @@
+import { getLanguage } from "@/config/i18n";
 import { entrySchema } from "@/models/places/catalogueSchema";
-import type { Catalogue, CatalogueEntry, CatalogueOrigin, CataloguePlace, OwnPlace, Place } from "@/models/places/place";
+import type { Catalogue, CatalogueEntry, CatalogueOrigin, OwnPlace, Place } from "@/models/places/place";
+import { selectList } from "./selectList";
 import type { Sql } from "./sql";
 
-type Flag = "own" | "retired" | "closed" | "locationApproximate";
-type List = "formerNames" | "otherNames";
-type PlaceRow = Omit<CataloguePlace, Flag | List | "scheduled"> &
-  Record<Flag, number> &
-  Record<List, string> & { scheduled: string | null; edits: string | null };
+const COLUMNS = Object.keys(entrySchema.shape);
+const FLAGS = ["own", "retired", "closed", "locationApproximate"];
+const JSON_COLUMNS = ["formerNames", "otherNames", "scheduled", "translations"];
 
-const toOwnPlace = ({ id, name, category, edits }: PlaceRow): OwnPlace => ({
-  own: true,
-  id,
-  name,
-  category,
-  edits: JSON.parse(edits ?? "{}"),
-});
-
-function toPlace(row: PlaceRow): Place {
-  if (row.own) return { ...toOwnPlace(row), namedAt: row.updatedAt ?? undefined };
-  const { edits, ...entry } = row;
-  return {
-    ...entry,
-    own: false,
-    retired: row.retired === 1,
-    closed: row.closed === 1,
-    locationApproximate: row.locationApproximate === 1,
-    formerNames: JSON.parse(row.formerNames),
-    otherNames: JSON.parse(row.otherNames),
-    scheduled: row.scheduled ? JSON.parse(row.scheduled) : null,
-  };
+function toJsonMember(column: string) {
+  const value = FLAGS.includes(column)
+    ? `json(iif(${column}, 'true', 'false'))`
+    : JSON_COLUMNS.includes(column)
+      ? `json(${column})`
+      : column;
+  return `'${column}', ${value}`;
 }
 
-export const selectPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT * FROM places")).map(toPlace);
+const OWN_PLACE = `${["own", "id", "name", "category"].map(toJsonMember).join(", ")}, 'edits', json(coalesce(edits, '{}'))`;
 
-export const selectOwnPlaces = async (sql: Sql) => (await sql.all<PlaceRow>("SELECT * FROM places WHERE own = 1")).map(toOwnPlace);
+const ANY_PLACE = `CASE WHEN own THEN json_patch(json_object(${OWN_PLACE}), json_object('namedAt', updatedAt))
+  ELSE json_object(${["own", "retired", ...COLUMNS].map(toJsonMember).join(", ")}) END`;
 
-export const selectPlace = async (sql: Sql, id: string) =>
-  (await sql.all<PlaceRow>("SELECT * FROM places WHERE id = ?", id)).map(toPlace)[0] ?? null;
+export const selectPlaces = (sql: Sql) => selectList<Place>(sql, ANY_PLACE, "places");
+
+export const selectOwnPlaces = (sql: Sql) => selectList<OwnPlace>(sql, `json_object(${OWN_PLACE})`, "places WHERE own = 1");
+
+export const selectPlace = async (sql: Sql, id: string) => (await selectList<Place>(sql, ANY_PLACE, "places WHERE id = ?", id))[0] ?? null;
+
+/** An expression for a place's name in the app's language. */
+export const shownName = () => `coalesce(translations ->> '$.${getLanguage()}.name', name)`;
 
 export const selectCategory = async (sql: Sql, id: string) =>
   (await sql.all<Pick<Place, "category">>("SELECT category FROM places WHERE id = ?", id))[0]?.category;
@@ -52,8 +45,6 @@ export const selectCatalogueStamp = async (sql: Sql) =>
   (await sql.all<CatalogueStamp>("SELECT version, origin, appliedAt, bundledVersion FROM catalogue"))[0] ?? null;
 
 export const storeBundledVersion = (sql: Sql, version: string) => sql.run("UPDATE catalogue SET bundledVersion = ?", version);
-
-const COLUMNS = Object.keys(entrySchema.shape);
 
 // "WHERE true" tells SQLite's parser that the ON belongs to the upsert, not to a join.
 const INSERT_ENTRIES = `

@@ -2,6 +2,7 @@ import { MONTH_NUMBERS, getSpan, getYear, type Period, type VisitDate } from "@/
 import type { PersonId } from "@/models/people/person";
 import { CATEGORIES, type Category } from "@/models/places/place";
 import { byOrdinance, ORDINANCE_TYPES, type Ordinances } from "@/models/visits/visit";
+import { shownName } from "./places";
 import type { Sql } from "./sql";
 
 type TallyRow = Ordinances & { category: Category; visits: number; visited: number; minutesServed: number };
@@ -33,8 +34,8 @@ const LISTED_PER_CATEGORY = `
   SELECT category, count(*) AS total FROM places
   WHERE (retired = 0 AND own = 0) OR EXISTS (SELECT 1 FROM visits WHERE personId = ? AND placeId = places.id) GROUP BY category`;
 
-const MOST_VISITED = `
-  SELECT id, name, visits FROM (
+const FROM_MOST_VISITED = `
+  FROM (
     SELECT placeId, count(*) AS visits FROM visits WHERE personId = ? AND ${COUNTED} AND date BETWEEN ? AND ? GROUP BY +placeId
   ) JOIN places ON id = placeId ORDER BY visits DESC, name LIMIT 3`;
 
@@ -62,7 +63,11 @@ export async function selectSummary(sql: Sql, personId: PersonId, period: Period
     visited: visitedIn(category),
     total: totals.find((row) => row.category === category)?.total ?? 0,
   }));
-  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(MOST_VISITED, personId, ...getSpan(period));
+  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(
+    `SELECT id, ${shownName()} AS name, visits ${FROM_MOST_VISITED}`,
+    personId,
+    ...getSpan(period)
+  );
   const overTime = await sql.all<{ date: VisitDate; visits: number }>(
     VISITS_WITHIN,
     personId,

@@ -1,7 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
+import { getLanguage } from "@/config/i18n";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
+import type { Sql } from "@/db/sql";
 import { selectSummary } from "@/db/summary";
+import { loadTranslation } from "@/locales";
 import type { Period } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "@/query/client";
@@ -12,7 +15,14 @@ import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/
 
 const summaryQuery = (personId: PersonId, period: Period) => personalQueryOptions("summary/period", selectSummary, personId, period);
 const goalsQuery = (personId: PersonId, year: number) => personalQueryOptions("goals/ofYear", selectGoals, personId, year);
-const quotesQuery = sqlQueryOptions("once/quotes", selectQuotes);
+
+/** Another language has only the verses of which there is a free edition. */
+async function selectShownQuotes(sql: Sql) {
+  const language = getLanguage();
+  return language === "en" ? selectQuotes(sql) : (await loadTranslation(language)).quotes;
+}
+
+const quotesQuery = sqlQueryOptions("once/quotes", selectShownQuotes);
 
 export function useSummary(period: Period) {
   const personId = usePersonId();

@@ -14,6 +14,7 @@ import { indexVisits } from "@/models/merge/pairVisits";
 import type { MergeChoices } from "@/models/merge/planMerge";
 import { findPerson, isSameName, LONGEST_PERSON_NAME, startPerson, tidyName, UNKNOWN_PERSON, type PersonId } from "@/models/people/person";
 import { isInCatalogue, type Place } from "@/models/places/place";
+import { translatePlace } from "@/models/places/translation";
 import { PHOTO_PIXELS } from "@/models/visits/photo";
 import { reportStage, type ReportProgress } from "@/utils/progress";
 import { identify } from "./importedIds";
@@ -81,7 +82,7 @@ export async function openImport(file: ReadableFile, currentId: PersonId, report
       rowsWithBadPhoto: identified.flatMap(({ row, rowId }) => (row.photo === "unreadable" && newRowIds.has(rowId) ? row.number : [])),
       names,
       unmatched,
-      suggestionsFor: (name: string): Place[] => suggestPlaces(places, name),
+      suggestionsFor: (name: string): Place[] => suggestPlaces(places, name).map(translatePlace),
     };
   };
 }

@@ -7,9 +7,6 @@ import { chooseTemple, indexShortNames } from "./shortNames";
 
 const MOST_SUGGESTIONS = 3;
 
-/** As in "El Templo de Lima" and "Boise Mormon Temple". */
-const BEFORE_TEMPLE = /^(el|le|o)\s(?=templ)|\bmormon(?=\s+temple)/i;
-
 /** Search drops these as filler, but "near Logan" is not Logan, and "Columbus, IN" is not in Ohio. */
 const findTellingFiller = (words: string[]) =>
   words.filter((word, index) => word === "near" || (index === words.length - 1 && ["in", "de"].includes(word)));
@@ -27,7 +24,7 @@ function indexNames(places: Place[]) {
   }
   const findTemples = indexShortNames(places.filter((place) => !place.own));
   return memoize((written: string) => {
-    const words = [...toSearchWords(written.replace(BEFORE_TEMPLE, "")), ...findTellingFiller(toPlainWords(written))];
+    const words = [...toSearchWords(written), ...findTellingFiller(toPlainWords(written))];
     const bearers = byName.get(toWordSetKey(words));
     return {
       saysTemple: words.includes("temple"),

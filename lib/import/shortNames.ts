@@ -27,13 +27,22 @@ interface Temple {
 }
 
 function describeTemple(place: CataloguePlace, countries: Set<string>, regions: Set<string>): Temple {
-  const { names, shortNames, cities, region, country } = wordsOfPlace(place);
+  const {
+    names,
+    shortNames,
+    cities,
+    region,
+    countries: [country = []],
+    areas,
+  } = wordsOfPlace(place);
   const [name = [], shortName = [], city = []] = [names[0], shortNames[0], cities[0]];
   const isNamedAfterCity = includesAll(name, city);
   // Hong Kong and Oaxaca are cities as well. So is New York, but its temple is named Manhattan.
   const isArea = (key: string) =>
-    (countries.has(key) && !(place.dedicationDate && key === toWordSetKey(city))) ||
-    (regions.has(key) && !includesAll(shortName, key.split(" ")));
+    (countries.has(key) && !(place.dedicationDate && cities.some((one) => key === toWordSetKey(one) && one.length === city.length))) ||
+    ((regions.has(key) || areas.some((area) => toWordSetKey(area) === key)) &&
+      !countries.has(key) &&
+      !includesAll(shortName, key.split(" ")));
   const isName = (words: string[]) => !isArea(toWordSetKey(words));
   const clipped = CLIPPED_NAMES.filter((words) => includesAll([...name, ...city], words));
   const dedication = place.dedicationDate ?? (place.scheduled?.event === "dedication" ? place.scheduled.date : null);
@@ -45,7 +54,7 @@ function describeTemple(place: CataloguePlace, countries: Set<string>, regions: 
     town: city.length === 1 ? [...city, ...(region.length > 0 ? region : country)] : isName(city) ? city : [...city, "city"],
     whereabouts: [
       ...names.flat().filter((word) => !shortNames.some((short) => short.includes(word))),
-      ...[...cities, region, country].flat(),
+      ...[...cities, ...areas].flat(),
       STATE_CODES.get(place.region ?? "")?.toLowerCase() ?? "",
     ],
     region,
@@ -70,8 +79,8 @@ const hadSiteOn = ({ place }: Temple, date: VisitDate) =>
 
 /** Returns the function that finds what some words may be short for. */
 export function indexShortNames(places: CataloguePlace[]) {
-  const listAreas = (kind: "country" | "region") => new Set(places.map((place) => toWordSetKey(wordsOfPlace(place)[kind])));
-  const [countries, regions] = [listAreas("country"), listAreas("region")];
+  const countries = new Set(places.flatMap((place) => wordsOfPlace(place).countries.map(toWordSetKey)));
+  const regions = new Set(places.map((place) => toWordSetKey(wordsOfPlace(place).region)));
   const byWord = new Map<string, Temple[]>();
   for (const place of places.filter(({ category }) => category === "temple")) {
     const temple = describeTemple(place, countries, regions);
@@ -95,7 +104,9 @@ export function indexShortNames(places: CataloguePlace[]) {
     if (exact.length > 0) return { named: exact, namesakes: [], inTown: [], inRegion: [] };
     const inTown = temples.filter((temple) => spellsOut(words, temple.town, temple));
     // "Lima" is also part of Lima Peru Los Olivos, and "Victoria" is also Melbourne's state.
-    const namesakes = temples.filter((temple) => names.some((name) => includesPhrase(temple.name, name) && spellsOut(words, name, temple)));
+    const namesakes = temples.filter((temple) =>
+      names.some((name) => [temple.name, ...temple.shortNames].some((one) => includesPhrase(one, name)) && spellsOut(words, name, temple))
+    );
     const inRegion = temples.filter((temple) => spellsOut(words, temple.region, temple));
     return { named, namesakes, inTown, inRegion };
   };

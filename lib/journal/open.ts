@@ -3,21 +3,17 @@ import { selectPeople } from "@/db/people";
 import { selectCatalogueStamp, storeBundledVersion } from "@/db/places";
 import { selectQuotes, storeQuotes } from "@/db/quotes";
 import { fillSearchText } from "@/db/visits/visits";
-import { parseCatalogue } from "@/models/places/catalogueSchema";
 import type { CatalogueOrigin, CataloguePlace } from "@/models/places/place";
 import { usePeopleStore } from "@/stores/peopleStore";
-import bundledCatalogue from "../../assets/data/catalogue.json";
 import bundledQuotes from "../../assets/data/quotes.json";
 import { reevaluateEveryone } from "./achievements";
+import { BUNDLED_VERSION, loadBundledCatalogue } from "./bundledCatalogue";
 import { applyCatalogue, previewCatalogue } from "./catalogue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 
-export const bundledPlaces = () =>
-  parseCatalogue(bundledCatalogue).places.map((entry): CataloguePlace => ({ ...entry, own: false, retired: false }));
-
 /** Once for each build. Its catalogue replaces a feed's only if it is newer, since that feed may have died. */
 async function considerBundled(origin: CatalogueOrigin | undefined) {
-  const bundled = parseCatalogue(bundledCatalogue);
+  const bundled = await loadBundledCatalogue();
   const { isNewer, retired } = await previewCatalogue(bundled);
   const applies = origin !== "feed" || isNewer;
   if (applies) await applyCatalogue(bundled, "bundled");
@@ -32,8 +28,7 @@ export async function openJournal() {
   let retired: CataloguePlace[] = [];
   // Only the first seeding is essential. The rest can wait for the next launch, so a full phone still opens its journal.
   if (!stamp) await considerBundled(undefined);
-  else if (stamp.bundledVersion !== bundledCatalogue.version)
-    await runIgnoringErrors(async () => (retired = await considerBundled(stamp.origin)));
+  else if (stamp.bundledVersion !== BUNDLED_VERSION) await runIgnoringErrors(async () => (retired = await considerBundled(stamp.origin)));
   await runIgnoringErrors(() =>
     write(async (sql) => {
       if (JSON.stringify(await selectQuotes(sql)) !== JSON.stringify(bundledQuotes)) await storeQuotes(sql, bundledQuotes);

@@ -6,6 +6,7 @@ import { cancelAllNotifications, scheduleNotification, withdrawNotification } fr
 import { stopWatching, watchRegions } from "@/device/regions";
 import { toDay } from "@/models/calendar";
 import type { Point } from "@/models/geo";
+import { translatePlace } from "@/models/places/translation";
 import { arrive, depart, placesToWatch, findMainStop, visitsThatSettle, type Outings, type Reminder } from "@/models/reminders/outings";
 import { canBeArrivedAt } from "@/models/places/place";
 import { createQueue } from "@/utils/queue";
@@ -53,7 +54,7 @@ export const handleCrossing = (placeId: string, entered: boolean) =>
     const outings = useOutingStore.getState();
     if (entered) {
       const place = await read((sql) => selectPlace(sql, placeId));
-      if (place && canBeArrivedAt(place)) await advanceTo(arrive(outings, place, Date.now(), delayMs()));
+      if (place && canBeArrivedAt(place)) await advanceTo(arrive(outings, translatePlace(place), Date.now(), delayMs()));
     } else if (outings.stops.some((stop) => stop.placeId === placeId && stop.inside)) {
       // Every registration reports an exit from each region that the phone is outside; only one after an entry is a departure.
       await advanceTo(depart(outings, (stop) => stop.placeId === placeId, Date.now(), delayMs()));

@@ -5,7 +5,7 @@ import { MONTH_NUMBERS } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import type { Category } from "@/models/places/place";
 import type { Sql } from "../sql";
-import { selectList } from "./selectList";
+import { selectList } from "../selectList";
 
 /** The seqs of the category's earliest visits. */
 export const selectEarliestSeqs = (sql: Sql, personId: PersonId, category: Category, limit: number) =>

@@ -6,9 +6,10 @@ import type { SnapshotUnlock } from "@/models/backup/snapshot";
 import type { PersonId } from "@/models/people/person";
 import type { OwnCategory } from "@/models/places/place";
 import { selectPeople } from "../people";
+import { shownName } from "../places";
 import type { Sql } from "../sql";
 import { loadMeasurements, measureEverything } from "./measurements";
-import { selectList } from "./selectList";
+import { selectList } from "../selectList";
 
 const WITH_VISITS = "achievements a LEFT JOIN visits v ON v.id = a.visitId";
 
@@ -39,7 +40,7 @@ async function selectStatuses(sql: Sql, personId: PersonId, measurements: Measur
   type Tuple = [string, string | null, string, string, string, number, number | null];
   const tuples = await selectList<Tuple>(
     sql,
-    "json_array(a.id, a.visitId, a.date, a.placeId, p.name, a.announced, v.seq)",
+    `json_array(a.id, a.visitId, a.date, a.placeId, ${shownName()}, a.announced, v.seq)`,
     `${WITH_VISITS} JOIN places p ON p.id = a.placeId WHERE a.personId = ?`,
     personId
   );

@@ -2,6 +2,7 @@ import type { VisitDate } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import type { YearCount } from "@/models/visits/visitList";
 import { OF_ANYONE } from "../people";
+import { shownName } from "../places";
 import type { Sql } from "../sql";
 
 // Hops from year to year along the date index.
@@ -29,12 +30,12 @@ const VISITED_BY_ANYONE = `SELECT id FROM places WHERE EXISTS (SELECT 1 FROM vis
 
 export const selectPlacesVisitedByAnyone = async (sql: Sql) => (await sql.all<{ id: string }>(VISITED_BY_ANYONE)).map(({ id }) => id);
 
-const LAST_TEMPLE = `
-  SELECT p.name, v.date FROM visits v JOIN places p ON p.id = v.placeId
+const FROM_LAST_TEMPLE = `
+  FROM visits v JOIN places p ON p.id = v.placeId
   WHERE v.personId = ? AND v.category = 'temple' ORDER BY v.date DESC, v.seq DESC LIMIT 1`;
 
 export const selectLastTemple = async (sql: Sql, personId: PersonId) =>
-  (await sql.all<{ name: string; date: VisitDate }>(LAST_TEMPLE, personId))[0] ?? null;
+  (await sql.all<{ name: string; date: VisitDate }>(`SELECT ${shownName()} AS name, v.date ${FROM_LAST_TEMPLE}`, personId))[0] ?? null;
 
 /** By place, the photo of the latest visit that has one. */
 async function selectPhotoPerPlace(sql: Sql, personId: PersonId) {

@@ -3,12 +3,13 @@ import { selectCatalogueStamp, selectPlace, selectPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerPlace } from "@/db/visits/counts";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
+import { translatePlace } from "@/models/places/translation";
 import { appQueryClient } from "@/query/client";
 import { personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
 
 async function selectKeyedPlaces(sql: Sql) {
-  const all = keyPlaces(await selectPlaces(sql));
+  const all = keyPlaces((await selectPlaces(sql)).map(translatePlace));
   return { all, byId: new Map(all.map((place) => [place.id, place])) };
 }
 
@@ -19,8 +20,13 @@ export const loadPlaces = async () => (await appQueryClient.fetchQuery(placesQue
 /** Every place ever listed, retired ones too. */
 export const usePlacesById = () => useQuery(placesQuery).data?.byId;
 
+export async function selectShownPlace(sql: Sql, id: string) {
+  const place = await selectPlace(sql, id);
+  return place && translatePlace(place);
+}
+
 /** For a screen that has no need of the whole catalogue. */
-export const usePlace = (id: string) => useQuery(sqlQueryOptions("places/one", selectPlace, id)).data;
+export const usePlace = (id: string) => useQuery(sqlQueryOptions("places/one", selectShownPlace, id)).data;
 
 export const useVisitsPerPlace = () => useQuery(personalQueryOptions("visits/perPlace", selectVisitsPerPlace, usePersonId())).data;
 

@@ -11,7 +11,7 @@ import { keepPreviousDataOf, personalQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
 import { useVisitListStore } from "@/stores/visitListStore";
 import { useAchievements } from "../achievements/useAchievements";
-import { usePlacesById } from "../places/usePlaces";
+import { usePlacesById, useVisitsPerPlace } from "../places/usePlaces";
 import { useDebouncedSearch } from "../useDebouncedSearch";
 
 const shortLived = (personId: PersonId) => ({ placeholderData: keepPreviousDataOf(personId), gcTime: 0 });
@@ -27,11 +27,16 @@ export function useVisitSelection(period: Period): VisitSelection {
   const personId = usePersonId();
   const { typed, filter } = useVisitListStore();
   const places = usePlacesById();
+  const visited = useVisitsPerPlace();
   const achievements = useAchievements();
   const selectionFor = (search: string) => ({
     ...filter,
     period,
-    terms: parseSearchTerms(search, [...(places?.values() ?? [])], achievements ?? []),
+    terms: parseSearchTerms(
+      search,
+      [...(visited?.keys() ?? [])].flatMap((id) => places?.get(id) ?? []),
+      achievements ?? []
+    ),
   });
 
   function readAhead(search: string) {

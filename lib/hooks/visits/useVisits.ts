@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { selectPlace } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
@@ -10,6 +9,7 @@ import type { Day } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { personalQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
+import { selectShownPlace } from "../places/usePlaces";
 
 export const visitsPerYearQuery = (personId: PersonId) => personalQueryOptions("visits/perYear", selectVisitsPerYear, personId);
 
@@ -27,7 +27,7 @@ export const useStarredVisits = () => useQuery(personalQueryOptions("visits/star
 
 async function selectUsualVisitWithPlace(sql: Sql, personId: PersonId) {
   const visit = await selectUsualVisit(sql, personId);
-  const place = visit && (await selectPlace(sql, visit.placeId));
+  const place = visit && (await selectShownPlace(sql, visit.placeId));
   return visit && place ? { visit, place } : null;
 }
 

@@ -1,6 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { formatList } from "../wording";
-import type { CatalogueEntry } from "./place";
+import type { CatalogueEntry, CataloguePlace } from "./place";
+import { translatePlace } from "./translation";
 
 const latestUpdate = (places: CatalogueEntry[]) => places.reduce((latest, { updatedAt }) => Math.max(latest, Date.parse(updatedAt)), 0);
 
@@ -38,9 +39,9 @@ export function describeChanges(changes: ReturnType<typeof changesBetween>) {
 const MOST_NAMED = 3;
 
 /** For visited places that a catalogue has dropped. */
-export function describeRetired(places: CatalogueEntry[]) {
+export function describeRetired(places: CataloguePlace[]) {
   const count = places.length;
-  const names = formatList(places.map(({ name }) => name));
+  const names = formatList(places.map((place) => translatePlace(place).name));
   return count <= MOST_NAMED
     ? plural(count, {
         one: `${names} is no longer in the catalogue. Your visits to it are kept.`,

@@ -39,6 +39,28 @@ const scheduled = optional(
   return written && event ? { event, date: written.date } : null;
 });
 
+const translated = optional(text)
+  .transform((value) => value ?? undefined)
+  .optional();
+
+const TRANSLATIONS_RULE = 'must hold an object for each language, like {"es": {"name": "…"}}';
+
+const translations = z.record(
+  z.string(),
+  z.object(
+    {
+      name: translated,
+      city: translated,
+      about: translated,
+      scripture: translated,
+      progressNote: translated,
+      otherNames: z.array(name).optional(),
+    },
+    TRANSLATIONS_RULE
+  ),
+  TRANSLATIONS_RULE
+);
+
 export const entrySchema = z.object(
   {
     id: name,
@@ -72,6 +94,7 @@ export const entrySchema = z.object(
     setting: label,
     about: optional(text),
     scripture: optional(text),
+    translations: optional(translations),
     // Databases write a space for the T, and an offset without its colon.
     updatedAt: text
       .overwrite((time) => time.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))

@@ -3,10 +3,10 @@ import type { Day } from "../calendar";
 import { toSortKey } from "../search";
 import type { OwnCategory, Place } from "./place";
 
-/** In English, Spanish and Portuguese. A temple's name is often part of its neighbours', so it comes last. */
+/** A temple's name is often part of its neighbours', so it comes last. */
 const CATEGORY_WORDS: [OwnCategory, RegExp][] = [
-  ["visitors_center", /\b(visitors? cent(er|re)|centro (de|para) visitantes)\b/],
-  ["historic", /\b(historic(al)? site|temple (site|lot|quarry)|(sitio|lugar|local) historico)\b/],
+  ["visitors_center", /\b(visitors? cent(er|re)|centro (de|para) visitantes|centre .*visiteurs)\b/],
+  ["historic", /\b(historic(al)? site|temple (site|lot|quarry)|(sitio|lugar|local) historico|(site|lieu) historique)\b/],
   ["temple", /\btempl[eo]\b/],
 ];
 

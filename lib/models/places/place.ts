@@ -38,6 +38,10 @@ export const STATUS_NAMES: Record<ShownStatus, MessageDescriptor> = {
 
 export const SCHEDULED_EVENTS = ["groundbreaking", "open_house", "dedication", "rededication"] as const;
 
+export const TRANSLATED_FIELDS = ["name", "city", "about", "scripture", "progressNote"] as const;
+
+export type PlaceTranslation = Partial<Record<(typeof TRANSLATED_FIELDS)[number], string>> & { otherNames?: string[] };
+
 /** A place as a catalogue lists it. */
 export interface CatalogueEntry extends Point {
   id: string;
@@ -75,12 +79,16 @@ export interface CatalogueEntry extends Point {
   setting: string | null;
   about: string | null;
   scripture: string | null;
+  /** By ISO 639 code. */
+  translations: Record<string, PlaceTranslation> | null;
 }
 
 export interface CataloguePlace extends CatalogueEntry {
   own: false;
   /** No longer in the catalogue. It is listed only while it has visits. */
   retired: boolean;
+  /** On a place that is worded in another language: the place as the catalogue lists it. */
+  original?: CataloguePlace;
 }
 
 export const LONGEST_PLACE_NAME = 200;

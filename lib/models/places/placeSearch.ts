@@ -32,6 +32,7 @@ function rankPlace(place: Place, words: string[]) {
     closeness > 1,
     status,
     closeness,
+    !names.some((name) => String(name) === String(words)),
     !byCurrentName,
     String(names[0]) !== String(words),
   ];
@@ -133,8 +134,8 @@ function readTyped<Kind extends Place>(places: Kind[], typed: string): Reading<K
 
 /** "nauvoo" names its temple. "arizona" asks for a state, though Mesa's was once the Arizona Temple. */
 function isNamedBy(place: Place, words: string[]) {
-  const { shortNames, region, country } = wordsOfPlace(place);
-  return shortNames.some((name, index) => includesAll(words, name) && (index === 0 || !includesAll([...region, ...country], name)));
+  const { shortNames, areas } = wordsOfPlace(place);
+  return shortNames.some((name, index) => includesAll(words, name) && (index === 0 || !includesAll(areas.flat(), name)));
 }
 
 /** The places that the typed text finds, best first, and those of them that it names. */

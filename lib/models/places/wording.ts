@@ -11,16 +11,21 @@ export const formatLocality = (place: Place) =>
     ? t`Your own place`
     : joinKnown([
         place.city,
-        ...(COUNTRIES_OF_STATES.includes(place.country) ? [place.region] : []),
+        ...(COUNTRIES_OF_STATES.includes((place.original ?? place).country) ? [place.region] : []),
         place.country.replace("United States", "USA"),
       ]);
 
-/** "Bountiful" for the Bountiful Utah Temple. */
-export const formatShortName = (place: Place) =>
-  (place.own ? [] : ["Temple", place.country, place.region]).reduce<string>(
-    (name, ending) => (ending && name.endsWith(` ${ending}`) ? name.slice(0, -ending.length - 1) : name),
-    place.name
+/** "Bountiful" for the Bountiful Utah Temple, and "Templo de Lima" for the Templo de Lima, Perú. */
+export function formatShortName(place: Place) {
+  if (place.own) return place.name;
+  return [place.country, place.region].reduce<string>(
+    (name, ending) =>
+      ending && name.endsWith(` ${ending}`) && !/ d[aeou]$/.test(name.slice(0, -ending.length - 1))
+        ? name.slice(0, -ending.length - 1)
+        : name,
+    place.name.replace(place.category === "temple" ? / Temple$|, .*| \(.*/ : "", "")
   );
+}
 
 export const formatAddress = (place: CataloguePlace) => joinKnown([place.address, place.city, place.region, place.country]);
 

@@ -29,11 +29,20 @@ export interface SearchTerm {
 
 const toNameText = memoize((name: string) => `${toSearchText(name)} ${toSearchWords(name).join(" ")} `);
 
+/** The name that rows show, and what other languages call the place, without the area that they add. */
+function joinNames(place: Place) {
+  const others = place.own ? [] : [place.original?.name, ...Object.values(place.translations ?? {}).map(({ name }) => name)];
+  return [place.name, ...others.map((name) => name?.replace(/ \(.*/, ""))].join(" ");
+}
+
 /** By the name alone, since a row shows no city or country. */
 function findPlaces(word: string, places: Place[]) {
   const toNeedle = (part: string) => `${mustStartWord(part) ? " " : ""}${part}${isShortNumber(part) ? " " : ""}`;
   const readings = [[word], toSearchWords(word)].map((parts) => parts.map(toNeedle));
-  return places.filter(({ name }) => readings.some((needles) => needles.every((needle) => toNameText(name).includes(needle))));
+  return places.filter((place) => {
+    const text = toNameText(joinNames(place));
+    return readings.some((needles) => needles.every((needle) => text.includes(needle)));
+  });
 }
 
 const findCrossingVisits = (word: string, achievements: AchievementStatus[]) =>

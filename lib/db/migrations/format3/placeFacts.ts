@@ -1,4 +1,4 @@
-// `scheduled` is JSON.
+// `scheduled` and `translations` are JSON.
 export const PLACE_FACTS = [
   "countryCode",
   "announcedDate",
@@ -8,4 +8,5 @@ export const PLACE_FACTS = [
   "form",
   "stone",
   "setting",
+  "translations",
 ].map((column) => `ALTER TABLE places ADD COLUMN ${column} TEXT`);
