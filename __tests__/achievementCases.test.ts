@@ -1,11 +1,25 @@
+import { disk } from "expo-sqlite";
+import { generateLifetime, insertVisits } from "../scripts/sampleJournal";
 import cases from "./fixtures/achievement-cases.json";
 import { casePlaces, emptyJournal, freezeClock, outcomeOf, play } from "./support/journal";
 
 beforeAll(() => freezeClock("9000-01-01T12:00:00"));
 
-test.each(cases)("$name", async ({ steps }) => {
+async function besideFullJournal(places) {
+  const phone = await emptyJournal(places);
+  insertVisits(disk.database, generateLifetime(1500, { places, mostOrdinances: 9, mostHours: 8 }));
+  await phone.write(phone.reevaluateEveryone);
+  return phone.as((await phone.addPerson("Ana")).id);
+}
+
+const SETTINGS = [
+  { setting: "alone", open: emptyJournal },
+  { setting: "beside another's full journal", open: besideFullJournal },
+];
+
+test.each(SETTINGS.flatMap((setting) => cases.map((one) => ({ ...one, ...setting }))))("$name, $setting", async ({ steps, open }) => {
   const places = casePlaces();
-  const app = await emptyJournal(places);
+  const app = await open(places);
   for (const [index, step] of steps.entries()) {
     if (step.expect) {
       expect({ index, ...(await outcomeOf(app)) }).toEqual({ index, ...step.expect });

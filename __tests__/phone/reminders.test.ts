@@ -193,7 +193,7 @@ test("switching the phone's location off for a while leaves reminders on", async
 
 test("with the app closed, a reminder is in the phone's language", async () => {
   await turnOn();
-  globalThis.phoneLocales = [{ languageCode: "es", regionCode: "PE" }];
+  globalThis.phoneLocales = ["es-PE"];
   await startHeadless();
   await visit(MANTI);
   expect(waiting()).toEqual(["Templo de Manti, Utah: ¿desea registrar su visita?"]);

@@ -97,7 +97,7 @@ test("a failing widget does not fail a save", async () => {
 });
 
 test("with the app closed, the widget is in the phone's language", async () => {
-  globalThis.phoneLocales = [{ languageCode: "es", regionCode: "PE" }];
+  globalThis.phoneLocales = ["es-PE"];
   const journal = await startHeadless();
   await journal.openJournal();
   await journal.setGoal({ year: 2027, type: "visits", target: 12 });

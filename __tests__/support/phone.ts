@@ -108,6 +108,7 @@ export function withFreshPhone() {
   beforeEach(async () => {
     await eraseDevice();
     resetSystem();
+    delete globalThis.phoneLocales;
     jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
   });
   // The timers stay fake: Node's real clearImmediate, given a fake handle by a closing screen, stalls every later immediate.

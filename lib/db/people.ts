@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+import { UserFacingError } from "@/models/errors";
 import { type Person, type PersonId } from "@/models/people/person";
 import type { Sql } from "./sql";
 
@@ -24,3 +26,9 @@ export async function erasePerson(sql: Sql, id: PersonId) {
 const HAS_ENTRIES = "SELECT 1 FROM visits WHERE personId = ?1 UNION ALL SELECT 1 FROM goals WHERE personId = ?1 LIMIT 1";
 
 export const hasVisitsOrGoals = async (sql: Sql, id: PersonId) => (await sql.all(HAS_ENTRIES, id)).length > 0;
+
+export async function requirePerson(sql: Sql, id: PersonId) {
+  const person = (await selectPeople(sql)).find((one) => one.id === id);
+  if (!person) throw new UserFacingError(t`That family member has been removed.`);
+  return person;
+}

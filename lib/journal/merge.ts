@@ -16,7 +16,7 @@ import { storeMissingPlaces, storeOwnPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectVisitsById, storeVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
-import { toUnlockKey, type Snapshot } from "@/models/backup/snapshot";
+import { type Snapshot } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
 import { compareJournals, type Comparison } from "@/models/merge/compareJournals";
 import type { Part } from "@/models/merge/destinations";
@@ -24,7 +24,7 @@ import { changesPhone } from "@/models/merge/mergeFields";
 import { mergePerson } from "@/models/merge/mergePerson";
 import type { IncomingVisit } from "@/models/merge/mergeVisit";
 import { isUpdate, LEFT_ALONE, planMerge, type MergeChoices, type MergePlan } from "@/models/merge/planMerge";
-import { belongingTo, isSameName, tidyName } from "@/models/people/person";
+import { belongingTo, isSameName, tidyName, toPersonalKey } from "@/models/people/person";
 import { ignoreProgress, type ReportProgress } from "@/utils/progress";
 import { reevaluateEveryone } from "./achievements";
 import { commit } from "./commit";
@@ -114,7 +114,7 @@ const commitMerge = (comparison: Comparison, { kind, choices, findPhoto }: Commi
     const newGoals = await storeGoals(sql, goals);
     await mergeUnlocks(sql, achievements);
 
-    const others = { unlocksBefore, unlockKeys: achievements.map(toUnlockKey), goals: newGoals, people };
+    const others = { unlocksBefore, unlockKeys: achievements.map(toPersonalKey), goals: newGoals, people };
     const freed = kind ? await keepForUndo(sql, kind, plan, others) : [];
     return { plan, freed, unlocked: await reevaluateEveryone(sql) };
   });

@@ -5,7 +5,7 @@ import { erasePerson, hasVisitsOrGoals, selectPeople, storePerson } from "@/db/p
 import { selectOwnPlaces, storeOwnPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { eraseVisits, selectVisitsById, storeVisits } from "@/db/visits/visits";
-import { toUnlockKey } from "@/models/backup/snapshot";
+import { toPersonalKey } from "@/models/people/person";
 import { reevaluateEveryone } from "./achievements";
 import { commit } from "./commit";
 import { discardPhotos } from "./photos";
@@ -13,12 +13,12 @@ import { discardPhotos } from "./photos";
 /** Those that the journal reached only through the file. */
 async function takeBackUnlocks(sql: Sql, merge: MergeChanges, keptBefore: string[]) {
   const isUnearned = (key: string) => merge.unlockKeys.includes(key) || !keptBefore.includes(key);
-  const unearned = (await selectKept(sql)).filter((unlock) => isUnearned(toUnlockKey(unlock)));
+  const unearned = (await selectKept(sql)).filter((unlock) => isUnearned(toPersonalKey(unlock)));
   for (const { personId, id } of unearned) await eraseUnlock(sql, personId, id);
-  const keys = unearned.map(toUnlockKey);
+  const keys = unearned.map(toPersonalKey);
   await mergeUnlocks(
     sql,
-    merge.unlocksBefore.filter((unlock) => keys.includes(toUnlockKey(unlock)))
+    merge.unlocksBefore.filter((unlock) => keys.includes(toPersonalKey(unlock)))
   );
 }
 
@@ -43,7 +43,7 @@ export async function undoMerge({ withEdited = false } = {}) {
     const merge = await selectMergeChanges(sql);
     if (!merge) return [];
     await forgetLastMerge(sql);
-    const keptBefore = (await selectKept(sql)).map(toUnlockKey);
+    const keptBefore = (await selectKept(sql)).map(toPersonalKey);
 
     const replaced = await selectVisitsById(
       sql,

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { relinkUnlocks, selectUnlocksOfVisit } from "@/db/achievements/unlocks";
+import { relinkUnlocks, selectUnlocksOfVisit, unlinkUnlocks } from "@/db/achievements/unlocks";
+import { requirePerson } from "@/db/people";
 import { selectCategory } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectStrayPhotos } from "@/db/visits/strayPhotos";
@@ -9,6 +10,7 @@ import { findScope } from "@/models/achievements/crossings";
 import { today } from "@/models/calendar";
 import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import { editVisit, mergeVisit } from "@/models/merge/mergeVisit";
+import { moveToPerson } from "@/models/merge/movedVisits";
 import type { Personal, PersonId } from "@/models/people/person";
 import type { OwnCategory } from "@/models/places/place";
 import {
@@ -86,12 +88,27 @@ export const deleteVisit = (personId: PersonId, id: string) =>
     return { visit, achievementIds };
   });
 
-/** A file may have brought the visit back meanwhile. Then the two are merged, so that nothing written on either is lost. */
+/** A file may have brought a deleted visit back meanwhile. Then the two are merged, so that nothing written on either is lost. */
+export async function putVisitsBack(sql: Sql, deleted: StoredVisit[]) {
+  const visits = await giveFreeIds(sql, deleted);
+  const backById = await selectVisitsById(
+    sql,
+    visits.map(({ id }) => id)
+  );
+  const merge = (visit: StoredVisit, back = backById.get(visit.id)) =>
+    back ? mergeVisit(back, visit, { link: "copy", editId: newId() }).visit : visit;
+  await storeVisits(
+    sql,
+    visits.map((visit) => merge(visit))
+  );
+  return [...backById.values()];
+}
+
 export async function undoDelete({ visit, achievementIds }: { visit: StoredVisit; achievementIds: string[] }) {
   const { personId } = visit;
   const photos = await commit({ kind: "visits", personIds: [personId] }, async (sql) => {
-    const back = await selectVisit(sql, personId, visit.id);
-    await storeVisits(sql, back ? [mergeVisit(back, visit, { link: "copy", editId: newId() }).visit] : await giveFreeIds(sql, [visit]));
+    await requirePerson(sql, personId);
+    const [back] = await putVisitsBack(sql, [visit]);
     // Re-evaluation would find the supported ones again, but not the kept.
     if (await selectVisit(sql, personId, visit.id)) await relinkUnlocks(sql, personId, achievementIds, visit.id);
     await reevaluate(sql, personId);
@@ -99,3 +116,20 @@ export async function undoDelete({ visit, achievementIds }: { visit: StoredVisit
   });
   await discardPhotos(photos);
 }
+
+export interface Handover {
+  id: string;
+  to: PersonId;
+  how: "copy" | "move";
+}
+
+/** Gives a visit to another person. A copy is a visit of its own, which shares only the photo's file. */
+export const handOverVisit = (personId: PersonId, { id, to, how }: Handover) =>
+  commit({ kind: "visits", personIds: [personId, to] }, async (sql) => {
+    const visit = await selectVisit(sql, personId, id);
+    if (!visit) throw new UserFacingError(t`That visit is no longer in this journal.`);
+    const copy = { ...startRecord({ ...visitSchema.parse(visit), id: newId() }, new Date().toISOString()), personId: to };
+    await storeVisits(sql, [how === "copy" ? copy : moveToPerson(visit, to, newId())]);
+    if (how === "move") await unlinkUnlocks(sql, personId, id);
+    for (const one of [personId, to]) await reevaluate(sql, one);
+  });

@@ -94,6 +94,9 @@ export const relinkUnlocks = (sql: Sql, personId: PersonId, achievementIds: stri
     JSON.stringify(achievementIds)
   );
 
+export const unlinkUnlocks = (sql: Sql, personId: PersonId, visitId: string) =>
+  sql.run("UPDATE achievements SET visitId = NULL WHERE personId = ? AND visitId = ?", personId, visitId);
+
 /** Everyone's. */
 export const moveUnlocks = (sql: Sql, from: string, to: string) =>
   sql.run("UPDATE achievements SET placeId = ? WHERE placeId = ?", to, from);

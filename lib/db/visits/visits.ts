@@ -1,6 +1,6 @@
 import type { Day } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
-import { RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
+import { findOrdinanceHabits, RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
 import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
 import { buildSearchText } from "@/models/visits/searchText";
 import { memoize } from "@/utils/memoize";
@@ -48,13 +48,22 @@ export const selectVisit = async (sql: Sql, personId: PersonId, id: string) =>
 export const selectRecentlyEntered = async (sql: Sql, personId: PersonId) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE personId = ? ORDER BY seq DESC LIMIT ${RECENT_VISITS}`, personId)).map(toVisit);
 
-export async function selectUsualVisit(sql: Sql, personId: PersonId) {
+async function selectLatestAtTemples(sql: Sql, personId: PersonId) {
   const source = `${SELECT_VISITS} WHERE personId = ? AND category = 'temple' ORDER BY date DESC, seq DESC LIMIT ${RECENT_VISITS}`;
-  return usualVisitAmong((await sql.all<VisitRow>(source, personId)).map(toVisit));
+  return (await sql.all<VisitRow>(source, personId)).map(toVisit);
+}
+
+export const selectUsualVisit = async (sql: Sql, personId: PersonId) => usualVisitAmong(await selectLatestAtTemples(sql, personId));
+
+export async function selectOrdinanceHabits(sql: Sql, personId: PersonId) {
+  return findOrdinanceHabits(await selectLatestAtTemples(sql, personId), await selectRecentlyEntered(sql, personId));
 }
 
 export const selectStarredVisits = async (sql: Sql, personId: PersonId) =>
   (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE personId = ? AND starred = 1 ORDER BY date`, personId)).map(toVisit);
+
+export const selectPersonVisits = async (sql: Sql, personId: PersonId) =>
+  (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE personId = ? ORDER BY seq`, personId)).map(toVisit);
 
 /** Everyone's. */
 export const selectVisitsAt = async (sql: Sql, placeId: string) =>

@@ -1,8 +1,8 @@
 // How the database and its rescue copy may differ, and what to keep of each when they differ otherwise.
 import { t } from "@lingui/core/macro";
 import type { ZodType } from "zod";
-import { personSchema, startPerson, UNKNOWN_PERSON, type Person, type Personal } from "../people/person";
-import { placeIdsIn, snapshotSchema, toUnlockKey, type Snapshot, type SnapshotUnlock, type SnapshotVisit } from "./snapshot";
+import { personSchema, startPerson, toPersonalKey, UNKNOWN_PERSON, type Person, type Personal } from "../people/person";
+import { placeIdsIn, snapshotSchema, type Snapshot, type SnapshotUnlock, type SnapshotVisit } from "./snapshot";
 
 export interface ChangeLog {
   /** By its id, what was last done since the copy to a person, visit, goal, unlock or place of one's own. */
@@ -36,7 +36,7 @@ interface Identified {
 }
 
 /** As the log names it. */
-const getKey = (item: Identified | SnapshotUnlock) => ("kept" in item ? toUnlockKey(item) : item.id);
+const getKey = (item: Identified | SnapshotUnlock) => ("kept" in item ? toPersonalKey(item) : item.id);
 
 const indexById = <Item extends Identified>(items: Item[]) => new Map(items.map((item) => [getKey(item), item]));
 
@@ -110,7 +110,10 @@ export function takeBestOfBoth(salvaged: Salvage, copy: RescueCopy | null, bundl
     !salvaged.cutIds.has(visit.id) && (changes.has(visit.id) || hasLaterEdit(visit, other));
 
   const visits = join(keepValid(salvaged.visits, shape.visits.element), copied.visits, isEdited);
-  const owners = indexById(join(keepValid(salvaged.people, personSchema), copied.people, mayBeChanged));
+  // A database that was made anew has a first person of its own, who has nothing.
+  const isReal = ({ id, name }: Person) =>
+    name !== "" || !copy || [...copied.people.map((one) => one.id), ...visits.map(({ personId }) => personId)].includes(id);
+  const owners = indexById(join(keepValid(salvaged.people, personSchema).filter(isReal), copied.people, mayBeChanged));
   for (const { personId } of visits)
     if (!owners.has(personId)) owners.set(personId, startPerson(personId, owners.size > 0 ? t`Name lost` : ""));
   const people = [...owners.values()];

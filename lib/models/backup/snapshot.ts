@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { GOAL_TYPES, goalTargetSchema, type Goal } from "../goals/goal";
 import { editsSchema } from "../merge/history";
-import { belongingTo, personIdSchema, personSchema, UNKNOWN_PERSON, type Personal, type PersonId } from "../people/person";
+import { belongingTo, personIdSchema, personSchema, UNKNOWN_PERSON, type PersonId } from "../people/person";
 import { entrySchema } from "../places/catalogueSchema";
 import { ownPlaceSchema } from "../places/place";
 import { visitDateSchema, visitSchema } from "../visits/visit";
@@ -61,9 +61,6 @@ export type Snapshot = z.infer<typeof snapshotSchema>;
 export type SnapshotVisit = Snapshot["visits"][number];
 
 export type SnapshotUnlock = Snapshot["achievements"][number];
-
-/** Each person has their own achievement of an id. */
-export const toUnlockKey = ({ personId, id }: Personal<{ id: string }>) => `${personId}/${id}`;
 
 export const placeIdsIn = ({ visits, achievements }: Pick<Snapshot, "people" | "visits" | "achievements">) =>
   new Set([...visits, ...achievements].map(({ placeId }) => placeId));

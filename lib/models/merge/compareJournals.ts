@@ -1,8 +1,8 @@
 import { forEachInTurns, mapInTurns } from "@/utils/progress";
 import { reportStage, type ReportProgress } from "../../utils/progress";
-import { toUnlockKey, type Snapshot, type SnapshotVisit } from "../backup/snapshot";
+import { type Snapshot, type SnapshotVisit } from "../backup/snapshot";
 import type { Goal } from "../goals/goal";
-import { belongingTo, type Personal, type PersonId } from "../people/person";
+import { belongingTo, toPersonalKey, type Personal, type PersonId } from "../people/person";
 import type { OwnPlace } from "../places/place";
 import { toSortKey } from "../search";
 import type { Part } from "./destinations";
@@ -74,7 +74,7 @@ export async function compareJournals(ours: Snapshot, theirs: IncomingJournal, p
   const goals = theirs.goals.map(withPersonHere);
   const toGoalKey = ({ personId, year, type }: Personal<Goal>) => `${personId} ${year} ${type}`;
   const achievements = theirs.achievements.map((unlock) => ({ ...withPersonHere(unlock), placeId: findIdHere(unlock.placeId) }));
-  const known = new Set([...ours.goals.map(toGoalKey), ...ours.achievements.map(toUnlockKey)]);
+  const known = new Set([...ours.goals.map(toGoalKey), ...ours.achievements.map(toPersonalKey)]);
   return {
     parts,
     visits,
@@ -86,7 +86,7 @@ export async function compareJournals(ours: Snapshot, theirs: IncomingJournal, p
     goals,
     newGoals: goals.filter((goal) => !known.has(toGoalKey(goal))).length,
     achievements,
-    newAchievements: achievements.filter((unlock) => !known.has(toUnlockKey(unlock))).length,
+    newAchievements: achievements.filter((unlock) => !known.has(toPersonalKey(unlock))).length,
   };
 }
 

@@ -12,12 +12,16 @@ export type Values = Record<string, Value>;
 /** Stands for the fields of an edit that was stored with only its time, which is then its id. */
 export const UNKNOWN_FIELDS = "?";
 
+const SPREADSHEET_MARK = "spreadsheet";
+
 const fingerprint = (values: Values) => deriveId(JSON.stringify({ ...values, photo: null })).slice(0, 8);
 
 /** A row of the app's own spreadsheet may have been changed anywhere, so it is an edit of all that it holds. */
 export const startFromSpreadsheet = (values: Values): Edits => ({
-  [fingerprint(values)]: Object.keys(values).filter((field) => field !== "photo"),
+  [fingerprint(values)]: [SPREADSHEET_MARK, ...Object.keys(values).filter((field) => field !== "photo")],
 });
+
+export const startedFromSpreadsheet = (edits: Edits) => hasChanged(edits, SPREADSHEET_MARK);
 
 export function recordEdit(edits: Edits, before: Values, after: Values, editId: string): Edits {
   const changed = Object.keys(after).filter((field) => after[field] !== before[field]);

@@ -26,6 +26,9 @@ export const UNKNOWN_PERSON = startPerson("unknown");
 /** Something of one person's. */
 export type Personal<Item> = Item & { personId: PersonId };
 
+/** Each person has their own achievement of an id. */
+export const toPersonalKey = ({ personId, id }: Personal<{ id: string }>) => `${personId}/${id}`;
+
 export const belongingTo = <Item extends { personId: PersonId }>(id: PersonId, items: Item[]) =>
   items.filter(({ personId }) => personId === id);
 
@@ -38,7 +41,7 @@ export function findPerson(people: Person[], id: PersonId | null | undefined) {
 
 export const formatPerson = ({ name }: Pick<Person, "name">) => name || t({ message: "Me", context: "a person’s name" });
 
-export const formatJournalOf = ({ name }: Person) => (name ? t`${name}’s journal` : t`My journal`);
+export const formatJournalName = ({ name }: Person) => (name ? t`${name}’s journal` : t`My journal`);
 
 export const isSameName = (one: string, other: string) => (toSortKey(one) || one) === (toSortKey(other) || other);
 

@@ -1,7 +1,8 @@
 // What a person's latest entries say about the next one.
 import { msg } from "@lingui/core/macro";
 import { toDay, isDay, type Day } from "../calendar";
-import { type StoredVisit, type Visit } from "./visit";
+import { startedFromSpreadsheet } from "../merge/history";
+import { NO_ORDINANCES, ORDINANCE_TYPES, type OrdinanceType, type StoredVisit, type Visit } from "./visit";
 
 export const RECENT_VISITS = 10;
 
@@ -28,5 +29,15 @@ export const usualVisitAmong = (newest: Visit[]): Visit | null =>
     commonest(newest, ({ placeId }) => placeId),
     ({ ordinances, minutesServed }) => JSON.stringify([ordinances, minutesServed])
   )[0] ?? null;
+
+/** A file's visits say nothing about what someone types. */
+export const wasTyped = ({ id, sourceIds, edits }: StoredVisit) => !sourceIds.includes(id) && !startedFromSpreadsheet(edits);
+
+/** The usual counts, and the kinds that the form shows without being asked: all of them, until there are enough visits to tell. */
+export function findOrdinanceHabits(latestAtTemples: Visit[], recentlyEntered: StoredVisit[]) {
+  const lately = [...latestAtTemples, ...recentlyEntered.filter(wasTyped)];
+  const isUsed = (type: OrdinanceType) => latestAtTemples.length < RECENT_VISITS || lately.some(({ ordinances }) => ordinances[type] > 0);
+  return { usual: usualVisitAmong(latestAtTemples)?.ordinances ?? NO_ORDINANCES, kinds: ORDINANCE_TYPES.filter(isUsed) };
+}
 
 export const SUGGESTED_TITLES = [msg`My endowment`, msg`Our sealing`, msg`Family wedding`, msg`Open house`];
