@@ -1,20 +1,17 @@
-// What the journal reaches now, and the user has not been told.
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { selectGoalsToAnnounce } from "@/db/goals";
-import type { PersonId } from "@/models/people/person";
-import { personalQueryOptions } from "@/query/invalidation";
-import { usePersonId } from "@/stores/peopleStore";
+import { selectNews } from "@/db/news";
+import { toPersonalKey, type Personal } from "@/models/people/person";
+import { sqlQueryOptions } from "@/query/invalidation";
 import { showToast } from "@/stores/toastStore";
-import { useUnannounced } from "./achievements/useAchievements";
 import { useAcknowledgeUnlocks } from "./mutations/achievements/useAcknowledgeUnlocks";
 import { useAcknowledgeGoals } from "./mutations/goals/useAcknowledgeGoals";
 
-function useNews<Item extends { id: string }>(stored: Item[] | undefined, acknowledging: ReturnType<typeof useAcknowledgeGoals>) {
+function useNews<Item extends Personal<{ id: string }>>(stored: Item[] | undefined, acknowledging: ReturnType<typeof useAcknowledgeGoals>) {
   const { mutate: acknowledge, variables: acknowledged, reset, problem } = acknowledging;
 
   // Acknowledged ones are hidden at once, even if storing that fails.
-  const items = stored?.filter(({ id }) => !acknowledged?.includes(id)) ?? [];
+  const items = stored?.filter((item) => !acknowledged?.map(toPersonalKey).includes(toPersonalKey(item))) ?? [];
 
   // Once that is stored, forget them: a reset achievement or a raised goal is announced again.
   useEffect(() => {
@@ -25,15 +22,12 @@ function useNews<Item extends { id: string }>(stored: Item[] | undefined, acknow
     if (problem) showToast(problem);
   }, [problem]);
 
-  return { items, dismiss: () => acknowledge(items.map(({ id }) => id)) };
+  return { items, dismiss: () => acknowledge(items) };
 }
 
-export const useAchievementNews = () => useNews(useUnannounced(), useAcknowledgeUnlocks());
-
 // Read above the screens, where there is no error page to show.
-const goalsToAnnounceQuery = (personId: PersonId) => ({
-  ...personalQueryOptions("goals/toAnnounce", selectGoalsToAnnounce, personId),
-  throwOnError: false,
-});
+const newsQuery = { ...sqlQueryOptions("news/all", selectNews), throwOnError: false };
 
-export const useGoalNews = () => useNews(useQuery(goalsToAnnounceQuery(usePersonId())).data, useAcknowledgeGoals());
+export const useAchievementNews = () => useNews(useQuery(newsQuery).data?.unlocks, useAcknowledgeUnlocks());
+
+export const useGoalNews = () => useNews(useQuery(newsQuery).data?.goals, useAcknowledgeGoals());

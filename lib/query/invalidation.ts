@@ -13,6 +13,7 @@ const OUTDATED_BY = {
   visits: ["visits", "all"],
   summary: ["visits", "all"],
   goals: ["visits", "all", "goals"],
+  news: ["visits", "all", "achievements", "goals"],
   allVisits: ["visits", "all"],
   once: [],
 } satisfies Record<string, Change["kind"][]>;

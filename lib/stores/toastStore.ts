@@ -1,6 +1,6 @@
 // The one list of messages. Those about the journal hold only what to look up, so that their cards say what is true when they are shown.
 import { create } from "zustand";
-import type { PersonId } from "@/models/people/person";
+import type { Person, PersonId } from "@/models/people/person";
 import type { StoredDraft } from "@/models/visits/storedDraft";
 import type { Visit } from "@/models/visits/visit";
 
@@ -23,6 +23,7 @@ type Subject =
   | { kind: "unlocks" }
   | { kind: "goals" }
   | { kind: "toast"; text: string }
+  | { kind: "removedPerson"; person: Person; visits: number; undo: () => unknown }
   | { kind: "deletedVisit"; visit: Visit; undo: () => unknown };
 
 /** `problem` is why its last choice failed. */
@@ -31,12 +32,22 @@ type NewMessage = Subject & Declinable & { problem?: string };
 export type Message = NewMessage & { id: number };
 
 /** The most pressing first. Within a kind, the newest is first. */
-const ORDER: Message["kind"][] = ["discardedDraft", "offer", "reset", "draft", "unlocks", "goals", "toast", "deletedVisit"];
+const ORDER: Message["kind"][] = [
+  "discardedDraft",
+  "offer",
+  "reset",
+  "draft",
+  "unlocks",
+  "goals",
+  "toast",
+  "deletedVisit",
+  "removedPerson",
+];
 
 function replaces(newer: Subject, older: Subject) {
   if (older.kind === "draft") return newer.kind === "draft" && newer.draftKey === older.draftKey;
   if (older.kind === "reset") return newer.kind === "reset" && newer.personId === older.personId;
-  if (older.kind === "deletedVisit") return newer.kind === older.kind;
+  if (older.kind === "deletedVisit") return newer.kind === older.kind || newer.kind === "removedPerson";
   // Drafts are offered at launch, when a toast may be waiting to be seen.
   return older.kind === "toast" && newer.kind !== "draft";
 }

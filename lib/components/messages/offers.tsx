@@ -5,7 +5,9 @@ import { resetAchievements } from "@/journal/achievements";
 import type { AchievementStatus } from "@/models/achievements/status";
 import { formatResetOffer } from "@/models/achievements/wording";
 import { formatDate } from "@/models/calendar";
+import { formatJournalName } from "@/models/people/person";
 import { describeDraft, formatDraftOffer, type StoredDraft } from "@/models/visits/storedDraft";
+import { formatVisitCount } from "@/models/wording";
 import type { Message } from "@/stores/toastStore";
 import { OfferCard } from "./OfferCard";
 
@@ -46,4 +48,10 @@ export function DeletedVisitOffer({ message }: { message: Extract<Message, { kin
   if (place === undefined) return null;
   const text = place ? t`The visit to ${{ place: place.name }} was deleted.` : t`The visit was deleted.`;
   return <OfferCard message={message} text={text} detail={formatDate(visit.date)} choices={[{ label: t`Undo`, run: undo }]} />;
+}
+
+export function RemovedPersonOffer({ message }: { message: Extract<Message, { kind: "removedPerson" }> }) {
+  const { person, visits, undo } = message;
+  const text = t`${{ journal: formatJournalName(person) }} was removed.`;
+  return <OfferCard message={message} text={text} detail={formatVisitCount(visits)} choices={[{ label: t`Undo`, run: undo }]} />;
 }

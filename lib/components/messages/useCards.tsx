@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { useKeptAchievements } from "@/hooks/achievements/useAchievements";
 import { useAchievementNews, useGoalNews } from "@/hooks/useNews";
+import { toPersonalKey, type Personal } from "@/models/people/person";
 import { useUnfinishedDrafts } from "@/stores/draftStore";
 import { usePersonId } from "@/stores/peopleStore";
 import { declineMessage, useMessageStore, type Message } from "@/stores/toastStore";
 import { UnlockCard } from "../achievements/UnlockCard";
 import { GoalMetCard } from "../goals/GoalMetCard";
 import { OfferCard } from "./OfferCard";
-import { DeletedVisitOffer, DiscardedDraftOffer, DraftOffer, ResetOffer } from "./offers";
+import { DeletedVisitOffer, DiscardedDraftOffer, DraftOffer, RemovedPersonOffer, ResetOffer } from "./offers";
 import { TextToast } from "./TextToast";
 
 export interface MessageCard {
@@ -26,8 +27,8 @@ const CARD_READ_MS = 2000;
 /** Forms, a restore, and the screen that a quick action passes through. */
 const BUSY_SCREEN = /^\/(record$|restore$|visit\/|quick\/)/;
 
-const toNewsCard = ({ items, dismiss }: { items: { id: string }[]; dismiss: () => void }, content: ReactNode) =>
-  items.length > 0 ? { key: items.map(({ id }) => id).join(), content, dismiss, readAfterMs: CARD_READ_MS } : null;
+const toNewsCard = ({ items, dismiss }: { items: Personal<{ id: string }>[]; dismiss: () => void }, content: ReactNode) =>
+  items.length > 0 ? { key: items.map(toPersonalKey).join(), content, dismiss, readAfterMs: CARD_READ_MS } : null;
 
 /** A card for each message that may show on this screen and still has something to say, the most pressing first. */
 export function useCards(pathname: string) {
@@ -62,6 +63,8 @@ export function useCards(pathname: string) {
         const content = <TextToast text={message.text} onDismiss={dismiss} />;
         return { key, content, dismiss, readAfterMs: 0, goneAfterMs: 4000 + 60 * message.text.length };
       }
+      case "removedPerson":
+        return { key, content: <RemovedPersonOffer message={message} />, dismiss, docked: true };
       case "deletedVisit":
         return { key, content: <DeletedVisitOffer message={message} />, dismiss, docked: true };
     }

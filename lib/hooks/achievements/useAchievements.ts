@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { selectEvaluatedAchievements } from "@/db/achievements/unlocks";
-import { unannounced } from "@/models/achievements/status";
 import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "@/query/client";
 import { personalQueryOptions } from "@/query/invalidation";
@@ -14,7 +13,5 @@ export const useAchievements = () => useQuery(achievementsQuery(usePersonId())).
 
 /** For use above the screens, where there is no error page to show. */
 const quietQuery = (personId: PersonId) => ({ ...achievementsQuery(personId), throwOnError: false });
-
-export const useUnannounced = () => useQuery({ ...quietQuery(usePersonId()), select: unannounced }).data;
 
 export const useKeptAchievements = () => useQuery({ ...quietQuery(usePersonId()), select: (all) => all.filter(({ kept }) => kept) }).data;

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
 import { acknowledgeUnlocks } from "@/journal/achievements";
-import { usePersonalWrite } from "../usePersonalWrite";
+import { useAcknowledge } from "../useAcknowledge";
 
-export const useAcknowledgeUnlocks = () => usePersonalWrite(acknowledgeUnlocks, t`You may see that achievement announced again.`);
+export const useAcknowledgeUnlocks = () => useAcknowledge(acknowledgeUnlocks, t`You may see that achievement announced again.`);

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
 import { acknowledgeGoals } from "@/journal/goals";
-import { usePersonalWrite } from "../usePersonalWrite";
+import { useAcknowledge } from "../useAcknowledge";
 
-export const useAcknowledgeGoals = () => usePersonalWrite(acknowledgeGoals, t`You may see that goal announced again.`);
+export const useAcknowledgeGoals = () => useAcknowledge(acknowledgeGoals, t`You may see that goal announced again.`);
