@@ -16,10 +16,10 @@ export const widgetSummarySchema = z.object({
 
 export type WidgetSummary = z.infer<typeof widgetSummarySchema>;
 
-export const buildWidgetSummary = (goals: TrackedGoal[], lastTemple: { name: string; date: Day } | null): WidgetSummary => ({
+export const buildWidgetSummary = (goals: TrackedGoal[], lastTemple: { name: string; date: Day } | null, owner: string): WidgetSummary => ({
   goals: goals.map((goal) => ({
     year: goal.year,
-    label: t`${{ what: goalName(goal.type) }} in ${{ year: goal.year }}`,
+    label: [owner, t`${{ what: goalName(goal.type) }} in ${{ year: goal.year }}`].filter(Boolean).join(" · "),
     reading: `${formatCount(goal.progress)} / ${goal.target}`,
     percent: getPercent(goal),
   })),

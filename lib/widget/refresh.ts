@@ -21,11 +21,13 @@ export const refreshWidget = () =>
     await useChosenPeopleStore.load();
     const year = getYear(today());
     const summary = await read(async (sql) => {
-      const { id } = findPerson(await selectPeople(sql), useChosenPeopleStore.getState().widgetId);
+      const people = await selectPeople(sql);
+      const { id, name } = findPerson(people, useChosenPeopleStore.getState().widgetId);
       const years = [await selectGoals(sql, id, year), await selectGoals(sql, id, year + 1)];
       return buildWidgetSummary(
         years.flatMap((goals) => findPrimaryGoal(goals) ?? []),
-        await selectLastTemple(sql, id)
+        await selectLastTemple(sql, id),
+        people.length > 1 ? name : ""
       );
     });
     await homeWidget.show(summary, year);

@@ -51,7 +51,7 @@ export function useVisitSelection(period: Period): VisitSelection {
 /** The visits around the position last given to `moveTo`. So a save rereads the same few rows wherever the user has scrolled. */
 export function useVisitWindow(selection: VisitSelection) {
   const personId = usePersonId();
-  const key = toSelectionKey(selection);
+  const key = toSelectionKey(selection) + personId;
   const [window, setWindow] = useState({ key, start: 0 });
   if (window.key !== key) setWindow({ key, start: 0 });
   const { data } = useQuery({ ...windowQuery(personId, selection, window.start), ...shortLived(personId) });

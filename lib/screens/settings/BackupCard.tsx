@@ -1,4 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
+import { MadeFileNote } from "@/components/backup/MadeFileNote";
 import { RestoreButton } from "@/components/backup/RestoreButton";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -11,7 +12,6 @@ import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { formatMoment } from "@/models/calendar";
 import { formatPerson } from "@/models/people/person";
 import { useCurrentPerson, useIsFamily } from "@/stores/peopleStore";
-import { MadeFileNote } from "./MadeFileNote";
 import { UndoMergeButton } from "./UndoMergeButton";
 
 function describeStatus({ lastBackupAt, changed, isCountSure }: BackupStatus) {

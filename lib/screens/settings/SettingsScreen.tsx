@@ -8,6 +8,7 @@ import { CHURCH_SITE } from "@/models/places/links";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { AboutCard } from "./AboutCard";
 import { BackupCard } from "./BackupCard";
+import { FamilyCard } from "./FamilyCard";
 import { LanguageCard } from "./LanguageCard";
 import { RemindersCard } from "./RemindersCard";
 import { SetAsideCard } from "./SetAsideCard";
@@ -23,6 +24,7 @@ export function SettingsScreen() {
       <TabPage>
         <BackupCard />
         <SetAsideCard />
+        <FamilyCard />
         <RemindersCard />
         <LanguageCard />
         <Card title={t`Units`}>

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { PersonSwitcher } from "@/components/people/PersonSwitcher";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { YearPicker } from "@/components/ui/YearPicker";
@@ -27,6 +28,7 @@ export function SummaryScreen() {
   return (
     <ScreenFrame
       title={t`Summary`}
+      toolbar={<PersonSwitcher />}
       controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setChosen} />}
     >
       <TabPage>

@@ -14,6 +14,7 @@ import { useVisitWindow } from "@/hooks/visits/useVisitList";
 import { buildVisitRows, sumVisits, toSelectionKey, WHOLE_JOURNAL, type VisitSelection, type YearCount } from "@/models/visits/visitList";
 import { listWordsToMark } from "@/models/visits/visitSearch";
 import { formatVisitCount } from "@/models/wording";
+import { usePersonId } from "@/stores/peopleStore";
 import { showOnlyVisits } from "@/stores/visitListStore";
 import { VisitRow } from "./VisitRow";
 
@@ -33,6 +34,7 @@ const FoundCount = ({ total }: { total: number }) => (
 );
 
 export function VisitList({ ref, selection }: Props) {
+  const personId = usePersonId();
   const places = usePlacesById();
   const achievements = useAchievements();
   const { window, moveTo } = useVisitWindow(selection);
@@ -49,7 +51,7 @@ export function VisitList({ ref, selection }: Props) {
   return (
     <LongList
       ref={ref}
-      scrollResetKey={key}
+      scrollResetKey={key + personId}
       data={buildVisitRows(window.years)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => {

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { RestoreButton } from "@/components/backup/RestoreButton";
+import { PersonSwitcher } from "@/components/people/PersonSwitcher";
 import { ActiveFilter } from "@/components/ui/ActiveFilter";
 import { BandButton, Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -65,6 +66,7 @@ function Journal({ years }: { years: number[] }) {
 
   const toolbar = (
     <>
+      <PersonSwitcher />
       <SearchBar />
       <ActiveFilter names={describeVisitFilter(selection, place?.name)} onClear={clearFilter} />
     </>
@@ -99,7 +101,7 @@ export function VisitsScreen() {
   const resets = useVisitListStore((state) => state.resets);
   if (years?.length !== 0) return <Journal key={resets} years={years ?? []} />;
   return (
-    <ScreenFrame title={t`Visits`}>
+    <ScreenFrame title={t`Visits`} toolbar={<PersonSwitcher />}>
       <Page>
         <EmptyState icon="book-outline" title={t`No visits yet`} message={t`Record today’s visit, or one from years ago.`}>
           <Button label={t`Record Visit`} onPress={record} />

@@ -1,8 +1,8 @@
 import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { WorkInProgress } from "@/components/ui/WorkInProgress";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { WorkInProgress } from "../ui/WorkInProgress";
 import type { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useAnnounce } from "@/hooks/useAnnounce";
 import { formatDate } from "@/models/calendar";
