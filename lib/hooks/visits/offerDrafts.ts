@@ -33,7 +33,7 @@ const findUnfinished = (left: StoredDraft) => getUnfinishedDrafts(getDraftPerson
 
 /** The draft as the journal now stands: an edit whose visit is gone becomes a new visit, and one with nothing to add is forgotten. */
 async function checkAgainstJournal(left: StoredDraft): Promise<StoredDraft | undefined> {
-  const stored = await read((sql) => selectVisit(sql, getDraftPersonId(left), left.id));
+  const stored = await read((sql) => selectVisit(sql, left.visitorId ?? getDraftPersonId(left), left.id));
   const draft = findUnfinished(left);
   if (!draft) return;
   if (!stored) return draft.original ? { ...draft, id: newId(), original: null } : draft;

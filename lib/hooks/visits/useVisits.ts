@@ -1,12 +1,12 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQueries, useQuery } from "@tanstack/react-query";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
-import { selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVisit } from "@/db/visits/visits";
+import { selectOrdinanceHabits, selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVisit } from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import { locateThumbnail } from "@/device/photos/thumbnails";
 import type { Day } from "@/models/calendar";
-import type { PersonId } from "@/models/people/person";
+import type { Person, PersonId } from "@/models/people/person";
 import { personalQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
 import { selectShownPlace } from "../places/usePlaces";
@@ -22,6 +22,14 @@ export const useVisitToEdit = (id: string) =>
   useQuery({ ...personalQueryOptions("once/visitToEdit", selectVisit, usePersonId(), id), gcTime: 0 }).data;
 
 export const useRecentlyEntered = () => useQuery(personalQueryOptions("visits/recentlyEntered", selectRecentlyEntered, usePersonId())).data;
+
+const habitsQuery = (personId: PersonId) => ({ ...personalQueryOptions("once/habits", selectOrdinanceHabits, personId), gcTime: 0 });
+
+/** By person. Read once for each opening of the form, and undefined until everyone's is known. */
+export function useOrdinanceHabits(people: Person[]) {
+  const results = useQueries({ queries: people.map(({ id }) => habitsQuery(id)) });
+  return results.every(({ data }) => data) ? new Map(people.map(({ id }, index) => [id, results[index]?.data])) : undefined;
+}
 
 export const useStarredVisits = () => useQuery(personalQueryOptions("visits/starred", selectStarredVisits, usePersonId())).data;
 

@@ -29,7 +29,7 @@ const CHANGE_NAMES = {
   ordinances: msg`Ordinances changed`,
   minutesServed: msg`Hours changed`,
   starred: msg`Star changed`,
-} satisfies Record<Exclude<keyof VisitDraft, "id" | "alsoAt">, MessageDescriptor>;
+} satisfies Record<Exclude<keyof VisitDraft, "id" | "alsoAt" | "companions" | "visitorId">, MessageDescriptor>;
 
 type Field = keyof typeof CHANGE_NAMES;
 

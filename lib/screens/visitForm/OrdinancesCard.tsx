@@ -1,77 +1,69 @@
-import { msg, t } from "@lingui/core/macro";
+import { t } from "@lingui/core/macro";
+import { useState } from "react";
 import { View } from "react-native";
-import { IconButton } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { InlineError } from "@/components/ui/InlineError";
-import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
-import { useLargeText } from "@/hooks/useAppearance";
-import { MOST_PER_ORDINANCE, nameOrdinances, ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { findPerson, formatPerson } from "@/models/people/person";
+import { ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
 import { readCount } from "@/models/visits/visitDraft";
+import type { Visitor } from "@/models/visits/visitors";
+import { usePeopleStore } from "@/stores/peopleStore";
+import { Stepper } from "./Stepper";
 import type { FormProps } from "./useVisitForm";
 
-const STEP_LABELS = {
-  baptism: { fewer: msg`Fewer baptisms`, more: msg`More baptisms` },
-  confirmation: { fewer: msg`Fewer confirmations`, more: msg`More confirmations` },
-  initiatory: { fewer: msg`Fewer initiatories`, more: msg`More initiatories` },
-  endowment: { fewer: msg`Fewer endowments`, more: msg`More endowments` },
-  sealing: { fewer: msg`Fewer sealings`, more: msg`More sealings` },
-};
+function Counts({ form: { habits, changeVisitors }, visitor: { personId, ordinances } }: FormProps & { visitor: Visitor }) {
+  // A kind that has been on show stays, even when its count returns to zero.
+  const [shown, setShown] = useState<readonly OrdinanceType[]>(habits?.get(personId)?.kinds ?? ORDINANCE_TYPES);
+  const kinds = ORDINANCE_TYPES.filter((type) => shown.includes(type) || readCount(ordinances[type]) !== 0);
+  if (kinds.length > shown.length) setShown(kinds);
 
-type CountChange = (type: OrdinanceType, typed: string) => void;
+  const changeCount = (type: OrdinanceType, typed: string) =>
+    changeVisitors((all) =>
+      all.map((one) => (one.personId === personId ? { ...one, ordinances: { ...one.ordinances, [type]: typed } } : one))
+    );
 
-interface StepperProps {
-  type: OrdinanceType;
-  typed: string;
-  problem: string | undefined;
-  onChange: CountChange;
-}
-
-function Stepper({ type, typed, problem, onChange }: StepperProps) {
-  const name = nameOrdinances(type);
-  const count = readCount(typed) || 0;
-  const step = (by: number) => onChange(type, String(Math.min(MOST_PER_ORDINANCE, count + by)));
-  const largeText = useLargeText();
   return (
-    <View className="gap-1">
-      <View className={largeText ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
-        <AppText className="min-w-[116px]">{name}</AppText>
-        <View className="flex-row items-center gap-2">
-          <IconButton repeatable label={t(STEP_LABELS[type].fewer)} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
-          <TextField
-            aria-label={name}
-            inputMode="numeric"
-            selectTextOnFocus
-            value={typed}
-            invalid={problem !== undefined}
-            onChangeText={(next) => onChange(type, next)}
-            onBlur={() => !problem && onChange(type, String(count))}
-            className={`text-center ${largeText ? "w-28" : "w-[72px]"}`}
-          />
-          <IconButton
-            repeatable
-            label={t(STEP_LABELS[type].more)}
-            icon="add"
-            disabled={count >= MOST_PER_ORDINANCE}
-            onPress={() => step(1)}
-          />
-        </View>
-      </View>
-      <InlineError text={problem} />
-    </View>
+    <>
+      {kinds.map((type) => (
+        <Stepper key={type} type={type} typed={ordinances[type]} onChange={changeCount} />
+      ))}
+      {kinds.length < ORDINANCE_TYPES.length && (
+        <Button
+          label={kinds.length > 0 ? t`Other ordinances` : t`Add ordinances`}
+          icon="chevron-down"
+          look="bare"
+          className="-my-2"
+          onPress={() => setShown(ORDINANCE_TYPES)}
+        />
+      )}
+    </>
   );
 }
 
-export function OrdinancesCard({ form: { draft, place, review, change } }: FormProps) {
-  const changeCount: CountChange = (type, typed) => change(({ ordinances }) => ({ ordinances: { ...ordinances, [type]: typed } }));
+export function OrdinancesCard({ form }: FormProps) {
+  const people = usePeopleStore();
+  const { visitors, place, review } = form;
   const atTemple = place?.category === "temple";
   if (!atTemple && !review.ordinanceHint) return null;
+
+  function renderCounts(visitor: Visitor) {
+    const name = visitors.length > 1 ? formatPerson(findPerson(people, visitor.personId)) : undefined;
+    return (
+      <View key={visitor.personId} role="group" aria-label={name} className={`gap-2 ${name ? "border-t border-line pt-3" : ""}`}>
+        {name && (
+          <AppText kind="strong" tone="emphasis">
+            {name}
+          </AppText>
+        )}
+        <Counts form={form} visitor={visitor} />
+      </View>
+    );
+  }
+
   return (
     <Card title={t`Ordinances`}>
-      {atTemple &&
-        ORDINANCE_TYPES.map((type) => (
-          <Stepper key={type} type={type} typed={draft.ordinances[type]} problem={review.problems[type]} onChange={changeCount} />
-        ))}
+      {atTemple && visitors.map(renderCounts)}
       {review.ordinanceHint && <AppText tone="muted">{review.ordinanceHint}</AppText>}
     </Card>
   );

@@ -22,6 +22,7 @@ import { PlaceCard } from "./PlaceCard";
 import { ReadButton } from "./ReadButton";
 import { SaveBar } from "./SaveBar";
 import { useVisitForm } from "./useVisitForm";
+import { VisitorsCard } from "./VisitorsCard";
 
 function JustSaved({ text }: { text: string }) {
   useAnnounce(text);
@@ -57,9 +58,10 @@ export function VisitForm({ title, initial, stored }: Props) {
         {form.justSaved && <JustSaved text={form.justSaved} />}
         <DraftCards form={form} />
         <PlaceCard form={form} />
+        <VisitorsCard form={form} />
         <DateCard form={form} recent={recent} />
-        <NotesCard form={form} />
         <OrdinancesCard form={form} />
+        <NotesCard form={form} />
         <PhotoCard form={form} />
         <MoreCards form={form} recent={recent} />
         {stored && <VisitAchievements visitId={stored.id} />}

@@ -8,7 +8,7 @@ import { ChoiceRow } from "@/components/ui/Choices";
 import { TextField } from "@/components/ui/TextField";
 import type { Destination, Destinations, Part } from "@/models/merge/destinations";
 import type { MergeChoices } from "@/models/merge/planMerge";
-import { formatJournalOf, problemWithName, type Person } from "@/models/people/person";
+import { formatJournalName, problemWithName, type Person } from "@/models/people/person";
 import { formatVisitCount } from "@/models/wording";
 import { usePeopleStore } from "@/stores/peopleStore";
 import type { MergeState } from "./mergeState";
@@ -48,7 +48,7 @@ function PartChoice({ part, merge: { choices, setChoices }, answers, onAnswer }:
           <AppText kind="caption" tone="muted">
             {source}
           </AppText>
-          {!open && <AppText kind="strong">{here ? formatJournalOf(here) : t`A new family member, ${newName}`}</AppText>}
+          {!open && <AppText kind="strong">{here ? formatJournalName(here) : t`A new family member, ${newName}`}</AppText>}
         </View>
         {!open && (
           <Button label={t`Change`} aria-label={t`Change whose journal gets ${source}`} look="tinted" onPress={() => setOpen(true)} />
@@ -57,7 +57,7 @@ function PartChoice({ part, merge: { choices, setChoices }, answers, onAnswer }:
       {open && (
         <View role="radiogroup" aria-label={source}>
           {people.map((person) => (
-            <ChoiceRow key={person.id} label={formatJournalOf(person)} chosen={person.id === chosen} onPress={() => choose(person.id)} />
+            <ChoiceRow key={person.id} label={formatJournalName(person)} chosen={person.id === chosen} onPress={() => choose(person.id)} />
           ))}
           <ChoiceRow label={t`A new family member`} chosen={chosen === "new"} onPress={() => choose("new")} />
         </View>
