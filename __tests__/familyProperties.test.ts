@@ -10,6 +10,7 @@ const anyStep = fc.record({
   place: fc.constantFrom(...PLACES.map(({ id }) => id)),
   date: fc.constantFrom("1974", "2019-03-09", "2020-03", "2020-03-09", "2020-11-30"),
   count: fc.nat(70),
+  names: fc.constantFrom([], [{ name: "Ole", ordinance: null }]),
   starred: fc.boolean(),
   notes: fc.constantFrom("", "For Anna"),
 });
@@ -44,6 +45,8 @@ async function readEverything(app) {
     selectGoalsToAnnounce: [],
     selectGoalYears: [],
     selectLastTemple: [],
+    selectMostVisitedTemple: [],
+    selectNames: [[], 10],
     selectOnThisDay: ["2027-03-09"],
     selectOrdinanceHabits: [],
     selectReadingPage: [search, { position: 1 }],

@@ -2,7 +2,7 @@
 import { storage } from "expo-file-system";
 import { readFileSync } from "node:fs";
 import { joinTexts } from "@/models/merge/joinTexts";
-import { NO_ORDINANCES } from "@/models/visits/visit";
+import { NO_ORDINANCES } from "@/models/visits/ordinances";
 import { everythingStored, freezeClock, rowsOf } from "./support/journal";
 import { bundledPlaces, LOGAN, MANTI } from "./support/places";
 import { newPhone } from "./support/severalPhones";

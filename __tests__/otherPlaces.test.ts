@@ -1,4 +1,4 @@
-import { ORDINANCE_TYPES } from "@/models/visits/visit";
+import { ORDINANCE_TYPES } from "@/models/visits/ordinances";
 import { emptyJournal, outcomeOf } from "./support/journal";
 
 /** A visit in every month, each with five hours and one ordinance of every kind. */

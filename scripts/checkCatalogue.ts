@@ -4,7 +4,7 @@ import { checkCatalogueSize, readCatalogue } from "@/catalogue/readCatalogue";
 import { changesBetween } from "@/models/places/catalogueChanges";
 import { parseCatalogue } from "@/models/places/catalogueSchema";
 import { CATEGORIES, CATEGORY_NAMES } from "@/models/places/place";
-import { pluralize } from "@/models/wording";
+import { formatCount } from "@/models/wording";
 import bundled from "../assets/data/catalogue.json";
 import { pathOfArgument } from "./nodeFile";
 
@@ -24,7 +24,7 @@ try {
   console.log(`Total: ${places.length}`);
   const { removed } = changesBetween(parseCatalogue(bundled).places, places);
   if (removed.length > 0) {
-    console.warn(`Warning: the file lacks ${pluralize(removed.length, "id")} that the app has. A place whose id changes counts twice.`);
+    console.warn(`Warning: the file lacks ${formatCount(removed.length)} ${removed.length === 1 ? "id" : "ids"} that the app has. A place whose id changes counts twice.`);
     console.warn(removed.map((id) => `  ${id}`).join("\n"));
   }
 } catch (error) {

@@ -7,7 +7,7 @@ import { isWorkbook } from "@/import/workbook/readWorkbook";
 import { loadBundledPlaces } from "@/journal/bundledCatalogue";
 import { today } from "@/models/calendar";
 import { isZip } from "@/models/files";
-import { ORDINANCE_TYPES } from "@/models/visits/visit";
+import { ORDINANCE_TYPES } from "@/models/visits/ordinances";
 import { ignoreProgress } from "@/utils/progress";
 import { openNodeFile, pathOfArgument } from "./nodeFile";
 
@@ -36,10 +36,10 @@ async function check() {
 
   reportChoices(reading);
   for (const { row, place, content } of visits) {
-    const { date, ordinances, minutesServed, starred, notes, title } = content;
+    const { date, ordinances, minutesServed, starred, notes, title, names } = content;
     const counts = ORDINANCE_TYPES.map((type) => ordinances[type]);
     const visit = { place: place.match?.id ?? null, date, ordinances: counts, hours: minutesServed / 60, starred, notes };
-    console.log(JSON.stringify({ ...visit, photo: row.photo === "readable", title, name: place.name, row: row.number }));
+    console.log(JSON.stringify({ ...visit, photo: row.photo === "readable", title, names, name: place.name, row: row.number }));
     if (row.photo === "unreadable") console.error(`Row ${row.number}: Its photo could not be read.`);
   }
   for (const { row, reason } of skipped) console.error(`Row ${row}: ${reason}`);

@@ -1,7 +1,9 @@
 // Made-up journals for benchmarks, browser flows and screenshots. Nothing here ships in the app.
 import type { Database } from "sql.js";
 import { DAY_MS } from "../lib/models/calendar";
-import { NO_DETAILS, ORDINANCE_TYPES, sumOfOrdinances, type Ordinances, type Visit } from "../lib/models/visits/visit";
+import { toNameKey } from "../lib/models/names/names";
+import { ORDINANCE_TYPES, sumOfOrdinances, type Ordinances } from "../lib/models/visits/ordinances";
+import { NO_DETAILS, type Visit } from "../lib/models/visits/visit";
 
 export interface SampleVisit extends Partial<Omit<Visit, "placeId" | "ordinances">> {
   place: string;
@@ -31,6 +33,7 @@ export function insertVisits(database: Database, visits: SampleVisit[], personId
     "starred",
     "minutesServed",
     "notes",
+    "names",
     "photo",
     "ordinances",
     ...ORDINANCE_TYPES,
@@ -45,6 +48,7 @@ export function insertVisits(database: Database, visits: SampleVisit[], personId
       personId: owner,
       ...visit.ordinances,
       ordinances: sumOfOrdinances(visit.ordinances),
+      names: JSON.stringify(visit.names.map((one) => ({ ...one, key: toNameKey(one.name), done: one.ordinance }))),
       starred: Number(visit.starred),
     };
     insert.run(columns.map((column) => row[column]));

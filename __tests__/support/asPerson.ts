@@ -12,6 +12,8 @@ const READS = [
   "selectGoalsToAnnounce",
   "selectGoalYears",
   "selectLastTemple",
+  "selectMostVisitedTemple",
+  "selectNames",
   "selectOnThisDay",
   "selectOrdinanceHabits",
   "selectReadingPage",
@@ -31,13 +33,16 @@ const READS = [
 const WRITES = [
   "acknowledgeGoals",
   "acknowledgeUnlocks",
+  "chooseTemple",
   "deleteVisit",
   "handOverVisit",
   "removeGoal",
+  "renameName",
   "repeatGoals",
   "resetAchievements",
   "setGoal",
   "setPrimaryGoal",
+  "setWanted",
 ];
 
 /** The journal's functions with the person filled in, and some shorthands. */

@@ -32,7 +32,7 @@ export function restart(beforeLoading = () => undefined) {
   beforeLoading();
   const modulesIn = (folder) =>
     readdirSync(`lib/${folder}`, { recursive: true }).flatMap((file) => (/^[^.]+\.ts$/.test(file) ? `@/${folder}/${file}` : []));
-  const models = ["places/catalogueSchema", "errors", "achievements/status", "visits/visit", "visits/visitList"].map(
+  const models = ["places/catalogueSchema", "errors", "achievements/status", "visits/ordinances", "visits/visit", "visits/visitList"].map(
     (name) => `@/models/${name}`
   );
   const app = Object.assign({}, ...[...modulesIn("journal"), ...modulesIn("db"), ...models].map((name) => jest.requireActual(name)));

@@ -1,16 +1,25 @@
 // What is imported takes its id from what the file says, so a row finds it again after any edit, and on any phone.
 // With anything here changed, an old file would import again.
+import { collapseSpaces } from "@/models/merge/joinTexts";
 import type { OwnCategory } from "@/models/places/place";
 import { toSortKey } from "@/models/search";
-import { ORDINANCE_TYPES, type Visit } from "@/models/visits/visit";
+import { ORDINANCE_TYPES } from "@/models/visits/ordinances";
+import { type Visit } from "@/models/visits/visit";
 import { deriveId } from "@/utils/deriveId";
 import { forEachInTurns, mapInTurns, reportStage, type ReportProgress } from "@/utils/progress";
 
 export type VisitContent = Omit<Visit, "id" | "placeId" | "photo">;
 
 /** Leaves out the star and photo, which not every export of one journal holds. */
-const toContentKey = ({ date, title, ordinances, minutesServed, notes }: VisitContent) =>
-  [date, title, ...ORDINANCE_TYPES.map((type) => ordinances[type]), minutesServed, notes.replace(/\s+/g, " ").trim()].join("|");
+const toContentKey = ({ date, title, ordinances, minutesServed, notes, names }: VisitContent) =>
+  [
+    date,
+    title,
+    ...ORDINANCE_TYPES.map((type) => ordinances[type]),
+    minutesServed,
+    collapseSpaces(notes),
+    ...names.map(({ name }) => name),
+  ].join("|");
 
 /** What a row's id is derived from. */
 export interface Wording {

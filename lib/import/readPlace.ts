@@ -6,7 +6,7 @@ import { placesWith, toSearchWords } from "@/models/places/searchWords";
 import { STATE_CODES } from "@/models/places/stateCodes";
 import { toSortKey } from "@/models/search";
 import { OWN_PLACE_MARK } from "@/models/visits/spreadsheet";
-import { sumOfOrdinances } from "@/models/visits/visit";
+import { sumOfOrdinances } from "@/models/visits/ordinances";
 import { deriveOwnPlaceId, type VisitContent } from "./importedIds";
 import { matchPlace, seemsTemple } from "./matchPlace";
 import { readCategory } from "./rows";

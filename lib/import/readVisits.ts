@@ -1,8 +1,10 @@
 import { t } from "@lingui/core/macro";
 import type { Day } from "@/models/calendar";
+import { readNames } from "@/models/names/names";
 import type { Place } from "@/models/places/place";
 import { readTimeServed } from "@/models/visits/timeServed";
-import { byOrdinance, MOST_PER_ORDINANCE, nameOrdinances, visitSchema, type OrdinanceType } from "@/models/visits/visit";
+import { byOrdinance, MOST_PER_ORDINANCE, nameOrdinances, type OrdinanceType } from "@/models/visits/ordinances";
+import { visitSchema } from "@/models/visits/visit";
 import { formatQuoted } from "@/models/wording";
 import { memoize } from "@/utils/memoize";
 import { forEachInTurns, mapInTurns, reportStage, type ReportProgress } from "@/utils/progress";
@@ -40,6 +42,13 @@ function readCount(cell = "") {
   return isYes(text) ? 1 : /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : NaN;
 }
 
+/** "Karen Hansen, Ole Hansen" is two names, and "Hansen, Karen" is one. The app's own spreadsheet parts them by semicolons alone. */
+function readNamesCell({ names = "", id }: Row["cells"]) {
+  const parts = names.split(",");
+  const isList = !id && !/[;\n]/.test(names) && parts.every((part) => /\S\s+\S/.test(part));
+  return readNames(isList ? parts.join(";") : names);
+}
+
 const contentSchema = visitSchema.omit({ id: true, placeId: true, photo: true });
 
 const shown = (cell = "") => formatQuoted(cell.trim().slice(0, 60));
@@ -55,6 +64,7 @@ function readContent(cells: Row["cells"], date: string | null, today: Day) {
     starred: isYes(cells.starred),
     ordinances: byOrdinance((type) => readCount(cells[type])),
     minutesServed: readCount(cells.minutesServed) === 0 ? 0 : readTimeServed(cells.minutesServed ?? ""),
+    names: readNamesCell(cells),
     notes: (cells.notes ?? "").replace(/\r\n?/g, "\n"),
   } satisfies ReadVisit["content"]);
   if (data) return data;
@@ -92,9 +102,9 @@ export async function readVisits(
   function readAsFormerly({ cells, headedCells = cells }: Row, wording: Wording) {
     const order = proven ?? settled.order;
     if (!headedCells) return null;
-    if (order === settled.order && areAlike(cells, headedCells)) return wording;
+    if (order === settled.order && areAlike(cells, headedCells) && !cells.names) return wording;
     const content = readCells(headedCells, order);
-    return typeof content === "string" ? null : { name: headedCells.place ?? "", content };
+    return typeof content === "string" ? null : { name: headedCells.place ?? "", content: { ...content, names: [] } };
   }
 
   await report(0.3);

@@ -3,7 +3,8 @@ import { UserFacingError } from "@/models/errors";
 import { SAVE_AS_CSV } from "@/models/files";
 import type { OwnCategory } from "@/models/places/place";
 import { toSortKey } from "@/models/search";
-import type { OrdinanceType, Visit } from "@/models/visits/visit";
+import type { OrdinanceType } from "@/models/visits/ordinances";
+import type { Visit } from "@/models/visits/visit";
 import { formatCount } from "@/models/wording";
 
 export type Field = Exclude<keyof Visit, "ordinances" | "photo"> | OrdinanceType | "place" | "category";

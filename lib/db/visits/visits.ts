@@ -1,13 +1,16 @@
-import type { Day } from "@/models/calendar";
+import type { Day, VisitDate } from "@/models/calendar";
+import { findOrdinance, toNameKey, type VisitName } from "@/models/names/names";
 import type { PersonId } from "@/models/people/person";
 import { findOrdinanceHabits, RECENT_VISITS, usualVisitAmong } from "@/models/visits/habits";
-import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances, type StoredVisit } from "@/models/visits/visit";
+import { byOrdinance, isOrdinanceType, sumOfOrdinances, type Ordinances } from "@/models/visits/ordinances";
+import { type StoredVisit } from "@/models/visits/visit";
 import { buildSearchText } from "@/models/visits/searchText";
 import { memoize } from "@/utils/memoize";
 import { OF_ANYONE } from "../people";
+import { selectList } from "../selectList";
 import type { Parameter, Sql } from "../sql";
 
-type JsonColumn = "edits" | "sourceIds";
+type JsonColumn = "edits" | "sourceIds" | "names";
 
 export type VisitRow = Omit<StoredVisit, "ordinances" | "starred" | JsonColumn> &
   Ordinances & { starred: number } & Record<JsonColumn, string>;
@@ -27,6 +30,7 @@ const COLUMNS = Object.keys({
   starred: true,
   minutesServed: true,
   notes: true,
+  names: true,
   photo: true,
   ...byOrdinance(() => true),
 } satisfies Record<keyof VisitRow, boolean>) as (keyof VisitRow)[];
@@ -38,6 +42,7 @@ export const toVisit = ({ baptism, confirmation, initiatory, endowment, sealing,
   starred: starred === 1,
   edits: JSON.parse(rest.edits),
   sourceIds: JSON.parse(rest.sourceIds),
+  names: JSON.parse(rest.names).map(({ name, ordinance }: VisitName) => ({ name, ordinance })),
   ordinances: { baptism, confirmation, initiatory, endowment, sealing },
 });
 
@@ -79,23 +84,37 @@ export async function selectVisitsById(sql: Sql, ids: string[]) {
   return new Map(rows.map((row) => [row.id, toVisit(row)]));
 }
 
+/** Those of these titles that no visit has. */
+export async function selectUnusedTitles(sql: Sql, personId: PersonId, titles: string[]) {
+  const used = await selectList<string>(sql, "DISTINCT title", "visits WHERE personId = ? AND title <> ''", personId);
+  return titles.filter((title) => !used.some((other) => other.toLowerCase() === title.toLowerCase()));
+}
+
+export const selectPlacesOnDate = (sql: Sql, personId: PersonId, date: VisitDate) =>
+  selectList<string>(sql, "placeId", "visits WHERE personId = ? AND date = ?", personId, date);
+
 export const hasAnyVisit = async (sql: Sql) => (await sql.all("SELECT 1 FROM visits LIMIT 1")).length > 0;
 
 /** Anyone's. */
 export const hasVisit = async (sql: Sql, placeId: string, date: Day) =>
   (await sql.all(`SELECT 1 FROM visits WHERE ${OF_ANYONE} AND placeId = ? AND date = ? LIMIT 1`, placeId, date)).length > 0;
 
-function cellReaderOf(column: keyof VisitRow): (visit: VisitToStore) => Parameter {
+/** With what the list of names needs, and SQLite cannot work out. */
+const serializeNames = ({ names, ordinances }: VisitToStore) =>
+  JSON.stringify(names.map((one) => ({ ...one, key: toNameKey(one.name), done: findOrdinance(one, ordinances) })));
+
+function makeCellReader(column: keyof VisitRow): (visit: VisitToStore) => Parameter {
   if (isOrdinanceType(column)) return ({ ordinances }) => ordinances[column];
+  if (column === "names") return serializeNames;
   if (column === "edits" || column === "sourceIds") return (visit) => JSON.stringify(visit[column]);
   return column === "starred" ? ({ starred }) => Number(starred) : (visit) => visit[column] ?? null;
 }
 
 const DERIVED = { searchText: buildSearchText, ordinances: ({ ordinances }: VisitToStore) => sumOfOrdinances(ordinances) };
 const WRITTEN = [...COLUMNS, ...Object.keys(DERIVED), "category"];
-const CELL_READERS = [...COLUMNS.map(cellReaderOf), ...Object.values(DERIVED)];
+const CELL_READERS = [...COLUMNS.map(makeCellReader), ...Object.values(DERIVED)];
 
-const upsertOf = memoize(
+const buildUpsert = memoize(
   (rows: number) => `
     INSERT INTO visits (${WRITTEN.join(", ")})
     SELECT *, (SELECT category FROM places WHERE id = column${WRITTEN.indexOf("placeId") + 1})
@@ -105,7 +124,7 @@ const upsertOf = memoize(
     ON CONFLICT (id) DO UPDATE SET ${WRITTEN.flatMap((column) => (["seq", "id"].includes(column) ? [] : `${column} = excluded.${column}`)).join(", ")}`
 );
 
-function parametersOf(visits: VisitToStore[]) {
+function listParameters(visits: VisitToStore[]) {
   const parameters: Parameter[] = [];
   for (const visit of visits) for (const readCell of CELL_READERS) parameters.push(readCell(visit));
   return parameters;
@@ -121,7 +140,7 @@ export type VisitToStore = Omit<StoredVisit, "seq"> & { seq?: number };
 export async function storeVisits(sql: Sql, visits: VisitToStore[]) {
   for (let start = 0; start < visits.length;) {
     const size = BATCH_SIZES.find((rows) => start + rows <= visits.length) ?? 1;
-    await sql.run(upsertOf(size), ...parametersOf(visits.slice(start, (start += size))));
+    await sql.run(buildUpsert(size), ...listParameters(visits.slice(start, (start += size))));
   }
 }
 

@@ -121,6 +121,13 @@ async function guessUses(headings: string[], samples: string[][], places: Place[
   assign("ordinance", (await rankColumns(samples, listUnused(), isOrdinance, LEAST_OTHERS, report))[0]);
   if (findColumn("ordinance") !== undefined) assign("amount", findHeaded(headings, "amount").find(holdsCounts));
 
+  const isPlural = (column: number) => toSortKey(headings[column] ?? "") === "names";
+  if (findColumn("names") === undefined)
+    assign(
+      "names",
+      listUnused().find((column) => isPlural(column) && !holdsCounts(column))
+    );
+
   const isDated = (findColumn("date") ?? findColumn("year")) !== undefined;
   return isDated && findColumn("place") !== undefined ? { fields, uses } : null;
 }

@@ -18,6 +18,7 @@ const HEADINGS: Record<Field, string> = {
   minutesServed: "hoursserved hoursworked timeserved shifthours hours hrs horas heures stunden ore",
   notes:
     "notes comments remarks journal memo description thoughts notas comentarios observaciones observacoes remarques commentaires notizen notiz bemerkungen commenti メモ 备注 메모",
+  names: "for ancestor ancestorname proxyfor onbehalfof donefor familynames para antepasado antepassado pour ancetre",
   baptism: "baptisms bautismos batismos baptemes taufen battesimi",
   confirmation: "confirmations confirmaciones confirmacoes konfirmierungen konfirmationen confermazioni",
   initiatory: "initiatories initiatory iniciatorias preliminares preparatoires vorverordnungen iniziatorie",

@@ -1,6 +1,6 @@
 // One column that names the work done, where other tables have a column of counts for each ordinance.
 import { toSortKey } from "@/models/search";
-import type { OrdinanceType } from "@/models/visits/visit";
+import type { OrdinanceType } from "@/models/visits/ordinances";
 
 const NAMES = Object.entries({
   baptism: /^(baptisms?|baptistry|bautismos?|batismos?|baptemes?|taufen?|battesim[oi])$/,

@@ -1,6 +1,7 @@
 import { getYear, type VisitDate } from "../calendar";
 import type { OwnCategory } from "../places/place";
-import { sumOfOrdinances, type Visit } from "../visits/visit";
+import { sumOfOrdinances } from "../visits/ordinances";
+import { type Visit } from "../visits/visit";
 import { METRIC_IDS, METRICS, type Amount, type Metric } from "./metrics";
 import { applyRules, type AchievementRule, type Measurements } from "./rules";
 

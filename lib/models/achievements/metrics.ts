@@ -2,7 +2,7 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import type { EmblemGlyph } from "@/config/emblemDrawings";
 import type { Category } from "../places/place";
-import { ORDINANCE_NAMES, type OrdinanceType } from "../visits/visit";
+import { ORDINANCE_NAMES, type OrdinanceType } from "../visits/ordinances";
 
 /** A number that each visit holds. */
 export type Amount = OrdinanceType | "ordinances" | "minutesServed";

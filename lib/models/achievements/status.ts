@@ -62,11 +62,13 @@ export const unlockedAtPlace = (achievements: AchievementStatus[], placeId: stri
 export const unannounced = (achievements: AchievementStatus[]) =>
   achievements.filter(isUnlocked).filter(({ unlock, kept }) => !unlock.announced && !kept);
 
-/** The locked achievement with the largest share done. */
+const needsTravel = ({ metric }: AchievementStatus) => Number(["places", "countries"].includes(METRICS[metric].measure.kind));
+
+/** The locked achievement with the largest share done, among those that can be reached at one's own temple while there are any. */
 export const nearestNext = (achievements: AchievementStatus[]): AchievementStatus | undefined =>
   achievements
     .filter(({ next, metric }) => next && !isYearly(metric))
-    .sort((a, b) => b.progress / b.threshold - a.progress / a.threshold)[0];
+    .sort((a, b) => needsTravel(a) - needsTravel(b) || b.progress / b.threshold - a.progress / a.threshold)[0];
 
 const MOST_ANNOUNCED = 6;
 const GREATEST_FEW = 3;

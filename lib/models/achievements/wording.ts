@@ -1,7 +1,7 @@
 import { plural, selectOrdinal, t } from "@lingui/core/macro";
 import { formatDate, formatWhen, type Day } from "../calendar";
 import { formatHoursServed } from "../visits/timeServed";
-import { ORDINANCE_COUNTS } from "../visits/visit";
+import { ORDINANCE_COUNTS } from "../visits/ordinances";
 import { formatList, formatQuoted, formatShare } from "../wording";
 import { isYearly, type Metric } from "./metrics";
 import type { AchievementRule } from "./rules";

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { z } from "zod";
 import { METRIC_AMOUNTS } from "../achievements/wording";
-import { nameOrdinances, ORDINANCE_COUNTS, ORDINANCE_TYPES } from "../visits/visit";
+import { nameOrdinances, ORDINANCE_COUNTS, ORDINANCE_TYPES } from "../visits/ordinances";
 import { formatCount, formatPercent } from "../wording";
 
 export const GOAL_TYPES = ["visits", ...ORDINANCE_TYPES] as const;

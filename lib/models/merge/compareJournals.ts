@@ -6,6 +6,7 @@ import { belongingTo, toPersonalKey, type Personal, type PersonId } from "../peo
 import type { OwnPlace } from "../places/place";
 import { toSortKey } from "../search";
 import type { Part } from "./destinations";
+import { gainsFrom } from "./mergePerson";
 import { mergeVisit, type IncomingVisit } from "./mergeVisit";
 import { trackMoves } from "./movedVisits";
 import { pairVisits, type Pair } from "./pairVisits";
@@ -74,9 +75,16 @@ export async function compareJournals(ours: Snapshot, theirs: IncomingJournal, p
   const goals = theirs.goals.map(withPersonHere);
   const toGoalKey = ({ personId, year, type }: Personal<Goal>) => `${personId} ${year} ${type}`;
   const achievements = theirs.achievements.map((unlock) => ({ ...withPersonHere(unlock), placeId: findIdHere(unlock.placeId) }));
+  const partsHere = parts.map(({ person, ...part }) => ({
+    ...part,
+    person: { ...person, templeId: person.templeId && findIdHere(person.templeId) },
+  }));
   const known = new Set([...ours.goals.map(toGoalKey), ...ours.achievements.map(toPersonalKey)]);
   return {
-    parts,
+    parts: partsHere,
+    /** Those who are here, and gain a temple or a place to visit. */
+    changedPeople: partsHere.filter(({ person, personId }) => ours.people.some((here) => here.id === personId && gainsFrom(here, person)))
+      .length,
     visits,
     knownPairs: [...pairs.values()].filter(({ link }) => link === "copy"),
     identical: incoming.length - visits.length,

@@ -1,4 +1,5 @@
 // The one rule for two copies of a visit or place, whether the other comes from a backup, a table or an Undo.
+import { NAME_SEPARATOR } from "../names/names";
 import { LONGEST_PLACE_NAME } from "../places/place";
 import { hasChanged, UNKNOWN_FIELDS, type Edits, type Value, type Values } from "./history";
 import { collapseSpaces, joinTexts } from "./joinTexts";
@@ -35,7 +36,7 @@ const hasEdited = ({ edits }: Version, field: string, others?: Edits) =>
 function findNewer(field: string, phone: Version, file: Version, link: Link): Side | "doubtful" | null {
   if (link === "exportedRow") return field === "photo" ? null : "doubtful";
   // Not every file holds these, and a side that never had one has not removed it.
-  if (field === "photo" || field === "starred") {
+  if (field === "photo" || field === "starred" || field === "names") {
     if (!file.values[field] && !hasEdited(file, field)) return null;
     if (!phone.values[field] && !hasEdited(phone, field)) return "file";
   }
@@ -47,7 +48,7 @@ function findNewer(field: string, phone: Version, file: Version, link: Link): Si
   return !here && field === "photo" ? null : "doubtful";
 }
 
-const SEPARATORS: Record<string, string> = { notes: "\n", title: " / ", name: " / " };
+const SEPARATORS: Record<string, string> = { notes: "\n", title: " / ", name: " / ", names: NAME_SEPARATOR };
 
 /** What loses nothing, where that can be had, and otherwise the phone's. */
 function suggest(field: string, phone: Version, file: Version) {

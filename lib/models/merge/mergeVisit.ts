@@ -1,5 +1,7 @@
+import { readNames, writeNames } from "../names/names";
 import type { Personal } from "../people/person";
-import { byOrdinance, type Visit, type VisitRecord } from "../visits/visit";
+import { byOrdinance } from "../visits/ordinances";
+import { type Visit, type VisitRecord } from "../visits/visit";
 import { recordEdit } from "./history";
 import { changesPhone, mergeFields, type MergeTerms } from "./mergeFields";
 
@@ -11,7 +13,7 @@ export interface IncomingVisit extends Personal<VisitRecord> {
 }
 
 /** Each count is a field by itself. */
-export const toVisitValues = ({ placeId, date, title, starred, ordinances, minutesServed, notes, photo }: Visit) => ({
+export const toVisitValues = ({ placeId, date, title, starred, ordinances, minutesServed, notes, names, photo }: Visit) => ({
   placeId,
   date,
   title,
@@ -19,6 +21,7 @@ export const toVisitValues = ({ placeId, date, title, starred, ordinances, minut
   ...byOrdinance((type) => ordinances[type]),
   minutesServed,
   notes,
+  names: writeNames(names),
   photo,
 });
 
@@ -44,10 +47,11 @@ export function mergeVisit(phone: Personal<VisitRecord>, file: IncomingVisit, te
   // Left unseen, so that a good copy of the file can still bring its photo.
   if (sparesPhoto)
     for (const [id, fields] of Object.entries(file.edits)) if (fields.includes("photo") && !phone.edits[id]) delete edits[id];
-  const { baptism, confirmation, initiatory, endowment, sealing, ...rest } = values;
+  const { baptism, confirmation, initiatory, endowment, sealing, names, ...rest } = values;
   const visit: Personal<VisitRecord> = {
     ...phone,
     ...rest,
+    names: names === writeNames(phone.names) ? phone.names : readNames(names),
     ordinances: { baptism, confirmation, initiatory, endowment, sealing },
     editedAt: changesPhone(differences) ? file.editedAt : phone.editedAt,
     edits,

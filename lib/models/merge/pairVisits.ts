@@ -1,7 +1,9 @@
 import { reportStage, type ReportProgress } from "../../utils/progress";
 import type { SnapshotVisit } from "../backup/snapshot";
 import { getFirstDay } from "../calendar";
-import { ORDINANCE_TYPES, type Visit, type VisitRecord } from "../visits/visit";
+import { writeNames } from "../names/names";
+import { ORDINANCE_TYPES } from "../visits/ordinances";
+import { type Visit, type VisitRecord } from "../visits/visit";
 import { collapseSpaces } from "./joinTexts";
 import type { Link } from "./mergeFields";
 import type { IncomingVisit } from "./mergeVisit";
@@ -24,11 +26,11 @@ export function indexVisits(visits: SnapshotVisit[]) {
 
 const cameFromFile = ({ sourceIds }: VisitRecord) => sourceIds.length > 0;
 
-const describe = ({ placeId, date, title, notes, ordinances, minutesServed }: Visit) => ({
+const describe = ({ placeId, date, title, notes, names, ordinances, minutesServed }: Visit) => ({
   place: placeId,
   date,
   year: date.slice(0, 4),
-  text: title || notes ? `${title}|${collapseSpaces(notes)}` : "",
+  text: `${title}|${collapseSpaces(notes)}|${writeNames(names)}`,
   work: `${ORDINANCE_TYPES.map((type) => ordinances[type])},${minutesServed}`,
 });
 

@@ -1,4 +1,5 @@
 import { formatDateWithWeekday } from "../calendar";
+import { describeNames } from "../names/names";
 import { describeWork, type Visit } from "./visit";
 
 /** A visit in words, as its page on screen and the book both give it. What it lacks is empty. */
@@ -7,6 +8,7 @@ export const describeVisit = (visit: Visit, placeName: string) => ({
   heading: visit.title || placeName,
   subheading: visit.title ? placeName : "",
   notes: visit.notes.trim(),
+  names: describeNames(visit.names),
   work: describeWork(visit),
 });
 

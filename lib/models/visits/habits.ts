@@ -2,7 +2,8 @@
 import { msg } from "@lingui/core/macro";
 import { toDay, isDay, type Day } from "../calendar";
 import { startedFromSpreadsheet } from "../merge/history";
-import { NO_ORDINANCES, ORDINANCE_TYPES, type OrdinanceType, type StoredVisit, type Visit } from "./visit";
+import { NO_ORDINANCES, ORDINANCE_TYPES, type OrdinanceType } from "./ordinances";
+import { type StoredVisit, type Visit } from "./visit";
 
 export const RECENT_VISITS = 10;
 
@@ -11,9 +12,10 @@ export const dateToContinueFrom = ([last]: StoredVisit[], today: Day) =>
   last && last.date < today && toDay(new Date(last.createdAt)) === today ? last.date : undefined;
 
 /** Which of the form's rare parts these visits use. */
-export const extrasUsedBy = (visits: Pick<Visit, "date" | "title" | "starred" | "minutesServed">[]) => ({
+export const extrasUsedBy = (visits: Pick<Visit, "date" | "title" | "starred" | "minutesServed" | "names">[]) => ({
   roughDate: visits.some(({ date }) => !isDay(date)),
   title: visits.some(({ title, starred }) => title !== "" || starred),
+  names: visits.some(({ names }) => names.length > 0),
   timeServed: visits.some(({ minutesServed }) => minutesServed !== 0),
 });
 
@@ -40,4 +42,7 @@ export function findOrdinanceHabits(latestAtTemples: Visit[], recentlyEntered: S
   return { usual: usualVisitAmong(latestAtTemples)?.ordinances ?? NO_ORDINANCES, kinds: ORDINANCE_TYPES.filter(isUsed) };
 }
 
-export const SUGGESTED_TITLES = [msg`My endowment`, msg`Our sealing`, msg`Family wedding`, msg`Open house`];
+/** Each is suggested only until the journal has it. */
+export const ONCE_IN_A_LIFE = [msg`My endowment`, msg`Our sealing`];
+
+export const RECURRING_TITLES = [msg`Family wedding`, msg`Open house`];

@@ -1,20 +1,11 @@
 import { msg, t } from "@lingui/core/macro";
 import { deriveId } from "@/utils/deriveId";
-import type { Day } from "../calendar";
+import { formatDate, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Personal } from "../people/person";
 import { isUnbuilt, type Place } from "../places/place";
-import {
-  byOrdinance,
-  describeOrdinances,
-  minutesServedSchema,
-  NO_DETAILS,
-  ordinanceCountSchema,
-  ordinancesAt,
-  problemWithDate,
-  problemWithLength,
-  type Visit,
-} from "./visit";
+import { byOrdinance, describeOrdinances, ordinanceCountSchema } from "./ordinances";
+import { minutesServedSchema, NO_DETAILS, ordinancesAt, problemWithDate, problemWithLength, type Visit } from "./visit";
 import { readDraft, readOrdinances, type VisitDraft } from "./visitDraft";
 import type { Visitor } from "./visitors";
 
@@ -31,6 +22,12 @@ function hintOnOrdinances(place: Place, entered: string, kept: boolean) {
   if (place.category !== "temple") return t`This place is not listed as a temple. The visit keeps its ${entered}.`;
   if (isUnbuilt(place) && !place.dedicationDate)
     return t`This temple is not yet listed as dedicated. If it is the one you mean, save as usual.`;
+}
+
+export function hintOnDate(place: Place, date: VisitDate) {
+  const announced = !place.own && place.announcedDate;
+  if (announced && date < announced.slice(0, date.length))
+    return t`This temple was not announced until ${{ date: formatDate(announced.slice(0, 7)) }}. If the date is right, save as usual.`;
 }
 
 /** Checks a draft. `visits` is what a save would store, or null while a field has a problem or no place is chosen. */
@@ -52,7 +49,7 @@ export function reviewDraft(draft: VisitDraft, visitors: Visitor[], place: Place
 
   const listVisits = (placeId: string) =>
     kept.flatMap(({ personId, ...visitor }, index): Personal<Visit>[] => [
-      { ...typed, ...visitor, personId, placeId, ...(index > 0 && { minutesServed: 0 }) },
+      { ...typed, ...visitor, personId, placeId, ...(index > 0 && { minutesServed: 0, names: [] }) },
       ...alsoAt.map((other) => ({
         ...NO_DETAILS,
         ...other,

@@ -15,7 +15,7 @@ export function toSearchText(text: string) {
 }
 
 /** What is stored of a visit to search it by. Its date, place and work are worded at each search, in the language of that moment. */
-export const buildSearchText = ({ title, notes }: Visit) => toSearchText(`${title} ${notes}`);
+export const buildSearchText = ({ title, notes, names }: Visit) => toSearchText([title, notes, ...names.map(({ name }) => name)].join(" "));
 
 /** "ann" must start a word, or it would find "planned". Other scripts may have no spaces between words. */
 export const mustStartWord = (word: string) => /^[a-z\d]/.test(word);

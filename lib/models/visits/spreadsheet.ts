@@ -1,7 +1,9 @@
 // The app's own CSV, and the guard that keeps a cell from being run as a formula. Its words are English in every language.
 import Papa from "papaparse";
 import type { Snapshot } from "../backup/snapshot";
-import { inJournalOrder, ORDINANCE_TYPES, type Visit } from "./visit";
+import { writeNames } from "../names/names";
+import { ORDINANCE_TYPES } from "./ordinances";
+import { inJournalOrder, type Visit } from "./visit";
 
 /** In the "Place ID" column, stands before the id of a place of one's own, whose name must not be matched to the catalogue. */
 export const OWN_PLACE_MARK = "own";
@@ -35,6 +37,7 @@ const COLUMNS: Record<Exclude<keyof Visit, "photo">, Column[]> = {
   ordinances: ORDINANCE_TYPES.map((type) => [ORDINANCE_HEADINGS[type], ({ ordinances }) => ordinances[type]]),
   // Two decimals are finer than a minute.
   minutesServed: [["Hours served", ({ minutesServed }) => Number((minutesServed / 60).toFixed(2))]],
+  names: [["For", ({ names }) => writeNames(names)]],
   notes: [["Notes", ({ notes }) => notes]],
   id: [["Visit ID", ({ id }) => id]],
 };

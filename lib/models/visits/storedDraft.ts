@@ -4,7 +4,7 @@ import { z } from "zod";
 import { formatDate } from "../calendar";
 import { personIdSchema } from "../people/person";
 import { formatQuoted } from "../wording";
-import { describeOrdinances } from "./visit";
+import { describeOrdinances } from "./ordinances";
 import { readDraft, visitDraftSchema, type VisitDraft } from "./visitDraft";
 
 /** What a form held when it was last changed. Each opening of a form has a key of its own, so no draft is written over by another. */
@@ -23,6 +23,7 @@ export type StoredDraft = z.infer<typeof storedDraftSchema>;
 const CHANGE_NAMES = {
   photo: msg`Photo changed`,
   notes: msg`Notes changed`,
+  names: msg`Names changed`,
   title: msg`Title changed`,
   placeId: msg`Place changed`,
   date: msg`Date changed`,

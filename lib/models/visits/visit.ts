@@ -1,50 +1,19 @@
-import { msg, plural, t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { z } from "zod";
 import { getFirstDay, getYear, type Day, type VisitDate } from "../calendar";
 import { problemWith } from "../errors";
 import type { Edits } from "../merge/history";
+import { tidyNames, visitNameSchema } from "../names/names";
 import type { PersonId } from "../people/person";
 import type { Place } from "../places/place";
 import { formatCount } from "../wording";
+import { byOrdinance, describeOrdinances, NO_ORDINANCES, ordinanceCountSchema, type Ordinances } from "./ordinances";
 import { describeTimeServed } from "./timeServed";
 
-export const ORDINANCE_TYPES = ["baptism", "confirmation", "initiatory", "endowment", "sealing"] as const;
-export type OrdinanceType = (typeof ORDINANCE_TYPES)[number];
-export type Ordinances = Record<OrdinanceType, number>;
-
-export const ORDINANCE_NAMES = {
-  baptism: msg`Baptisms`,
-  confirmation: msg`Confirmations`,
-  initiatory: msg`Initiatories`,
-  endowment: msg`Endowments`,
-  sealing: msg`Sealings`,
-};
-
-export const nameOrdinances = (type: OrdinanceType) => t(ORDINANCE_NAMES[type]);
-
-export const ORDINANCE_COUNTS: Record<OrdinanceType, (count: number) => string> = {
-  baptism: (count) => plural(count, { one: "# baptism", other: "# baptisms" }),
-  confirmation: (count) => plural(count, { one: "# confirmation", other: "# confirmations" }),
-  initiatory: (count) => plural(count, { one: "# initiatory", other: "# initiatories" }),
-  endowment: (count) => plural(count, { one: "# endowment", other: "# endowments" }),
-  sealing: (count) => plural(count, { one: "# sealing", other: "# sealings" }),
-};
-
-export const MOST_PER_ORDINANCE = 999;
 export const LONGEST_NOTES = 2000;
 export const LONGEST_TITLE = 100;
 export const MOST_MINUTES_SERVED = 24 * 60;
 const EARLIEST_YEAR = 1830;
-
-export const byOrdinance = <Value>(valueOf: (type: OrdinanceType) => Value) =>
-  Object.fromEntries(ORDINANCE_TYPES.map((type) => [type, valueOf(type)])) as Record<OrdinanceType, Value>;
-
-export const NO_ORDINANCES = byOrdinance(() => 0);
-
-export const isOrdinanceType = (name: string): name is OrdinanceType => name in NO_ORDINANCES;
-
-const COUNT_RULE = { error: () => t`Enter a whole number from 0 to ${MOST_PER_ORDINANCE}.` };
-export const ordinanceCountSchema = z.int(COUNT_RULE).min(0, COUNT_RULE).max(MOST_PER_ORDINANCE, COUNT_RULE);
 
 const TIME_RULE = { error: () => t`Enter up to 24 hours, like 4, 4.5 or 4:30.` };
 export const minutesServedSchema = z.int(TIME_RULE).min(0, TIME_RULE).max(MOST_MINUTES_SERVED, TIME_RULE);
@@ -69,6 +38,7 @@ export const visitSchema = z.object({
   ordinances: z.object(byOrdinance(() => ordinanceCountSchema)),
   minutesServed: minutesServedSchema,
   notes: textSchema,
+  names: z.array(visitNameSchema).overwrite(tidyNames).default([]),
   /** A file name in the app's photo store. iOS moves the app's folder on update, so no path is kept. */
   photo: z.string().nullable(),
 });
@@ -110,6 +80,7 @@ export const NO_DETAILS: Omit<Visit, "id" | "placeId" | "date"> = {
   ordinances: NO_ORDINANCES,
   minutesServed: 0,
   notes: "",
+  names: [],
   photo: null,
 };
 
@@ -141,13 +112,6 @@ export const problemWithDate = (date: VisitDate, today: Day, stored: Visit | nul
 /** What a visit to this place keeps of these. Ordinances belong to temples, and stay with a visit whose place later stopped being one. */
 export const ordinancesAt = (place: Pick<Place, "id" | "category">, ordinances: Ordinances, stored: Pick<Visit, "placeId"> | null) =>
   place.category === "temple" || place.id === stored?.placeId ? ordinances : NO_ORDINANCES;
-
-export const sumOfOrdinances = (ordinances: Ordinances) => ORDINANCE_TYPES.reduce((sum, type) => sum + ordinances[type], 0);
-
-export const describeOrdinances = (ordinances: Ordinances) =>
-  ORDINANCE_TYPES.filter((type) => ordinances[type] > 0)
-    .map((type) => ORDINANCE_COUNTS[type](ordinances[type]))
-    .join(", ");
 
 /** The ordinances and the time served, or nothing. */
 export const describeWork = ({ ordinances, minutesServed }: Pick<Visit, "ordinances" | "minutesServed">) =>

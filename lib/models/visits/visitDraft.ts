@@ -1,9 +1,11 @@
 import { z } from "zod";
 import type { Day, VisitDate } from "../calendar";
+import { tidyNames, visitNameSchema } from "../names/names";
 import { personIdSchema } from "../people/person";
 import { readWholeNumber } from "../wording";
 import { readTimeServed, typeTimeServed } from "./timeServed";
-import { byOrdinance, NO_DETAILS, type Ordinances, type Visit } from "./visit";
+import { byOrdinance, type Ordinances } from "./ordinances";
+import { NO_DETAILS, type Visit } from "./visit";
 
 const typedOrdinancesSchema = z.object(byOrdinance(() => z.string()));
 
@@ -22,6 +24,7 @@ export const visitDraftSchema = z
     ordinances: typedOrdinancesSchema,
     minutesServed: z.string(),
     notes: z.string(),
+    names: z.array(visitNameSchema).default([]),
     photo: z.string().nullable(),
   } satisfies Record<keyof Visit, z.ZodType>)
   .extend({
@@ -63,6 +66,7 @@ export const readDraft = (draft: VisitDraft) => ({
   ...draft,
   ordinances: readOrdinances(draft.ordinances),
   minutesServed: readTimeServed(draft.minutesServed),
+  names: tidyNames(draft.names),
 });
 
 export const draftsDiffer = (one: VisitDraft, other: VisitDraft) => JSON.stringify(readDraft(one)) !== JSON.stringify(readDraft(other));

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Day, Period } from "../calendar";
-import { nameOrdinances, type OrdinanceType } from "./visit";
+import { nameOrdinances, type OrdinanceType } from "./ordinances";
 import type { SearchTerm } from "./visitSearch";
 
 export interface VisitFilter {

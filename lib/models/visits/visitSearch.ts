@@ -7,7 +7,8 @@ import type { Place } from "../places/place";
 import { toPlainWords, toSearchWords, withoutFiller } from "../places/searchWords";
 import { hasWord } from "./foundWords";
 import { isShortNumber, mustStartWord, toSearchText } from "./searchText";
-import { byOrdinance, describeWork, ORDINANCE_TYPES } from "./visit";
+import { byOrdinance, ORDINANCE_TYPES } from "./ordinances";
+import { describeWork } from "./visit";
 
 const MOST_WORDS = 12;
 

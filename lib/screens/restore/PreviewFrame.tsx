@@ -65,7 +65,16 @@ export function PreviewFrame({ name, title, reading, moreCounts = [], details, a
   const obstacle = findObstacle(parts, choices.names, people);
   const isOutdated = preview.answers !== reading.answers;
   const changes =
-    answers + newPeople + counts.added + counts.newer + counts.toCompare + photos + counts.places + counts.goals + counts.achievements;
+    answers +
+    newPeople +
+    preview.comparison.changedPeople +
+    counts.added +
+    counts.newer +
+    counts.toCompare +
+    photos +
+    counts.places +
+    counts.goals +
+    counts.achievements;
   const rows = [
     { name: t`Visits to add`, count: counts.added },
     { name: t`Already here`, count: counts.same },

@@ -6,9 +6,16 @@ const replaceIndex = (name: string, definition: string) => [`DROP INDEX ${name}`
 
 export const PEOPLE = [
   // seq is never reused, so that Undo can give a removed person their own back.
-  "CREATE TABLE people (seq INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, name TEXT NOT NULL) STRICT",
+  `CREATE TABLE people (
+    seq INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    name TEXT NOT NULL,
+    templeId TEXT REFERENCES places (id),
+    wanted TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(wanted))
+  ) STRICT`,
   // The journal so far is this person's. A fixed id would make a spouse's backup look like one's own.
-  `INSERT INTO people (id, name) VALUES ('${newId()}', '')`,
+  `INSERT INTO people (id, name, templeId) VALUES ('${newId()}', '',
+    (SELECT placeId FROM visits WHERE category = 'temple' GROUP BY placeId ORDER BY count(*) DESC, max(date) DESC LIMIT 1))`,
 
   // An added column needs a default. This one names nobody, so the foreign key refuses a visit without a person.
   "ALTER TABLE visits ADD COLUMN personId TEXT NOT NULL DEFAULT '' REFERENCES people (id)",

@@ -1,5 +1,5 @@
 // `scheduled` and `translations` are JSON.
-export const PLACE_FACTS = [
+const COLUMNS = [
   "countryCode",
   "announcedDate",
   "groundbreakingDate",
@@ -9,4 +9,10 @@ export const PLACE_FACTS = [
   "stone",
   "setting",
   "translations",
-].map((column) => `ALTER TABLE places ADD COLUMN ${column} TEXT`);
+];
+
+export const PLACE_FACTS = [
+  ...COLUMNS.map((column) => `ALTER TABLE places ADD COLUMN ${column} TEXT`),
+  "DROP INDEX placesByCategory",
+  "CREATE INDEX placesByCategory ON places (category, retired, own, id, country, dedicationDate)",
+];

@@ -11,7 +11,7 @@ import { ShortList } from "@/components/ui/ShortList";
 import { Tappable } from "@/components/ui/Tappable";
 import { changeUse, type Column, type ColumnUse } from "@/import/table/columns";
 import type { Writer } from "@/import/table/headings";
-import { ORDINANCE_NAMES } from "@/models/visits/visit";
+import { ORDINANCE_NAMES } from "@/models/visits/ordinances";
 import { formatQuoted } from "@/models/wording";
 
 /** In the order in which they are offered. */
@@ -20,6 +20,7 @@ const USE_NAMES: Record<ColumnUse, MessageDescriptor> = {
   date: msg`Date`,
   place: msg`Place`,
   notes: msg`Notes`,
+  names: msg`Names`,
   title: msg`Title`,
   ...ORDINANCE_NAMES,
   ordinance: msg`Which ordinance`,
