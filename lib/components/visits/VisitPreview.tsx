@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLargeText } from "@/hooks/useAppearance";
 import { formatDate } from "@/models/calendar";
+import { describeNames } from "@/models/names/names";
 import { buildExcerpt, markPlaceName, markWords } from "@/models/visits/foundWords";
 import { describeWork, type Visit } from "@/models/visits/visit";
 import { AppText } from "../ui/AppText";
@@ -49,6 +50,11 @@ export function VisitPreview({ visit, placeName = "", words = [], children }: Pr
             {hasTitle && place}
             {hasTitle && work !== "" && " · "}
             {mark(work)}
+          </AppText>
+        )}
+        {visit.names.length > 0 && (
+          <AppText kind="caption" tone="muted" numberOfLines={words.length > 0 ? undefined : 2}>
+            {mark(describeNames(visit.names))}
           </AppText>
         )}
         {children}

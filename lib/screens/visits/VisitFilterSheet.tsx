@@ -8,7 +8,7 @@ import { Pill, PillToggle } from "@/components/ui/Choices";
 import { Sheet, type SheetControl } from "@/components/ui/Sheet";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useAfterSheet } from "@/hooks/useAfterSheet";
-import { nameOrdinances, ORDINANCE_TYPES } from "@/models/visits/visit";
+import { nameOrdinances, ORDINANCE_TYPES } from "@/models/visits/ordinances";
 import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
 
 const ORDINANCE_OPTIONS = ["any", ...ORDINANCE_TYPES] as const;
@@ -42,7 +42,7 @@ export function VisitFilterSheet(sheet: SheetControl) {
           onChange={(type) => filterVisits({ ordinance: type === "any" ? null : type })}
         />
       </Sheet>
-      <PlacePicker visitedOnly open={picking} onClose={() => setPicking(false)} onPick={(id) => filterVisits({ placeId: id })} />
+      <PlacePicker only="visited" open={picking} onClose={() => setPicking(false)} onPick={(id) => filterVisits({ placeId: id })} />
     </>
   );
 }

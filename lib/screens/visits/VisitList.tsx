@@ -1,15 +1,19 @@
 import { plural, t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import type { Ref } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LinkRow } from "@/components/ui/LinkRow";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList, type LongListHandle } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page } from "@/components/ui/ScreenFrame";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { usePlacesById } from "@/hooks/places/usePlaces";
+import { useHasNames } from "@/hooks/useNames";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
 import { buildVisitRows, sumVisits, toSelectionKey, WHOLE_JOURNAL, type VisitSelection, type YearCount } from "@/models/visits/visitList";
 import { listWordsToMark } from "@/models/visits/visitSearch";
@@ -32,6 +36,13 @@ const FoundCount = ({ total }: { total: number }) => (
     {plural(total, { one: "# visit found", other: "# visits found" })}
   </AppText>
 );
+
+const NamesLink = () =>
+  useHasNames() && (
+    <Card className="mx-4 mt-3 !py-0">
+      <LinkRow label={t`Names`} icon="people-outline" onPress={() => router.navigate("/names")} />
+    </Card>
+  );
 
 export function VisitList({ ref, selection }: Props) {
   const personId = usePersonId();
@@ -65,7 +76,7 @@ export function VisitList({ ref, selection }: Props) {
         const position = viewableItems.map(({ item }) => item).find((row) => typeof row === "number");
         if (position !== undefined) moveTo(position);
       }}
-      ListHeaderComponent={key === toSelectionKey(WHOLE_JOURNAL) ? null : <FoundCount total={sumVisits(window.years)} />}
+      ListHeaderComponent={key === toSelectionKey(WHOLE_JOURNAL) ? <NamesLink /> : <FoundCount total={sumVisits(window.years)} />}
       ListEmptyComponent={
         <EmptyState icon="search" title={t`No visits match`} message={t`Try fewer words, or clear the search and filter.`}>
           <Button label={t`Clear search and filter`} onPress={() => showOnlyVisits()} />

@@ -11,11 +11,11 @@ import type { Visit } from "@/models/visits/visit";
 
 export function VisitPage({ visit }: { visit: Visit }) {
   const place = usePlacesById()?.get(visit.placeId);
-  const { date, heading, subheading, notes, work } = describeVisit(visit, place?.name ?? "");
+  const { date, heading, subheading, notes, names, work } = describeVisit(visit, place?.name ?? "");
   return (
     <>
       <Card testID="visit-page" className="gap-4">
-        {place && !visit.photo && <PlacePicture place={place} className="-mx-4 -mt-4 aspect-[5/2] rounded-t-card" />}
+        {place && !visit.photo && <PlacePicture format="wide" place={place} className="-mx-4 -mt-4 aspect-[2/1] rounded-t-card" />}
         <View className="gap-0.5">
           <VisitDateLine text={date} starred={visit.starred} />
           <Heading>{heading}</Heading>
@@ -27,9 +27,9 @@ export function VisitPage({ visit }: { visit: Visit }) {
             {notes}
           </AppText>
         )}
-        {work !== "" && (
-          <AppText tone="muted" className="border-t border-line pt-3">
-            {work}
+        {work + names !== "" && (
+          <AppText selectable tone="muted" className="border-t border-line pt-3">
+            {[work, names].filter(Boolean).join("\n")}
           </AppText>
         )}
       </Card>

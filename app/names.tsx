@@ -1,0 +1,1 @@
+export { NamesScreen as default } from "@/screens/names/NamesScreen";
