@@ -26,6 +26,8 @@ export const isDay = (date: VisitDate) => date.length === 10;
 
 export const getFirstDay = (date: VisitDate): Day => `${date}-01-01`.slice(0, 10);
 
+export const getNextDay = (day: Day): Day => new Date(Date.parse(day) + DAY_MS).toISOString().slice(0, 10);
+
 export const getSpan = (period: Period): [first: VisitDate, last: Day] =>
   period === "overall" ? ["0000", "9999-12-31"] : [`${period}`, `${period}-12-31`];
 
@@ -68,7 +70,7 @@ export function formatWhen(visitDate: VisitDate) {
 
 export const formatDateWithWeekday = (date: VisitDate) => (isDay(date) ? formatAs("weekday", date) : formatDate(date));
 
-export const duringPeriod = (period: Period) => (period === "overall" ? "overall" : `in ${period}`);
+export const formatDuring = (what: string, year: Period) => (year === "overall" ? t`${what} overall` : t`${what} in ${year}`);
 
 /** By the phone's clock. The offset is read each time, since a kept formatter would stay in the zone that a traveller has left. */
 export const formatMoment = (moment: Date) =>

@@ -2,9 +2,12 @@ import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { usePlacesById, useVisitsPerPlace } from "@/hooks/places/usePlaces";
+import { usePlacesById, usePlacesVisitedByAnyone, useVisitsPerPlace } from "@/hooks/places/usePlaces";
+import { useTempleId } from "@/hooks/places/useTemple";
 import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
 import { useToday } from "@/hooks/useToday";
+import { usePlacesOnDate } from "@/hooks/visits/useVisits";
+import type { VisitDate } from "@/models/calendar";
 import { isNewlyNamed } from "@/models/places/ownPlaces";
 import { buildPickerRows } from "@/models/places/pickerRows";
 import { isInCatalogue, type Place } from "@/models/places/place";
@@ -19,20 +22,27 @@ import { PlaceRow } from "./PlaceRow";
 
 interface Props {
   onPick: (placeId: string, ...morePlaceIds: string[]) => void;
-  /** Lets several nearby places be ticked, starting with these. */
-  several?: Place[];
-  /** Lists only the places that have visits. */
-  visitedOnly?: boolean;
+  /** Lets several places be ticked for one date, starting with the chosen. Unless `adding`, a tap on a row still picks only that one. */
+  several?: { chosen: Place[]; date: VisitDate; adding: boolean };
+  only?: "visited" | "temples";
 }
 
-function PlaceChoices({ onPick, several, visitedOnly }: Props) {
+function PlaceChoices({ onPick, several, only }: Props) {
   const placesById = usePlacesById();
   const visits = useVisitsPerPlace();
+  const visitedByAnyone = usePlacesVisitedByAnyone();
+  const isShared = ({ id }: Place) => visitedByAnyone?.includes(id);
   const today = useToday();
-  const { here } = useLocationStatus();
+  const location = useLocationStatus();
+  const here = only === "visited" ? null : location.here;
+  const templeId = useTempleId();
+  const recorded = usePlacesOnDate(several?.date ?? "");
   const [typed, setTyped] = useState("");
   const [naming, setNaming] = useState(false);
-  const [ticked, setTicked] = useState(several ?? []);
+  const [ticked, setTicked] = useState(several?.chosen ?? []);
+  // The ticked places that head the list. They stay put while their neighbours are ticked.
+  const [chosen, setChosen] = useState(ticked);
+  const [hasTicked, setHasTicked] = useState(several?.adding || ticked.length > 1);
   const search = useDebouncedSearch(typed);
 
   function pickWithTicked(...more: string[]) {
@@ -53,16 +63,25 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   }
 
   const places = [...placesById.values()].filter(
-    (place) => visits.has(place.id) || (!visitedOnly && (isInCatalogue(place) || isNewlyNamed(place, today)))
+    (place) =>
+      (visits.has(place.id) || (only !== "visited" && (isInCatalogue(place) || isShared(place) || isNewlyNamed(place, today)))) &&
+      (only !== "temples" || place.category === "temple")
   );
-  const { rows, near } = buildPickerRows(places, search, visits, visitedOnly ? null : here);
+  const { rows, near, neighbours } = buildPickerRows(places, search, { visits, here, templeId, chosen });
   const count = ticked.length;
-  const ticking = count > 0;
+  const ticking = hasTicked && count > 0;
+
+  function toggle(place: Place) {
+    const next = ticked.includes(place) ? ticked.filter((other) => other !== place) : [...ticked, place];
+    setTicked(next);
+    setHasTicked(true);
+    if (search !== "") setChosen(next);
+  }
 
   function renderPlace(place: Place) {
     const isTicked = ticked.includes(place);
-    const toggle = () => setTicked(isTicked ? ticked.filter((other) => other !== place) : [...ticked, place]);
-    const tick = several && (ticking || (near.size > 1 && near.has(place))) && (
+    const isLikely = search !== "" || [...chosen, ...neighbours].includes(place) || (near.size > 1 && near.has(place));
+    const tick = several && (ticking || isLikely) && (
       <IconButton
         role="checkbox"
         aria-checked={isTicked}
@@ -70,7 +89,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
         icon={isTicked ? "checkbox" : "square-outline"}
         look="bare"
         className="-ml-3 mr-1"
-        onPress={toggle}
+        onPress={() => toggle(place)}
       />
     );
     return (
@@ -81,7 +100,8 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
             ownPhoto={visits?.get(place.id)?.photo}
             place={place}
             from={near.has(place) ? here : null}
-            onPress={ticking ? toggle : () => onPick(place.id)}
+            fact={recorded?.includes(place.id) && t`Already recorded that day`}
+            onPress={() => (ticking ? toggle(place) : onPick(place.id))}
           />
         </View>
         {tick}
@@ -109,9 +129,14 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
               renderPlace(item)
             )
           }
+          ListHeaderComponent={
+            search === "" && only !== "visited" && location.state === "unasked" ? (
+              <Button label={t`Show places near me`} icon="locate" look="bare" className="mx-4" onPress={() => void location.ask()} />
+            ) : null
+          }
           ListEmptyComponent={<EmptyState icon="search" title={t`No places match`} message={t`Try fewer words, or the city or country.`} />}
           ListFooterComponent={
-            search === "" || visitedOnly ? null : (
+            search === "" || only ? null : (
               <Button label={t`Add a place of your own`} icon="add" look="tinted" className="m-4" onPress={() => setNaming(true)} />
             )
           }
@@ -128,7 +153,7 @@ function PlaceChoices({ onPick, several, visitedOnly }: Props) {
   );
 }
 
-export function PlacePicker({ onPick, several, visitedOnly, ...sheet }: SheetControl & Props) {
+export function PlacePicker({ onPick, several, only, ...sheet }: SheetControl & Props) {
   const pick: Props["onPick"] = (...placeIds) => {
     Keyboard.dismiss();
     onPick(...placeIds);
@@ -136,8 +161,8 @@ export function PlacePicker({ onPick, several, visitedOnly, ...sheet }: SheetCon
   };
 
   return (
-    <Sheet tall title={t`Choose a place`} {...sheet}>
-      <PlaceChoices onPick={pick} several={several} visitedOnly={visitedOnly} />
+    <Sheet tall title={only === "temples" ? t`Choose your temple` : t`Choose a place`} {...sheet}>
+      <PlaceChoices onPick={pick} several={several} only={only} />
     </Sheet>
   );
 }

@@ -2,10 +2,18 @@ import { useQueries, useQuery } from "@tanstack/react-query";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
-import { selectOrdinanceHabits, selectRecentlyEntered, selectStarredVisits, selectUsualVisit, selectVisit } from "@/db/visits/visits";
+import {
+  selectOrdinanceHabits,
+  selectPlacesOnDate,
+  selectRecentlyEntered,
+  selectStarredVisits,
+  selectUnusedTitles,
+  selectUsualVisit,
+  selectVisit,
+} from "@/db/visits/visits";
 import { locatePhoto } from "@/device/photos/photoStore";
 import { locateThumbnail } from "@/device/photos/thumbnails";
-import type { Day } from "@/models/calendar";
+import type { Day, VisitDate } from "@/models/calendar";
 import type { Person, PersonId } from "@/models/people/person";
 import { personalQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
@@ -30,6 +38,12 @@ export function useOrdinanceHabits(people: Person[]) {
   const results = useQueries({ queries: people.map(({ id }) => habitsQuery(id)) });
   return results.every(({ data }) => data) ? new Map(people.map(({ id }, index) => [id, results[index]?.data])) : undefined;
 }
+
+export const useUnusedTitles = (titles: string[]) =>
+  useQuery(personalQueryOptions("visits/unusedTitles", selectUnusedTitles, usePersonId(), titles)).data;
+
+export const usePlacesOnDate = (date: VisitDate) =>
+  useQuery(personalQueryOptions("visits/placesOnDate", selectPlacesOnDate, usePersonId(), date)).data;
 
 export const useStarredVisits = () => useQuery(personalQueryOptions("visits/starred", selectStarredVisits, usePersonId())).data;
 

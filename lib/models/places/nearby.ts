@@ -15,6 +15,17 @@ export function placesNear(places: Place[], point: Point) {
   return nearestFirst(reachable, point).filter((place, index) => index < FEWEST_NEARBY || haversineKm(point, place) <= SAME_DAY_KM);
 }
 
+/** As far as Palmyra's sites are from each other. */
+const SAME_TRIP_KM = 12;
+
+/** The others that a visit there is often made with, nearest first. A temple in a town with one plaque has none. */
+export function findNeighbours(places: Place[], place: Place) {
+  if (place.own) return [];
+  const within = (km: number) => places.filter(canBeArrivedAt).filter((other) => other.id !== place.id && haversineKm(place, other) <= km);
+  const standsAlone = place.category === "temple" && within(SAME_DAY_KM).filter(({ category }) => category !== "temple").length < 2;
+  return standsAlone ? [] : nearestFirst(within(SAME_TRIP_KM), place);
+}
+
 /** The place on whose grounds this point lies. */
 export function placeAt(places: Place[], point: Point) {
   const [nearest] = nearestFirst(places.filter(canBeArrivedAt), point);

@@ -1,12 +1,15 @@
 import { msg, t } from "@lingui/core/macro";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PillToggle } from "@/components/ui/Choices";
 import { InlineError } from "@/components/ui/InlineError";
 import { useToday } from "@/hooks/useToday";
-import { DATE_PRECISIONS, formatDate, getPrecision, withPrecision, type DatePrecision } from "@/models/calendar";
+import { DATE_PRECISIONS, formatDate, getNextDay, getPrecision, isDay, withPrecision, type DatePrecision } from "@/models/calendar";
 import { dateToContinueFrom, extrasUsedBy } from "@/models/visits/habits";
+import { hintOnDate } from "@/models/visits/reviewDraft";
 import type { StoredVisit } from "@/models/visits/visit";
 import { DayInput } from "./DayInput";
 import { RoughDateInput } from "./RoughDateInput";
@@ -14,11 +17,14 @@ import type { FormProps } from "./useVisitForm";
 
 const PRECISION_NAMES = { day: msg`Day`, month: msg`Month`, year: msg`Year` };
 
-export function DateCard({ form: { draft, stored, review, change }, recent }: FormProps & { recent: StoredVisit[] }) {
+export function DateCard({ form: { draft, stored, place, review, justSaved, change }, recent }: FormProps & { recent: StoredVisit[] }) {
   const today = useToday();
   const [precision, setPrecision] = useState(getPrecision(draft.date));
   const [open, setOpen] = useState(precision !== "day" || extrasUsedBy(recent).roughDate);
-  const previous = !stored && draft.date === today && dateToContinueFrom(recent, today);
+  const isRepeat = useLocalSearchParams().again !== undefined;
+  const previous = !stored && !isRepeat && draft.date === today && dateToContinueFrom(recent, today);
+  const hasNextDay = justSaved !== undefined && !review.problems.date && isDay(draft.date) && draft.date < today;
+  const hint = !review.problems.date && place && hintOnDate(place, draft.date);
 
   // So that trying Year, then Day again, gives the day back.
   const [fullest, setFullest] = useState(draft.date);
@@ -45,6 +51,10 @@ export function DateCard({ form: { draft, stored, review, change }, recent }: Fo
       )}
       {precision === "day" ? <DayInput value={draft.date} onChange={setDate} /> : <RoughDateInput value={draft.date} onChange={setDate} />}
       <InlineError text={review.problems.date} />
+      {hint && <AppText tone="muted">{hint}</AppText>}
+      {hasNextDay && (
+        <Button repeatable label={t`Next day`} icon="arrow-forward" look="tinted" onPress={() => setDate(getNextDay(draft.date))} />
+      )}
       {previous && (
         <Button
           label={t`Continue from ${{ date: formatDate(previous) }}`}

@@ -7,11 +7,25 @@ import { Card } from "@/components/ui/Card";
 import { SwitchRow } from "@/components/ui/Choices";
 import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
-import { extrasUsedBy, SUGGESTED_TITLES } from "@/models/visits/habits";
+import { useUnusedTitles } from "@/hooks/visits/useVisits";
+import { extrasUsedBy, ONCE_IN_A_LIFE, RECURRING_TITLES } from "@/models/visits/habits";
 import { describeTimeServed, readTimeServed } from "@/models/visits/timeServed";
 import type { StoredVisit } from "@/models/visits/visit";
 import { readDraft } from "@/models/visits/visitDraft";
+import { NamesCard } from "./NamesCard";
 import type { FormProps } from "./useVisitForm";
+
+function SuggestedTitles({ onPick }: { onPick: (title: string) => void }) {
+  const unused = useUnusedTitles(ONCE_IN_A_LIFE.map((title) => t(title)));
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {unused &&
+        [...unused, ...RECURRING_TITLES.map((title) => t(title))].map((title) => (
+          <Button key={title} label={title} look="tinted" className="grow" onPress={() => onPick(title)} />
+        ))}
+    </View>
+  );
+}
 
 const TitleCard = ({ form: { draft, review, change } }: FormProps) => (
   <Card title={t`Title`}>
@@ -23,13 +37,7 @@ const TitleCard = ({ form: { draft, review, change } }: FormProps) => (
       onChangeText={(title) => change({ title })}
     />
     <InlineError text={review.problems.title} />
-    {draft.title === "" && (
-      <View className="flex-row flex-wrap gap-2">
-        {SUGGESTED_TITLES.map((title) => t(title)).map((title) => (
-          <Button key={title} label={title} look="tinted" className="grow" onPress={() => change({ title })} />
-        ))}
-      </View>
-    )}
+    {draft.title === "" && <SuggestedTitles onPick={(title) => change({ title })} />}
     <SwitchRow label={t`Star this visit`} on={draft.starred} onChange={(starred) => change({ starred })} />
   </Card>
 );
@@ -57,17 +65,22 @@ const TimeServedCard = ({ form: { draft, review, change } }: FormProps) => (
 /** The rare fields. They wait behind "More", but for those that this visit or a recent one uses. */
 export function MoreCards({ form, recent }: FormProps & { recent: StoredVisit[] }) {
   const [open, setOpen] = useState(() => extrasUsedBy([readDraft(form.draft), ...recent]));
-  const hidden = [!open.title && "title, star", !open.timeServed && "hours served"].filter(Boolean);
+  const hidden = [
+    !open.names && form.place?.category === "temple" && t({ message: "names", comment: "After “More:”." }),
+    !open.title && t({ message: "title, star", comment: "After “More:”." }),
+    !open.timeServed && t({ message: "hours served", comment: "After “More:”." }),
+  ].filter(Boolean);
   return (
     <>
+      {open.names && (form.place?.category === "temple" || form.draft.names.length > 0) && <NamesCard form={form} />}
       {open.title && <TitleCard form={form} />}
       {open.timeServed && <TimeServedCard form={form} />}
       {hidden.length > 0 && (
         <Button
-          label={`More: ${hidden.join(", ")}`}
+          label={t`More: ${{ parts: hidden.join(", ") }}`}
           icon="chevron-down"
           look="tinted"
-          onPress={() => setOpen({ ...open, title: true, timeServed: true })}
+          onPress={() => setOpen({ ...open, names: true, title: true, timeServed: true })}
         />
       )}
     </>

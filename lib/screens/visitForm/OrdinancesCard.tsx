@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { findPerson, formatPerson } from "@/models/people/person";
-import { ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/visit";
+import { ORDINANCE_TYPES, type OrdinanceType } from "@/models/visits/ordinances";
 import { readCount } from "@/models/visits/visitDraft";
 import type { Visitor } from "@/models/visits/visitors";
 import { usePeopleStore } from "@/stores/peopleStore";

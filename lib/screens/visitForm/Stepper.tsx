@@ -6,7 +6,7 @@ import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { useLargeText } from "@/hooks/useAppearance";
 import { problemWith } from "@/models/errors";
-import { MOST_PER_ORDINANCE, nameOrdinances, ordinanceCountSchema, type OrdinanceType } from "@/models/visits/visit";
+import { MOST_PER_ORDINANCE, nameOrdinances, ordinanceCountSchema, type OrdinanceType } from "@/models/visits/ordinances";
 import { readCount } from "@/models/visits/visitDraft";
 
 const STEP_LABELS = {

@@ -9,6 +9,7 @@ import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { recordRoute } from "@/hooks/routes";
 import { useAnnounce } from "@/hooks/useAnnounce";
 import { useRecentlyEntered } from "@/hooks/visits/useVisits";
+import { wasTyped } from "@/models/visits/habits";
 import type { Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
 import { WaitingScreen } from "../WaitingScreen";
@@ -49,7 +50,7 @@ interface Props {
 
 export function VisitForm({ title, initial, stored }: Props) {
   const form = useVisitForm(initial, stored);
-  const recent = useRecentlyEntered();
+  const recent = useRecentlyEntered()?.filter(wasTyped);
   if (!form.loaded || !recent) return <WaitingScreen title={title} />;
 
   return (

@@ -9,7 +9,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { newId } from "@/device/ids";
 import { useAfterSheet } from "@/hooks/useAfterSheet";
 import { formatJournalName, formatPerson, type Person, type PersonId } from "@/models/people/person";
-import { NO_ORDINANCES, sumOfOrdinances } from "@/models/visits/visit";
+import { NO_ORDINANCES, sumOfOrdinances } from "@/models/visits/ordinances";
 import { readOrdinances, typeOrdinances } from "@/models/visits/visitDraft";
 import type { Visitor } from "@/models/visits/visitors";
 import { useCurrentPerson, usePeopleStore } from "@/stores/peopleStore";
