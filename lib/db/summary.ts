@@ -1,7 +1,7 @@
 import { MONTH_NUMBERS, getSpan, getYear, type Period, type VisitDate } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { CATEGORIES, type Category } from "@/models/places/place";
-import { byOrdinance, ORDINANCE_TYPES, type Ordinances } from "@/models/visits/visit";
+import { byOrdinance, ORDINANCE_TYPES, type Ordinances } from "@/models/visits/ordinances";
 import { shownName } from "./places";
 import type { Sql } from "./sql";
 
@@ -31,7 +31,7 @@ export async function selectTally(sql: Sql, personId: PersonId, period: Period) 
 }
 
 const LISTED_PER_CATEGORY = `
-  SELECT category, count(*) AS total FROM places
+  SELECT category, count(*) AS total, count(dedicationDate) AS dedicated FROM places
   WHERE (retired = 0 AND own = 0) OR EXISTS (SELECT 1 FROM visits WHERE personId = ? AND placeId = places.id) GROUP BY category`;
 
 const FROM_MOST_VISITED = `
@@ -40,14 +40,14 @@ const FROM_MOST_VISITED = `
   ) JOIN places ON id = placeId ORDER BY visits DESC, name LIMIT 3`;
 
 const VISITS_WITHIN = `
-  SELECT value AS date, (SELECT count(*) FROM visits WHERE personId = ? AND ${COUNTED} AND date BETWEEN value AND value || '~') AS visits
+  SELECT value AS date, (SELECT count(*) FROM visits WHERE personId = ? AND category = 'temple' AND date BETWEEN value AND value || '~') AS visits
   FROM json_each(?)`;
 
 /** A year's months, or the journal's years from its first to its last. */
-async function partsOf(sql: Sql, personId: PersonId, period: Period) {
+async function listParts(sql: Sql, personId: PersonId, period: Period) {
   if (period !== "overall") return MONTH_NUMBERS.map((month) => `${period}-${month}`);
   const [span] = await sql.all<{ first: string | null; last: string }>(
-    "SELECT (SELECT min(date) FROM visits WHERE personId = ?1) AS first, (SELECT max(date) FROM visits WHERE personId = ?1) AS last",
+    "SELECT (SELECT min(date) FROM visits WHERE personId = ?1 AND category = 'temple') AS first, (SELECT max(date) FROM visits WHERE personId = ?1 AND category = 'temple') AS last",
     personId
   );
   if (!span?.first) return [];
@@ -57,11 +57,13 @@ async function partsOf(sql: Sql, personId: PersonId, period: Period) {
 
 export async function selectSummary(sql: Sql, personId: PersonId, period: Period) {
   const { visitedIn, ...tally } = await selectTally(sql, personId, period);
-  const totals = await sql.all<{ category: Category; total: number }>(LISTED_PER_CATEGORY, personId);
+  const totals = await sql.all<{ category: Category; total: number; dedicated: number }>(LISTED_PER_CATEGORY, personId);
   const places = CATEGORIES.map((category) => ({
     category,
     visited: visitedIn(category),
-    total: totals.find((row) => row.category === category)?.total ?? 0,
+    total: 0,
+    dedicated: 0,
+    ...totals.find((row) => row.category === category),
   }));
   const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(
     `SELECT id, ${shownName()} AS name, visits ${FROM_MOST_VISITED}`,
@@ -71,7 +73,7 @@ export async function selectSummary(sql: Sql, personId: PersonId, period: Period
   const overTime = await sql.all<{ date: VisitDate; visits: number }>(
     VISITS_WITHIN,
     personId,
-    JSON.stringify(await partsOf(sql, personId, period))
+    JSON.stringify(await listParts(sql, personId, period))
   );
   return { period, ...tally, places, mostVisited, overTime };
 }

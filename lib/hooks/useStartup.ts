@@ -21,6 +21,7 @@ import { useDraftStore } from "@/stores/draftStore";
 import { loadLanguage } from "@/stores/language";
 import { useChosenPeopleStore } from "@/stores/peopleStore";
 import { usePlaceListStore } from "@/stores/placeListStore";
+import { usePromptStore } from "@/stores/promptStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { showOffer } from "@/stores/toastStore";
 import { useTroubleStore } from "@/stores/troubleStore";
@@ -30,7 +31,7 @@ void SplashScreen.preventAutoHideAsync();
 
 onDamage(() => useTroubleStore.setState({ trouble: "damaged" }));
 
-const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore, useChosenPeopleStore];
+const STORES = [useSettingsStore, usePlaceListStore, useCameraStore, useDraftStore, useBackupStore, useChosenPeopleStore, usePromptStore];
 
 async function openEverything() {
   // First, so that a journal that cannot be opened is explained in the right language.

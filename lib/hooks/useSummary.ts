@@ -9,7 +9,8 @@ import type { Period } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
-import { getPersonId, usePersonId } from "@/stores/peopleStore";
+import { getCurrentPerson, getPersonId, usePersonId } from "@/stores/peopleStore";
+import { templeQuery } from "./places/useTemple";
 import { useThisYear } from "./useToday";
 import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
 
@@ -47,6 +48,7 @@ export const readSummaryAhead = (year: number) =>
   Promise.all([
     readPeriodsAhead([year]),
     appQueryClient.prefetchQuery(quotesQuery),
+    appQueryClient.prefetchQuery(templeQuery(getCurrentPerson())),
     appQueryClient.prefetchQuery(goalsQuery(getPersonId(), year - 1)),
     appQueryClient.prefetchQuery(usualVisitQuery(getPersonId())),
     appQueryClient.prefetchQuery(visitsPerYearQuery(getPersonId())),

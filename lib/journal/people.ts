@@ -5,6 +5,7 @@ import { erasePerson, requirePerson, selectPeople, selectPersonSeq, storePerson 
 import type { Sql } from "@/db/sql";
 import { selectPersonVisits } from "@/db/visits/visits";
 import { newId } from "@/device/ids";
+import type { Day } from "@/models/calendar";
 import { UserFacingError } from "@/models/errors";
 import { belongingTo, problemWithName, startPerson, tidyName, type Person, type PersonId } from "@/models/people/person";
 import { reevaluate } from "./achievements";
@@ -32,6 +33,18 @@ export const renamePerson = ({ id, name }: Pick<Person, "id" | "name">) =>
     await checkName(sql, name, id);
     await storePerson(sql, { ...(await requirePerson(sql, id)), name: tidyName(name) });
   });
+
+const changePerson = (id: PersonId, change: (person: Person) => Partial<Person>) =>
+  commit({ kind: "people" }, async (sql) => {
+    const person = await requirePerson(sql, id);
+    await storePerson(sql, { ...person, ...change(person) });
+  });
+
+export const chooseTemple = (id: PersonId, templeId: string) => changePerson(id, () => ({ templeId }));
+
+/** Without a day, the place is no longer wanted. */
+export const setWanted = (id: PersonId, { placeId, from }: { placeId: string; from?: Day }) =>
+  changePerson(id, ({ wanted: { [placeId]: _, ...others } }) => ({ wanted: from ? { ...others, [placeId]: from } : others }));
 
 /** Returns what `undoRemovePerson` needs. The photos stay, as strays, until they are discarded. */
 export const removePerson = (id: PersonId) =>

@@ -14,8 +14,6 @@ const getPercentFormat = memoize((locale: string) => new Intl.NumberFormat(local
 
 export const formatPercent = (percent: number) => getPercentFormat(getLocale()).format(percent / 100);
 
-export const pluralize = (count: number, noun: string) => `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
-
 const getListFormat = memoize((locale: string) => new Intl.ListFormat(locale, { localeMatcher: "lookup" }));
 
 /** "A, B and C". Only American English puts a comma before the last. */

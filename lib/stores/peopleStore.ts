@@ -22,6 +22,8 @@ export const useIsFamily = () => usePeopleStore((people) => people.length > 1);
 export const usePersonId = () => useCurrentPerson().id;
 
 /** The current person, outside React. */
-export const getPersonId = () => findPerson(usePeopleStore.getState(), useChosenPeopleStore.getState().currentId).id;
+export const getCurrentPerson = () => findPerson(usePeopleStore.getState(), useChosenPeopleStore.getState().currentId);
+
+export const getPersonId = () => getCurrentPerson().id;
 
 export const switchPerson = (currentId: PersonId) => void useChosenPeopleStore.save({ currentId }).catch(console.warn);

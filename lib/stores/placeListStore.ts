@@ -11,6 +11,7 @@ export const usePlaceListStore = savedStore(
     statuses: z.array(z.enum(SHOWN_STATUSES)).catch([]),
     visited: z.enum(VISITED_STATES).catch("all"),
     order: z.enum(PLACE_ORDERS).catch("alphabetical"),
+    reversed: z.boolean().catch(false),
   })
 );
 
@@ -23,8 +24,8 @@ export const usePlaceSearchStore = create(() => ({
 const returnToTop = () => usePlaceSearchStore.setState(({ resets }) => ({ resets: resets + 1 }));
 
 /** An order that the resulting filter does not offer falls back to Alphabetical. Choosing one, even the same again, returns to the top. */
-export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder }>) {
-  const next = { ...usePlaceListStore.getState(), ...change };
+export function arrangePlaces(change: Partial<PlaceFilter & { order: PlaceOrder; reversed: boolean }>) {
+  const next = { ...usePlaceListStore.getState(), ...(change.order && { reversed: false }), ...change };
   usePlaceListStore.save({ ...next, order: ordersFor(next).includes(next.order) ? next.order : "alphabetical" }).catch(console.warn);
   if (change.order) returnToTop();
 }

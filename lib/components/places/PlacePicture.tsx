@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { buildSettings } from "@/config/build";
+import type { Format } from "@/drawings/drawing";
 import { permittedPhoto } from "@/models/places/links";
 import type { Place } from "@/models/places/place";
-import { getDrawingSubject } from "@/models/places/wording";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { CoverPhoto, Thumbnail } from "../visits/Thumbnail";
 import { PlaceDrawing } from "./PlaceDrawing";
@@ -12,18 +12,20 @@ interface Props {
   place: Place;
   /** One that the user took there, shown if the place has none. */
   ownPhoto?: string;
-  large?: boolean;
+  /** Shows the user's photo even if the place has one. */
+  prefersOwn?: boolean;
+  format?: Format;
   className: string;
 }
 
 /** The drawing lies under the photo, so it shows while the photo loads and if the photo fails. */
-export function PlacePicture({ place, ownPhoto, large, className }: Props) {
+export function PlacePicture({ place, ownPhoto, prefersOwn, format = "thumbnail", className }: Props) {
   const churchAllowed = useSettingsStore(({ placePhotos }) => placePhotos === "on");
-  const uri = place.own ? null : permittedPhoto(place, buildSettings().feedUrl, churchAllowed);
+  const uri = place.own || (prefersOwn && ownPhoto) ? null : permittedPhoto(place, buildSettings().feedUrl, churchAllowed);
   return (
     <View aria-hidden className={`overflow-hidden ${className}`}>
-      <PlaceDrawing subject={getDrawingSubject(place)} />
-      {!uri && ownPhoto && (large ? <CoverPhoto photo={ownPhoto} /> : <Thumbnail photo={ownPhoto} />)}
+      <PlaceDrawing place={place} format={format} />
+      {!uri && ownPhoto && (format === "wide" ? <CoverPhoto photo={ownPhoto} /> : <Thumbnail photo={ownPhoto} />)}
       {uri && <Image source={{ uri }} recyclingKey={uri} cachePolicy="memory-disk" accessibilityLabel="" style={StyleSheet.absoluteFill} />}
     </View>
   );

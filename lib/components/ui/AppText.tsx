@@ -8,6 +8,7 @@ const KINDS = {
   heading: "font-strong text-heading web:text-[length:min(1.25rem,36px)] web:leading-tight",
   control: "font-strong text-body web:text-[length:min(1.0625rem,25.5px)] web:leading-tight",
   legend: "font-regular text-caption web:text-[length:min(0.9375rem,21px)] web:leading-tight",
+  chart: "font-regular text-[length:13px] leading-[18px]",
   strong: "font-strong text-body",
   reading: "font-regular text-reading",
   body: "font-regular text-body",
@@ -17,6 +18,7 @@ const KINDS = {
 
 const LARGEST_SCALE: Partial<Record<keyof typeof KINDS, number>> = {
   figure: 1,
+  chart: 1,
   title: 1.25,
   compact: 1.4,
   heading: 1.8,

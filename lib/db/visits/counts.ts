@@ -30,6 +30,26 @@ const VISITED_BY_ANYONE = `SELECT id FROM places WHERE EXISTS (SELECT 1 FROM vis
 
 export const selectPlacesVisitedByAnyone = async (sql: Sql) => (await sql.all<{ id: string }>(VISITED_BY_ANYONE)).map(({ id }) => id);
 
+const MOST_VISITED_TEMPLE = `
+  SELECT id FROM (SELECT placeId, count(*) AS visits, max(date) AS lastDate FROM visits WHERE personId = ? GROUP BY placeId)
+  JOIN places ON id = placeId WHERE category = 'temple' ORDER BY visits DESC, lastDate DESC LIMIT 1`;
+
+export const selectMostVisitedTemple = async (sql: Sql, personId: PersonId) =>
+  (await sql.all<{ id: string }>(MOST_VISITED_TEMPLE, personId))[0]?.id ?? null;
+
+const FIRST_TEMPLE_VISITS = `
+  SELECT placeId, date FROM places JOIN visits ON seq = (SELECT seq FROM visits WHERE personId = ? AND placeId = places.id ORDER BY date, seq LIMIT 1)
+  WHERE places.category = 'temple' ORDER BY date, seq`;
+
+export const selectFirstTempleVisits = (sql: Sql, personId: PersonId) =>
+  sql.all<{ placeId: string; date: VisitDate }>(FIRST_TEMPLE_VISITS, personId);
+
+const LATEST_PHOTO = `
+  SELECT photo FROM visits INDEXED BY visitsWithPhoto WHERE personId = ? AND photo IS NOT NULL AND placeId = ? ORDER BY date DESC, seq DESC LIMIT 1`;
+
+export const selectLatestPhoto = async (sql: Sql, personId: PersonId, placeId: string) =>
+  (await sql.all<{ photo: string }>(LATEST_PHOTO, personId, placeId))[0]?.photo;
+
 const FROM_LAST_TEMPLE = `
   FROM visits v JOIN places p ON p.id = v.placeId
   WHERE v.personId = ? AND v.category = 'temple' ORDER BY v.date DESC, v.seq DESC LIMIT 1`;

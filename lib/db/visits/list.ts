@@ -2,7 +2,7 @@
 import { getSpan, getYear, type Day } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { isShortNumber, mustStartWord } from "@/models/visits/searchText";
-import { byOrdinance } from "@/models/visits/visit";
+import { byOrdinance } from "@/models/visits/ordinances";
 import { sumVisits, WHOLE_JOURNAL, type VisitSelection, type YearCount } from "@/models/visits/visitList";
 import type { SearchTerm, WorkUnit } from "@/models/visits/visitSearch";
 import type { Sql } from "../sql";
@@ -61,7 +61,8 @@ function buildWhere(personId: PersonId, { period, placeId, ordinance, starred, w
 
 export async function selectYearCounts(sql: Sql, personId: PersonId, selection: VisitSelection) {
   const { narrowed, where, parameters } = buildWhere(personId, selection);
-  if (!narrowed) return (await selectVisitsPerYear(sql, personId)).filter(({ year }) => selection.period === "overall" || year === selection.period);
+  if (!narrowed)
+    return (await selectVisitsPerYear(sql, personId)).filter(({ year }) => selection.period === "overall" || year === selection.period);
   const source = `SELECT CAST(date AS INTEGER) AS year, count(*) AS visits FROM visits WHERE ${where} GROUP BY year ORDER BY year DESC`;
   return sql.all<YearCount>(source, ...parameters);
 }

@@ -1,12 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { selectCatalogueStamp, selectPlace, selectPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
-import { selectVisitsPerPlace } from "@/db/visits/counts";
+import { selectPlacesVisitedByAnyone, selectVisitsPerPlace } from "@/db/visits/counts";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
 import { translatePlace } from "@/models/places/translation";
 import { appQueryClient } from "@/query/client";
 import { personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
-import { usePersonId } from "@/stores/peopleStore";
+import { useIsFamily, usePersonId } from "@/stores/peopleStore";
 
 async function selectKeyedPlaces(sql: Sql) {
   const all = keyPlaces((await selectPlaces(sql)).map(translatePlace));
@@ -30,11 +30,19 @@ export const usePlace = (id: string) => useQuery(sqlQueryOptions("places/one", s
 
 export const useVisitsPerPlace = () => useQuery(personalQueryOptions("visits/perPlace", selectVisitsPerPlace, usePersonId())).data;
 
+/** Places of one's own are the whole family's. Undefined for someone alone. */
+export function usePlacesVisitedByAnyone() {
+  const isFamily = useIsFamily();
+  const { data } = useQuery({ ...sqlQueryOptions("allVisits/places", selectPlacesVisitedByAnyone), enabled: isFamily });
+  return isFamily ? data : undefined;
+}
+
 /** The places that lists and the map show, alphabetically, with the user's visits to them. */
 export function useListedPlaces() {
   const all = useQuery(placesQuery).data?.all;
   const visits = useVisitsPerPlace();
-  return all && visits && { places: listedAmong(all, visits), visits };
+  const shared = usePlacesVisitedByAnyone();
+  return all && visits && { places: listedAmong(all, shared ? new Set(shared) : visits), visits };
 }
 
 export const useCatalogueStamp = () => useQuery(sqlQueryOptions("places/stamp", selectCatalogueStamp)).data;

@@ -62,8 +62,11 @@ export type SnapshotVisit = Snapshot["visits"][number];
 
 export type SnapshotUnlock = Snapshot["achievements"][number];
 
-export const placeIdsIn = ({ visits, achievements }: Pick<Snapshot, "people" | "visits" | "achievements">) =>
-  new Set([...visits, ...achievements].map(({ placeId }) => placeId));
+export const placeIdsIn = ({ people, visits, achievements }: Pick<Snapshot, "people" | "visits" | "achievements">) =>
+  new Set([
+    ...[...visits, ...achievements].map(({ placeId }) => placeId),
+    ...people.flatMap(({ templeId, wanted }) => [templeId ?? [], Object.keys(wanted)].flat()),
+  ]);
 
 /** Leaves out the places, and their aliases, that nothing else in it names. */
 export function dropUnusedPlaces(snapshot: Snapshot): Snapshot {

@@ -14,6 +14,10 @@ export const personSchema = z.object({
   id: personIdSchema,
   /** Empty for someone who began alone, and was never asked. */
   name: z.string().overwrite(tidyName),
+  /** Until they choose one, the most visited stands in. */
+  templeId: z.string().nullable().default(null),
+  /** By place, the first day on which a visit there fulfils the wish. So typing in an old visit does not. */
+  wanted: z.record(z.string(), z.iso.date()).default({}),
 });
 
 export type Person = z.infer<typeof personSchema>;

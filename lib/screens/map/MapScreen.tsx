@@ -10,14 +10,16 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { buildSettings } from "@/config/build";
 import { FLOATING_SHADOW } from "@/config/palette";
+import { readPhoneLocale } from "@/device/locale";
+import { usePlaceFilter } from "@/hooks/places/useFoundPlaces";
+import { useTemple } from "@/hooks/places/useTemple";
 import { placeRoute } from "@/hooks/routes";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { clusterPlaces, type Cluster, type Frame } from "@/models/places/clusters";
-import { cameraOn } from "@/models/places/mapView";
+import { cameraOn, getOpeningCamera } from "@/models/places/mapView";
 import type { Place } from "@/models/places/place";
 import { filterPlaces } from "@/models/places/placeList";
-import { usePlaceListStore } from "@/stores/placeListStore";
 import { useCameraStore, rememberCamera } from "@/stores/cameraStore";
 import { showToast } from "@/stores/toastStore";
 import type { CanvasHandle } from "./canvasProps";
@@ -28,10 +30,11 @@ import { SameSpotSheet } from "./SameSpotSheet";
 
 const openPlace = (id: string) => router.navigate(placeRoute(id));
 
-function PlacesMap({ clusters }: { clusters: ReturnType<typeof clusterPlaces> }) {
+function PlacesMap({ clusters, temple }: { clusters: ReturnType<typeof clusterPlaces>; temple?: Place }) {
   const { here, ask } = useLocationStatus();
-  const camera = useCameraStore((state) => state.camera);
-  const [initialCamera] = useState(camera);
+  const saved = useCameraStore((state) => state.camera);
+  const [initialCamera] = useState(() => saved ?? getOpeningCamera(temple, readPhoneLocale().region));
+  const camera = saved ?? initialCamera;
   const markers = clusters.inView(camera, useWindowDimensions());
   const [frame, setFrame] = useState<Frame>();
   const [onOneSpot, setOnOneSpot] = useState<Place[]>([]);
@@ -90,8 +93,8 @@ export function MapScreen() {
   // Google's map crashes Android when it is mounted without a key.
   const available = Platform.OS === "web" || buildSettings().hasMapKey?.[Platform.OS];
   const listed = useListedPlaces();
-  const { categories, statuses, visited } = usePlaceListStore();
-  const filter = { categories, statuses, visited };
+  const filter = usePlaceFilter();
+  const temple = useTemple();
   const [filtering, setFiltering] = useState(false);
   const places = listed ? filterPlaces(listed.places, filter, listed.visits).filter((place) => !place.own) : [];
   const clusters = listed && clusterPlaces(places, listed.visits);
@@ -104,7 +107,7 @@ export function MapScreen() {
     >
       <PlaceFilterSheet open={filtering} onClose={() => setFiltering(false)} matches={places.length} />
       {available ? (
-        clusters && <PlacesMap clusters={clusters} />
+        clusters && temple !== undefined && <PlacesMap clusters={clusters} temple={temple?.place} />
       ) : (
         <TabPage>
           <EmptyState

@@ -9,11 +9,10 @@ import { useThisYear } from "@/hooks/useToday";
 import type { Period } from "@/models/calendar";
 import { AchievementsCard } from "./AchievementsCard";
 import { BackupReminder } from "./BackupReminder";
-import { MostVisitedCard, OrdinanceCountsCard, PlacesCard } from "./CountCards";
+import { OrdinanceCountsCard, PlacesCard } from "./CountCards";
 import { GoalsCard } from "./GoalsCard";
 import { OnThisDayCard } from "./OnThisDayCard";
 import { QuoteCard } from "./QuoteCard";
-import { VisitsChart } from "./VisitsChart";
 import { YearCard } from "./YearCard";
 
 export function SummaryScreen() {
@@ -35,14 +34,12 @@ export function SummaryScreen() {
         {summary ? (
           <>
             <YearCard {...summary} />
+            <BackupReminder />
             <GoalsCard year={period === "overall" ? thisYear : period} />
             <QuoteCard />
             <OnThisDayCard />
-            <BackupReminder />
             <AchievementsCard />
-            <VisitsChart {...summary} />
             <OrdinanceCountsCard {...summary} />
-            <MostVisitedCard {...summary} />
             <PlacesCard {...summary} />
           </>
         ) : (
