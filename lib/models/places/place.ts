@@ -126,6 +126,9 @@ export const isInCatalogue = (place: Place): place is CataloguePlace & { retired
 export const isUnbuilt = (place: Place): place is CataloguePlace & { status: "announced" | "construction" } =>
   !place.own && (place.status === "announced" || place.status === "construction");
 
+export const isDedicatedTemple = (place: Place): place is CataloguePlace =>
+  isInCatalogue(place) && place.category === "temple" && place.dedicationDate !== null;
+
 /** Whether standing at the place's coordinates means being at the place. */
 export const canBeArrivedAt = (place: Place): place is CataloguePlace =>
   isInCatalogue(place) && !place.locationApproximate && place.status !== "announced";

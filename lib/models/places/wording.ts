@@ -6,14 +6,14 @@ const joinKnown = (parts: (string | null)[]) => parts.filter((part, index) => pa
 
 const COUNTRIES_OF_STATES = ["United States", "Canada", "Australia"];
 
+const isInState = (place: CataloguePlace) => COUNTRIES_OF_STATES.includes((place.original ?? place).country);
+
+export const getArea = (place: CataloguePlace) => (isInState(place) && place.region) || place.country;
+
 export const formatLocality = (place: Place) =>
   place.own
     ? t`Your own place`
-    : joinKnown([
-        place.city,
-        ...(COUNTRIES_OF_STATES.includes((place.original ?? place).country) ? [place.region] : []),
-        place.country.replace("United States", "USA"),
-      ]);
+    : joinKnown([place.city, ...(isInState(place) ? [place.region] : []), place.country.replace("United States", "USA")]);
 
 /** "Bountiful" for the Bountiful Utah Temple, and "Templo de Lima" for the Templo de Lima, Perú. */
 export function formatShortName(place: Place) {

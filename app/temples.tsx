@@ -1,0 +1,1 @@
+export { TemplesScreen as default } from "@/screens/TemplesScreen";
