@@ -15,6 +15,7 @@ interface Props {
   visited: { photo?: string } | undefined;
   here: Point | null;
   order?: PlaceOrder;
+  fact?: string;
 }
 
 /** The figure that the list is sorted by, where the row would not otherwise show it. */
@@ -23,14 +24,14 @@ function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order?: PlaceO
   return order === "dedication" && dedicationDate && t`Dedicated ${{ date: formatDate(dedicationDate) }}`;
 }
 
-export function CatalogueRow({ place, visited, here, order }: Props) {
+export function CatalogueRow({ place, visited, here, order, fact }: Props) {
   return (
     <PlaceRow
       testID="place-row"
       place={place}
       from={here}
       ownPhoto={visited?.photo}
-      fact={!place.own && sortedFact(place, order)}
+      fact={fact ?? (!place.own && sortedFact(place, order))}
       onPress={() => router.push(placeRoute(place.id))}
     >
       {visited && (

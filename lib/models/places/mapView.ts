@@ -1,4 +1,5 @@
 import type { Point } from "../geo";
+import type { Place } from "./place";
 
 export type Camera = Point & { zoom: number };
 
@@ -24,9 +25,13 @@ const VIEWS: [Camera, regions: string][] = [
   [{ lat: -17, lon: -162, zoom: 3 }, "AS CK NU PF TK TO WF WS"],
 ];
 
-/** Where the map first opens on a phone from this region. */
-export const getOpeningCamera = (region: string | null) =>
-  VIEWS.find(([, regions]) => regions.split(" ").includes(region ?? ""))?.[0] ?? NORTH_AMERICA;
+const AROUND_TEMPLE_ZOOM = 6;
+
+/** Where the map first opens: on one's own temple, or else on the phone's part of the world. */
+export function getOpeningCamera(temple: Place | undefined, region: string | null): Camera {
+  if (temple && !temple.own) return { lat: temple.lat, lon: temple.lon, zoom: AROUND_TEMPLE_ZOOM };
+  return VIEWS.find(([, regions]) => regions.split(" ").includes(region ?? ""))?.[0] ?? NORTH_AMERICA;
+}
 
 const NEARBY_ZOOM = 9;
 

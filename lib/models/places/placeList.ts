@@ -2,6 +2,7 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg, plural, t } from "@lingui/core/macro";
 import type { Day } from "../calendar";
 import { nearestFirst, type Point } from "../geo";
+import type { Person } from "../people/person";
 import { CATEGORY_NAMES, isInCatalogue, STATUS_NAMES, getShownStatus, type Category, type Place, type ShownStatus } from "./place";
 import { findPlaces } from "./placeSearch";
 import { toSortKey } from "../search";
@@ -9,7 +10,7 @@ import { toSortKey } from "../search";
 type KeyedPlace = Place & { nameKey: string; countryKey: string };
 export type VisitsPerPlace = ReadonlyMap<string, { visits: number; lastDate: Day }>;
 
-export const VISITED_STATES = ["all", "visited", "unvisited"] as const;
+export const VISITED_STATES = ["all", "visited", "unvisited", "wanted"] as const;
 export const PLACE_ORDERS = ["alphabetical", "nearest", "country", "dedication", "size"] as const;
 export type PlaceOrder = (typeof PLACE_ORDERS)[number];
 
@@ -17,6 +18,7 @@ export const VISITED_NAMES = {
   all: msg({ message: "All", context: "a filter of places" }),
   visited: msg({ message: "Visited", context: "a filter of places" }),
   unvisited: msg({ message: "Not visited", context: "a filter of places" }),
+  wanted: msg`Want to visit`,
 };
 export const ORDER_NAMES: Record<PlaceOrder, MessageDescriptor> = {
   alphabetical: msg`Alphabetical`,
@@ -43,6 +45,7 @@ export interface PlaceFilter {
   categories: Category[];
   statuses: ShownStatus[];
   visited: (typeof VISITED_STATES)[number];
+  wanted?: Person["wanted"];
 }
 
 /** Ascending by a key, with unknowns last. Sorting is stable, so ties keep the order they had. */
@@ -65,17 +68,21 @@ export const keyPlaces = (places: Place[]): KeyedPlace[] =>
     }))
     .sort(by(({ nameKey }) => nameKey));
 
-export const listedAmong = (places: KeyedPlace[], visits: VisitsPerPlace) =>
-  places.filter((place) => isInCatalogue(place) || visits.has(place.id));
+export const listedAmong = (places: KeyedPlace[], visited: { has: (placeId: string) => boolean }) =>
+  places.filter((place) => isInCatalogue(place) || visited.has(place.id));
+
+/** A bookmark clears with the next visit, and comes back if that visit was a slip and is deleted. */
+export const isWanted = (placeId: string, wanted: Person["wanted"], visits: VisitsPerPlace) =>
+  (visits.get(placeId)?.lastDate ?? "") < (wanted[placeId] ?? "");
 
 const allows = (chosen: string[], value: string) => chosen.length === 0 || chosen.includes(value);
 
-export const filterPlaces = (places: KeyedPlace[], { categories, statuses, visited }: PlaceFilter, visits: VisitsPerPlace) =>
+export const filterPlaces = (places: KeyedPlace[], { categories, statuses, visited, wanted = {} }: PlaceFilter, visits: VisitsPerPlace) =>
   places.filter(
     (place) =>
       allows(categories, place.category) &&
       allows(statuses, isInCatalogue(place) ? getShownStatus(place) : "") &&
-      (visited === "all" || visits.has(place.id) === (visited === "visited"))
+      (visited === "wanted" ? isWanted(place.id, wanted, visits) : visited === "all" || visits.has(place.id) === (visited === "visited"))
   );
 
 /**
@@ -110,13 +117,19 @@ export function ordersFor({ categories }: PlaceFilter): readonly PlaceOrder[] {
 }
 
 const COMPARISONS = {
-  country: by(({ countryKey }) => countryKey || null),
-  dedication: by((place) => (place.own ? null : place.dedicationDate)),
-  size: by((place) => (place.own ? null : place.sizeSqFt && -place.sizeSqFt)),
+  country: () => by(({ countryKey }) => countryKey || null),
+  dedication: (sign: number) => by((place) => (place.own || !place.dedicationDate ? null : sign * Date.parse(place.dedicationDate))),
+  size: (sign: number) => by((place) => (place.own || !place.sizeSqFt ? null : -sign * place.sizeSqFt)),
+};
+
+/** As usual, then reversed. */
+export const DIRECTION_NAMES: Partial<Record<PlaceOrder, [MessageDescriptor, MessageDescriptor]>> = {
+  dedication: [msg`Oldest first`, msg`Newest first`],
+  size: [msg`Largest first`, msg`Smallest first`],
 };
 
 /** Takes places in alphabetical order or by best match, which also settles ties and stands in for Nearest without a position. */
-export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point | null) {
+export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point | null, reversed = false) {
   if (order === "nearest" && here)
     return [
       ...nearestFirst(
@@ -125,7 +138,7 @@ export function sortPlaces(places: KeyedPlace[], order: PlaceOrder, here: Point 
       ),
       ...places.filter(({ own }) => own),
     ];
-  return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order]);
+  return order === "nearest" || order === "alphabetical" ? places : [...places].sort(COMPARISONS[order](reversed ? -1 : 1));
 }
 
 /** Whatever the order. By Country they bring their countries along, so that no heading appears twice. */

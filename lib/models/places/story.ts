@@ -1,7 +1,8 @@
 // A temple's way from its announcement, worded from its dates.
 import { msg, t } from "@lingui/core/macro";
 import { formatDate, getYear, type Day } from "../calendar";
-import { STATUS_NAMES, type CataloguePlace } from "./place";
+import { inJournalOrder } from "../visits/visit";
+import { isDedicatedTemple, isInCatalogue, STATUS_NAMES, type CataloguePlace, type Place } from "./place";
 
 export interface Step {
   date: Day;
@@ -38,4 +39,22 @@ export function listSteps({ announcedDate, groundbreakingDate, dedicationDate, d
 export function findProgressNote({ progressNote }: CataloguePlace, steps: Step[]) {
   const numbers = progressNote?.match(/\d+/g)?.map(Number) ?? [];
   return steps.some(({ date }) => numbers.includes(getYear(date)) && numbers.includes(Number(date.slice(8)))) ? null : progressNote;
+}
+
+const RECENT_DEDICATIONS = 12;
+
+/** What is set for a date, the soonest first; what was set for one that has passed; and the latest dedications. */
+export function listTempleNews(places: Place[], today: Day) {
+  const scheduled = places
+    .filter(isInCatalogue)
+    .flatMap((place) => (place.scheduled ? { place, step: describeScheduled(place.scheduled, today) } : []))
+    .sort((a, b) => inJournalOrder(a.step, b.step));
+  const dedicated = places
+    .filter(isDedicatedTemple)
+    .sort((a, b) => Date.parse(b.dedicationDate ?? "") - Date.parse(a.dedicationDate ?? ""));
+  return {
+    coming: scheduled.filter(({ step }) => step.date >= today),
+    passed: scheduled.filter(({ step }) => step.date < today).reverse(),
+    dedicated: dedicated.slice(0, RECENT_DEDICATIONS),
+  };
 }

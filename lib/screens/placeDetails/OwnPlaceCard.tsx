@@ -13,14 +13,15 @@ import { usePlacesById } from "@/hooks/places/usePlaces";
 import { placeRoute } from "@/hooks/routes";
 import { useOrdinanceTotalsAt } from "@/hooks/visits/useOrdinanceTotalsAt";
 import type { OwnPlace } from "@/models/places/place";
-import { describeOrdinances } from "@/models/visits/visit";
+import { describeOrdinances } from "@/models/visits/ordinances";
 
-export function OwnPlaceCard({ place, visits }: { place: OwnPlace; visits: number }) {
+export function OwnPlaceCard({ place }: { place: OwnPlace }) {
   const [sheet, setSheet] = useState<"pick" | "confirm" | null>(null);
   const [targetId, setTargetId] = useState("");
   const target = usePlacesById()?.get(targetId);
   const name = target?.name ?? "";
   const ordinances = useOrdinanceTotalsAt(place.id);
+  const visits = ordinances?.visits ?? 0;
   const cleared = ordinances && target?.category !== "temple" && describeOrdinances(ordinances);
   const moving = useMoveVisits();
   const close = () => setSheet(null);

@@ -1,4 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CatalogueRow } from "@/components/places/CatalogueRow";
@@ -16,23 +17,47 @@ import {
   buildCountryHeadings,
   describeFilter,
   describeHidden,
+  DIRECTION_NAMES,
   filterPlaces,
   ORDER_NAMES,
   putNamedFirst,
   sortPlaces,
+  type PlaceOrder,
 } from "@/models/places/placeList";
-import { clearPlaceFilter, showAllPlaces, usePlaceSearchStore } from "@/stores/placeListStore";
+import { arrangePlaces, clearPlaceFilter, showAllPlaces, usePlaceListStore, usePlaceSearchStore } from "@/stores/placeListStore";
 import { PhotoOffer } from "./PhotoOffer";
 
-const Header = ({ offersPhotos, text, children }: { offersPhotos: boolean; text: string; children: ReactNode }) => (
+const Header = ({
+  offersPhotos,
+  text,
+  aside,
+  children,
+}: {
+  offersPhotos: boolean;
+  text: string;
+  aside: ReactNode;
+  children: ReactNode;
+}) => (
   <View className="gap-2 px-4 pb-1 pt-3">
     {offersPhotos && <PhotoOffer />}
-    <AppText testID="place-count" kind="caption" tone="muted" aria-live="polite" className="px-1">
-      {text}
-    </AppText>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <AppText testID="place-count" kind="caption" tone="muted" aria-live="polite" className="shrink px-1">
+        {text}
+      </AppText>
+      {aside}
+    </View>
     {children}
   </View>
 );
+
+/** Reverses an order that can be. Otherwise it leads to the news. */
+function ListButton({ order, reversed }: { order: PlaceOrder; reversed: boolean }) {
+  const direction = DIRECTION_NAMES[order]?.[reversed ? 1 : 0];
+  const button = { look: "bare", className: "-mx-2.5 -my-1" } as const;
+  if (direction)
+    return <Button {...button} label={t(direction)} icon="swap-vertical" onPress={() => arrangePlaces({ order, reversed: !reversed })} />;
+  return <Button {...button} compact label={t`New and coming`} onPress={() => router.navigate("/coming")} />;
+}
 
 function HiddenMatch({ hidden }: Pick<FoundPlaces, "hidden">) {
   const text = describeHidden(hidden);
@@ -47,6 +72,7 @@ function HiddenMatch({ hidden }: Pick<FoundPlaces, "hidden">) {
 
 export function PlaceList({ listed, filter, search, places, named, hidden, order, hint, location }: FoundPlaces & PlaceOrdering) {
   const resets = usePlaceSearchStore((state) => state.resets);
+  const reversed = usePlaceListStore((state) => state.reversed);
   const here = order === "nearest" ? location.lastPoint : location.here;
   const largeText = useLargeText();
   const count = places.length;
@@ -54,7 +80,7 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
   const description = [...describeFilter(filter), order === "alphabetical" && searching ? t`Best match first` : t(ORDER_NAMES[order])].join(
     " · "
   );
-  const sorted = putNamedFirst(sortPlaces(places, order, here), named, order);
+  const sorted = putNamedFirst(sortPlaces(places, order, here, reversed), named, order);
   const headings =
     order === "country"
       ? buildCountryHeadings(sorted, filterPlaces(listed.places, { ...filter, visited: "all" }, listed.visits), listed.visits)
@@ -85,6 +111,7 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
       contentContainerStyle={{ paddingBottom: 12 }}
       ListHeaderComponent={
         <Header
+          aside={!searching && <ListButton order={order} reversed={reversed} />}
           offersPhotos={!searching && !largeText}
           text={`${plural(count, { one: "# place", other: "# places" })} · ${description}${hint ? `\n${hint}` : ""}`}
         >

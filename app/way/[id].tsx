@@ -1,0 +1,1 @@
+export { OnTheWayScreen as default } from "@/screens/planning/OnTheWayScreen";
