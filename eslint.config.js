@@ -13,12 +13,13 @@ const LAYERS = [
   ["lib/screens"],
   ["lib/components"],
   ["lib/hooks"],
-  ["lib/backup", "lib/import", "lib/catalogue", "lib/reminders", "lib/widget"],
+  ["lib/backup", "lib/book", "lib/import", "lib/catalogue", "lib/reminders", "lib/widget"],
   ["lib/journal"],
   ["lib/stores", "lib/query"],
   ["lib/db"],
-  ["lib/device"],
+  ["lib/device", "lib/drawings"],
   ["lib/models"],
+  ["lib/locales"],
   ["lib/config", "lib/utils"],
 ];
 

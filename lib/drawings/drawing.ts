@@ -8,7 +8,6 @@ export interface Fade {
 export interface Shape {
   path: string;
   fill: string | Fade;
-  opacity: number;
 }
 
 /** Plain data, for a screen or a printed page. Shapes are painted in order, and clipped to the frame. */

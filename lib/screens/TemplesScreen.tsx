@@ -1,6 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
-import { TempleTile, useWallColumns } from "@/components/places/TempleWall";
+import { TempleTile, useWallColumns } from "@/components/places/TempleTile";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";

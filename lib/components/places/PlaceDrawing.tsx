@@ -22,8 +22,8 @@ export function PlaceDrawing({ place, format }: { place: Place; format: Format }
             )
         )}
       </Defs>
-      {shapes.map(({ path, fill, opacity }, index) => (
-        <Path key={index} d={path} fill={typeof fill === "string" ? fill : `url(#${id}${index})`} fillOpacity={opacity} />
+      {shapes.map(({ path, fill }, index) => (
+        <Path key={index} d={path} fill={typeof fill === "string" ? fill : `url(#${id}${index})`} />
       ))}
     </Svg>
   );

@@ -41,12 +41,6 @@ export function formatCondition(place: Place) {
   return place.closed || isUnbuilt(place) ? t(STATUS_NAMES[getShownStatus(place)]) : null;
 }
 
-export function getDrawingSubject(place: Place) {
-  if (place.category === "temple") return isUnbuilt(place) ? place.status : "temple";
-  const kind = place.own ? null : place.kind;
-  return place.category === "visitors_center" && (kind ?? "museum") === "museum" ? place.category : (kind ?? "landscape");
-}
-
 /** "Temple · Operating". A historical site is not also called historical. */
 export function describeKind(place: Place) {
   const status = place.own

@@ -14,7 +14,7 @@ import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { nearestFirst, type Point } from "@/models/geo";
 import { CHURCH_SITE } from "@/models/places/links";
-import { isDedicatedTemple, type OwnPlace } from "@/models/places/place";
+import { isDedicatedTemple, type OwnPlace, type Place } from "@/models/places/place";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 const ANY_TEMPLE: OwnPlace = { own: true, id: "", name: "", category: "temple" };
