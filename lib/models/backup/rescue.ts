@@ -119,9 +119,13 @@ export function takeBestOfBoth(salvaged: Salvage, copy: RescueCopy | null, bundl
   const people = [...owners.values()];
   const hasOwner = ({ personId }: Personal<Identified>) => owners.has(personId);
   const goals = join(keepValid(salvaged.goals, shape.goals.element), copied.goals, mayBeChanged).filter(hasOwner);
-  const achievements = join(keepValid(salvaged.achievements, shape.achievements.element), copied.achievements, mayBeChanged).filter(
-    hasOwner
-  );
+  // A damaged index can unlock what the journal never reached. What it does reach is unlocked again by the rebuild.
+  const isSure = (unlock: SnapshotUnlock) => unlock.announced || !copy || copied.achievements.some((one) => getKey(one) === getKey(unlock));
+  const achievements = join(
+    keepValid(salvaged.achievements, shape.achievements.element).filter(isSure),
+    copied.achievements,
+    mayBeChanged
+  ).filter(hasOwner);
   const known = indexById([...bundledPlaces, ...join(keepValid(salvaged.places, shape.places.element), copied.places, mayBeChanged)]);
   const named = placeIdsIn({ people, visits, achievements });
   const aliases = Object.entries({ ...copied.placeAliases, ...salvaged.placeAliases });
