@@ -77,7 +77,7 @@ test("every row of a table is accounted for, and ignored columns are named", asy
   const { visits, skipped, ignoredColumns } = await read(rows.join("\r\n"));
   expect(visits).toMatchObject([{ place: MANTI.id, date: "2020-04-13", hours: 4.5, ordinances: [0, 0, 0, 0, 1] }]);
   expect(skipped.map(({ row, reason }) => `${row} ${reason}`).join()).toMatch(
-    /^4.*future.*5.*“soon”.*6.*no place.*7.*sealing count.*8.*24 hours/
+    /^4.*future.*5.*“soon”.*6.*no place.*7 Sealings.*8.*24 hours/
   );
   expect(ignoredColumns).toEqual(["Who"]);
 });

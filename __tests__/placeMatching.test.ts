@@ -69,7 +69,9 @@ test("a single word of the catalogue means a temple only if it starts that templ
     (word.length > 2 && new RegExp(`templ[eo] (d[aeou]l? (la )?|d)${word} `).test(toSortKey(JSON.stringify(translations))));
   const words = new Set(bundledPlaces.flatMap((place) => toSortKey(JSON.stringify(place)).split(" ")));
   expect([...words].filter((word) => match(word) && !isInName(word, match(word))).sort()).toEqual(
-    "chorley dc gila hague kailua mckinney omaha prosper sl swiss timpanogos tooele vegas".split(" ")
+    "chesnay chorley dc friedrichsdorf hague kailua longueuil mckinney omaha prosper sl swiss tananarive timpanogos tooele vegas zoetermeer zollikofen".split(
+      " "
+    )
   );
 });
 

@@ -21,13 +21,13 @@ test("a year counts its own visits, and each place once", async () => {
       { id: "t1", name: "Place t1", visits: 2 },
       { id: "h1", name: "Place h1", visits: 1 },
     ],
-    overTime: [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1].map((visits) => ({ date: expect.stringMatching(/^2020-/), visits })),
+    overTime: [1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1].map((visits) => ({ date: expect.stringMatching(/^2020-/), visits })),
     period: 2020,
     visits: 3,
     places: [
-      { category: "temple", visited: 1, total: 3 },
-      { category: "historic", visited: 1, total: 1 },
-      { category: "visitors_center", visited: 0, total: 0 },
+      { category: "temple", visited: 1, total: 3, dedicated: 0 },
+      { category: "historic", visited: 1, total: 1, dedicated: 0 },
+      { category: "visitors_center", visited: 0, total: 0, dedicated: 0 },
     ],
     ordinances: { baptism: 5, confirmation: 0, initiatory: 0, endowment: 3, sealing: 0 },
   });
@@ -36,9 +36,9 @@ test("a year counts its own visits, and each place once", async () => {
 
 test("a retired place stays in the totals only while it has visits", async () => {
   await app.publish([entry("h1")]);
-  expect((await summary("overall")).places[0]).toEqual({ category: "temple", visited: 2, total: 2 });
+  expect((await summary("overall")).places[0]).toEqual({ category: "temple", visited: 2, total: 2, dedicated: 0 });
   await app.deleteVisit("d");
-  expect((await summary("overall")).places[0]).toEqual({ category: "temple", visited: 1, total: 1 });
+  expect((await summary("overall")).places[0]).toEqual({ category: "temple", visited: 1, total: 1, dedicated: 0 });
 });
 
 test("goals count the year's temple visits or one ordinance, and there is one per year and type", async () => {

@@ -242,6 +242,7 @@ test("no feed touches a place of one's own, and an “other” one counts toward
   await app.publish([entry("h1", { id: temple })]);
   expect(await app.read((sql) => app.selectPlace(sql, temple))).toEqual({
     edits: {},
+    namedAt: expect.any(String),
     own: true,
     id: temple,
     name: "The hill",
