@@ -1,4 +1,4 @@
-const ES_MODULES = "@formatjs|@zip.js|supercluster|kdbush|uuid";
+const ES_MODULES = "@formatjs|@zip.js|supercluster|kdbush|uuid|pdfkit|fontkit|linebreak|png-js|unicode-|brotli|dfa|@noble";
 
 const plugins = ["dynamic-import-node"];
 
@@ -8,6 +8,7 @@ const shared = {
   moduleNameMapper: {
     // Its entry points are declared for `import` only.
     "^@zip.js/zip.js/(.*)$": "<rootDir>/node_modules/@zip.js/zip.js/$1",
+    "^@/device/files/bookFonts$": "<rootDir>/scripts/nodeFonts.ts",
     "^@/(.*)$": "<rootDir>/lib/$1",
     "\\.css$": "<rootDir>/__mocks__/empty.js",
   },
@@ -23,7 +24,7 @@ const phone = (platform) => ({
   // As Metro compiles it for a phone, with the React Compiler.
   transform: {
     ...translations,
-    "\\.[jt]sx?$": ["babel-jest", { plugins, caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
+    "\\.m?[jt]sx?$": ["babel-jest", { plugins, caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|nativewind|${ES_MODULES}))`],
 });
@@ -36,10 +37,12 @@ module.exports = {
       ...shared,
       displayName: "logic",
       testEnvironment: "node",
+      // Libraries get the builds that phones get.
+      testEnvironmentOptions: { customExportConditions: ["react-native"] },
       testMatch: ["<rootDir>/__tests__/*.test.ts"],
       transform: {
         ...translations,
-        "\\.[jt]s$": [
+        "\\.m?[jt]s$": [
           "babel-jest",
           { plugins: [...plugins, "@lingui/babel-plugin-lingui-macro"], configFile: false, presets: ["babel-preset-expo"] },
         ],

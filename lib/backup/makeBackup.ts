@@ -1,12 +1,12 @@
 import { t } from "@lingui/core/macro";
-import { toVisitVersion, type VisitVersion } from "@/db/visits/backedUp";
+import { toVisitVersion } from "@/db/visits/backedUp";
 import { eraseWorkFile, openWorkFile, writeWorkFile } from "@/device/files/workFiles";
 import { checkEntry, listZip, writeZip } from "@/device/files/zip";
 import { readPhoto } from "@/device/photos/photoStore";
 import { takeSnapshot } from "@/journal/snapshot";
 import { narrowToPerson, serializeSnapshot, type Snapshot, type SnapshotVisit } from "@/models/backup/snapshot";
 import { UserFacingError } from "@/models/errors";
-import { nameFile, type ReadableFile } from "@/models/files";
+import { nameFile, type MadeFile, type ReadableFile } from "@/models/files";
 import { findPerson, type PersonId } from "@/models/people/person";
 import { buildSpreadsheet } from "@/models/visits/spreadsheet";
 import { reportStage, type ReportProgress } from "@/utils/progress";
@@ -14,15 +14,6 @@ import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { openBackup } from "./openBackup";
 import { checkJournal } from "./rescueCopy";
 import { getPhotoEntryName, JOURNAL_ENTRY } from "./entryNames";
-
-/** A work file that is ready for the user to keep. */
-export interface MadeFile {
-  file: ReadableFile;
-  savedAt: string;
-  visits: VisitVersion[];
-  /** The visits whose photo is missing from the device. */
-  withoutPhoto: SnapshotVisit[];
-}
 
 /** Where there are several people, a file of one is named after them. */
 function nameFileOf({ people }: Snapshot, personId: PersonId | undefined, extension: string) {

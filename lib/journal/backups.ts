@@ -1,5 +1,6 @@
 import { write } from "@/db/connection";
-import { storeBackedUp, type VisitVersion } from "@/db/visits/backedUp";
+import { storeBackedUp } from "@/db/visits/backedUp";
+import type { VisitVersion } from "@/models/visits/visit";
 import { useBackupStore } from "@/stores/backupStore";
 
 /** Notes that a file with these visits is safe outside the app. */

@@ -37,7 +37,8 @@ const DATE_STYLES = {
   initial: { month: "narrow" },
   month: { year: "numeric", month: "long" },
   day: { dateStyle: "long" },
-  weekday: { dateStyle: "full" },
+  weekday: { weekday: "long" },
+  full: { dateStyle: "full" },
   moment: { dateStyle: "long", timeStyle: "short" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -68,7 +69,9 @@ export function formatWhen(visitDate: VisitDate) {
     : t({ message: `in ${date}`, comment: "A month or year, within a sentence." });
 }
 
-export const formatDateWithWeekday = (date: VisitDate) => (isDay(date) ? formatAs("weekday", date) : formatDate(date));
+export const formatDateWithWeekday = (date: VisitDate) => (isDay(date) ? formatAs("full", date) : formatDate(date));
+
+export const formatWeekday = (day: Day) => formatAs("weekday", day);
 
 export const formatDuring = (what: string, year: Period) => (year === "overall" ? t`${what} overall` : t`${what} in ${year}`);
 

@@ -2,6 +2,7 @@ import { msg, t } from "@lingui/core/macro";
 import { lightFormat } from "date-fns/lightFormat";
 import { UserFacingError } from "./errors";
 import { toSortKey } from "./search";
+import type { Visit, VisitVersion } from "./visits/visit";
 import { formatCount } from "./wording";
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -15,6 +16,15 @@ export interface ReadableFile {
 
 /** A file that the user has brought in. `forget` erases the app's own copy of it. */
 export type IncomingFile = ReadableFile & { forget: () => Promise<void> };
+
+/** A work file that is ready for the user to keep. */
+export interface MadeFile {
+  file: ReadableFile;
+  savedAt: string;
+  visits: VisitVersion[];
+  /** The visits whose photo is missing from the device. */
+  withoutPhoto: Visit[];
+}
 
 export const CHUNK_BYTES = 1 << 20;
 

@@ -7,3 +7,5 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
   }
   return groups;
 }
+
+export const listGroups = <Item>(items: readonly Item[], getKey: (item: Item) => unknown) => [...groupBy(items, getKey).values()];

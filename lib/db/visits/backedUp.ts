@@ -1,9 +1,7 @@
 // Triggers keep `visitsToBackUp` in line with `backedUpVisits`, so that counting what a backup lacks reads no visit.
 import type { ChangedVisits } from "@/models/backup/reminder";
-import type { VisitRecord } from "@/models/visits/visit";
+import type { VisitRecord, VisitVersion } from "@/models/visits/visit";
 import type { Sql } from "../sql";
-
-export type VisitVersion = [id: string, version: string];
 
 export const toVisitVersion = ({ id, edits, starred, photo }: VisitRecord): VisitVersion => [
   id,

@@ -38,11 +38,11 @@ export const selectMostVisitedTemple = async (sql: Sql, personId: PersonId) =>
   (await sql.all<{ id: string }>(MOST_VISITED_TEMPLE, personId))[0]?.id ?? null;
 
 const FIRST_TEMPLE_VISITS = `
-  SELECT placeId, date FROM places JOIN visits ON seq = (SELECT seq FROM visits WHERE personId = ? AND placeId = places.id ORDER BY date, seq LIMIT 1)
+  SELECT visits.id, placeId, date FROM places JOIN visits ON seq = (SELECT seq FROM visits WHERE personId = ? AND placeId = places.id ORDER BY date, seq LIMIT 1)
   WHERE places.category = 'temple' ORDER BY date, seq`;
 
 export const selectFirstTempleVisits = (sql: Sql, personId: PersonId) =>
-  sql.all<{ placeId: string; date: VisitDate }>(FIRST_TEMPLE_VISITS, personId);
+  sql.all<{ id: string; placeId: string; date: VisitDate }>(FIRST_TEMPLE_VISITS, personId);
 
 const LATEST_PHOTO = `
   SELECT photo FROM visits INDEXED BY visitsWithPhoto WHERE personId = ? AND photo IS NOT NULL AND placeId = ? ORDER BY date DESC, seq DESC LIMIT 1`;

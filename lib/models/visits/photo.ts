@@ -24,6 +24,13 @@ export function isWholePhoto({ bytes, extension }: EncodedPhoto) {
   return extension === "jpg" ? view.getUint16(bytes.length - 2) === 0xffd9 : view.getUint32(4, true) + RIFF_HEADER_BYTES === bytes.length;
 }
 
+const readTag = (bytes: Uint8Array, at: number) => String.fromCharCode(...bytes.subarray(at, at + 4));
+
+export const isWebp = (bytes: Uint8Array) => readTag(bytes, 0) === "RIFF";
+
+/** An encoder writes a WebP in its simple form unless some of it is transparent. */
+export const mayBeTransparent = (webp: Uint8Array) => readTag(webp, 12) !== "VP8 ";
+
 /** The same shape with at most that many pixels. Never larger. */
 export function sizeWithin({ width, height }: { width: number; height: number }, mostPixels: number) {
   const scale = Math.min(1, Math.sqrt(mostPixels / (width * height)), LONGEST_SIDE / Math.max(width, height));

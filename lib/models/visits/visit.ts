@@ -60,6 +60,9 @@ export interface StoredVisit extends VisitRecord {
   seq: number;
 }
 
+/** The version changes with every edit. */
+export type VisitVersion = [id: string, version: string];
+
 export const startRecord = (visit: Visit, now: string): VisitRecord => ({
   ...visit,
   createdAt: now,

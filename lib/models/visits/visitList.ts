@@ -33,6 +33,10 @@ export interface VisitSelection extends VisitFilter {
 
 export const WHOLE_JOURNAL: VisitSelection = { ...NO_FILTER, period: "overall", terms: [] };
 
+/** Whether a search or filter leaves out some of its period's visits. */
+export const isNarrowed = (selection: VisitSelection) =>
+  selection.terms.length > 0 || describeVisitFilter({ ...selection, period: "overall" }, selection.placeId ?? undefined).length > 0;
+
 /** The same for as long as the user asks for the same, whatever a save changes about what the words find. */
 export const toSelectionKey = (selection: VisitSelection) =>
   JSON.stringify({ ...selection, terms: selection.terms.map(({ word }) => word) });
