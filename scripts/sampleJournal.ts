@@ -94,3 +94,11 @@ export function generateLifetime(count: number, { places, mostOrdinances, mostHo
     };
   });
 }
+
+/** The head of a JPEG of that size, then `body`. A PDF holds a JPEG as it is, so no more of it is ever read. */
+export const fakeJpeg = (width: number, height: number, body: Uint8Array = new Uint8Array()) =>
+  Buffer.concat([
+    Buffer.from([0xff, 0xd8, 0xff, 0xc0, 0, 17, 8, height >> 8, height, width >> 8, width, 3]),
+    body,
+    Buffer.from([0xff, 0xd9]),
+  ]);

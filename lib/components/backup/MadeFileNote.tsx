@@ -15,6 +15,8 @@ const HEADINGS = {
     isSaved ? t`Your backup of ${visits} is saved.` : t`Your backup of ${visits} is ready to save.`,
   spreadsheet: (visits: string, isSaved: boolean) =>
     isSaved ? t`Your spreadsheet of ${visits} is saved.` : t`Your spreadsheet of ${visits} is ready to save.`,
+  book: (visits: string, isSaved: boolean) => (isSaved ? t`Your book of ${visits} is saved.` : t`Your book of ${visits} is ready to save.`),
+  page: (_visits: string, isSaved: boolean) => (isSaved ? t`The page is saved.` : t`The page is ready.`),
 };
 
 /** What became of the file that was just made, and on a phone, where it can go. */
@@ -29,7 +31,11 @@ export function MadeFileNote({ making: { data: made }, saving, sharing, confirmi
   return (
     <View role="status" className="gap-2 rounded-field bg-tint p-3">
       <AppText kind="strong">{heading}</AppText>
-      <AppText kind="caption">{t`${{ file: made.file.name }} is not encrypted: anyone who has it can read it. Keep a copy away from this device.`}</AppText>
+      <AppText kind="caption">
+        {made.kind === "book" || made.kind === "page"
+          ? made.file.name
+          : t`${{ file: made.file.name }} is not encrypted: anyone who has it can read it. Keep a copy away from this device.`}
+      </AppText>
       {dates.length > 0 && (
         <AppText kind="label">
           {plural(count, {

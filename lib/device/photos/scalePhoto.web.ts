@@ -1,4 +1,4 @@
-import { sizeWithin, type EncodedPhoto, type PhotoSource } from "@/models/visits/photo";
+import { PHOTO_PIXELS, sizeWithin, type EncodedPhoto, type PhotoSource } from "@/models/visits/photo";
 
 // expo-image-manipulator's web build keeps a full-size PNG of every step, for the life of the page.
 export async function scalePhoto({ uri }: PhotoSource, mostPixels: number): Promise<EncodedPhoto> {
@@ -15,3 +15,5 @@ export async function scalePhoto({ uri }: PhotoSource, mostPixels: number): Prom
   const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.85 });
   return { bytes: new Uint8Array(await jpeg.arrayBuffer()), extension: "jpg" };
 }
+
+export const convertForPrint = async (uri: string) => (await scalePhoto({ uri }, PHOTO_PIXELS)).bytes;

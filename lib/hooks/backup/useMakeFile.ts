@@ -1,28 +1,37 @@
 import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
-import type { MadeFile } from "@/backup/makeBackup";
 import { read } from "@/db/connection";
 import { hasAnyChanged } from "@/db/visits/backedUp";
 import { saveFile, shareFile } from "@/device/files/userFiles";
 import { eraseWorkFile } from "@/device/files/workFiles";
 import { recordBackup } from "@/journal/backups";
 import { onCommit } from "@/journal/commit";
+import type { BookOptions, BookScope } from "@/models/book/options";
+import type { MadeFile } from "@/models/files";
 import type { PersonId } from "@/models/people/person";
 import type { ReportProgress } from "@/utils/progress";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
+import { loadBookTools } from "../book/loadBookTools";
 import { useLongWrite } from "../mutations/useLongWrite";
 import { useWrite } from "../mutations/useWrite";
 import { loadFileTools } from "./loadFileTools";
 
 /** A backup without a person is everyone's. Only that counts as the last backup. */
-export type FileOrder = { kind: "backup"; personId?: PersonId } | { kind: "spreadsheet"; personId: PersonId };
+export type FileOrder =
+  | { kind: "backup"; personId?: PersonId }
+  | { kind: "spreadsheet"; personId: PersonId }
+  | { kind: "book" | "page"; personId: PersonId; scope: BookScope; options: BookOptions };
+
+async function fillOrder(order: FileOrder, report: ReportProgress) {
+  if (order.kind === "backup") return (await loadFileTools()).makeBackup(report, order.personId);
+  if (order.kind === "spreadsheet") return (await loadFileTools()).makeSpreadsheet(order.personId);
+  return (await loadBookTools()).makeBook(order.personId, order.scope, order.options, report);
+}
 
 async function make({ order, earlier }: { order: FileOrder; earlier?: MadeFile }, report: ReportProgress) {
-  const { makeBackup, makeSpreadsheet } = await loadFileTools();
   // It may be taking the room that this one needs.
   if (earlier) await runIgnoringErrors(() => eraseWorkFile(earlier.file.name));
-  const made = await (order.kind === "backup" ? makeBackup(report, order.personId) : makeSpreadsheet(order.personId));
-  return { ...made, kind: order.kind, isWholeBackup: !order.personId };
+  return { ...(await fillOrder(order, report)), kind: order.kind, isWholeBackup: !order.personId };
 }
 
 async function save(made: MadeFile & { isWholeBackup: boolean }, report: ReportProgress) {
@@ -39,7 +48,7 @@ const eraseWhenOutdated = ({ file, visits }: MadeFile, onErased: () => void) =>
     await eraseWorkFile(file.name);
   });
 
-/** Makes a backup or a spreadsheet. A browser downloads it at once; a phone then asks where it goes. */
+/** Makes a file. A browser downloads it at once; a phone then asks where it goes. */
 export function useMakeFile() {
   const making = useLongWrite(make, t`The file was not made.`);
   const saving = useLongWrite(save, t`The file was not saved.`);
