@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { selectReadingPage, selectVisitWindow } from "@/db/visits/list";
+import { selectReadingPage, selectVisitWindow, selectYearCounts } from "@/db/visits/list";
 import type { Period } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { SEARCH_PAUSE_MS } from "@/models/search";
-import { toSelectionKey, type VisitSelection } from "@/models/visits/visitList";
+import { sumVisits, toSelectionKey, type VisitSelection } from "@/models/visits/visitList";
 import { parseSearchTerms } from "@/models/visits/visitSearch";
 import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions } from "@/query/invalidation";
@@ -68,4 +68,13 @@ export function useReadingPage(selection: VisitSelection, wanted: { id?: string;
   const personId = usePersonId();
   return useQuery({ ...personalQueryOptions("visitList/page", selectReadingPage, personId, selection, wanted), ...shortLived(personId) })
     .data;
+}
+
+export function useVisitCount(selection: VisitSelection) {
+  const personId = usePersonId();
+  return useQuery({
+    ...personalQueryOptions("visitList/years", selectYearCounts, personId, selection),
+    ...shortLived(personId),
+    select: sumVisits,
+  }).data;
 }

@@ -1,4 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import { MadeFileNote } from "@/components/backup/MadeFileNote";
 import { RestoreButton } from "@/components/backup/RestoreButton";
 import { AppText } from "@/components/ui/AppText";
@@ -8,6 +9,7 @@ import { InlineError } from "@/components/ui/InlineError";
 import { WorkInProgress } from "@/components/ui/WorkInProgress";
 import { useBackupStatus, type BackupStatus } from "@/hooks/backup/useBackupStatus";
 import { useMakeFile } from "@/hooks/backup/useMakeFile";
+import { bookRoute } from "@/hooks/routes";
 import { useLinkRequest } from "@/hooks/useLinkRequest";
 import { formatMoment } from "@/models/calendar";
 import { formatPerson } from "@/models/people/person";
@@ -51,6 +53,7 @@ export function BackupCard() {
         disabled={making.isPending}
         onPress={() => start({ kind: "spreadsheet", personId: person.id })}
       />
+      <Button label={t`Make a book`} icon="book-outline" look="tinted" onPress={() => router.navigate(bookRoute())} />
       <UndoMergeButton />
     </Card>
   );

@@ -11,6 +11,7 @@ import { AchievementsCard } from "./AchievementsCard";
 import { BackupReminder } from "./BackupReminder";
 import { OrdinanceCountsCard, PlacesCard } from "./CountCards";
 import { GoalsCard } from "./GoalsCard";
+import { LookBackOffer } from "./LookBackOffer";
 import { OnThisDayCard } from "./OnThisDayCard";
 import { QuoteCard } from "./QuoteCard";
 import { YearCard } from "./YearCard";
@@ -35,6 +36,7 @@ export function SummaryScreen() {
           <>
             <YearCard {...summary} />
             <BackupReminder />
+            <LookBackOffer />
             <GoalsCard year={period === "overall" ? thisYear : period} />
             <QuoteCard />
             <OnThisDayCard />

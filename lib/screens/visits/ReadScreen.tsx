@@ -10,6 +10,7 @@ import { visitRoute } from "@/hooks/routes";
 import { useReadingPage, useVisitSelection } from "@/hooks/visits/useVisitList";
 import { WHOLE_JOURNAL } from "@/models/visits/visitList";
 import { formatShare } from "@/models/wording";
+import { PrintButtons } from "../book/PrintButtons";
 import { NotFoundScreen } from "../NotFoundScreen";
 import { WaitingScreen } from "../WaitingScreen";
 import { VisitPage } from "./VisitPage";
@@ -72,6 +73,7 @@ export function ReadScreen() {
     <ScreenFrame stacked title={t`Journal`} controls={<BandButton label={t`Edit`} icon="create-outline" onPress={edit} />} footer={footer}>
       <Page key={visit.id}>
         <VisitPage visit={visit} />
+        <PrintButtons visitId={visit.id} period={params.visit || params.day ? undefined : inVisitsTab.period} />
       </Page>
     </ScreenFrame>
   );
