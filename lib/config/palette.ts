@@ -78,4 +78,6 @@ export const PIN_COLOURS = { temple: "#1D4FA8", historic: "#9A4A1B", visitors_ce
 export const FONTS = { body: "Inter_400Regular", strong: "Inter_600SemiBold" };
 
 export const CARD_SHADOW = { boxShadow: "0 1px 4px rgba(14, 34, 72, 0.1)" };
+/** Marks the row whose page is open beside it. */
+export const CHOSEN_RING = { boxShadow: `0 0 0 3px ${dark.pane}` };
 export const FLOATING_SHADOW = { boxShadow: "0 4px 16px rgba(14, 34, 72, 0.3)" };

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { achievementRoute } from "@/hooks/routes";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { formatProgress, formatTitle, markKept, whenAndWhere } from "@/models/achievements/wording";
 import { isUnlocked, type AchievementStatus } from "@/models/achievements/status";
 import { Tappable } from "../ui/Tappable";
@@ -21,7 +21,7 @@ interface Props {
 
 export function AchievementLine({ achievement, eyebrow, caption, children }: Props & { children?: ReactNode }) {
   const unlocked = isUnlocked(achievement);
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   const detail = (
     <>
       <AppText kind="caption" tone="muted">
@@ -32,7 +32,7 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
   );
   return (
     <View className="gap-1">
-      <View className={`flex-row items-center ${largeText ? "gap-2" : "gap-3"}`}>
+      <View className={`flex-row items-center ${isCramped ? "gap-2" : "gap-3"}`}>
         <Emblem achievement={achievement} unlocked={unlocked} size={56} />
         <View className="flex-1 gap-0.5">
           {eyebrow && (
@@ -41,11 +41,11 @@ export function AchievementLine({ achievement, eyebrow, caption, children }: Pro
             </AppText>
           )}
           <AppText kind="strong">{formatTitle(achievement)}</AppText>
-          {!largeText && detail}
+          {!isCramped && detail}
         </View>
-        {!largeText && children}
+        {!isCramped && children}
       </View>
-      {largeText && detail}
+      {isCramped && detail}
     </View>
   );
 }

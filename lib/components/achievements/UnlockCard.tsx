@@ -2,8 +2,8 @@ import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { achievementRoute } from "@/hooks/routes";
-import { useLargeText } from "@/hooks/useAppearance";
 import { useAnnounce } from "@/hooks/useAnnounce";
+import { useIsCramped } from "@/hooks/useRoom";
 import { useToday } from "@/hooks/useToday";
 import { toAnnounce, type UnlockedAchievement } from "@/models/achievements/status";
 import { formatAnnouncement, formatTitle } from "@/models/achievements/wording";
@@ -17,7 +17,7 @@ import { AchievementLine } from "./AchievementRow";
 
 function Announcement({ achievement }: { achievement: UnlockedAchievement }) {
   const today = useToday();
-  if (!useLargeText()) return <AchievementLine achievement={achievement} caption={formatAnnouncement(achievement, today)} />;
+  if (!useIsCramped()) return <AchievementLine achievement={achievement} caption={formatAnnouncement(achievement, today)} />;
   // An emblem and a sentence would push the place out of sight.
   return (
     <View>

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { ScrollView, View } from "react-native";
 import { useAnnounce } from "@/hooks/useAnnounce";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { explain } from "@/models/errors";
 import { declineMessage, removeMessage, showMessage, type Message, type Offer } from "@/stores/toastStore";
 import { AppText } from "../ui/AppText";
@@ -25,7 +25,7 @@ interface Props extends Offer {
 
 export function OfferCard({ message, text, detail, choices }: Props) {
   useAnnounce([text, detail].filter(Boolean).join(" "));
-  const inOneRow = !useLargeText() && choices.length === 1;
+  const inOneRow = !useIsCramped() && choices.length === 1;
   return (
     <View role="alert" testID="offer" className={`shrink gap-2 py-2 pl-4 pr-1 ${inOneRow ? "flex-row" : ""}`}>
       <ScrollView tabIndex={0} persistentScrollbar className={inOneRow ? "flex-1" : ""} contentContainerClassName="grow justify-center">

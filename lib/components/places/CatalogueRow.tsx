@@ -16,6 +16,8 @@ interface Props {
   here: Point | null;
   order?: PlaceOrder;
   fact?: string;
+  chosen?: boolean;
+  onOpen?: (id: string) => void;
 }
 
 /** The figure that the list is sorted by, where the row would not otherwise show it. */
@@ -24,7 +26,9 @@ function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order?: PlaceO
   return order === "dedication" && dedicationDate && t`Dedicated ${{ date: formatDate(dedicationDate) }}`;
 }
 
-export function CatalogueRow({ place, visited, here, order, fact }: Props) {
+const openPlace = (id: string) => router.push(placeRoute(id));
+
+export function CatalogueRow({ place, visited, here, order, fact, chosen, onOpen = openPlace }: Props) {
   return (
     <PlaceRow
       testID="place-row"
@@ -32,7 +36,8 @@ export function CatalogueRow({ place, visited, here, order, fact }: Props) {
       from={here}
       ownPhoto={visited?.photo}
       fact={fact ?? (!place.own && sortedFact(place, order))}
-      onPress={() => router.push(placeRoute(place.id))}
+      chosen={chosen}
+      onPress={() => onOpen(place.id)}
     >
       {visited && (
         <AppText kind="label" tone="emphasis">

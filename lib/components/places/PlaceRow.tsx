@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { CARD_SHADOW } from "@/config/palette";
-import { useLargeText } from "@/hooks/useAppearance";
+import { CARD_SHADOW, CHOSEN_RING } from "@/config/palette";
+import { useIsCramped } from "@/hooks/useRoom";
 import { formatDistance, haversineKm, type Point } from "@/models/geo";
 import type { Place } from "@/models/places/place";
 import { formatCondition, formatLocality } from "@/models/places/wording";
@@ -18,13 +18,14 @@ interface Props {
   fact?: string | null | false;
   /** Under the lines. */
   children?: ReactNode;
+  chosen?: boolean;
   testID: string;
   onPress: () => void;
 }
 
 /** A list row about a place. Large text gets the whole width, under the picture. */
-export function PlaceRow({ place, from, ownPhoto, fact, children, testID, onPress }: Props) {
-  const largeText = useLargeText();
+export function PlaceRow({ place, from, ownPhoto, fact, children, chosen, testID, onPress }: Props) {
+  const isCramped = useIsCramped();
   const units = useSettingsStore((settings) => settings.units);
   const facts = [from && !place.own && formatDistance(haversineKm(from, place), units), fact, formatCondition(place)];
   const caption = [formatLocality(place), facts.filter(Boolean).join(" · ")].filter(Boolean).join("\n");
@@ -32,11 +33,12 @@ export function PlaceRow({ place, from, ownPhoto, fact, children, testID, onPres
     <Tappable
       testID={testID}
       onPress={onPress}
-      className={`mx-4 my-1 gap-3 rounded-card bg-card p-3 ${largeText ? "" : "flex-row items-center"}`}
-      style={CARD_SHADOW}
+      className={`mx-4 my-1 gap-3 rounded-card bg-card p-3 ${isCramped ? "" : "flex-row items-center"}`}
+      aria-current={chosen}
+      style={chosen ? CHOSEN_RING : CARD_SHADOW}
     >
       <PlacePicture place={place} ownPhoto={ownPhoto} className="h-16 w-16 rounded-field" />
-      <View className={largeText ? "" : "flex-1"}>
+      <View className={isCramped ? "" : "flex-1"}>
         <AppText kind="strong">{place.name}</AppText>
         {caption !== "" && (
           <AppText kind="caption" tone="muted">

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { CARD_SHADOW } from "@/config/palette";
 import { useTextScale } from "@/device/textScale";
 import { placeRoute } from "@/hooks/routes";
+import { useRoomWidth } from "@/hooks/useRoom";
 import { formatDate, type VisitDate } from "@/models/calendar";
 import type { Place } from "@/models/places/place";
 import { formatShortName } from "@/models/places/wording";
@@ -19,7 +20,7 @@ const NARROWEST_TILE = 140;
 const MOST_COLUMNS = 4;
 
 export function useWallColumns() {
-  const fitting = Math.floor(Math.min(useWindowDimensions().width - 24, 700) / (NARROWEST_TILE * useTextScale()));
+  const fitting = Math.floor((useRoomWidth() - 24) / (NARROWEST_TILE * useTextScale()));
   return Math.max(1, Math.min(MOST_COLUMNS, fitting));
 }
 

@@ -1,4 +1,4 @@
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { Icon, type IconName } from "./Icon";
 import { AppText } from "./AppText";
 import { Tappable, type TappableProps } from "./Tappable";
@@ -22,13 +22,13 @@ interface Props extends Omit<TappableProps, "children"> {
 
 export function Button({ label, icon, look = "filled", compact, className = "", ...rest }: Props) {
   const { box, tone } = LOOKS[look];
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   return (
     <Tappable
       className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-[26px] px-3.5 py-2 ${box} ${className}`}
       {...rest}
     >
-      {icon && !largeText && <Icon name={icon} tone={tone} size={20} />}
+      {icon && !isCramped && <Icon name={icon} tone={tone} size={20} />}
       <AppText kind={compact ? "control" : "strong"} tone={tone} className="shrink text-center">
         {label}
       </AppText>
@@ -47,6 +47,6 @@ export function IconButton({ label, icon, look = "tinted", className = "", ...re
 
 /** For a screen's band. At large text only its icon fits. */
 export function BandButton(props: Props & { icon: IconName }) {
-  const Fitting = useLargeText() ? IconButton : Button;
+  const Fitting = useIsCramped() ? IconButton : Button;
   return <Fitting look="raised" {...props} />;
 }

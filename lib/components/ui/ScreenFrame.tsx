@@ -3,6 +3,7 @@ import { createContext, use, useRef, useState, type ReactNode, type Ref } from "
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHasTwoPanes } from "@/hooks/useRoom";
 import { Heading } from "./AppText";
 import { BackButton } from "./BackButton";
 import { Dock } from "./Dock";
@@ -11,6 +12,8 @@ interface Props {
   title: string;
   /** A screen above the tabs: it has a back button, and keeps clear of the home bar itself. */
   stacked?: boolean;
+  /** Its content takes two panes or columns where there is room, and the band spans them. */
+  wide?: boolean;
   /** In the band, beside the title. */
   controls?: ReactNode;
   /** In the band, under the title. */
@@ -24,13 +27,16 @@ const FooterHeight = createContext(0);
 
 const FIELD_MARGIN = 24;
 
-export function ScreenFrame({ title, stacked, controls, toolbar, footer, children }: Props) {
+const useWidthLimit = (wide?: boolean) => (useHasTwoPanes() && wide ? "" : "max-w-page");
+
+export function ScreenFrame({ title, stacked, wide, controls, toolbar, footer, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const limit = useWidthLimit(wide);
   return (
     <View className="flex-1">
       <View className="bg-band" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-        <View className="w-full max-w-page gap-2 self-center px-4 py-3">
+        <View className={`w-full gap-2 self-center px-4 py-3 ${limit}`}>
           <View className="min-h-12 flex-row items-center gap-2">
             {stacked && <BackButton />}
             <View className="flex-1 flex-row flex-wrap items-center gap-2">
@@ -86,15 +92,15 @@ export const FormScrollView = ({ ref, children }: PageProps) => (
 );
 
 /** A screen's scrolling column of cards. */
-export const Page = ({ ref, children }: PageProps) => (
+export const Page = ({ ref, wide, children }: PageProps & Pick<Props, "wide">) => (
   <FormScrollView ref={ref}>
-    <View className="w-full max-w-page gap-4 self-center p-4">{children}</View>
+    <View className={`w-full gap-4 self-center p-4 ${useWidthLimit(wide)}`}>{children}</View>
   </FormScrollView>
 );
 
 /** A page that a tap on its own tab returns to the top. */
-export function TabPage({ children }: { children: ReactNode }) {
+export function TabPage(props: Pick<Props, "wide" | "children">) {
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollToTop(page);
-  return <Page ref={page}>{children}</Page>;
+  return <Page ref={page} {...props} />;
 }

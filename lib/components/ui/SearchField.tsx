@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { TextInput, View } from "react-native";
-import { useLargeText, usePalette } from "@/hooks/useAppearance";
+import { usePalette } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 
@@ -17,7 +18,7 @@ export function SearchField({ label, placeholder, value, onChange }: Props) {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={useLargeText() ? t`Search` : placeholder}
+        placeholder={useIsCramped() ? t`Search` : placeholder}
         placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChange}

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { formatDate } from "@/models/calendar";
 import { describeNames } from "@/models/names/names";
 import { buildExcerpt, markPlaceName, markWords } from "@/models/visits/foundWords";
@@ -34,14 +34,14 @@ interface Props {
 
 /** A visit in a few lines: its date, its title or place, the user's words and their photo. */
 export function VisitPreview({ visit, placeName = "", words = [], children }: Props) {
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   const place = <MarkedText pieces={markPlaceName(placeName, words)} />;
   const mark = (text: string) => <MarkedText pieces={markWords(text, words)} />;
   const work = describeWork(visit);
   const hasTitle = visit.title !== "";
   return (
-    <View className={`gap-3 ${largeText ? "" : "flex-row"}`}>
-      <View className={`gap-0.5 ${largeText ? "" : "flex-1"}`}>
+    <View className={`gap-3 ${isCramped ? "" : "flex-row"}`}>
+      <View className={`gap-0.5 ${isCramped ? "" : "flex-1"}`}>
         <VisitDateLine text={mark(formatDate(visit.date))} starred={visit.starred} />
         <AppText kind="strong">{hasTitle ? mark(visit.title) : place}</AppText>
         {visit.notes.trim() !== "" && <NoteExcerpt notes={visit.notes} words={words} />}
@@ -64,7 +64,7 @@ export function VisitPreview({ visit, placeName = "", words = [], children }: Pr
           accessible
           role="img"
           aria-label={t`With a photo`}
-          className={`overflow-hidden rounded-field bg-tint ${largeText ? "h-28 w-40" : "h-[88px] w-[88px]"}`}
+          className={`overflow-hidden rounded-field bg-tint ${isCramped ? "h-28 w-40" : "h-[88px] w-[88px]"}`}
         >
           <Thumbnail photo={visit.photo} />
         </View>

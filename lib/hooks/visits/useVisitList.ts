@@ -64,10 +64,19 @@ export function useVisitWindow(selection: VisitSelection) {
   return { window: data, moveTo };
 }
 
-export function useReadingPage(selection: VisitSelection, wanted: { id?: string; position: number }) {
+/** The visit with that id, or else the one at that position. */
+export interface WantedPage {
+  id?: string;
+  position: number;
+}
+
+export function useReadingPage(selection: VisitSelection, wanted: WantedPage, enabled = true) {
   const personId = usePersonId();
-  return useQuery({ ...personalQueryOptions("visitList/page", selectReadingPage, personId, selection, wanted), ...shortLived(personId) })
-    .data;
+  return useQuery({
+    ...personalQueryOptions("visitList/page", selectReadingPage, personId, selection, wanted),
+    ...shortLived(personId),
+    enabled,
+  }).data;
 }
 
 export function useVisitCount(selection: VisitSelection) {
@@ -78,3 +87,5 @@ export function useVisitCount(selection: VisitSelection) {
     select: sumVisits,
   }).data;
 }
+
+export type ReadingPage = NonNullable<ReturnType<typeof useReadingPage>>;

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
 import { Emblem } from "@/components/achievements/Emblem";
@@ -9,6 +9,7 @@ import { AchievementProgress } from "@/components/achievements/AchievementProgre
 import { Heading, AppText } from "@/components/ui/AppText";
 import { useTextScale } from "@/device/textScale";
 import { achievementRoute } from "@/hooks/routes";
+import { useRoomWidth } from "@/hooks/useRoom";
 import { formatDate } from "@/models/calendar";
 import { METRICS, type Metric } from "@/models/achievements/metrics";
 import { formatProgress, formatTitle, markKept } from "@/models/achievements/wording";
@@ -53,7 +54,7 @@ function Tile({ achievement }: { achievement: AchievementStatus }) {
 }
 
 export function MetricGrid({ metric, achievements }: { metric: Metric; achievements: AchievementStatus[] }) {
-  const fitting = Math.floor((useWindowDimensions().width - PAGE_MARGINS) / (NARROWEST_TILE * useTextScale()));
+  const fitting = Math.floor((useRoomWidth() - PAGE_MARGINS) / (NARROWEST_TILE * useTextScale()));
   const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
   const [showsAll, setShowsAll] = useState(false);
   const current = achievements.filter(({ unlock, next }) => unlock || next);

@@ -7,13 +7,14 @@ import { ActivePlaceFilter } from "@/components/places/ActivePlaceFilter";
 import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
 import { BandButton, Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Panes } from "@/components/ui/Panes";
 import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { buildSettings } from "@/config/build";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { readPhoneLocale } from "@/device/locale";
 import { usePlaceFilter } from "@/hooks/places/useFoundPlaces";
+import { usePlaceChoice } from "@/hooks/places/usePlaceChoice";
 import { useTemple } from "@/hooks/places/useTemple";
-import { placeRoute } from "@/hooks/routes";
 import { useListedPlaces } from "@/hooks/places/usePlaces";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
 import { clusterPlaces, type Cluster, type Frame } from "@/models/places/clusters";
@@ -22,16 +23,16 @@ import type { Place } from "@/models/places/place";
 import { filterPlaces } from "@/models/places/placeList";
 import { useCameraStore, rememberCamera } from "@/stores/cameraStore";
 import { showToast } from "@/stores/toastStore";
+import { PlacePane } from "../placeDetails/PlacePane";
 import type { CanvasHandle } from "./canvasProps";
 import { EmptyMapNotice } from "./EmptyMapNotice";
 import { Legend } from "./Legend";
 import { MapCanvas } from "./MapCanvas";
 import { SameSpotSheet } from "./SameSpotSheet";
 
-const openPlace = (id: string) => router.navigate(placeRoute(id));
-
 function PlacesMap({ clusters, temple }: { clusters: ReturnType<typeof clusterPlaces>; temple?: Place }) {
   const { here, ask } = useLocationStatus();
+  const { chosenId, open: openPlace } = usePlaceChoice();
   const saved = useCameraStore((state) => state.camera);
   const [initialCamera] = useState(() => saved ?? getOpeningCamera(temple, readPhoneLocale().region));
   const camera = saved ?? initialCamera;
@@ -57,7 +58,7 @@ function PlacesMap({ clusters, temple }: { clusters: ReturnType<typeof clusterPl
   }
 
   return (
-    <>
+    <Panes share={0.42} detail={chosenId && <PlacePane id={chosenId} />}>
       <View className="flex-1" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         <MapCanvas
           ref={canvas}
@@ -85,7 +86,7 @@ function PlacesMap({ clusters, temple }: { clusters: ReturnType<typeof clusterPl
       </View>
       <Legend />
       <SameSpotSheet places={onOneSpot} open={choosing} onClose={() => setChoosing(false)} onPick={openPlace} />
-    </>
+    </Panes>
   );
 }
 

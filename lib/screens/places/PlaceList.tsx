@@ -10,9 +10,10 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList } from "@/components/ui/LongList";
 import type { FoundPlaces } from "@/hooks/places/useFoundPlaces";
+import type { PlaceChoice } from "@/hooks/places/usePlaceChoice";
 import type { PlaceOrdering } from "@/hooks/places/usePlaceOrder";
 import { useAnnounce } from "@/hooks/useAnnounce";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import {
   buildCountryHeadings,
   describeFilter,
@@ -70,11 +71,23 @@ function HiddenMatch({ hidden }: Pick<FoundPlaces, "hidden">) {
   );
 }
 
-export function PlaceList({ listed, filter, search, places, named, hidden, order, hint, location }: FoundPlaces & PlaceOrdering) {
+export function PlaceList({
+  listed,
+  filter,
+  search,
+  places,
+  named,
+  hidden,
+  order,
+  hint,
+  location,
+  chosenId,
+  open,
+}: FoundPlaces & PlaceOrdering & PlaceChoice) {
   const resets = usePlaceSearchStore((state) => state.resets);
   const reversed = usePlaceListStore((state) => state.reversed);
   const here = order === "nearest" ? location.lastPoint : location.here;
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   const count = places.length;
   const searching = search.trim() !== "";
   const description = [...describeFilter(filter), order === "alphabetical" && searching ? t`Best match first` : t(ORDER_NAMES[order])].join(
@@ -98,9 +111,16 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
             {heading && (
               <ListHeading title={heading.title} count={t`${{ visited: heading.visited }} of ${{ total: heading.total }} visited`} />
             )}
-            <CatalogueRow place={item} visited={listed.visits.get(item.id)} here={here} order={order} />
+            <CatalogueRow
+              place={item}
+              visited={listed.visits.get(item.id)}
+              here={here}
+              order={order}
+              chosen={item.id === chosenId}
+              onOpen={open}
+            />
             {/* At the top, it would leave no room for a place. */}
-            {largeText && !searching && item === sorted[0] && (
+            {isCramped && !searching && item === sorted[0] && (
               <View className="px-4 py-1">
                 <PhotoOffer />
               </View>
@@ -112,7 +132,7 @@ export function PlaceList({ listed, filter, search, places, named, hidden, order
       ListHeaderComponent={
         <Header
           aside={!searching && <ListButton order={order} reversed={reversed} />}
-          offersPhotos={!searching && !largeText}
+          offersPhotos={!searching && !isCramped}
           text={`${plural(count, { one: "# place", other: "# places" })} · ${description}${hint ? `\n${hint}` : ""}`}
         >
           {hidden.length > 0 && <HiddenMatch hidden={hidden} />}

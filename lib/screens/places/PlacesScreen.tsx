@@ -4,12 +4,15 @@ import { View } from "react-native";
 import { ActivePlaceFilter } from "@/components/places/ActivePlaceFilter";
 import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
 import { BandButton } from "@/components/ui/Button";
+import { Panes } from "@/components/ui/Panes";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { SearchField } from "@/components/ui/SearchField";
 import { useFoundPlaces } from "@/hooks/places/useFoundPlaces";
+import { usePlaceChoice } from "@/hooks/places/usePlaceChoice";
 import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
 import { usePlaceSearchStore } from "@/stores/placeListStore";
+import { PlacePane } from "../placeDetails/PlacePane";
 import { PlaceList } from "./PlaceList";
 import { SortSheet } from "./SortSheet";
 
@@ -22,10 +25,12 @@ function PlaceSearchField() {
 export function PlacesScreen() {
   const found = useFoundPlaces();
   const ordering = usePlaceOrder();
+  const choice = usePlaceChoice();
   const [sheet, setSheet] = useState<"filter" | "sort" | null>(null);
 
   return (
     <ScreenFrame
+      wide
       title={t`Places`}
       controls={
         <View className="flex-row gap-2">
@@ -40,13 +45,15 @@ export function PlacesScreen() {
         </>
       }
     >
-      {found ? (
-        <PlaceList {...found} {...ordering} />
-      ) : (
-        <Page>
-          <Placeholder blocks={6} />
-        </Page>
-      )}
+      <Panes detail={<PlacePane id={choice.chosenId} />}>
+        {found ? (
+          <PlaceList {...found} {...ordering} {...choice} />
+        ) : (
+          <Page>
+            <Placeholder blocks={6} />
+          </Page>
+        )}
+      </Panes>
       <PlaceFilterSheet open={sheet === "filter"} onClose={() => setSheet(null)} matches={found?.places.length ?? 0} />
       <SortSheet ordering={ordering} open={sheet === "sort"} onClose={() => setSheet(null)} />
     </ScreenFrame>

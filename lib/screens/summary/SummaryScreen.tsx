@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { PersonSwitcher } from "@/components/people/PersonSwitcher";
+import { Columns } from "@/components/ui/Panes";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { ScreenFrame, TabPage } from "@/components/ui/ScreenFrame";
 import { YearPicker } from "@/components/ui/YearPicker";
@@ -27,23 +28,32 @@ export function SummaryScreen() {
 
   return (
     <ScreenFrame
+      wide
       title={t`Summary`}
       toolbar={<PersonSwitcher />}
       controls={<YearPicker options={options} value={period} onOpen={() => void readPeriodsAhead(options)} onChange={setChosen} />}
     >
-      <TabPage>
+      <TabPage wide>
         {summary ? (
-          <>
-            <YearCard {...summary} />
-            <BackupReminder />
-            <LookBackOffer />
-            <GoalsCard year={period === "overall" ? thisYear : period} />
-            <QuoteCard />
-            <OnThisDayCard />
-            <AchievementsCard />
-            <OrdinanceCountsCard {...summary} />
-            <PlacesCard {...summary} />
-          </>
+          <Columns
+            first={
+              <>
+                <YearCard {...summary} />
+                <BackupReminder />
+                <LookBackOffer />
+                <GoalsCard year={period === "overall" ? thisYear : period} />
+                <QuoteCard />
+              </>
+            }
+            second={
+              <>
+                <OnThisDayCard />
+                <AchievementsCard />
+                <OrdinanceCountsCard {...summary} />
+                <PlacesCard {...summary} />
+              </>
+            }
+          />
         ) : (
           <Placeholder blocks={4} />
         )}

@@ -9,7 +9,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import type { Summary } from "@/db/summary";
 import { useTemple } from "@/hooks/places/useTemple";
 import { placeRoute } from "@/hooks/routes";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { useVisitsPerYear } from "@/hooks/visits/useVisits";
 import { METRIC_AMOUNTS } from "@/models/achievements/wording";
 import { formatDuring } from "@/models/calendar";
@@ -39,18 +39,18 @@ function TempleHeader({ place, photo }: { place: Place; photo?: string }) {
 }
 
 function Figure({ templeVisits: count, ordinances, minutesServed, period, years }: Summary & { years: YearCount[] }) {
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   const total = sumOfOrdinances(ordinances);
   const [visits, year] = [formatVisitCount(sumVisits(years)), years.at(-1)?.year ?? ""];
   // So that a new year does not greet a lifetime's journal with a bare zero.
   const lifetime = count === 0 && t`${visits} in all, since ${year}`;
   const more = [total > 0 && METRIC_AMOUNTS.ordinances(total), describeTimeServed(minutesServed), lifetime].filter(Boolean).join("\n");
   return (
-    <View accessible testID="year-figure" className={largeText ? "" : "flex-row items-center gap-4 px-1"}>
+    <View accessible testID="year-figure" className={isCramped ? "" : "flex-row items-center gap-4 px-1"}>
       <AppText kind="figure" tone="emphasis">
         {formatCount(count)}
       </AppText>
-      <View className={largeText ? "" : "flex-1"}>
+      <View className={isCramped ? "" : "flex-1"}>
         <AppText kind="strong">{formatDuring(plural(count, { one: "temple visit", other: "temple visits" }), period)}</AppText>
         {more !== "" && (
           <AppText kind="caption" tone="muted">

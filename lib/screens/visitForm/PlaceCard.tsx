@@ -9,7 +9,7 @@ import { PlacePicture } from "@/components/places/PlacePicture";
 import { AppText } from "@/components/ui/AppText";
 import { newId } from "@/device/ids";
 import { usePlacesById } from "@/hooks/places/usePlaces";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { useToday } from "@/hooks/useToday";
 import { findNeighbours, templeBeside } from "@/models/places/nearby";
 import { isNewlyNamed } from "@/models/places/ownPlaces";
@@ -20,7 +20,7 @@ import type { FormProps } from "./useVisitForm";
 export function PlaceCard({ form: { draft, stored, place, change } }: FormProps) {
   const [picking, setPicking] = useState(!place);
   const [adding, setAdding] = useState(false);
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   const today = useToday();
   const places = usePlacesById();
   const others = draft.alsoAt.flatMap(({ placeId }) => places?.get(placeId) ?? []);
@@ -41,7 +41,7 @@ export function PlaceCard({ form: { draft, stored, place, change } }: FormProps)
           onPress={() => openPicker(false)}
           className="flex-row items-center gap-3"
         >
-          {!largeText && <PlacePicture place={place} className="h-16 w-16 rounded-field" />}
+          {!isCramped && <PlacePicture place={place} className="h-16 w-16 rounded-field" />}
           <View className="flex-1">
             <AppText kind="strong">{place.name}</AppText>
             <AppText kind="label" tone="emphasis" className="underline">{t`Change place`}</AppText>

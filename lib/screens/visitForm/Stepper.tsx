@@ -4,7 +4,7 @@ import { IconButton } from "@/components/ui/Button";
 import { InlineError } from "@/components/ui/InlineError";
 import { TextField } from "@/components/ui/TextField";
 import { AppText } from "@/components/ui/AppText";
-import { useLargeText } from "@/hooks/useAppearance";
+import { useIsCramped } from "@/hooks/useRoom";
 import { problemWith } from "@/models/errors";
 import { MOST_PER_ORDINANCE, nameOrdinances, ordinanceCountSchema, type OrdinanceType } from "@/models/visits/ordinances";
 import { readCount } from "@/models/visits/visitDraft";
@@ -28,10 +28,10 @@ export function Stepper({ type, typed, onChange }: StepperProps) {
   const name = nameOrdinances(type);
   const count = readCount(typed) || 0;
   const step = (by: number) => onChange(type, String(Math.min(MOST_PER_ORDINANCE, count + by)));
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   return (
     <View className="gap-1">
-      <View className={largeText ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
+      <View className={isCramped ? "gap-1" : "flex-row flex-wrap items-center justify-between gap-1"}>
         <AppText className="min-w-[116px]">{name}</AppText>
         <View className="flex-row items-center gap-2">
           <IconButton repeatable label={t(STEP_LABELS[type].fewer)} icon="remove" disabled={count <= 0} onPress={() => step(-1)} />
@@ -43,7 +43,7 @@ export function Stepper({ type, typed, onChange }: StepperProps) {
             invalid={problem !== undefined}
             onChangeText={(next) => onChange(type, next)}
             onBlur={() => !problem && onChange(type, String(count))}
-            className={`text-center ${largeText ? "w-28" : "w-[72px]"}`}
+            className={`text-center ${isCramped ? "w-28" : "w-[72px]"}`}
           />
           <IconButton
             repeatable

@@ -27,6 +27,8 @@ export type VisitListHandle = LongListHandle<YearCount | number>;
 interface Props {
   ref: Ref<VisitListHandle>;
   selection: VisitSelection;
+  chosenId?: string;
+  onOpen: (id: string, position: number) => void;
 }
 
 const AT_ONCE = { minimumViewTime: 0 };
@@ -44,7 +46,7 @@ const NamesLink = () =>
     </Card>
   );
 
-export function VisitList({ ref, selection }: Props) {
+export function VisitList({ ref, selection, chosenId, onOpen }: Props) {
   const personId = usePersonId();
   const places = usePlacesById();
   const achievements = useAchievements();
@@ -69,7 +71,17 @@ export function VisitList({ ref, selection }: Props) {
         if (typeof item !== "number") return <ListHeading title={String(item.year)} count={formatVisitCount(item.visits)} />;
         const visit = window.visits[item - window.start];
         if (!visit) return <View className="mx-4 my-1 h-24 rounded-card bg-line" />;
-        return <VisitRow visit={visit} placeName={places.get(visit.placeId)?.name} words={words} achievements={achievements} />;
+        return (
+          <VisitRow
+            visit={visit}
+            placeName={places.get(visit.placeId)?.name}
+            words={words}
+            achievements={achievements}
+            position={item}
+            chosen={visit.id === chosenId}
+            onOpen={onOpen}
+          />
+        );
       }}
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={({ viewableItems }) => {

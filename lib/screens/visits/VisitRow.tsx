@@ -1,12 +1,10 @@
-import { router } from "expo-router";
 import { View } from "react-native";
 import { Emblem } from "@/components/achievements/Emblem";
 import { AppText } from "@/components/ui/AppText";
 import { Tappable } from "@/components/ui/Tappable";
 import { MarkedText } from "@/components/visits/MarkedText";
 import { VisitPreview } from "@/components/visits/VisitPreview";
-import { CARD_SHADOW } from "@/config/palette";
-import { visitRoute } from "@/hooks/routes";
+import { CARD_SHADOW, CHOSEN_RING } from "@/config/palette";
 import { unlockedByVisit, type AchievementStatus } from "@/models/achievements/status";
 import { formatTitle } from "@/models/achievements/wording";
 import { markWords } from "@/models/visits/foundWords";
@@ -17,14 +15,18 @@ interface Props {
   placeName: string | undefined;
   words: string[];
   achievements: AchievementStatus[];
+  position: number;
+  chosen: boolean;
+  onOpen: (id: string, position: number) => void;
 }
 
-export const VisitRow = ({ achievements, ...preview }: Props) => (
+export const VisitRow = ({ achievements, position, chosen, onOpen, ...preview }: Props) => (
   <Tappable
     testID="visit-row"
-    onPress={() => router.navigate(visitRoute(preview.visit.id))}
+    onPress={() => onOpen(preview.visit.id, position)}
     className="mx-4 my-1 rounded-card bg-card px-4 py-3"
-    style={CARD_SHADOW}
+    aria-current={chosen}
+    style={chosen ? CHOSEN_RING : CARD_SHADOW}
   >
     <VisitPreview {...preview}>
       {unlockedByVisit(achievements, preview.visit.id).map((achievement) => (

@@ -8,6 +8,7 @@ import { ActiveFilter } from "@/components/ui/ActiveFilter";
 import { BandButton, Button, IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
+import { Panes } from "@/components/ui/Panes";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { SearchField } from "@/components/ui/SearchField";
 import { Tappable } from "@/components/ui/Tappable";
@@ -15,13 +16,15 @@ import { YearPicker } from "@/components/ui/YearPicker";
 import { FLOATING_SHADOW } from "@/config/palette";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { recordRoute } from "@/hooks/routes";
-import { useLargeText } from "@/hooks/useAppearance";
 import { useChosenPeriod } from "@/hooks/useChosenPeriod";
+import { useIsCramped } from "@/hooks/useRoom";
 import { useVisitSelection } from "@/hooks/visits/useVisitList";
 import { useVisitsPerYear } from "@/hooks/visits/useVisits";
 import type { Period } from "@/models/calendar";
 import { describeVisitFilter, NO_FILTER } from "@/models/visits/visitList";
 import { filterVisits, useVisitListStore } from "@/stores/visitListStore";
+import { ReadingPane } from "./ReadingPane";
+import { useReadingPane } from "./useReadingPane";
 import { VisitFilterSheet } from "./VisitFilterSheet";
 import { VisitList, type VisitListHandle } from "./VisitList";
 
@@ -50,9 +53,10 @@ function Journal({ years }: { years: number[] }) {
   const options: Period[] = ["overall", ...years];
   const [period, setPeriod] = useChosenPeriod(options, "overall");
   const selection = useVisitSelection(period);
-  const largeText = useLargeText();
+  const isCramped = useIsCramped();
   const place = usePlacesById()?.get(selection.placeId ?? "");
   const list = useRef<VisitListHandle>(null);
+  const reading = useReadingPane(selection);
 
   function read() {
     const position = list.current?.listRowsInView().find((row) => typeof row === "number") ?? 0;
@@ -75,23 +79,25 @@ function Journal({ years }: { years: number[] }) {
   const controls = (
     <View className="flex-row gap-2">
       {years.length > 1 && (
-        <YearPicker options={options} value={period} onChange={setPeriod} overallName={largeText ? t`All` : t`All years`} />
+        <YearPicker options={options} value={period} onChange={setPeriod} overallName={isCramped ? t`All` : t`All years`} />
       )}
       <BandButton label={t`Read`} icon="book-outline" onPress={read} />
     </View>
   );
 
   return (
-    <ScreenFrame title={t`Visits`} controls={controls} toolbar={toolbar}>
-      <VisitList ref={list} selection={selection} />
-      <Tappable
-        aria-label={t`Add a visit`}
-        onPress={record}
-        className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-emphasis"
-        style={FLOATING_SHADOW}
-      >
-        <Icon name="add" tone="on-emphasis" size={36} />
-      </Tappable>
+    <ScreenFrame wide title={t`Visits`} controls={controls} toolbar={toolbar}>
+      <Panes detail={<ReadingPane {...reading} period={period} />}>
+        <VisitList ref={list} selection={selection} chosenId={reading.page?.visit.id} onOpen={reading.open} />
+        <Tappable
+          aria-label={t`Add a visit`}
+          onPress={record}
+          className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-emphasis"
+          style={FLOATING_SHADOW}
+        >
+          <Icon name="add" tone="on-emphasis" size={36} />
+        </Tappable>
+      </Panes>
     </ScreenFrame>
   );
 }
