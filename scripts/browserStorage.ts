@@ -8,11 +8,10 @@ async function exchangeFile(replacement: string | null) {
   for await (const entry of (pool as unknown as { values(): AsyncIterable<FileSystemFileHandle> }).values()) {
     const file = await entry.getFile();
     if (!/journal\.db\0/.test(await file.slice(0, 512).text())) continue;
-    if (replacement === null)
-      return btoa(Array.from(new Uint8Array(await file.slice(4096).arrayBuffer()), (byte) => String.fromCharCode(byte)).join(""));
+    if (replacement === null) return new Uint8Array(await file.slice(4096).arrayBuffer()).toBase64();
     const header = await file.slice(0, 4096).arrayBuffer();
     const writer = await entry.createWritable();
-    await writer.write(new Blob([header, Uint8Array.from(atob(replacement), (letter) => letter.charCodeAt(0))]));
+    await writer.write(new Blob([header, Uint8Array.fromBase64(replacement)]));
     await writer.close();
     return "";
   }

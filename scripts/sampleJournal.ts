@@ -23,21 +23,26 @@ const ENTERED = "2020-01-01T00:00:00.000Z";
 
 /** Inserts rows directly, as the first person's unless one is named. So achievements follow only at the app's next launch or write. */
 export function insertVisits(database: Database, visits: SampleVisit[], personId?: string) {
-  const owner = personId ?? String(database.exec("SELECT id FROM people ORDER BY seq")[0]?.values[0]?.[0]);
-  const columns = [
-    "id",
-    "placeId",
-    "personId",
-    "date",
-    "title",
-    "starred",
-    "minutesServed",
-    "notes",
-    "names",
-    "photo",
-    "ordinances",
-    ...ORDINANCE_TYPES,
-  ] as const;
+  const listValues = (source: string) => database.exec(source)[0]?.values.map(String) ?? [];
+  // The benchmark also fills the databases of earlier commits, which have fewer columns.
+  const stored = listValues("SELECT name FROM pragma_table_info('visits')");
+  const owner = personId ?? (stored.includes("personId") ? listValues("SELECT id FROM people ORDER BY seq")[0]! : "");
+  const columns = (
+    [
+      "id",
+      "placeId",
+      "personId",
+      "date",
+      "title",
+      "starred",
+      "minutesServed",
+      "notes",
+      "names",
+      "photo",
+      "ordinances",
+      ...ORDINANCE_TYPES,
+    ] as const
+  ).filter((column) => stored.includes(column));
   const insert = database.prepare(`
     INSERT INTO visits (category, createdAt, editedAt, ${columns.join(", ")})
     VALUES ((SELECT category FROM places WHERE id = ?2), '${ENTERED}', '${ENTERED}', ${columns.map((_, index) => `?${index + 1}`).join(", ")})`);

@@ -16,7 +16,7 @@ export type WebBuild = keyof typeof WEB_BUILDS;
 
 export const addressOfBuild = (build: WebBuild) => `http://127.0.0.1:${WEB_BUILDS[build].port}`;
 
-export function serveBuild(build: WebBuild) {
-  const { folder, port } = WEB_BUILDS[build];
-  return createServer(sirv(folder, { single: true, dev: true })).listen(port, "127.0.0.1");
-}
+export const serveFolder = ({ folder, port }: { folder: string; port: number }) =>
+  createServer(sirv(folder, { single: true, dev: true })).listen(port, "127.0.0.1");
+
+export const serveBuild = (build: WebBuild) => serveFolder(WEB_BUILDS[build]);
