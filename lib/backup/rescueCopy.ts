@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { forgetChanges, selectChangeLog, selectLastChange } from "@/db/backup/changeLog";
 import { checkIntegrity, checkPages, checkTexts } from "@/db/backup/integrity";
-import { read, reportDamageAndThrow, write } from "@/db/connection";
+import { read, reportDamageAndThrow, runAlone, write } from "@/db/connection";
 import type { Sql } from "@/db/sql";
 import { hasAnyVisit } from "@/db/visits/visits";
 import { keepCopyAsEarlier, readRescueCopy, writeRescueCopy } from "@/device/files/rescueFiles";
@@ -12,6 +12,8 @@ import { parseSnapshot } from "@/models/backup/parseSnapshot";
 import { agreesWithCopy, type RescueCopy } from "@/models/backup/rescue";
 import { serializeSnapshot } from "@/models/backup/snapshot";
 import { DamageError, UserFacingError } from "@/models/errors";
+import { useDraftStore } from "@/stores/draftStore";
+import { useLastTapStore } from "@/stores/lastTapStore";
 import { ignoreProgress, type ReportProgress } from "@/utils/progress";
 import { createQueue } from "@/utils/queue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
@@ -74,18 +76,21 @@ export const updateRescueCopy = () =>
       await writeRescueCopy(checked.json);
       await write((sql) => forgetChanges(sql, checked.lastChange));
       // SQLite's own log would otherwise keep the old pages, with any note that was removed.
-      await read((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
+      await runAlone((sql) => sql.exec("PRAGMA wal_checkpoint(TRUNCATE)"));
     })
   );
 
-/** Updates the copy whenever the journal has been left alone for a while. Returns the function that stops this. */
+/** Updates the copy whenever the app has been left alone for a while, so that no save waits for it. Returns the function that stops this. */
 export function keepRescueCopy() {
   let timer = setTimeout(updateRescueCopy, IDLE_MS);
+  function putOff() {
+    clearTimeout(timer);
+    timer = setTimeout(updateRescueCopy, IDLE_MS);
+  }
   const stops = [
-    onCommit(() => {
-      clearTimeout(timer);
-      timer = setTimeout(updateRescueCopy, IDLE_MS);
-    }),
+    onCommit(putOff),
+    useLastTapStore.subscribe(putOff),
+    useDraftStore.subscribe(putOff),
     onFailedCommit(lookForDamage),
     () => clearTimeout(timer),
   ];

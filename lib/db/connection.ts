@@ -3,15 +3,15 @@ import { DATABASE_NAME } from "@/config/fileNames";
 import { setAside } from "@/device/files/rescueFiles";
 import { isDamage, UserFacingError } from "@/models/errors";
 import { createEmitter } from "@/utils/emitter";
-import { createQueue } from "@/utils/queue";
+import { createSharedQueue } from "@/utils/queue";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { checkIntegrity } from "./backup/integrity";
 import { migrate } from "./migrations";
 import { inTransaction, sqlOver, type Sql } from "./sql";
 
-const enqueue = createQueue();
+const queue = createSharedQueue();
 const damage = createEmitter<void>();
-let connection: ReturnType<typeof sqlOver> | undefined;
+let connection: ReturnType<typeof connect> | undefined;
 
 async function connect() {
   const sql = sqlOver(await openDatabaseAsync(DATABASE_NAME));
@@ -28,6 +28,12 @@ async function connect() {
   }
 }
 
+const getConnection = () =>
+  (connection ??= connect().catch((error: unknown) => {
+    connection = undefined;
+    throw error;
+  }));
+
 /** Calls the listener whenever the file is found damaged. */
 export const onDamage = damage.subscribe;
 
@@ -36,24 +42,30 @@ export function reportDamageAndThrow(error: unknown): never {
   throw error;
 }
 
-/** Reads share the writes' queue: on one connection, a read during a transaction would see uncommitted rows. */
+/**
+ * Reads overlap, so that a screen waits for its longest and not for their sum. None overlaps a write: on one connection, it would see
+ * uncommitted rows.
+ */
 export const read = <Result>(work: (sql: Sql) => Promise<Result>) =>
-  enqueue(async () => work((connection ??= await connect()))).catch(reportDamageAndThrow);
+  queue.together(() => getConnection().then(work)).catch(reportDamageAndThrow);
 
-export const write = <Result>(work: (sql: Sql) => Promise<Result>) => read((sql) => inTransaction(sql, work));
+export const runAlone = <Result>(work: (sql: Sql) => Promise<Result>) =>
+  queue.alone(() => getConnection().then(work)).catch(reportDamageAndThrow);
+
+export const write = <Result>(work: (sql: Sql) => Promise<Result>) => runAlone((sql) => inTransaction(sql, work));
 
 /** Reads the file in the format that it has, since a damaged one may fail to be brought up to date. */
 export const readUnmigrated = <Result>(work: (sql: Sql) => Promise<Result>) =>
-  enqueue(async () => {
-    if (connection) return work(connection);
+  queue.alone(async () => {
+    if (connection) return work(await connection);
     const sql = sqlOver(await openDatabaseAsync(DATABASE_NAME));
     return work(sql).finally(sql.close);
   });
 
 /** Keeps the file under another name. The next read starts an empty one. */
 export const setDatabaseAside = () =>
-  enqueue(async () => {
-    await connection?.close();
+  queue.alone(async () => {
+    await (await connection)?.close();
     connection = undefined;
     await setAside(Date.now());
   });

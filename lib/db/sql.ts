@@ -1,4 +1,6 @@
 import type { SQLiteDatabase, SQLiteExecuteAsyncResult, SQLiteStatement } from "expo-sqlite";
+import { memoize } from "@/utils/memoize";
+import { createQueue } from "@/utils/queue";
 
 export type Parameter = string | number | null;
 
@@ -18,7 +20,7 @@ export interface Sql {
 export function sqlOver(database: SQLiteDatabase): Sql & { close: () => Promise<void> } {
   const prepared = new Map<string, SQLiteStatement>();
 
-  async function execute<Row, Result>(
+  async function executeNow<Row, Result>(
     source: string,
     parameters: Parameter[],
     collect: (cursor: SQLiteExecuteAsyncResult<Row>) => Promise<Result>
@@ -34,6 +36,10 @@ export function sqlOver(database: SQLiteDatabase): Sql & { close: () => Promise<
       throw error;
     }
   }
+
+  // A statement has one cursor, so reads that share it take turns.
+  const getQueue = memoize((_source: string) => createQueue());
+  const execute: typeof executeNow = (source, parameters, collect) => getQueue(source)(() => executeNow(source, parameters, collect));
 
   return {
     all: <Row>(source: string, ...parameters: Parameter[]) => execute<Row, Row[]>(source, parameters, (cursor) => cursor.getAllAsync()),

@@ -55,9 +55,23 @@ async function listParts(sql: Sql, personId: PersonId, period: Period) {
   return Array.from({ length: getYear(span.last) - first + 1 }, (_, index) => String(first + index));
 }
 
+const selectMostVisited = (sql: Sql, personId: PersonId, period: Period) =>
+  sql.all<{ id: string; name: string; visits: number }>(
+    `SELECT id, ${shownName()} AS name, visits ${FROM_MOST_VISITED}`,
+    personId,
+    ...getSpan(period)
+  );
+
+const selectOverTime = async (sql: Sql, personId: PersonId, period: Period) =>
+  sql.all<{ date: VisitDate; visits: number }>(VISITS_WITHIN, personId, JSON.stringify(await listParts(sql, personId, period)));
+
 export async function selectSummary(sql: Sql, personId: PersonId, period: Period) {
-  const { visitedIn, ...tally } = await selectTally(sql, personId, period);
-  const totals = await sql.all<{ category: Category; total: number; dedicated: number }>(LISTED_PER_CATEGORY, personId);
+  const [{ visitedIn, ...tally }, totals, mostVisited, overTime] = await Promise.all([
+    selectTally(sql, personId, period),
+    sql.all<{ category: Category; total: number; dedicated: number }>(LISTED_PER_CATEGORY, personId),
+    selectMostVisited(sql, personId, period),
+    selectOverTime(sql, personId, period),
+  ]);
   const places = CATEGORIES.map((category) => ({
     category,
     visited: visitedIn(category),
@@ -65,16 +79,6 @@ export async function selectSummary(sql: Sql, personId: PersonId, period: Period
     dedicated: 0,
     ...totals.find((row) => row.category === category),
   }));
-  const mostVisited = await sql.all<{ id: string; name: string; visits: number }>(
-    `SELECT id, ${shownName()} AS name, visits ${FROM_MOST_VISITED}`,
-    personId,
-    ...getSpan(period)
-  );
-  const overTime = await sql.all<{ date: VisitDate; visits: number }>(
-    VISITS_WITHIN,
-    personId,
-    JSON.stringify(await listParts(sql, personId, period))
-  );
   return { period, ...tally, places, mostVisited, overTime };
 }
 
