@@ -2,10 +2,11 @@ import { msg, t } from "@lingui/core/macro";
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
-import { sceneLayout } from "@/components/ui/Scene";
+import { tabLayout } from "@/components/ui/Scene";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import { useLaunchTasks } from "@/hooks/useLaunchTasks";
+import { refreshOutdated } from "@/query/invalidation";
 import { CrashScreen } from "@/screens/TroubleScreens";
 
 const TABS = [
@@ -25,7 +26,8 @@ export default function TabBar() {
   return (
     <Tabs
       unstable_screenErrorBoundary={CrashScreen}
-      screenLayout={sceneLayout}
+      screenLayout={tabLayout}
+      screenListeners={{ focus: refreshOutdated }}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: palette.ground },

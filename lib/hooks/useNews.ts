@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { selectNews } from "@/db/news";
 import { toPersonalKey, type Personal } from "@/models/people/person";
@@ -6,6 +5,7 @@ import { sqlQueryOptions } from "@/query/invalidation";
 import { showToast } from "@/stores/toastStore";
 import { useAcknowledgeUnlocks } from "./mutations/achievements/useAcknowledgeUnlocks";
 import { useAcknowledgeGoals } from "./mutations/goals/useAcknowledgeGoals";
+import { useRead } from "./useRead";
 
 function useNews<Item extends Personal<{ id: string }>>(stored: Item[] | undefined, acknowledging: ReturnType<typeof useAcknowledgeGoals>) {
   const { mutate: acknowledge, variables: acknowledged, reset, problem } = acknowledging;
@@ -28,6 +28,6 @@ function useNews<Item extends Personal<{ id: string }>>(stored: Item[] | undefin
 // Read above the screens, where there is no error page to show.
 const newsQuery = { ...sqlQueryOptions("news/all", selectNews), throwOnError: false };
 
-export const useAchievementNews = () => useNews(useQuery(newsQuery).data?.unlocks, useAcknowledgeUnlocks());
+export const useAchievementNews = () => useNews(useRead(newsQuery).data?.unlocks, useAcknowledgeUnlocks());
 
-export const useGoalNews = () => useNews(useQuery(newsQuery).data?.goals, useAcknowledgeGoals());
+export const useGoalNews = () => useNews(useRead(newsQuery).data?.goals, useAcknowledgeGoals());

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { getLanguage } from "@/config/i18n";
 import { selectGoals, selectGoalYears } from "@/db/goals";
 import { selectQuotes } from "@/db/quotes";
@@ -11,6 +10,7 @@ import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
 import { getCurrentPerson, getPersonId, usePersonId } from "@/stores/peopleStore";
 import { templeQuery } from "./places/useTemple";
+import { useRead } from "./useRead";
 import { useThisYear } from "./useToday";
 import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
 
@@ -27,10 +27,10 @@ const quotesQuery = sqlQueryOptions("once/quotes", selectShownQuotes);
 
 export function useSummary(period: Period) {
   const personId = usePersonId();
-  return useQuery({ ...summaryQuery(personId, period), placeholderData: keepPreviousDataOf(personId) }).data;
+  return useRead({ ...summaryQuery(personId, period), placeholderData: keepPreviousDataOf(personId) }).data;
 }
 
-export const useGoals = (year: number) => useQuery(goalsQuery(usePersonId(), year)).data;
+export const useGoals = (year: number) => useRead(goalsQuery(usePersonId(), year)).data;
 
 /** Reads the periods while the user chooses among them. One at a time, so that no other read or write waits for them all. */
 export async function readPeriodsAhead(periods: Period[]) {
@@ -41,7 +41,7 @@ export async function readPeriodsAhead(periods: Period[]) {
   }
 }
 
-export const useQuotes = () => useQuery(quotesQuery).data;
+export const useQuotes = () => useRead(quotesQuery).data;
 
 /** Lets Summary be drawn once at launch, and not again as each read arrives. */
 export const readSummaryAhead = (year: number) =>
@@ -58,7 +58,7 @@ export const readSummaryAhead = (year: number) =>
 export function useJournalYears(others?: number[]) {
   const thisYear = useThisYear();
   const withVisits = useVisitsPerYear();
-  const withGoals = useQuery(personalQueryOptions("goals/years", selectGoalYears, usePersonId())).data;
+  const withGoals = useRead(personalQueryOptions("goals/years", selectGoalYears, usePersonId())).data;
   const years = [thisYear, thisYear - 1, withVisits?.map(({ year }) => year), withGoals, others].flatMap((some) => some ?? []);
   return [...new Set(years)].sort((a, b) => b - a);
 }

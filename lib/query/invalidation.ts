@@ -62,3 +62,10 @@ export function refreshAfter(change: Change) {
 
 /** For when no earlier result may be shown, not even until the next arrives. */
 export const forgetReads = () => Object.keys(OUTDATED_BY).forEach((topic) => appQueryClient.removeQueries({ queryKey: [topic] }));
+
+/** Reads what writes have outdated while a tab was hidden. */
+export const refreshOutdated = () =>
+  void appQueryClient.refetchQueries(
+    { type: "active", predicate: ({ state }) => state.isInvalidated || state.status === "pending" },
+    { cancelRefetch: false }
+  );

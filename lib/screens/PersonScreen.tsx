@@ -1,5 +1,4 @@
 import { plural, t } from "@lingui/core/macro";
-import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { MadeFileNote } from "@/components/backup/MadeFileNote";
@@ -16,6 +15,7 @@ import { useRemovePerson } from "@/hooks/mutations/people/useRemovePerson";
 import { useRenamePerson } from "@/hooks/mutations/people/useRenamePerson";
 import { goBack } from "@/hooks/routes";
 import { useAfterSheet } from "@/hooks/useAfterSheet";
+import { useRead } from "@/hooks/useRead";
 import { visitsPerYearQuery } from "@/hooks/visits/useVisits";
 import { formatJournalName, formatPerson, type Person } from "@/models/people/person";
 import { sumVisits } from "@/models/visits/visitList";
@@ -58,7 +58,7 @@ function RemoveButton({ person, count, onBackUp }: { person: Person; count: numb
 }
 
 function PersonPage({ person }: { person: Person }) {
-  const years = useQuery(visitsPerYearQuery(person.id)).data;
+  const years = useRead(visitsPerYearQuery(person.id)).data;
   const isFamily = useIsFamily();
   const [naming, setNaming] = useState(false);
   const renaming = useRenamePerson();

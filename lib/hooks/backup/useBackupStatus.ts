@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { selectLastMerge } from "@/db/merge/lastMerge";
 import type { Sql } from "@/db/sql";
 import { selectChangedSinceBackup } from "@/db/visits/backedUp";
@@ -6,6 +5,7 @@ import { isBackupDue } from "@/models/backup/reminder";
 import type { Day } from "@/models/calendar";
 import { sqlQueryOptions } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
+import { useRead } from "../useRead";
 import { useToday } from "../useToday";
 
 async function selectStatus(sql: Sql, lastBackupAt: string, dismissal: { at: string; count: number }, today: Day) {
@@ -18,10 +18,10 @@ export type BackupStatus = Awaited<ReturnType<typeof selectStatus>>;
 
 export function useBackupStatus() {
   const { lastBackupAt, reminderDismissedAt: at, changedAtDismissal: count } = useBackupStore();
-  return useQuery(sqlQueryOptions("allVisits/backup", selectStatus, lastBackupAt, { at, count }, useToday())).data;
+  return useRead(sqlQueryOptions("allVisits/backup", selectStatus, lastBackupAt, { at, count }, useToday())).data;
 }
 
 export const dismissBackupReminder = (changedAtDismissal: number) =>
   void useBackupStore.save({ reminderDismissedAt: new Date().toISOString(), changedAtDismissal }).catch(console.warn);
 
-export const useLastMerge = () => useQuery(sqlQueryOptions("allVisits/lastMerge", selectLastMerge)).data;
+export const useLastMerge = () => useRead(sqlQueryOptions("allVisits/lastMerge", selectLastMerge)).data;

@@ -1,12 +1,13 @@
-import { useQuery } from "@tanstack/react-query";
 import { selectCatalogueStamp, selectPlace, selectPlaces } from "@/db/places";
 import type { Sql } from "@/db/sql";
 import { selectPlacesVisitedByAnyone, selectVisitsPerPlace } from "@/db/visits/counts";
+import type { PersonId } from "@/models/people/person";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
 import { translatePlace } from "@/models/places/translation";
 import { appQueryClient } from "@/query/client";
 import { personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
-import { useIsFamily, usePersonId } from "@/stores/peopleStore";
+import { getPersonId, useIsFamily, usePersonId } from "@/stores/peopleStore";
+import { useRead } from "../useRead";
 
 async function selectKeyedPlaces(sql: Sql) {
   const all = keyPlaces((await selectPlaces(sql)).map(translatePlace));
@@ -18,7 +19,7 @@ const placesQuery = { ...sqlQueryOptions("places/all", selectKeyedPlaces), struc
 export const loadPlaces = async () => (await appQueryClient.fetchQuery(placesQuery)).all;
 
 /** Every place ever listed, retired ones too. */
-export const usePlacesById = () => useQuery(placesQuery).data?.byId;
+export const usePlacesById = () => useRead(placesQuery).data?.byId;
 
 export async function selectShownPlace(sql: Sql, id: string) {
   const place = await selectPlace(sql, id);
@@ -26,23 +27,28 @@ export async function selectShownPlace(sql: Sql, id: string) {
 }
 
 /** For a screen that has no need of the whole catalogue. */
-export const usePlace = (id: string) => useQuery(sqlQueryOptions("places/one", selectShownPlace, id)).data;
+export const usePlace = (id: string) => useRead(sqlQueryOptions("places/one", selectShownPlace, id)).data;
 
-export const useVisitsPerPlace = () => useQuery(personalQueryOptions("visits/perPlace", selectVisitsPerPlace, usePersonId())).data;
+const visitsPerPlaceQuery = (personId: PersonId) => personalQueryOptions("visits/perPlace", selectVisitsPerPlace, personId);
+
+export const useVisitsPerPlace = () => useRead(visitsPerPlaceQuery(usePersonId())).data;
+
+/** Every screen but Summary and Settings needs these. */
+export const readPlacesAhead = () => Promise.all([loadPlaces(), appQueryClient.prefetchQuery(visitsPerPlaceQuery(getPersonId()))]);
 
 /** Places of one's own are the whole family's. Undefined for someone alone. */
 export function usePlacesVisitedByAnyone() {
   const isFamily = useIsFamily();
-  const { data } = useQuery({ ...sqlQueryOptions("allVisits/places", selectPlacesVisitedByAnyone), enabled: isFamily });
+  const { data } = useRead({ ...sqlQueryOptions("allVisits/places", selectPlacesVisitedByAnyone), enabled: isFamily });
   return isFamily ? data : undefined;
 }
 
 /** The places that lists and the map show, alphabetically, with the user's visits to them. */
 export function useListedPlaces() {
-  const all = useQuery(placesQuery).data?.all;
+  const all = useRead(placesQuery).data?.all;
   const visits = useVisitsPerPlace();
   const shared = usePlacesVisitedByAnyone();
   return all && visits && { places: listedAmong(all, shared ? new Set(shared) : visits), visits };
 }
 
-export const useCatalogueStamp = () => useQuery(sqlQueryOptions("places/stamp", selectCatalogueStamp)).data;
+export const useCatalogueStamp = () => useRead(sqlQueryOptions("places/stamp", selectCatalogueStamp)).data;

@@ -1,9 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import type { Sql } from "@/db/sql";
 import { selectFirstTempleVisits, selectLatestPhoto, selectMostVisitedTemple } from "@/db/visits/counts";
 import type { Person, PersonId } from "@/models/people/person";
 import { keepPreviousDataOf, personalQueryOptions } from "@/query/invalidation";
 import { useCurrentPerson, usePersonId } from "@/stores/peopleStore";
+import { useRead } from "../useRead";
 import { selectShownPlace, usePlacesById } from "./usePlaces";
 
 async function selectTemple(sql: Sql, personId: PersonId, chosenId: string | null) {
@@ -17,7 +17,7 @@ export const templeQuery = ({ id, templeId }: Person) => personalQueryOptions("s
 /** The person's own temple, with their latest photo of it. Null if they have none yet. */
 export function useTemple() {
   const person = useCurrentPerson();
-  return useQuery({ ...templeQuery(person), placeholderData: keepPreviousDataOf(person.id) }).data;
+  return useRead({ ...templeQuery(person), placeholderData: keepPreviousDataOf(person.id) }).data;
 }
 
 export const useTempleId = () => useTemple()?.place.id;
@@ -25,6 +25,6 @@ export const useTempleId = () => useTemple()?.place.id;
 /** The temples visited, each with the date of the first visit, in that order. */
 export function useFirstTempleVisits() {
   const places = usePlacesById();
-  const { data } = useQuery(personalQueryOptions("visits/firstAtTemples", selectFirstTempleVisits, usePersonId()));
+  const { data } = useRead(personalQueryOptions("visits/firstAtTemples", selectFirstTempleVisits, usePersonId()));
   return places && data?.flatMap(({ placeId, date }) => [places.get(placeId) ?? []].flat().map((place) => ({ place, date })));
 }

@@ -1,18 +1,19 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { selectReadingPage, selectVisitWindow, selectYearCounts } from "@/db/visits/list";
 import type { Period } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { SEARCH_PAUSE_MS } from "@/models/search";
-import { sumVisits, toSelectionKey, type VisitSelection } from "@/models/visits/visitList";
+import { sumVisits, toSelectionKey, WHOLE_JOURNAL, type VisitSelection } from "@/models/visits/visitList";
 import { parseSearchTerms } from "@/models/visits/visitSearch";
 import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions } from "@/query/invalidation";
-import { usePersonId } from "@/stores/peopleStore";
+import { getPersonId, usePersonId } from "@/stores/peopleStore";
 import { useVisitListStore } from "@/stores/visitListStore";
-import { useAchievements } from "../achievements/useAchievements";
+import { useUnlockedAchievements } from "../achievements/useAchievements";
 import { usePlacesById, useVisitsPerPlace } from "../places/usePlaces";
 import { useDebouncedSearch } from "../useDebouncedSearch";
+import { hasNamesQuery } from "../useNames";
+import { useRead } from "../useRead";
 
 const shortLived = (personId: PersonId) => ({ placeholderData: keepPreviousDataOf(personId), gcTime: 0 });
 
@@ -22,13 +23,19 @@ const STEP = 20;
 const windowQuery = (personId: PersonId, selection: VisitSelection, start: number) =>
   personalQueryOptions("visitList/window", selectVisitWindow, personId, selection, start, 3 * STEP);
 
+export const readVisitsAhead = () =>
+  Promise.all([
+    appQueryClient.prefetchQuery(windowQuery(getPersonId(), WHOLE_JOURNAL, 0)),
+    appQueryClient.prefetchQuery(hasNamesQuery(getPersonId())),
+  ]);
+
 /** What the Visits tab's search and filter select within a period. */
 export function useVisitSelection(period: Period): VisitSelection {
   const personId = usePersonId();
   const { typed, filter } = useVisitListStore();
   const places = usePlacesById();
   const visited = useVisitsPerPlace();
-  const achievements = useAchievements();
+  const achievements = useUnlockedAchievements();
   const selectionFor = (search: string) => ({
     ...filter,
     period,
@@ -54,7 +61,7 @@ export function useVisitWindow(selection: VisitSelection) {
   const key = toSelectionKey(selection) + personId;
   const [window, setWindow] = useState({ key, start: 0 });
   if (window.key !== key) setWindow({ key, start: 0 });
-  const { data } = useQuery({ ...windowQuery(personId, selection, window.start), ...shortLived(personId) });
+  const { data } = useRead({ ...windowQuery(personId, selection, window.start), ...shortLived(personId) });
 
   function moveTo(position: number) {
     const start = Math.max(0, Math.floor(position / STEP) - 1) * STEP;
@@ -72,7 +79,7 @@ export interface WantedPage {
 
 export function useReadingPage(selection: VisitSelection, wanted: WantedPage, enabled = true) {
   const personId = usePersonId();
-  return useQuery({
+  return useRead({
     ...personalQueryOptions("visitList/page", selectReadingPage, personId, selection, wanted),
     ...shortLived(personId),
     enabled,
@@ -81,7 +88,7 @@ export function useReadingPage(selection: VisitSelection, wanted: WantedPage, en
 
 export function useVisitCount(selection: VisitSelection) {
   const personId = usePersonId();
-  return useQuery({
+  return useRead({
     ...personalQueryOptions("visitList/years", selectYearCounts, personId, selection),
     ...shortLived(personId),
     select: sumVisits,

@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from "@tanstack/react-query";
+import { useQueries } from "@tanstack/react-query";
 import type { Sql } from "@/db/sql";
 import { selectVisitsPerYear } from "@/db/visits/counts";
 import { selectOnThisDay } from "@/db/visits/list";
@@ -18,18 +18,19 @@ import type { Person, PersonId } from "@/models/people/person";
 import { personalQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
 import { selectShownPlace } from "../places/usePlaces";
+import { useRead } from "../useRead";
 
 export const visitsPerYearQuery = (personId: PersonId) => personalQueryOptions("visits/perYear", selectVisitsPerYear, personId);
 
-export const useVisitsPerYear = () => useQuery(visitsPerYearQuery(usePersonId())).data;
+export const useVisitsPerYear = () => useRead(visitsPerYearQuery(usePersonId())).data;
 
-export const useVisit = (id: string) => useQuery(personalQueryOptions("visits/one", selectVisit, usePersonId(), id)).data;
+export const useVisit = (id: string) => useRead(personalQueryOptions("visits/one", selectVisit, usePersonId(), id)).data;
 
 /** Read once for each opening of the form, so that its own save or delete does not replace it. */
 export const useVisitToEdit = (id: string) =>
-  useQuery({ ...personalQueryOptions("once/visitToEdit", selectVisit, usePersonId(), id), gcTime: 0 }).data;
+  useRead({ ...personalQueryOptions("once/visitToEdit", selectVisit, usePersonId(), id), gcTime: 0 }).data;
 
-export const useRecentlyEntered = () => useQuery(personalQueryOptions("visits/recentlyEntered", selectRecentlyEntered, usePersonId())).data;
+export const useRecentlyEntered = () => useRead(personalQueryOptions("visits/recentlyEntered", selectRecentlyEntered, usePersonId())).data;
 
 const habitsQuery = (personId: PersonId) => ({ ...personalQueryOptions("once/habits", selectOrdinanceHabits, personId), gcTime: 0 });
 
@@ -40,12 +41,12 @@ export function useOrdinanceHabits(people: Person[]) {
 }
 
 export const useUnusedTitles = (titles: string[]) =>
-  useQuery(personalQueryOptions("visits/unusedTitles", selectUnusedTitles, usePersonId(), titles)).data;
+  useRead(personalQueryOptions("visits/unusedTitles", selectUnusedTitles, usePersonId(), titles)).data;
 
 export const usePlacesOnDate = (date: VisitDate) =>
-  useQuery(personalQueryOptions("visits/placesOnDate", selectPlacesOnDate, usePersonId(), date)).data;
+  useRead(personalQueryOptions("visits/placesOnDate", selectPlacesOnDate, usePersonId(), date)).data;
 
-export const useStarredVisits = () => useQuery(personalQueryOptions("visits/starred", selectStarredVisits, usePersonId())).data;
+export const useStarredVisits = () => useRead(personalQueryOptions("visits/starred", selectStarredVisits, usePersonId())).data;
 
 async function selectUsualVisitWithPlace(sql: Sql, personId: PersonId) {
   const visit = await selectUsualVisit(sql, personId);
@@ -55,13 +56,13 @@ async function selectUsualVisitWithPlace(sql: Sql, personId: PersonId) {
 
 export const usualVisitQuery = (personId: PersonId) => personalQueryOptions("summary/usual", selectUsualVisitWithPlace, personId);
 
-export const useUsualVisit = () => useQuery(usualVisitQuery(usePersonId())).data;
+export const useUsualVisit = () => useRead(usualVisitQuery(usePersonId())).data;
 
-export const useOnThisDay = (today: Day) => useQuery(personalQueryOptions("summary/onThisDay", selectOnThisDay, usePersonId(), today)).data;
+export const useOnThisDay = (today: Day) => useRead(personalQueryOptions("summary/onThisDay", selectOnThisDay, usePersonId(), today)).data;
 
 /** Undefined while looking; null when the file is missing. */
 export const useStoredPhoto = (name: string) =>
-  useQuery({ queryKey: ["photo", name], queryFn: () => locatePhoto(name).catch(() => null), gcTime: 0 }).data;
+  useRead({ queryKey: ["photo", name], queryFn: () => locatePhoto(name).catch(() => null), gcTime: 0 }).data;
 
 export const useThumbnail = (name: string) =>
-  useQuery({ queryKey: ["thumbnail", name], queryFn: ({ signal }) => locateThumbnail(name, signal).catch(() => null), gcTime: 0 }).data;
+  useRead({ queryKey: ["thumbnail", name], queryFn: ({ signal }) => locateThumbnail(name, signal).catch(() => null), gcTime: 0 }).data;

@@ -11,7 +11,7 @@ import { ListHeading } from "@/components/ui/ListHeading";
 import { LongList, type LongListHandle } from "@/components/ui/LongList";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page } from "@/components/ui/ScreenFrame";
-import { useAchievements } from "@/hooks/achievements/useAchievements";
+import { useUnlockedAchievements } from "@/hooks/achievements/useAchievements";
 import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useHasNames } from "@/hooks/useNames";
 import { useVisitWindow } from "@/hooks/visits/useVisitList";
@@ -49,7 +49,7 @@ const NamesLink = () =>
 export function VisitList({ ref, selection, chosenId, onOpen }: Props) {
   const personId = usePersonId();
   const places = usePlacesById();
-  const achievements = useAchievements();
+  const achievements = useUnlockedAchievements();
   const { window, moveTo } = useVisitWindow(selection);
   if (!window || !places || !achievements) {
     return (
