@@ -23,7 +23,7 @@ test("a release that adds an achievement unlocks it at launch, at its old crossi
   await old.acknowledgeUnlocks(["visits-1"]);
 
   const app = restart(() => jest.requireActual("@/models/achievements/metrics").METRICS.visits.thresholds.splice(1, 0, 2));
-  await app.openJournal();
+  await app.catchUpWithRelease();
   expect(await waiting(app)).toEqual(["visits-2"]);
   expect((await outcomeOf(app)).unlocked["visits-2"]).toEqual({ date: "2020-01-02", place: "t2", visit: "v2" });
 });

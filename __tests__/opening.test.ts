@@ -40,7 +40,9 @@ test("a later launch writes nothing", async () => {
   await restart().openJournal();
   const changes = () => disk.database.exec("SELECT total_changes()")[0].values;
   const before = changes();
-  await restart().openJournal();
+  const app = restart();
+  await app.openJournal();
+  await app.catchUpWithRelease();
   expect(changes()).toEqual(before);
 });
 

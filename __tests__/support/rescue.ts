@@ -43,6 +43,7 @@ export async function reopen(databaseBytes = readDatabaseFile()) {
       try {
         await app.openJournal();
         if (await app.isJournalLost()) return true;
+        await app.catchUpWithRelease().catch(() => undefined);
         await meanwhile();
         await app.updateRescueCopy();
       } catch {

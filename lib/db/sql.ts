@@ -52,6 +52,9 @@ export function sqlOver(database: SQLiteDatabase): Sql & { close: () => Promise<
   };
 }
 
+/** Since the connection was opened. */
+export const countChangedRows = async (sql: Sql) => (await sql.all<{ count: number }>("SELECT total_changes() AS count"))[0]?.count;
+
 const rollbackTasks = new WeakMap<Sql, (() => unknown)[]>();
 
 /** Runs the task if the transaction in progress fails, to take back what it changed outside the database. */

@@ -8,13 +8,16 @@ import { onFileOpened } from "@/device/files/openedFiles";
 import { eraseWorkFiles } from "@/device/files/workFiles";
 import { offerQuickActions, onQuickAction } from "@/device/quickActions";
 import { isInBackground, onBackground, onForeground } from "@/device/lifecycle";
+import { catchUpWithRelease } from "@/journal/open";
 import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { attendReminders } from "@/reminders/control";
 import { showOffer, showToast } from "@/stores/toastStore";
 import { closeSheets } from "@/stores/sheetStore";
 import { refreshWidget } from "@/widget/refresh";
+import { readPlacesAhead } from "./places/usePlaces";
 import { recordRoute } from "./routes";
 import { offerDrafts } from "./visits/offerDrafts";
+import { readVisitsAhead } from "./visits/useVisitList";
 
 async function checkFeed() {
   const { feedUrl } = buildSettings();
@@ -27,6 +30,13 @@ async function checkFeed() {
 
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
 
+/** While the user looks at Summary. */
+async function prepareOtherScreens() {
+  await runIgnoringErrors(catchUpWithRelease);
+  await readPlacesAhead();
+  await readVisitsAhead();
+}
+
 let lastLocale: string | undefined;
 
 function startLaunchTasks() {
@@ -34,7 +44,7 @@ function startLaunchTasks() {
   const isLaunch = (lastLocale ?? getLocale()) === getLocale();
   lastLocale = getLocale();
   if (isLaunch) for (const task of [offerDrafts, checkFeed, eraseWorkFiles]) void runIgnoringErrors(task);
-  for (const task of [offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
+  for (const task of [prepareOtherScreens, offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
   const stops = [
     keepRescueCopy(),
     onBackground(() => void updateRescueCopy()),

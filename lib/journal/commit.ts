@@ -12,6 +12,9 @@ const failures = createEmitter<void>();
 /** Calls the listener after every committed write. */
 export const onCommit = commits.subscribe;
 
+/** For a write that knows only afterwards whether it changed anything. */
+export const announceCommit = commits.emit;
+
 /** Calls the listener after a write that failed, other than by being refused. */
 export const onFailedCommit = failures.subscribe;
 

@@ -72,17 +72,18 @@ export async function measureEverything(sql: Sql, personId: PersonId) {
 }
 
 /** By connection and person. Every write that can move a metric measures it again, so these stay true until the next. */
-const lastMeasured = new WeakMap<Sql, Map<PersonId, Measurements>>();
+const lastMeasured = new WeakMap<Sql, Map<PersonId, Promise<Measurements>>>();
 
 /** For a write, once it has made its changes. Without a scope, anything may have moved. */
-export async function remeasure(sql: Sql, personId: PersonId, scope?: Scope) {
-  const before = lastMeasured.get(sql)?.get(personId);
-  const measurements = await (scope && before ? measureScope(sql, personId, scope, before) : measureEverything(sql, personId));
-  lastMeasured.set(sql, new Map(lastMeasured.get(sql)).set(personId, measurements));
-  onRollback(sql, () => lastMeasured.delete(sql));
-  return measurements;
+export function remeasure(sql: Sql, personId: PersonId, scope?: Scope) {
+  const last = lastMeasured.get(sql)?.get(personId);
+  const measuring = scope && last ? last.then((before) => measureScope(sql, personId, scope, before)) : measureEverything(sql, personId);
+  const forget = () => lastMeasured.delete(sql);
+  lastMeasured.set(sql, new Map(lastMeasured.get(sql)).set(personId, measuring));
+  onRollback(sql, forget);
+  measuring.catch(forget);
+  return measuring;
 }
 
-/** For a read: what the last write measured, if there was one. */
-export const loadMeasurements = async (sql: Sql, personId: PersonId) =>
-  lastMeasured.get(sql)?.get(personId) ?? measureEverything(sql, personId);
+/** For a read: what was measured last, if anything was. */
+export const loadMeasurements = (sql: Sql, personId: PersonId) => lastMeasured.get(sql)?.get(personId) ?? remeasure(sql, personId);
