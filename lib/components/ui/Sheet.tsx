@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
@@ -29,7 +29,7 @@ interface Props extends SheetControl {
   children: ReactNode;
 }
 
-export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, footer, children }: Props) {
+function OpenedSheet({ title, open, onClose, onGone, tall, scrollsItself, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   // react-native-modal reads 0 as "use the default".
   const timing = useReducedMotion() ? 1 : SLIDE_MS;
@@ -83,4 +83,11 @@ export function Sheet({ title, open, onClose, onGone, tall, scrollsItself, foote
       <DoubleTapShield />
     </Modal>
   );
+}
+
+/** Most are never opened, and until then they cost their screen nothing. */
+export function Sheet(props: Props) {
+  const [wasOpened, setWasOpened] = useState(props.open);
+  if (props.open && !wasOpened) setWasOpened(true);
+  return wasOpened && <OpenedSheet {...props} />;
 }
