@@ -10,7 +10,9 @@ import { commit } from "./commit";
 
 /** Brings the stored achievements in line with the journal, inside the caller's transaction. Returns the newly unlocked ids. */
 export async function reevaluate(sql: Sql, personId: PersonId, scope?: Scope) {
-  const { updates, unlocked } = evaluateAchievements(await remeasure(sql, personId, scope), await selectCrossings(sql, personId));
+  const { updates, unlocked } = evaluateAchievements(
+    ...(await Promise.all([remeasure(sql, personId, scope), selectCrossings(sql, personId)]))
+  );
   await storeCrossings(sql, personId, updates);
   return unlocked;
 }

@@ -12,7 +12,6 @@ import { parseOrRefuse, UserFacingError } from "@/models/errors";
 import { editVisit, mergeVisit } from "@/models/merge/mergeVisit";
 import { moveToPerson } from "@/models/merge/movedVisits";
 import type { Personal, PersonId } from "@/models/people/person";
-import type { OwnCategory } from "@/models/places/place";
 import {
   ordinancesAt,
   problemWithDate,
@@ -22,16 +21,18 @@ import {
   type StoredVisit,
   type Visit,
 } from "@/models/visits/visit";
+import { memoize } from "@/utils/memoize";
 import { reevaluate } from "./achievements";
 import { commit } from "./commit";
 import { giveFreeIds } from "./freeIds";
 import { discardPhotos } from "./photos";
 
+const rememberCategories = (sql: Sql) => memoize((placeId: string) => selectCategory(sql, placeId));
+
 /** `changed` holds each changed visit as it was and as it is. */
-async function reevaluateFor(sql: Sql, personId: PersonId, changed: (Personal<Visit> | null)[]) {
+async function reevaluateFor(sql: Sql, personId: PersonId, changed: (Personal<Visit> | null)[], findCategory = rememberCategories(sql)) {
   const visits = changed.flatMap((visit) => (visit?.personId === personId ? visit : []));
-  const categories: (OwnCategory | undefined)[] = [];
-  for (const placeId of new Set(visits.map((visit) => visit.placeId))) categories.push(await selectCategory(sql, placeId));
+  const categories = await Promise.all(visits.map(({ placeId }) => findCategory(placeId)));
   return reevaluate(sql, personId, findScope(visits, categories));
 }
 
@@ -50,10 +51,11 @@ export async function saveVisits(typed: Personal<Visit>[]) {
     );
     const now = new Date().toISOString();
     const checked: VisitToStore[] = [];
+    const findCategory = rememberCategories(sql);
     for (const visit of visits) {
       const stored = storedById.get(visit.id) ?? null;
       if (stored && stored.personId !== visit.personId) throw new UserFacingError(t`It has been moved to someone else’s journal.`);
-      const category = await selectCategory(sql, visit.placeId);
+      const category = await findCategory(visit.placeId);
       if (!category) throw new UserFacingError(t`That place is not in the catalogue. Choose another.`);
       const problem =
         problemWithDate(visit.date, today(), stored) ??
@@ -70,7 +72,7 @@ export async function saveVisits(typed: Personal<Visit>[]) {
     }
     await storeVisits(sql, checked);
     const reached: string[] = [];
-    for (const personId of personIds) reached.push(...(await reevaluateFor(sql, personId, [...replaced, ...checked])));
+    for (const personId of personIds) reached.push(...(await reevaluateFor(sql, personId, [...replaced, ...checked], findCategory)));
     return reached;
   });
   await discardPhotos(replaced.map((visit) => visit?.photo));

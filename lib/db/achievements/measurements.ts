@@ -40,7 +40,7 @@ async function measureYears(sql: Sql, personId: PersonId, category: Category, ye
 
 /** Measures what is in scope, and takes the rest from before. */
 async function measureScope(sql: Sql, personId: PersonId, { metrics, years }: Scope, before: Measurements) {
-  const firstVisits: Partial<Record<Category, FirstVisit[]>> = {};
+  const firstVisits: Partial<Record<Category, Promise<FirstVisit[]>>> = {};
 
   async function measureMetric(metric: Metric) {
     const { measure } = METRICS[metric];
@@ -49,7 +49,7 @@ async function measureScope(sql: Sql, personId: PersonId, { metrics, years }: Sc
         return measureCount(metric, await selectEarliestSeqs(sql, personId, measure.category, highestThreshold(metric)));
       case "places":
       case "countries": {
-        const visits = (firstVisits[measure.category] ??= await selectFirstVisits(sql, personId, measure.category));
+        const visits = await (firstVisits[measure.category] ??= selectFirstVisits(sql, personId, measure.category));
         return measureCount(metric, measure.kind === "places" ? visits.map(({ seq }) => seq) : findFirstSeqPerCountry(visits));
       }
       case "sum":
@@ -60,7 +60,7 @@ async function measureScope(sql: Sql, personId: PersonId, { metrics, years }: Sc
   }
 
   const measurements = { ...before };
-  for (const metric of metrics) measurements[metric] = await measureMetric(metric);
+  await Promise.all(metrics.map(async (metric) => (measurements[metric] = await measureMetric(metric))));
   return measurements;
 }
 
