@@ -6,6 +6,7 @@ import { tabLayout } from "@/components/ui/Scene";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import { useLaunchTasks } from "@/hooks/useLaunchTasks";
+import { usePreparedTabs } from "@/hooks/usePreparedTabs";
 import { refreshOutdated } from "@/query/invalidation";
 import { CrashScreen } from "@/screens/TroubleScreens";
 
@@ -22,6 +23,7 @@ export default function TabBar() {
   const { bottom } = useSafeAreaInsets();
   // Here and not in the root layout, because these navigate, and need the stack to exist.
   useLaunchTasks();
+  const prepared = usePreparedTabs();
 
   return (
     <Tabs
@@ -45,6 +47,7 @@ export default function TabBar() {
           name={name}
           options={{
             title: t(title),
+            lazy: !prepared.includes(name),
             tabBarButtonTestID: `tab-${name === "index" ? "summary" : name}`,
             tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? "emphasis" : "muted"} size={26} />,
           }}

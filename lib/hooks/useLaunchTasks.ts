@@ -14,10 +14,8 @@ import { attendReminders } from "@/reminders/control";
 import { showOffer, showToast } from "@/stores/toastStore";
 import { closeSheets } from "@/stores/sheetStore";
 import { refreshWidget } from "@/widget/refresh";
-import { readPlacesAhead } from "./places/usePlaces";
 import { recordRoute } from "./routes";
 import { offerDrafts } from "./visits/offerDrafts";
-import { readVisitsAhead } from "./visits/useVisitList";
 
 async function checkFeed() {
   const { feedUrl } = buildSettings();
@@ -30,21 +28,14 @@ async function checkFeed() {
 
 const openFromOutside = (route: Href) => void closeSheets().then(() => router.push(route));
 
-/** While the user looks at Summary. */
-async function prepareOtherScreens() {
-  await runIgnoringErrors(catchUpWithRelease);
-  await readPlacesAhead();
-  await readVisitsAhead();
-}
-
 let lastLocale: string | undefined;
 
 function startLaunchTasks() {
   // A change of language mounts the screens anew, which is no launch: only what has words outside the app is done again.
   const isLaunch = (lastLocale ?? getLocale()) === getLocale();
   lastLocale = getLocale();
-  if (isLaunch) for (const task of [offerDrafts, checkFeed, eraseWorkFiles]) void runIgnoringErrors(task);
-  for (const task of [prepareOtherScreens, offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
+  if (isLaunch) for (const task of [catchUpWithRelease, offerDrafts, checkFeed, eraseWorkFiles]) void runIgnoringErrors(task);
+  for (const task of [offerQuickActions, refreshWidget]) void runIgnoringErrors(task);
   const stops = [
     keepRescueCopy(),
     onBackground(() => void updateRescueCopy()),
