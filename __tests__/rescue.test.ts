@@ -272,3 +272,10 @@ describe("a journal that was set aside", () => {
     expect([...storage.files.keys()].filter((uri) => uri.includes("damaged-"))).toEqual([]);
   });
 });
+
+test("a journal from a newer release is not taken for a damaged one", async () => {
+  await eraseDevice();
+  await (await reopen()).launch();
+  disk.database.run("PRAGMA user_version = 99");
+  expect(await (await reopen()).launch()).toBe(false);
+});

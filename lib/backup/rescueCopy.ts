@@ -42,8 +42,7 @@ function blameContents(error: unknown): never {
 }
 
 /** Null if the journal was written to meanwhile, since its parts may then disagree. */
-async function readChecked(checkFile: (sql: Sql) => Promise<void>, report: ReportProgress) {
-  await read(checkFile);
+async function readChecked(report: ReportProgress) {
   await read(checkTexts);
   const lastChange = await read(selectLastChange);
   const json = serializeSnapshot(await takeSnapshot());
@@ -55,8 +54,11 @@ async function readChecked(checkFile: (sql: Sql) => Promise<void>, report: Repor
   return { json, lastChange, hasLatestCopy: copy?.isLatest };
 }
 
-const inspect = (checkFile: (sql: Sql) => Promise<void>, report = ignoreProgress) =>
-  readChecked(checkFile, report).catch(blameContents).catch(reportDamageAndThrow);
+async function inspect(checkFile: (sql: Sql) => Promise<void>, report = ignoreProgress) {
+  // This also opens the file, and one that is refused as too new is not damaged.
+  await read(checkFile);
+  return readChecked(report).catch(blameContents).catch(reportDamageAndThrow);
+}
 
 /** If the journal is damaged, this leads to the rescue, and throws. */
 export const checkJournal = (report?: ReportProgress) => holdCopies(async () => void (await inspect(checkIntegrity, report)));
