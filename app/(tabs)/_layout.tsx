@@ -2,12 +2,11 @@ import { msg, t } from "@lingui/core/macro";
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
-import { tabLayout } from "@/components/ui/Scene";
+import { listenToTab, tabLayout } from "@/components/ui/TabScene";
 import { FONTS } from "@/config/palette";
 import { usePalette } from "@/hooks/useAppearance";
 import { useLaunchTasks } from "@/hooks/useLaunchTasks";
 import { usePreparedTabs } from "@/hooks/usePreparedTabs";
-import { refreshOutdated } from "@/query/invalidation";
 import { CrashScreen } from "@/screens/TroubleScreens";
 
 const TABS = [
@@ -29,7 +28,7 @@ export default function TabBar() {
     <Tabs
       unstable_screenErrorBoundary={CrashScreen}
       screenLayout={tabLayout}
-      screenListeners={{ focus: refreshOutdated }}
+      screenListeners={listenToTab}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: palette.ground },

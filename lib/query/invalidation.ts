@@ -1,4 +1,4 @@
-import { queryOptions, type QueryKey } from "@tanstack/react-query";
+import { queryOptions, type QueryFilters, type QueryKey } from "@tanstack/react-query";
 import { read } from "@/db/connection";
 import type { Sql } from "@/db/sql";
 import type { Change } from "@/models/change";
@@ -63,9 +63,13 @@ export function refreshAfter(change: Change) {
 /** For when no earlier result may be shown, not even until the next arrives. */
 export const forgetReads = () => Object.keys(OUTDATED_BY).forEach((topic) => appQueryClient.removeQueries({ queryKey: [topic] }));
 
-/** Reads what writes have outdated while a tab was hidden. */
-export const refreshOutdated = () =>
-  void appQueryClient.refetchQueries(
-    { type: "active", predicate: ({ state }) => state.isInvalidated || state.status === "pending" },
-    { cancelRefetch: false }
-  );
+const OUTDATED: QueryFilters = {
+  type: "active",
+  fetchStatus: "idle",
+  predicate: ({ state }) => state.isInvalidated || state.status === "pending",
+};
+
+/** Whether a write outdated something of the chosen tab's while it was hidden. */
+export const hasOutdated = () => appQueryClient.getQueryCache().findAll(OUTDATED).length > 0;
+
+export const refreshOutdated = () => appQueryClient.refetchQueries(OUTDATED);
