@@ -4,9 +4,6 @@ const prettier = require("eslint-plugin-prettier/recommended");
 const globals = require("globals");
 const messages = require("./eslint.messages");
 
-// Where a literal string that users would read is an error.
-const TRANSLATED = ["lib/screens/settings/{SettingsScreen,LanguageCard}.tsx", "lib/models/quickActions.ts"];
-
 // Top to bottom. A folder may import only from the rows below its own.
 const LAYERS = [
   ["app"],
@@ -34,7 +31,7 @@ const zones = LAYERS.flatMap((row, depth) =>
 
 module.exports = defineConfig([
   globalIgnores([".build", ".expo", "dist", "ios", "android", "test-results", "expo-env.d.ts"]),
-  { files: TRANSLATED, extends: [messages] },
+  messages,
   expo,
   prettier,
   { settings: { "import/resolver": { typescript: true } }, rules: { "import/no-restricted-paths": ["error", { zones }] } },

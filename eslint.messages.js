@@ -1,6 +1,5 @@
-// The rules for text that users read. `pnpm messages:lint PATH` applies them to any path.
+// The rules for text that users read.
 const { defineConfig } = require("eslint/config");
-const expo = require("eslint-config-expo/flat");
 const lingui = require("eslint-plugin-lingui");
 
 const NOT_PROSE = [
@@ -9,7 +8,18 @@ const NOT_PROSE = [
   // Codes, such as US or SQLITE_FULL.
   "^(?!OK$)[A-Z\\d_ -]+$",
   // Tailwind classes.
-  "^(?=.*\\b(bg|text|font|flex|items|border|rounded|gap|min|max|opacity|[pm][xytblr]?|[wh])-)[a-z\\d :\\[\\]./%-]+$",
+  "^(?=.*\\b(bg|text|font|flex|items|border|rounded|gap|min|max|opacity|[pm][xytblr]?|[wh])-)[a-z\\d :\\[\\](),./%-]+$",
+  // A time of day, the app's own name, and the values of GeoJSON and the catalogue.
+  "^T\\d\\d:",
+  "^(Temple Visits|SQLite|Feature|Point|United States|Canada|Australia)$",
+];
+
+const WITHOUT_PROSE = [
+  // SQL, path data and the system's names.
+  "lib/{db,drawings,config}/**",
+  // Words that are read or written in files and searches, whatever the app's language.
+  "lib/import/{readDate,readXml,shortNames,table/headings}.ts",
+  "lib/models/{places/{catalogueSchema,placeSearch,searchWords},visits/spreadsheet}.ts",
 ];
 
 const MESSAGE = "CallExpression[callee.name=/^(t|msg|plural|select|selectOrdinal)$/] *, JSXAttribute[name.name=/lassName$|^key$/] *";
@@ -23,8 +33,9 @@ const LONE_WORDS = [
 ];
 
 module.exports = defineConfig([
-  expo,
   {
+    files: ["{app,lib}/**/*.{ts,tsx}"],
+    ignores: WITHOUT_PROSE,
     plugins: { lingui },
     rules: {
       "lingui/no-unlocalized-strings": [

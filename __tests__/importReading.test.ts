@@ -153,3 +153,17 @@ test.each([
 ])("a file is refused with: %s", async (cause, content) => {
   await expect(read(content)).rejects.toThrow(cause);
 });
+
+test("a note that never closes is refused as cut off, however many visits follow it", async () => {
+  const visits = "<Visit><holyPlace>Manti</holyPlace><dateVisited>2020</dateVisited></Visit>".repeat(50_000);
+  await expect(read(`<Document><Visits><Visit><comments>${visits}</Visits></Document>`)).rejects.toThrow("cut off");
+});
+
+test.each(["Categoría\nTemplo", "Categoria\nLocal histórico", "Catégorie\nCentre d’accueil"])(
+  "a kind of place is read from %j",
+  async (column) => {
+    const [heading, cell] = column.split("\n");
+    const { readVisits } = await read(`Date,Place,${heading}\n2020,Zarahemla,${cell}`);
+    expect(readVisits[0].place.category).toBe({ T: "temple", L: "historic", C: "visitors_center" }[cell[0]]);
+  }
+);

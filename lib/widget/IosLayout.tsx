@@ -25,6 +25,7 @@ export function IosLayout(props: Props, environment: WidgetEnvironment) {
       ]}
     >
       {line(props.label, 13, "regular", palette?.muted)}
+      {/* eslint-disable-next-line lingui/no-unlocalized-strings -- Until the app first runs, this process has no translations. */}
       {line(props.reading ?? "Set a goal", 26, "semibold", palette?.emphasis)}
       {props.hasGoal ? <ProgressView value={(props.percent ?? 0) / 100} modifiers={[tint(palette?.emphasis ?? "primary")]} /> : null}
       <Spacer />

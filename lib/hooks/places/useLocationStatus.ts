@@ -1,9 +1,8 @@
-import { queryOptions, useMutation } from "@tanstack/react-query";
+import { queryOptions, useMutation, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { findLocationStatus } from "@/device/location";
 import type { LocationStatus, Point } from "@/models/geo";
 import { appQueryClient } from "@/query/client";
-import { useRead } from "../useRead";
 
 const REFRESH_MS = 60_000;
 
@@ -36,7 +35,7 @@ export async function askForLocation() {
 
 /** Follows the user while the screen is in front. Never prompts by itself; `ask` does. */
 export function useLocationStatus() {
-  const { data } = useRead({ ...locationQuery, enabled: useIsFocused() });
+  const { data } = useQuery({ ...locationQuery, enabled: useIsFocused() });
   const { mutateAsync, isPending } = useMutation({ mutationFn: askForLocation });
   const here = data?.state === "known" ? data.point : null;
   return {

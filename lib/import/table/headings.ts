@@ -12,7 +12,7 @@ const HEADINGS: Record<Field, string> = {
     "holyplace place placename temple templename templevisited templeattended templo tempel tempio lugar lieu ort luogo local 神殿 圣殿 聖殿 성전 場所 地点 장소 site sitename location where name",
   id: "visitid",
   placeId: "placeid",
-  category: "category placetype type",
+  category: "category placetype type categoria categorie tipodelugar tipodelocal typedelieu",
   title: "title occasion event titulo titre titel titolo",
   starred: "starred star isfavorite favorite favourite favorito favori favorit",
   minutesServed: "hoursserved hoursworked timeserved shifthours hours hrs horas heures stunden ore",

@@ -27,26 +27,26 @@ function parseJson(json: string): Record<string, unknown> | null {
   try {
     return JSON.parse(json);
   } catch {
-    throw explainFault("it is not valid JSON");
+    throw explainFault(t`it is not valid JSON`);
   }
 }
 
 function check<Value>(schema: z.ZodType<Value>, input: unknown, ...path: (string | number)[]) {
   const result = schema.safeParse(input);
-  if (!result.success) throw explainFault(`“${[...path, ...(result.error.issues[0]?.path ?? [])].join(" ")}” is not valid`);
+  if (!result.success) throw explainFault(t`“${{ field: [...path, ...(result.error.issues[0]?.path ?? [])].join(" ") }}” is not valid`);
   return result.data;
 }
 
 function checkLinks(snapshot: Snapshot) {
   const { people, visits, goals, achievements, places } = snapshot;
   const personIds = new Set(people.map(({ id }) => id));
-  if (personIds.size < people.length) throw explainFault("two people have the same id");
-  if (new Set(visits.map(({ id }) => id)).size < visits.length) throw explainFault("two visits have the same id");
+  if (personIds.size < people.length) throw explainFault(t`two people have the same id`);
+  if (new Set(visits.map(({ id }) => id)).size < visits.length) throw explainFault(t`two visits have the same id`);
   if ([...visits, ...goals, ...achievements].some(({ personId }) => !personIds.has(personId)))
-    throw explainFault("it names a person that it does not list");
+    throw explainFault(t`it names a person that it does not list`);
   const unlisted = placeIdsIn(snapshot);
   for (const { id } of places) unlisted.delete(id);
-  if (unlisted.size > 0) throw explainFault("it names a place that it does not list");
+  if (unlisted.size > 0) throw explainFault(t`it names a place that it does not list`);
 }
 
 /** Reads journal.json of any released format, or refuses it with the cause. */

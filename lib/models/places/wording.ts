@@ -13,7 +13,7 @@ export const getArea = (place: CataloguePlace) => (isInState(place) && place.reg
 export const formatLocality = (place: Place) =>
   place.own
     ? t`Your own place`
-    : joinKnown([place.city, ...(isInState(place) ? [place.region] : []), place.country.replace("United States", "USA")]);
+    : joinKnown([place.city, ...(isInState(place) ? [place.region] : []), place.countryCode === "US" ? t`USA` : place.country]);
 
 /** "Bountiful" for the Bountiful Utah Temple, and "Templo de Lima" for the Templo de Lima, Perú. */
 export function formatShortName(place: Place) {

@@ -48,7 +48,7 @@ const TimeServedCard = ({ form: { draft, review, change } }: FormProps) => (
     <TextField
       aria-label={t`Hours served`}
       keyboardType="numbers-and-punctuation"
-      placeholder="4.5 or 4:30"
+      placeholder={t`4.5 or 4:30`}
       value={draft.minutesServed}
       invalid={review.problems.minutesServed !== undefined}
       onChangeText={(minutesServed) => change({ minutesServed })}
