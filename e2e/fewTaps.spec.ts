@@ -1,14 +1,5 @@
 import { catalogue, expect, LOGAN, MANTI, test, yearlyVisits } from "./support/app";
-
-/** Returns the function that tells how many controls have been tapped, and fields entered, since. */
-async function countTaps(page) {
-  await page.evaluate(() => {
-    window.taps = new Set();
-    addEventListener("pointerdown", (tap) => window.taps.add(tap), true);
-    addEventListener("focusin", ({ target }) => target.matches("input, textarea") && window.taps.add(target));
-  });
-  return () => page.evaluate("window.taps.size");
-}
+import { countTaps } from "./support/taps";
 
 test("the usual visit takes two taps, and any other can be repeated", async ({ app, page }) => {
   const usual = yearlyVisits(3, "bountiful-utah-temple").map((visit) => ({ ...visit, ordinances: { endowment: 1 }, notes: "Old" }));
@@ -32,7 +23,7 @@ test("each next entry of a paper diary takes three, and unlocks wait until the r
   await app.open(`/record?place=${LOGAN}`);
   const taps = await countTaps(page);
   for (const year of [1998, 1999]) {
-    await expect(app.field("Notes")).toBeInViewport({ ratio: 1 });
+    await expect(app.field("Endowments")).toBeInViewport({ ratio: 1 });
     await app.fill({ Date: `${year}-06-01`, Notes: `In ${year}` });
     await app.tap("Save and add another");
     await expect(app.text(`Saved: Logan Utah Temple, 1 June ${year}`)).toBeVisible();
@@ -77,6 +68,30 @@ test.describe("in Nauvoo", () => {
     expect(await taps()).toBe(15);
     await expect(app.text("12 visits in 2027")).toBeVisible();
   });
+});
+
+test("Palmyra's eight places, entered at home, take at most fourteen", async ({ app, page }) => {
+  await app.open();
+  const taps = await countTaps(page);
+  await app.tap("Record Visit");
+  await app.fill({ "Search places": "palmyra temple" });
+  const temple = catalogue.places.find(({ name }) => name === "Palmyra New York Temple");
+  const sites = catalogue.places.filter((place) => place !== temple && Math.hypot(place.lat - temple.lat, place.lon - temple.lon) < 0.1);
+  for (const { name } of [temple, ...sites]) await page.getByRole("checkbox", { name, exact: true }).click();
+  await app.finishSheet(app.button("Continue with 8 places"));
+  await app.fill({ Date: "2026-07-04" });
+  await app.tap("Save and add another");
+  await expect(app.text("Saved: 8 visits, 4 July 2026")).toBeVisible();
+  expect(await taps()).toBeLessThanOrEqual(14);
+
+  await app.tap("Add nearby places");
+  await expect(page.getByRole("checkbox", { name: temple.name })).toBeChecked();
+  await expect(app.rows("place-choice").filter({ hasText: "Sacred Grove" })).toContainText("Already recorded that day");
+  await app.finishSheet(app.button("Close"));
+  await app.tap("Next day");
+  await expect(app.field("Date")).toHaveValue("2026-07-05");
+  await app.fill({ Date: "1919-07-05" });
+  await expect(app.text(/not announced until/)).toBeVisible();
 });
 
 test("a visitors' center on temple grounds offers its temple", async ({ app }) => {

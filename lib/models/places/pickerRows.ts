@@ -19,7 +19,12 @@ interface Surroundings {
 export function buildPickerRows(places: Place[], typed: string, { visits, here, templeId, chosen }: Surroundings) {
   const near = new Set<Place>(here ? placesNear(places, here) : []);
   const neighbours = chosen[0] ? findNeighbours(places, chosen[0]) : [];
-  if (typed.trim() !== "") return { near, neighbours, rows: searchPlaces(places, typed) };
+  if (typed.trim() !== "") {
+    const found = searchPlaces(places, typed);
+    const more = neighbours.filter((place) => !found.includes(place));
+    // Once a match is ticked, its neighbours need no search of their own.
+    return { near, neighbours, rows: more.length > 0 && found.includes(chosen[0]!) ? [...found, t`Nearby`, ...more] : found };
+  }
 
   const lastVisitTo = ({ id }: Place) => Date.parse(visits.get(id)?.lastDate ?? "");
   const recent = places.filter((place) => visits.has(place.id) && !near.has(place)).sort((a, b) => lastVisitTo(b) - lastVisitTo(a));
