@@ -24,7 +24,7 @@ export interface Row {
 const CATEGORY_WORDS = Object.entries({
   temple: /^(t|c|a|templ[eo]s?|tempel|tempio)$/,
   historic: /^h$|\bhistori[cq]/,
-  visitors_center: /^v$|\bvisit(or|ante|eur)/,
+  visitors_center: /^v$|\bvisit(or|ante|eur)|accueil/,
   other: /^(o|other|otros?|outros?|autres?)$/,
 } satisfies Record<OwnCategory, RegExp>);
 

@@ -88,6 +88,7 @@ async function guessUses(headings: string[], samples: string[][], places: Place[
     uses.set(column, use);
   }
 
+  assign("category", findColumn("category") ?? findHeaded(headings, "category")[0]);
   const category = findColumn("category");
   if (category !== undefined && !samples[category]?.some(readCategory)) uses.delete(category);
 

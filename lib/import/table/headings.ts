@@ -12,7 +12,7 @@ const HEADINGS: Record<Field, string> = {
     "holyplace place placename temple templename templevisited templeattended templo tempel tempio lugar lieu ort luogo local 神殿 圣殿 聖殿 성전 場所 地点 장소 site sitename location where name",
   id: "visitid",
   placeId: "placeid",
-  category: "category placetype type categoria categorie tipodelugar tipodelocal typedelieu",
+  category: "category placetype type",
   title: "title occasion event titulo titre titel titolo",
   starred: "starred star isfavorite favorite favourite favorito favori favorit",
   minutesServed: "hoursserved hoursworked timeserved shifthours hours hrs horas heures stunden ore",
@@ -55,6 +55,7 @@ export function findFields(headings: string[]) {
 
 const MORE_HEADINGS = {
   place: HEADINGS.place,
+  category: "categoria categorie tipo tipodelugar tipodelocal typedelieu",
   year: "year yr yearvisited ano annee jahr anno 年 연도 년",
   month: "month mo mes mois monat mese 月 월",
   day: "day dia jour tag giorno 日 일",
