@@ -1,7 +1,7 @@
 import { createServer } from "node:http";
 import { addressOfBuild, TEST_FEED_PORT, WEB_BUILDS } from "../scripts/webBuilds";
 import { catalogue, expect, LOGAN, MANTI, test } from "./support/app";
-import { tourEveryScreen } from "./support/tour";
+import { TOUR_TIMEOUT_MS, tourEveryScreen } from "./support/tour";
 
 // One feed server, on the port that the build was given.
 test.describe.configure({ mode: "default" });
@@ -113,6 +113,7 @@ test("the update at launch says what changed, and names a visited place that it 
 });
 
 test("privacy: with default settings, every screen asks only for the app's own files and the feed", async ({ app, page, outside }) => {
+  test.setTimeout(TOUR_TIMEOUT_MS);
   const requests = [];
   page.context().on("request", (request) => requests.push({ url: request.url(), method: request.method() }));
   publish("first", catalogue.places);

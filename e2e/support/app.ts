@@ -41,7 +41,11 @@ export function appOn(page) {
     sheet: page.getByRole("dialog"),
 
     tap: (name) => app.button(name).click(),
-    tab: (name) => page.getByTestId(`tab-${name}`).click(),
+
+    async tab(name) {
+      await page.getByTestId(`tab-${name}`).click();
+      await expect(page.getByTestId(`tab-${name}`)).toHaveAttribute("aria-selected", "true");
+    },
 
     async open(path = "/") {
       await page.goto(path);
@@ -72,7 +76,8 @@ export function appOn(page) {
 
     /** Records a visit from the Visits tab. */
     async record(name, fields = {}) {
-      await app.tab("visits");
+      // A tap on the current tab would return to its top.
+      if ((await page.getByTestId("tab-visits").getAttribute("aria-selected")) !== "true") await app.tab("visits");
       await app.tap(/^(Add a visit|Record Visit)$/);
       await app.pickPlace(name, name);
       await app.fill(fields);
@@ -160,7 +165,7 @@ export const test = base.extend({
       Date.parse(now) - Date.now()
     );
     const browser = await page.context().newCDPSession(page);
-    await browser.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
+    await browser.send("Page.setFontSizes", { fontSizes: { standard: Math.round(16 * textScale) } });
     await run(appOn(page));
     expect(errors).toEqual([]);
   },

@@ -1,5 +1,5 @@
 /** Answers "Choose photo" with a file, or with a drawn picture of that width. */
-export async function choosePhoto(page, fileOrWidth) {
+export async function choosePhoto(page, fileOrWidth, button = "Choose photo") {
   const draw = (width) => {
     const canvas = Object.assign(document.createElement("canvas"), { width, height: width / 2 });
     canvas.getContext("2d").fillRect(0, 0, width / 2, width / 4);
@@ -9,7 +9,7 @@ export async function choosePhoto(page, fileOrWidth) {
     typeof fileOrWidth === "number"
       ? { name: "photo.png", mimeType: "image/png", buffer: Buffer.from(await page.evaluate(draw, fileOrWidth), "base64") }
       : fileOrWidth;
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), page.getByRole("button", { name: "Choose photo" }).click()]);
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), page.getByRole("button", { name: button }).click()]);
   await chooser.setFiles(file);
 }
 

@@ -34,7 +34,7 @@ export function AchievementScreen() {
           <View className="items-center">
             <Emblem achievement={achievement} unlocked={unlock !== null} size={176} />
           </View>
-          <Heading className="text-center">{formatTitle(achievement)}</Heading>
+          <Heading className="-mx-3.5 text-center">{formatTitle(achievement)}</Heading>
           <AppText kind="strong" tone={unlock ? "gold-ink" : "emphasis"} className="text-center">
             {unlock ? formatDateWithWeekday(unlock.date) : formatProgress(achievement)}
           </AppText>

@@ -34,7 +34,7 @@ export function clusterLayer({ lat, lon, label, caption, anyVisited }: Cluster, 
   const { width, height } = clusterBox(label);
   const { body, mark } = clusterColours(anyVisited);
   const button = Leaflet.DomUtil.create("button", "h-full w-full rounded-full border-2 font-strong text-[15px]");
-  Object.assign(button, { textContent: label, ariaLabel: caption, onclick: onOpen });
+  Object.assign(button, { textContent: label, ariaLabel: anyVisited ? `${caption} (${label})` : caption, onclick: onOpen });
   Object.assign(button.style, { background: body, color: mark, borderColor: mark });
   return Leaflet.marker([lat, lon], { keyboard: false, icon: Leaflet.divIcon({ html: button, className: "", iconSize: [width, height] }) });
 }
