@@ -1,17 +1,8 @@
 import { readFileSync } from "node:fs";
-import { blockOutside } from "../scripts/chromium";
-import { appOn, expect, test, yearlyVisits } from "./support/app";
+import { expect, test, yearlyVisits } from "./support/app";
 import { chooseFile, downloadBy, importFile, textFile } from "./support/files";
+import { openNewPhone } from "./support/newPhone";
 import { choosePhoto, storedPhotos } from "./support/photos";
-
-async function openNewPhone(browser) {
-  const context = await browser.newContext({ timezoneId: "Pacific/Kiritimati" });
-  await blockOutside(context);
-  const newPage = await context.newPage();
-  const newPhone = appOn(newPage);
-  await newPhone.open("/visits");
-  return { newPhone, newPage, context };
-}
 
 test("a newcomer imports, records, searches, backs up, and finds it all on a new phone", async ({ app, page, browser }) => {
   await app.open();

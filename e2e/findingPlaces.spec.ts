@@ -49,7 +49,11 @@ test("a map that the filter empties says so", async ({ app }) => {
   await expect(app.button(/ places, 0 visited/).first()).toBeVisible();
 });
 
-test("a map whose places are all out of view leads to the nearest", async ({ app }) => {
+const openMapAt = (page, lat, lon) =>
+  page.addInitScript((camera) => localStorage.setItem("map", JSON.stringify({ state: { camera }, version: 0 })), { lat, lon, zoom: 5 });
+
+test("a map whose places are all out of view leads to the nearest", async ({ app, page }) => {
+  await openMapAt(page, 40, -111);
   await app.seed([{ place: "rome-italy-temple", date: "2020" }], "/map");
   await showVisited(app);
   await app.tap("Go to the nearest");
@@ -59,8 +63,7 @@ test("a map whose places are all out of view leads to the nearest", async ({ app
 
 for (const lon of [179, -179]) {
   test(`Fiji and Tonga are both on a map centred at ${lon}°`, async ({ app, page }) => {
-    const saved = JSON.stringify({ state: { camera: { lat: -19, lon, zoom: 5 } }, version: 0 });
-    await page.addInitScript((camera) => localStorage.setItem("map", camera), saved);
+    await openMapAt(page, -19, lon);
     await app.open("/map");
     for (const name of [/^Suva Fiji Temple/, /^Nuku'alofa Tonga Temple/]) await expect(app.button(name)).toBeInViewport();
   });

@@ -45,9 +45,9 @@ test("a cluster counts its visited places, follows the filter, and offers two on
   await app.tap("Filter");
   await app.radio("Visited").click();
   await app.finishSheet(app.button("Show 3 places"));
-  await app.tap("3 places, 3 visited");
+  await app.tap("3 places, 3 visited (3/3)");
   await expect(app.text("Utah")).toBeVisible();
-  await app.tap("2 places, 2 visited");
+  await app.tap("2 places, 2 visited (2/2)");
   await app.tap(/^Logan Utah Temple/);
   await expect(app.heading("Logan Utah Temple")).toBeVisible();
 });

@@ -158,7 +158,7 @@ test("the list keeps its place while a detail is open", async ({ app, page }) =>
 test("Place Details shows the facts, and only the links that exist", async ({ app, page, outside }) => {
   const logan = catalogue.places.find(({ id }) => id === LOGAN);
   await app.open(`/place/${LOGAN}`);
-  for (const fact of ["Temple · Operating", `${logan.address}, Logan, Utah, United States`, "17 May 1884", /sq ft/])
+  for (const fact of ["Temple · Operating", `${logan.address}, Logan, Utah, United States`, "17 May 1884, by John Taylor", /sq ft/])
     await expect(app.text(fact)).toBeVisible();
   await app.tap("Website");
   await expect.poll(() => outside).toEqual([logan.website]);
