@@ -1,8 +1,8 @@
-import { execFileSync } from "node:child_process";
 import { storage } from "expo-file-system";
 import { fakeJpeg } from "../scripts/sampleJournal";
 import { noProgress } from "./support/files";
 import { emptyJournal, play } from "./support/journal";
+import { readPdf } from "./support/pdf";
 
 jest.mock("@/device/photos/scalePhoto", () => ({
   convertForPrint: async () => jest.requireActual("../scripts/sampleJournal").fakeJpeg(300, 900),
@@ -19,11 +19,7 @@ const tools = () => jest.requireActual("@/hooks/book/bookTools");
 
 async function print(options = {}, scope = { selection: app.WHOLE_JOURNAL }) {
   const made = await tools().makeBook(app.getPersonId(), scope, { ...OPTIONS, ...options }, noProgress);
-  const input = await made.file.read(0, made.file.size);
-  const { pages, outline } = JSON.parse(execFileSync(process.execPath, ["__tests__/support/readPdf.mjs"], { input, maxBuffer: 1e8 }));
-  const bodies = pages.map(({ texts, height }) => texts.filter(({ y }) => y > 70 && y < height - 62));
-  const texts = bodies.map((body) => body.map(({ text }) => text).join(" "));
-  return { made, pages, outline, bodies, texts, text: texts.join(" ") };
+  return { made, ...readPdf(await made.file.read(0, made.file.size)) };
 }
 
 const squeeze = (text) => text.replace(/[\s\ufe0f]/g, "");

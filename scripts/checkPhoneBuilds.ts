@@ -23,8 +23,8 @@ function checkBundles() {
     console.log(`${platform}: ${megabytes([bundle])} MB of code, ${megabytes(assets.map(({ path }) => path))} MB of assets`);
     assert.equal(
       assets.filter(({ ext }) => ext === "ttf").length,
-      3,
-      `${platform} should ship two weights of Inter and Ionicons, and no other font`
+      7,
+      `${platform} should ship two weights of Inter, Ionicons and the book's four fonts, and no other`
     );
   }
 }

@@ -32,7 +32,7 @@ test("check 3: tomorrow disables Save; an old date saves, and its unlock is spok
   await app.press("Save");
   const memory = "Your first temple visit was on 11 March 2006 at Manti Utah Temple.";
   await app.act(() => undefined);
-  expect([app.router.getPathname(), app.shows("11 March 2006")]).toEqual(["/", true]);
+  expect([app.router.getPathname(), app.shows(memory)]).toEqual(["/", true]);
   expect(jest.requireActual("react-native").AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringContaining(memory)
   );

@@ -2,6 +2,9 @@
 import { readFileSync } from "node:fs";
 import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
 
+// PDF.js reads fonts with this, which Node 20 lacks.
+Object.assign(ArrayBuffer.prototype, { transferToFixedLength(length) { return this.slice(0, length); } });
+
 const { OPS } = await getResolvedPDFJS();
 const pdf = await getDocumentProxy(new Uint8Array(readFileSync(0)), { verbosity: 0 });
 const pages = [];

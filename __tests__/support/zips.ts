@@ -10,8 +10,8 @@ export async function unzip(bytes) {
 }
 
 /** Compressed, as a computer would. */
-export async function zipOf(files) {
-  const writer = new zip.ZipWriter(new zip.Uint8ArrayWriter());
+export async function zipOf(files, options = {}) {
+  const writer = new zip.ZipWriter(new zip.Uint8ArrayWriter(), options);
   for (const [name, content] of Object.entries(files))
     await writer.add(name, new zip.Uint8ArrayReader(new Uint8Array(Buffer.from(content))));
   return writer.close();
