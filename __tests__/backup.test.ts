@@ -162,3 +162,11 @@ test.each([
 ])("%i visits waiting since %s, last dismissed %p: reminding is %p", (count, earliest, dismissedAt, due) => {
   expect(isBackupDue({ count, earliest }, { at: dismissedAt, count: dismissedAt ? count : 0 }, "2027-01-06")).toBe(due);
 });
+
+test("a zip of over 250,000 files is refused on the count in its directory", async () => {
+  await emptyJournal();
+  const bytes = Buffer.from(await zipOf({ a: "", b: "" }, { zip64: true }));
+  const directoryEnd = bytes.lastIndexOf("PK\x06\x06");
+  for (const offset of [24, 32]) bytes.writeUInt32LE(250_001, directoryEnd + offset);
+  await expect(previewOf(bytes)).rejects.toThrow("more than 250,000 files");
+});
