@@ -175,7 +175,7 @@ test("Place Details shows the facts, and only the links that exist", async ({ ap
   const rising = catalogue.places.find(({ status }) => status === "construction");
   await app.open(`/place/${rising.id}`);
   await expect(app.text("Temple · Under construction")).toBeVisible();
-  await expect(app.text(rising.progressNote)).toBeVisible();
+  await expect(app.heading("Progress").locator("../..")).toContainText(/Ground broken\s*15 March 2025/);
 });
 
 test("photos are requested only after the offer is accepted, and only from the Church's site", async ({ app, page, outside }) => {

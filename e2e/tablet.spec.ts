@@ -49,8 +49,8 @@ test("Places and Map show a place beside them, and Summary takes two columns", a
   await app.tap("Filter");
   await app.radio("Visited").click();
   await app.finishSheet(app.button("Show 1 place"));
-  await page.locator(".leaflet-marker-icon").click();
+  await page.getByAltText(/^Logan Utah Temple/).click();
   await app.tap(/Open details/);
   await expect(app.rows("detail-pane").getByRole("heading").first()).toHaveText("Logan Utah Temple");
-  await expect(page.locator(".leaflet-marker-icon")).toBeVisible();
+  await expect(page.getByAltText(/^Logan Utah Temple/)).toBeVisible();
 });

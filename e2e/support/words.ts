@@ -7,7 +7,7 @@ export function wordsIn(language) {
   const entries = language === "en" ? [] : Object.values(formatter().parse(readFileSync(`lib/locales/${language}/messages.po`, "utf8")));
   const i18n = setupI18n({
     locale: language,
-    messages: { [language]: Object.fromEntries(entries.map((one) => [one.message, one.translation])) },
+    messages: { [language]: Object.fromEntries(entries.filter((one) => !one.context).map((one) => [one.message, one.translation])) },
   });
   return (message, values = {}) => i18n._(message, values).replace(/\s/g, " ");
 }

@@ -17,7 +17,7 @@ export function useRoomWidth() {
 /** Whether large text leaves so little room that what stands side by side should stack. */
 export function useIsCramped() {
   const scale = useTextScale();
-  return useRoomWidth() / scale < 330 && scale >= 1.4;
+  return useRoomWidth() / scale < 300 && scale >= 1.4;
 }
 
 export const useHasTwoPanes = () => useWindowDimensions().width >= TWO_PANES_FROM;

@@ -46,12 +46,14 @@ function RemoveButton({ person, count, onBackUp }: { person: Person; count: numb
       />
       <Sheet title={t`Remove this journal?`} open={asking} onClose={() => setAsking(false)} onGone={onGone} footer={answers}>
         <AppText kind="strong">{formatJournalName(person)}</AppText>
-        <AppText>
-          {plural(count, {
-            one: "Its # visit will go from this device, with its photos, goals and achievements.",
-            other: "Its # visits will go from this device, with its photos, goals and achievements.",
-          })}
-        </AppText>
+        {count > 0 && (
+          <AppText>
+            {plural(count, {
+              one: "Its # visit will go from this device, with its photos, goals and achievements.",
+              other: "Its # visits will go from this device, with its photos, goals and achievements.",
+            })}
+          </AppText>
+        )}
       </Sheet>
     </>
   );

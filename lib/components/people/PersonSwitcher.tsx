@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
-import { formatJournalName, formatPerson, type PersonId } from "@/models/people/person";
+import { formatPerson, type PersonId } from "@/models/people/person";
 import { switchPerson, useCurrentPerson, usePeopleStore } from "@/stores/peopleStore";
 import { AppText } from "../ui/AppText";
 import { ChoiceRow } from "../ui/Choices";
@@ -25,7 +25,7 @@ export function PersonSwitcher() {
     <>
       <Tappable
         testID="person-switcher"
-        aria-label={t`${{ journal: formatJournalName(current) }}. Switch person`}
+        aria-label={t`${{ name: formatPerson(current) }}. Switch person`}
         onPress={() => setOpen(true)}
         className="min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-[22px] bg-card px-3"
       >
