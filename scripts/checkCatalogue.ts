@@ -24,7 +24,9 @@ try {
   console.log(`Total: ${places.length}`);
   const { removed } = changesBetween(parseCatalogue(bundled).places, places);
   if (removed.length > 0) {
-    console.warn(`Warning: the file lacks ${formatCount(removed.length)} ${removed.length === 1 ? "id" : "ids"} that the app has. A place whose id changes counts twice.`);
+    console.warn(
+      `Warning: the file lacks ${formatCount(removed.length)} ${removed.length === 1 ? "id" : "ids"} that the app has. A place whose id changes counts twice.`
+    );
     console.warn(removed.map((id) => `  ${id}`).join("\n"));
   }
 } catch (error) {

@@ -1,20 +1,25 @@
 // Takes the README's pictures from the exported web build, with a made-up journal.
 import "./expandMacros";
+import { execFileSync } from "node:child_process";
 import { chromium } from "@playwright/test";
-import catalogue from "../assets/data/catalogue.json";
 import { editDatabase } from "./browserStorage";
 import { blockOutside, LAUNCH_OPTIONS } from "./chromium";
-import { insertVisits, generateLifetime } from "./sampleJournal";
+import { tellFiftyYears } from "./sampleStories";
+import { insertVisits } from "./sampleJournal";
 import { addressOfBuild, serveBuild } from "./webBuilds";
 
 const SETTLE_MS = 1500;
 
-const inUtah = catalogue.places.filter(({ region }) => region === "Utah");
-const oldTemples = inUtah.filter(({ category, dedicationDate }) => category === "temple" && dedicationDate && dedicationDate < "2006");
-const journal = generateLifetime(44, {
-  places: [...oldTemples.slice(0, 7), ...inUtah.filter(({ category }) => category === "historic").slice(0, 2)],
-  mostOrdinances: 4,
-});
+const SPREAD = ["6", "7"];
+
+/** Two facing pages of the sample book that `pnpm books` makes. */
+function showSpread() {
+  const pages = SPREAD.map((page) =>
+    execFileSync("pdftoppm", ["-png", "-r", "100", "-f", page, "-l", page, ".build/books/fifty-years.pdf"])
+  );
+  const images = pages.map((png) => `<img width="400" src="data:image/png;base64,${png.toString("base64")}">`);
+  return `<div style="display:flex;gap:1px;padding:1px;width:max-content;background:#74839E">${images.join("")}</div>`;
+}
 
 async function main() {
   const server = serveBuild("plain");
@@ -35,25 +40,38 @@ async function main() {
 
     await page.goto("/");
     await page.getByTestId("quote").waitFor();
-    await editDatabase(page, (database) => insertVisits(database, journal));
+    await editDatabase(page, (database) => insertVisits(database, tellFiftyYears()));
     await page.goto("/");
     await tap("Dismiss");
     await page.getByTestId("tab-visits").click();
     await tap("Add a visit");
     await page.getByLabel("Search places").fill("manti");
     await page.getByTestId("place-choice").filter({ hasText: "Manti Utah Temple" }).click();
-    await page.getByLabel("Baptisms", { exact: true }).fill("20");
+    await tap("Add ordinances");
+    await page.getByLabel("Baptisms", { exact: true }).fill("40");
     await page.getByLabel("Notes").fill("With the grandchildren.");
     await tap("Save");
     await take("unlock");
     await tap("Dismiss");
     await page.getByTestId("tab-summary").click();
+    for (const name of ["Not now", "No, thank you", "Twice a month"]) await tap(name).then(() => page.waitForTimeout(SETTLE_MS));
+    await page.getByTestId("tab-summary").click();
     await take("summary");
+    await tap("Your temples");
+    await page
+      .getByTestId("temple-tile")
+      .first()
+      .evaluate((tile) => tile.scrollIntoView());
+    await take("temples");
+    await tap("Back");
     await tap("See all achievements");
     await take("achievements");
     await page.emulateMedia({ colorScheme: "dark" });
     await page.goto("/place/manti-utah-temple");
     await take("place");
+    await page.goto("about:blank");
+    await page.setContent(showSpread());
+    await page.locator("div").screenshot({ path: "docs/screenshots/book.png" });
   } finally {
     await browser.close();
     server.close();

@@ -3,7 +3,11 @@ import { readFileSync } from "node:fs";
 import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
 
 // PDF.js reads fonts with this, which Node 20 lacks.
-Object.assign(ArrayBuffer.prototype, { transferToFixedLength(length) { return this.slice(0, length); } });
+Object.assign(ArrayBuffer.prototype, {
+  transferToFixedLength(length) {
+    return this.slice(0, length);
+  },
+});
 
 const { OPS } = await getResolvedPDFJS();
 const pdf = await getDocumentProxy(new Uint8Array(readFileSync(0)), { verbosity: 0 });
@@ -13,7 +17,13 @@ for (let number = 1; number <= pdf.numPages; number++) {
   const [, , width, height] = page.view;
   const texts = (await page.getTextContent()).items
     .filter(({ str }) => str.trim())
-    .map(({ str, width, transform }) => ({ text: str, size: transform[0], left: transform[4], right: transform[4] + width, y: height - transform[5] }));
+    .map(({ str, width, transform }) => ({
+      text: str,
+      size: transform[0],
+      left: transform[4],
+      right: transform[4] + width,
+      y: height - transform[5],
+    }));
   const { fnArray, argsArray } = await page.getOperatorList();
   const photos = fnArray.flatMap((operator, index) => {
     if (operator !== OPS.paintImageXObject) return [];

@@ -24,6 +24,9 @@ const ANY_PLACE = `CASE WHEN own THEN json_patch(json_object(${OWN_PLACE}), json
 
 export const selectPlaces = (sql: Sql) => selectList<Place>(sql, ANY_PLACE, "places");
 
+export const selectPlacesFrom = (sql: Sql, offset: number) =>
+  selectList<Place>(sql, ANY_PLACE, "(SELECT * FROM places LIMIT 100 OFFSET ?)", offset);
+
 export const selectOwnPlaces = (sql: Sql) => selectList<OwnPlace>(sql, `json_object(${OWN_PLACE})`, "places WHERE own = 1");
 
 export const selectPlace = async (sql: Sql, id: string) => (await selectList<Place>(sql, ANY_PLACE, "places WHERE id = ?", id))[0] ?? null;

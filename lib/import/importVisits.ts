@@ -1,10 +1,8 @@
-import { read } from "@/db/connection";
-import { selectPlaces } from "@/db/places";
 import { newId } from "@/device/ids";
 import { scalePhoto } from "@/device/photos/scalePhoto";
 import { applyMerge, type MergePreview } from "@/journal/merge";
 import { addPhoto } from "@/journal/photos";
-import { takeSnapshot } from "@/journal/snapshot";
+import { readAllPlaces, takeSnapshot } from "@/journal/snapshot";
 import { today } from "@/models/calendar";
 import { isOutOfSpace } from "@/models/errors";
 import type { ReadableFile } from "@/models/files";
@@ -51,7 +49,7 @@ const DEFAULT_PROFILE = "me";
 export async function openImport(file: ReadableFile, currentId: PersonId, reportReading: ReportProgress) {
   const journal = await takeSnapshot(reportStage(reportReading, 0, 0));
   const visited = new Set(journal.places.map(({ id }) => id));
-  const places = (await read(selectPlaces)).filter((place) => visited.has(place.id) || isInCatalogue(place));
+  const places = (await readAllPlaces(reportStage(reportReading, 0, 0))).filter((place) => visited.has(place.id) || isInCatalogue(place));
   const readWith = await readImportFile(file, places, today(), reportReading);
 
   return async (answers: ReadingAnswers, report: ReportProgress) => {

@@ -3,7 +3,8 @@ import type { OwnCategory, Place } from "@/models/places/place";
 import { searchPlaces } from "@/models/places/placeSearch";
 import { placesWith, toPlainWords, toSearchWords, toWordSetKey, withoutTemple, wordsOfPlace } from "@/models/places/searchWords";
 import { memoize } from "@/utils/memoize";
-import { chooseTemple, indexShortNames } from "./shortNames";
+import { forEachInTurns, type ReportProgress } from "@/utils/progress";
+import { chooseTemple, startShortNames } from "./shortNames";
 
 const MOST_SUGGESTIONS = 3;
 
@@ -11,10 +12,13 @@ const MOST_SUGGESTIONS = 3;
 const findTellingFiller = (words: string[]) =>
   words.filter((word, index) => word === "near" || (index === words.length - 1 && ["in", "de"].includes(word)));
 
-/** Returns the function that finds what a written name may mean. */
-function indexNames(places: Place[]) {
+/** Once each of the places is added, `find` says what a written name may mean. */
+function startIndex(places: Place[]) {
   const byName = new Map<string, { current: Set<Place>; other: Set<Place> }>();
-  for (const place of places) {
+  const shortNames = startShortNames(places.filter((place) => !place.own));
+
+  function add(place: Place) {
+    shortNames.add(place);
     for (const [index, name] of wordsOfPlace(place).names.entries()) {
       const key = toWordSetKey(name);
       const bearers = byName.get(key) ?? { current: new Set(), other: new Set() };
@@ -22,24 +26,34 @@ function indexNames(places: Place[]) {
       if (key) byName.set(key, bearers);
     }
   }
-  const findTemples = indexShortNames(places.filter((place) => !place.own));
-  return memoize((written: string) => {
+
+  const find = memoize((written: string) => {
     const words = [...toSearchWords(written), ...findTellingFiller(toPlainWords(written))];
     const bearers = byName.get(toWordSetKey(words));
     return {
       saysTemple: words.includes("temple"),
       byWholeName: [...((bearers?.current.size ? bearers.current : bearers?.other) ?? [])],
-      temples: findTemples(withoutTemple(words)),
+      temples: shortNames.find(withoutTemple(words)),
     };
   });
+  return { add, find };
 }
 
-const indexes = new WeakMap<Place[], ReturnType<typeof indexNames>>();
+const indexes = new WeakMap<Place[], ReturnType<typeof startIndex>>();
+
+/** The first match would otherwise index every place in one turn. */
+export async function prepareMatching(places: Place[], report: ReportProgress) {
+  await forEachInTurns(places, report, wordsOfPlace);
+  const index = startIndex(places);
+  await forEachInTurns(places, report, index.add);
+  indexes.set(places, index);
+}
 
 function lookUp(places: Place[], written: string) {
-  const findMeanings = indexes.get(places) ?? indexNames(places);
-  indexes.set(places, findMeanings);
-  return findMeanings(written);
+  const index = indexes.get(places) ?? startIndex(places);
+  if (!indexes.has(places)) places.forEach(index.add);
+  indexes.set(places, index);
+  return index.find(written);
 }
 
 /**

@@ -3,9 +3,9 @@ import type { Day } from "@/models/calendar";
 import { UserFacingError } from "@/models/errors";
 import { SAVE_AS_CSV, UNREADABLE_WORKBOOK, type ReadableFile } from "@/models/files";
 import type { Place } from "@/models/places/place";
-import { wordsOfPlace } from "@/models/places/searchWords";
-import { forEachInTurns, reportStage, type ReportProgress } from "@/utils/progress";
+import { reportStage, type ReportProgress } from "@/utils/progress";
 import type { DateOrder } from "./dateOrder";
+import { prepareMatching } from "./matchPlace";
 import { readVisits } from "./readVisits";
 import { readXml } from "./readXml";
 import type { Row } from "./rows";
@@ -63,8 +63,7 @@ async function readTables(file: ReadableFile, kind: "csv" | "workbook", places: 
  */
 export async function readImportFile(file: ReadableFile, places: Place[], today: Day, reportReading: ReportProgress) {
   const kind = await findKind(file);
-  // The first match would otherwise work out every place's words in one turn.
-  await forEachInTurns(places, reportStage(reportReading, 0, 0), wordsOfPlace);
+  await prepareMatching(places, reportStage(reportReading, 0, 0));
   const xmlRows: Row[] = [];
   const profile = kind === "xml" ? await readXml(file, reportReading, (row) => xmlRows.push(row)) : "";
   const tables = kind === "xml" ? [] : await readTables(file, kind, places, reportReading);

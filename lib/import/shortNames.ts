@@ -1,6 +1,6 @@
 // Which temples a short name or a city may mean, and which of them it means on a date.
 import { DAY_MS, toDay, type Day, type VisitDate } from "@/models/calendar";
-import type { CataloguePlace } from "@/models/places/place";
+import type { CataloguePlace, Place } from "@/models/places/place";
 import { includesAll, toWordSetKey, withoutTemple, wordsOfPlace } from "@/models/places/searchWords";
 import { STATE_CODES } from "@/models/places/stateCodes";
 
@@ -77,12 +77,14 @@ const stoodOn = ({ finishedOn, place }: Temple, date: VisitDate) => (finishedOn 
 const hadSiteOn = ({ place }: Temple, date: VisitDate) =>
   !place.locationApproximate && hasCome(place.announcedDate ?? place.groundbreakingDate, date);
 
-/** Returns the function that finds what some words may be short for. */
-export function indexShortNames(places: CataloguePlace[]) {
+/** Once each of the places is added, `find` says what some words may be short for. */
+export function startShortNames(places: CataloguePlace[]) {
   const countries = new Set(places.flatMap((place) => wordsOfPlace(place).countries.map(toWordSetKey)));
   const regions = new Set(places.map((place) => toWordSetKey(wordsOfPlace(place).region)));
   const byWord = new Map<string, Temple[]>();
-  for (const place of places.filter(({ category }) => category === "temple")) {
+
+  function add(place: Place) {
+    if (place.own || place.category !== "temple") return;
     const temple = describeTemple(place, countries, regions);
     for (const word of new Set(withoutTemple([temple.name, ...temple.shortNames, temple.town, temple.region].flat()))) {
       const sharing = byWord.get(word) ?? [];
@@ -91,7 +93,7 @@ export function indexShortNames(places: CataloguePlace[]) {
     }
   }
 
-  return (words: string[]) => {
+  function find(words: string[]) {
     const temples = [...new Set(words.flatMap((word) => byWord.get(word) ?? []))];
     // "Metro Manila" is more than Manila.
     const isRegion = regions.has(toWordSetKey(words));
@@ -109,10 +111,12 @@ export function indexShortNames(places: CataloguePlace[]) {
     );
     const inRegion = temples.filter((temple) => spellsOut(words, temple.region, temple));
     return { named, namesakes, inTown, inRegion };
-  };
+  }
+
+  return { add, find };
 }
 
-type Meanings = ReturnType<ReturnType<typeof indexShortNames>>;
+type Meanings = ReturnType<ReturnType<typeof startShortNames>["find"]>;
 
 /** The one temple of that name that stood on the date, or else the one in that town, or else the one whose site was known. */
 export function chooseTemple({ named, namesakes, inTown, inRegion }: Meanings, date: VisitDate) {

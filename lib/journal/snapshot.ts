@@ -3,9 +3,10 @@ import { read } from "@/db/connection";
 import { selectAllGoals } from "@/db/goals";
 import { selectPlaceAliases } from "@/db/merge/placeAliases";
 import { selectPeople } from "@/db/people";
-import { selectPlaces } from "@/db/places";
+import { selectPlacesFrom } from "@/db/places";
 import { selectVisitsAfter } from "@/db/visits/visits";
 import { dropUnusedPlaces, type SnapshotVisit } from "@/models/backup/snapshot";
+import type { Place } from "@/models/places/place";
 import { ignoreProgress } from "@/utils/progress";
 
 /** Everyone's, in their order of entry. Read in pages, so that a save never waits for them all. */
@@ -22,13 +23,23 @@ export async function readAllVisits(report = ignoreProgress) {
   }
 }
 
+/** In pages too. None is ever deleted, so no page can miss one. */
+export async function readAllPlaces(report = ignoreProgress) {
+  const places: Place[] = [];
+  for (;;) {
+    await report(0);
+    const page = await read((sql) => selectPlacesFrom(sql, places.length));
+    if (page.length === 0) return places;
+    places.push(...page);
+  }
+}
+
 export async function takeSnapshot(report = ignoreProgress) {
   const savedAt = new Date().toISOString();
   const visits = await readAllVisits(report);
   const people = await read(selectPeople);
   const achievements = await read(selectAllUnlocks);
-  await report(1);
-  const places = (await read(selectPlaces)).map((place) => (place.own ? { ...place, namedAt: undefined } : place));
+  const places = (await readAllPlaces(report)).map((place) => (place.own ? { ...place, namedAt: undefined } : place));
   await report(1);
   const placeAliases = Object.fromEntries((await read(selectPlaceAliases)).map(({ alias, placeId }) => [alias, placeId]));
   return dropUnusedPlaces({ savedAt, people, visits, goals: await read(selectAllGoals), achievements, places, placeAliases });

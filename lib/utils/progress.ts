@@ -34,7 +34,7 @@ export async function mapInTurns<Item, Result>(
 }
 
 /** A phone's file calls are synchronous, so work that never waited for a timer would freeze the screen. */
-const LONGEST_TURN_MS = 12;
+const LONGEST_TURN_MS = 9;
 const SHOWN_EVERY_MS = 100;
 
 /** Without arguments, it only gives the screen its turns. */

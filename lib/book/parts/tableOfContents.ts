@@ -23,7 +23,7 @@ function setLine({ set, measure, shorten, design: { styles, line } }: Typesetter
 }
 
 export function setTableOfContents(type: Typesetter, pages: Page[], firstNumber: number) {
-  const { side, full, height, line } = type.design;
+  const { side, height, line } = type.design;
   const all = findOnPages(pages, firstNumber, ({ bookmark }) => (bookmark ? [bookmark] : []));
   const main = all.filter(({ found }) => found.level !== "titled");
   const listed = all.length - main.length > MOST_TITLED ? main : all;

@@ -7,7 +7,7 @@ import { formatCount } from "@/models/wording";
 import { CancelledError, ignoreProgress } from "@/utils/progress";
 import { writeWorkFile } from "./workFiles";
 
-configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
+configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES / 4 });
 
 export type ZipEntry = FileEntry;
 

@@ -13,7 +13,7 @@ export interface PartReader {
   close?: (tag: string, text: string, parent: string | undefined) => void;
 }
 
-const BYTES_PER_TURN = 16_384;
+const BYTES_PER_TURN = 4096;
 const DEEPEST_NESTING = 50;
 
 const dropPrefix = (name: string) => name.slice(name.indexOf(":") + 1);

@@ -65,6 +65,7 @@ export async function parseSnapshot(json: string, report = ignoreProgress): Prom
     check(snapshotSchema.shape.places.element, place, "places", index)
   );
   const snapshot = { ...check(snapshotSchema, { ...input, visits: [], places: [] }), visits, places };
+  await report(1);
   checkLinks(snapshot);
   if (input.version === 1) migrateFormat1(snapshot);
   return snapshot;

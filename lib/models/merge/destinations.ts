@@ -70,6 +70,7 @@ interface Terms {
 }
 
 export async function findParts(ours: Snapshot, theirs: IncomingJournal, { answers, currentId, newId }: Terms, report: ReportProgress) {
+  await report(0);
   const journals = ours.people.map((person) => ({ person, byId: indexVisits(belongingTo(person.id, ours.visits)) }));
   const parts: Part[] = [];
 
@@ -100,6 +101,7 @@ export async function findParts(ours: Snapshot, theirs: IncomingJournal, { answe
   }
 
   for (const person of theirs.people) {
+    await report(0);
     const visits = belongingTo(person.id, theirs.visits);
     const found = answers[person.id] ?? (await guess(person, visits));
     const destination = typeof found === "object" ? found.person.id : found === "ask" ? "new" : found;
