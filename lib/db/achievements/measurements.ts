@@ -6,7 +6,6 @@ import type { Category } from "@/models/places/place";
 import { onRollback, type Sql } from "../sql";
 import { selectVisitsPerYear } from "../visits/counts";
 import {
-  AMOUNTS_PER_PAGE,
   selectAmountsPage,
   selectCompleteYears,
   selectEarliestSeqs,
@@ -15,13 +14,16 @@ import {
   type FirstVisit,
 } from "./metricQueries";
 
+const LARGEST_PAGE = 2500;
+
 async function measureSum(sql: Sql, personId: PersonId, metric: Metric, amount: Amount) {
   const amounts: number[] = [];
+  const size = Math.min(highestThreshold(metric), LARGEST_PAGE);
   for (;;) {
-    const page = await selectAmountsPage(sql, personId, amount, amounts.length);
+    const page = await selectAmountsPage(sql, personId, amount, size, amounts.length);
     amounts.push(...page);
     const { progress, offsets } = offsetsForAmounts(metric, amounts);
-    const isDone = page.length < AMOUNTS_PER_PAGE || progress === highestThreshold(metric);
+    const isDone = page.length < size || progress === highestThreshold(metric);
     if (isDone) return buildMeasurement(metric, progress, await selectSeqsAtOffsets(sql, personId, amount, offsets));
   }
 }

@@ -33,11 +33,9 @@ export function selectFirstVisits(sql: Sql, personId: PersonId, category: Catego
 const fromVisitsThatAdd = (amount: Amount) =>
   `FROM visits WHERE personId = ?1 AND ${amount} > 0 AND category <> 'other' ORDER BY date, seq`;
 
-export const AMOUNTS_PER_PAGE = 1000;
-
 /** What each visit adds to a sum, for the page that starts at this offset. Reading each seq too would nearly double the cost. */
-export const selectAmountsPage = (sql: Sql, personId: PersonId, amount: Amount, offset: number) =>
-  selectList<number>(sql, amount, `(SELECT ${amount} ${fromVisitsThatAdd(amount)} LIMIT ${AMOUNTS_PER_PAGE} OFFSET ?)`, personId, offset);
+export const selectAmountsPage = (sql: Sql, personId: PersonId, amount: Amount, size: number, offset: number) =>
+  selectList<number>(sql, amount, `(SELECT ${amount} ${fromVisitsThatAdd(amount)} LIMIT ${size} OFFSET ?)`, personId, offset);
 
 /** The seqs of the visits whose amounts stand at these offsets. */
 export async function selectSeqsAtOffsets(sql: Sql, personId: PersonId, amount: Amount, offsets: number[]) {
