@@ -2,7 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { usePlacesById, usePlacesVisitedByAnyone, useVisitsPerPlace } from "@/hooks/places/usePlaces";
+import { preparePlaceSearch, usePlacesById, usePlacesVisitedByAnyone, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useTempleId } from "@/hooks/places/useTemple";
 import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
 import { useToday } from "@/hooks/useToday";
@@ -112,7 +112,13 @@ function PlaceChoices({ onPick, several, only }: Props) {
   return (
     <>
       <View className="px-4 pb-3">
-        <SearchField label={t`Search places`} placeholder={t`Name, city or country`} value={typed} onChange={setTyped} />
+        <SearchField
+          onFocus={preparePlaceSearch}
+          label={t`Search places`}
+          placeholder={t`Name, city or country`}
+          value={typed}
+          onChange={setTyped}
+        />
       </View>
       <View className="flex-1 bg-ground">
         <LongList

@@ -9,10 +9,11 @@ interface Props {
   label: string;
   placeholder: string;
   value: string;
+  onFocus?: () => void;
   onChange: (typed: string) => void;
 }
 
-export function SearchField({ label, placeholder, value, onChange }: Props) {
+export function SearchField({ label, placeholder, value, onFocus, onChange }: Props) {
   return (
     <View className="justify-center">
       <TextInput
@@ -21,6 +22,7 @@ export function SearchField({ label, placeholder, value, onChange }: Props) {
         placeholder={useIsCramped() ? t`Search` : placeholder}
         placeholderTextColor={usePalette().muted}
         value={value}
+        onFocus={onFocus}
         onChangeText={onChange}
         autoCorrect={false}
         autoCapitalize="none"

@@ -3,10 +3,13 @@ import type { Sql } from "@/db/sql";
 import { selectPlacesVisitedByAnyone, selectVisitsPerPlace } from "@/db/visits/counts";
 import type { PersonId } from "@/models/people/person";
 import { keyPlaces, listedAmong } from "@/models/places/placeList";
+import { wordsOfPlace } from "@/models/places/searchWords";
 import { translatePlace } from "@/models/places/translation";
 import { appQueryClient } from "@/query/client";
 import { personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
 import { getPersonId, useIsFamily, usePersonId } from "@/stores/peopleStore";
+import { forEachInTurns, trackProgress } from "@/utils/progress";
+import { runIgnoringErrors } from "@/utils/runIgnoringErrors";
 import { useRead } from "../useRead";
 
 async function selectKeyedPlaces(sql: Sql) {
@@ -17,6 +20,10 @@ async function selectKeyedPlaces(sql: Sql) {
 const placesQuery = { ...sqlQueryOptions("places/all", selectKeyedPlaces), structuralSharing: false, gcTime: Infinity };
 
 export const loadPlaces = async () => (await appQueryClient.fetchQuery(placesQuery)).all;
+
+/** Works out every place's words, in four languages, while the keyboard comes up. */
+export const preparePlaceSearch = () =>
+  void runIgnoringErrors(async () => forEachInTurns(await loadPlaces(), trackProgress(), wordsOfPlace));
 
 /** Every place ever listed, retired ones too. */
 export const usePlacesById = () => useRead(placesQuery).data?.byId;

@@ -11,6 +11,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { useFoundPlaces } from "@/hooks/places/useFoundPlaces";
 import { usePlaceChoice } from "@/hooks/places/usePlaceChoice";
 import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
+import { preparePlaceSearch } from "@/hooks/places/usePlaces";
 import { usePlaceSearchStore } from "@/stores/placeListStore";
 import { PlacePane } from "../placeDetails/PlacePane";
 import { PlaceList } from "./PlaceList";
@@ -19,7 +20,15 @@ import { SortSheet } from "./SortSheet";
 function PlaceSearchField() {
   const typed = usePlaceSearchStore((state) => state.typed);
   const onChange = (next: string) => usePlaceSearchStore.setState({ typed: next });
-  return <SearchField label={t`Search places`} placeholder={t`Name, city or country`} value={typed} onChange={onChange} />;
+  return (
+    <SearchField
+      onFocus={preparePlaceSearch}
+      label={t`Search places`}
+      placeholder={t`Name, city or country`}
+      value={typed}
+      onChange={onChange}
+    />
+  );
 }
 
 export function PlacesScreen() {
