@@ -4,11 +4,13 @@ import { selectQuotes } from "@/db/quotes";
 import type { Sql } from "@/db/sql";
 import { selectSummary } from "@/db/summary";
 import { loadTranslation } from "@/locales";
-import type { Period } from "@/models/calendar";
+import { today, type Period } from "@/models/calendar";
 import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
+import { useBackupStore } from "@/stores/backupStore";
 import { getCurrentPerson, getPersonId, usePersonId } from "@/stores/peopleStore";
+import { backupStatusQuery } from "./backup/useBackupStatus";
 import { templeQuery } from "./places/useTemple";
 import { useRead } from "./useRead";
 import { useThisYear } from "./useToday";
@@ -48,6 +50,7 @@ export const readSummaryAhead = (year: number) =>
   Promise.all([
     readPeriodsAhead([year]),
     appQueryClient.prefetchQuery(quotesQuery),
+    appQueryClient.prefetchQuery(backupStatusQuery(useBackupStore.getState(), today())),
     appQueryClient.prefetchQuery(templeQuery(getCurrentPerson())),
     appQueryClient.prefetchQuery(goalsQuery(getPersonId(), year - 1)),
     appQueryClient.prefetchQuery(usualVisitQuery(getPersonId())),

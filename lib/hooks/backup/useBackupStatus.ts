@@ -16,10 +16,12 @@ async function selectStatus(sql: Sql, lastBackupAt: string, dismissal: { at: str
 
 export type BackupStatus = Awaited<ReturnType<typeof selectStatus>>;
 
-export function useBackupStatus() {
-  const { lastBackupAt, reminderDismissedAt: at, changedAtDismissal: count } = useBackupStore();
-  return useRead(sqlQueryOptions("allVisits/backup", selectStatus, lastBackupAt, { at, count }, useToday())).data;
-}
+type BackupState = ReturnType<typeof useBackupStore.getState>;
+
+export const backupStatusQuery = ({ lastBackupAt, reminderDismissedAt: at, changedAtDismissal: count }: BackupState, today: Day) =>
+  sqlQueryOptions("allVisits/backup", selectStatus, lastBackupAt, { at, count }, today);
+
+export const useBackupStatus = () => useRead(backupStatusQuery(useBackupStore(), useToday())).data;
 
 export const dismissBackupReminder = (changedAtDismissal: number) =>
   void useBackupStore.save({ reminderDismissedAt: new Date().toISOString(), changedAtDismissal }).catch(console.warn);
