@@ -40,7 +40,7 @@ const drawScene = memoize((site: string, form: string, stone: string, settingNam
   const paths = [
     ...toPaths(listSeen([setting === QUIET ? [] : HEAVENS[light](), setting.land(), site ? [] : drawGarden()])),
     ...(site ? (lookUp(SITES, site) ?? SITES.landscape ?? []) : drawTemple()),
-    ...toPaths(listSeen(setting.plants())),
+    ...(format === "thumbnail" ? [] : toPaths(listSeen(setting.plants()))),
   ];
   const colours = mixPaints(stone, light);
   const [zenith = "", horizon = ""] = SKIES[setting.sky][light];

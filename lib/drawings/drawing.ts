@@ -18,5 +18,5 @@ export interface Drawing {
 
 export type Light = "day" | "dusk";
 
-/** "wide" is twice as wide as tall. The others are squares around the building, and a thumbnail leaves out the finest lines. */
+/** "wide" is twice as wide as tall. The others are squares around the building, and a thumbnail leaves out plants and fine lines. */
 export type Format = "wide" | "square" | "thumbnail";
