@@ -10,7 +10,7 @@ import { addressOfBuild, serveBuild } from "./webBuilds";
 
 const SETTLE_MS = 1500;
 
-const SPREAD = ["6", "7"];
+const SPREAD = ["4", "5"];
 
 /** Two facing pages of the sample book that `pnpm books` makes. */
 function showSpread() {
@@ -45,11 +45,12 @@ async function main() {
     await tap("Dismiss");
     await page.getByTestId("tab-visits").click();
     await tap("Add a visit");
-    await page.getByLabel("Search places").fill("manti");
+    await page.getByRole("dialog").getByLabel("Search places").fill("manti");
     await page.getByTestId("place-choice").filter({ hasText: "Manti Utah Temple" }).click();
-    await tap("Add ordinances");
+    await page.waitForTimeout(SETTLE_MS);
+ await tap("Add ordinances");
     await page.getByLabel("Baptisms", { exact: true }).fill("40");
-    await page.getByLabel("Notes").fill("With the grandchildren.");
+    await page.getByLabel("Notes", { exact: true }).fill("With the grandchildren.");
     await tap("Save");
     await take("unlock");
     await tap("Dismiss");
@@ -67,7 +68,8 @@ async function main() {
     await tap("See all achievements");
     await take("achievements");
     await page.emulateMedia({ colorScheme: "dark" });
-    await page.goto("/place/manti-utah-temple");
+    await page.goto("/place/salt-lake-temple");
+ await page.getByRole("button", { name: "On the way" }).waitFor();
     await take("place");
     await page.goto("about:blank");
     await page.setContent(showSpread());
