@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/servers.ts",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: true,
   timeout: 150_000,
   expect: { timeout: 20_000 },
