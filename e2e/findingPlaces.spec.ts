@@ -1,4 +1,5 @@
 import { expect, MANTI, test } from "./support/app";
+import { openMapAt } from "./support/map";
 
 const topName = async (app) => (await app.rowTexts("place-row"))[0]?.split("\n")[0];
 
@@ -49,11 +50,8 @@ test("a map that the filter empties says so", async ({ app }) => {
   await expect(app.button(/ places, 0 visited/).first()).toBeVisible();
 });
 
-const openMapAt = (page, lat, lon) =>
-  page.addInitScript((camera) => localStorage.setItem("map", JSON.stringify({ state: { camera }, version: 0 })), { lat, lon, zoom: 5 });
-
 test("a map whose places are all out of view leads to the nearest", async ({ app, page }) => {
-  await openMapAt(page, 40, -111);
+  await openMapAt(page, { lat: 40, lon: -111, zoom: 5 });
   await app.seed([{ place: "rome-italy-temple", date: "2020" }], "/map");
   await showVisited(app);
   await app.tap("Go to the nearest");
@@ -63,7 +61,7 @@ test("a map whose places are all out of view leads to the nearest", async ({ app
 
 for (const lon of [179, -179]) {
   test(`Fiji and Tonga are both on a map centred at ${lon}°`, async ({ app, page }) => {
-    await openMapAt(page, -19, lon);
+    await openMapAt(page, { lat: -19, lon, zoom: 5 });
     await app.open("/map");
     for (const name of [/^Suva Fiji Temple/, /^Nuku'alofa Tonga Temple/]) await expect(app.button(name)).toBeInViewport();
   });

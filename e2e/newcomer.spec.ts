@@ -21,6 +21,7 @@ for (const locale of ["en-US", "es-PE"]) {
       await app.open();
       await app.tap(say("Choose your temple"));
       await app.fill({ [say("Search places")]: "arequipa" });
+      await expect(app.rows("place-choice")).toHaveCount(1);
       await app.finishSheet(app.rows("place-choice").filter({ hasText: "Arequipa" }));
 
       await bringIn(app, page, "__tests__/fixtures/workbooks/openpyxl.xlsx");

@@ -1,6 +1,7 @@
 import { createServer } from "node:http";
 import { addressOfBuild, TEST_FEED_PORT, WEB_BUILDS } from "../scripts/webBuilds";
 import { catalogue, expect, LOGAN, MANTI, test } from "./support/app";
+import { openMapAt } from "./support/map";
 import { TOUR_TIMEOUT_MS, tourEveryScreen } from "./support/tour";
 
 // One feed server, on the port that the build was given.
@@ -58,6 +59,7 @@ test("an update renames, retires and hides places on open screens, keeps the jou
   page,
   outside,
 }) => {
+  await openMapAt(page, { lat: 25, lon: -98, zoom: 3 });
   await app.seed(
     [MANTI, LOGAN].map((place) => ({ place, date: "2027-01-02" })),
     "/places"
@@ -75,7 +77,9 @@ test("an update renames, retires and hides places on open screens, keeps the jou
     { ...logan, id: "odd id/100%?#&", name, lat: 20, lon: -100, website: "javascript:alert(1)", imageUrl: "https://example.org/x.jpg" },
   ]);
   await app.tap("Check for place updates");
-  await expect(app.text(`Places were updated: 1 added, 1 changed and ${catalogue.places.length - 1} removed.`)).toBeVisible();
+  await expect(
+    app.text(new RegExp(`1 added, 1 changed, and ${catalogue.places.length - 1} removed. Manti Utah Temple is no longer`))
+  ).toBeVisible();
   await app.tab("places");
   await expect
     .poll(async () => (await app.rowTexts("place-row")).join())
@@ -85,7 +89,7 @@ test("an update renames, retires and hides places on open screens, keeps the jou
   await expect(app.figure("Temples: 2 / 3")).toBeVisible();
 
   await app.tab("map");
-  await expect(app.button("2 places, 2 visited")).toBeVisible();
+  await expect(app.button("2 places, 2 visited (2/2)")).toBeVisible();
   await app.button(/^<img/).click();
   await app.button(/^<img.*Open details/).click();
   await expect(app.heading(name)).toBeVisible();

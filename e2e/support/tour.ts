@@ -141,8 +141,8 @@ export async function tourEveryScreen(app, page, look, language = "en") {
   await at("refused file", app.text(new RegExp(say("This file is empty."))));
   const sheet = "Temple,Date,Notes,Driver\nZion,7/3/2025,,Ruth\nManti,someday\nKinshasa,2026-01-06,In the evening";
   await chooseFile(app, page, textFile(sheet), say("Choose a file"));
-  await at("date question", app.button(/^7 .* 2025$/));
-  await app.tap(/^7 .* 2025$/);
+  await at("date question", app.button(/\b7\b.* 2025$/));
+  await app.tap(/\b7\b.* 2025$/);
   await at("import preview", app.rows("lookalike"));
   await footerButton.click();
   await at("imported", button("See your visits"));
