@@ -2,9 +2,19 @@
 import { readFileSync } from "node:fs";
 import settings1 from "./fixtures/release-1/settings.json";
 import settings2 from "./fixtures/release-2/settings.json";
-import { previewImport, previewOf, restoreFrom, tools } from "./support/files";
+import settings3 from "./fixtures/release-3/settings.json";
+import { wholeJournal, previewImport, previewOf, restoreFrom, tools } from "./support/files";
 import { eraseDevice, failEveryStatement, outcomeOf, restart, rowsOf } from "./support/journal";
 import { withJournal } from "./support/zips";
+
+async function openStore(items, file, name) {
+  restart();
+  const { setItem } = jest.requireMock("@react-native-async-storage/async-storage");
+  for (const [key, value] of Object.entries(items)) await setItem(key, value);
+  const store = jest.requireActual(`@/stores/${file}`)[name];
+  await store.load();
+  return store.getState();
+}
 
 test("release 1's journal opens whole", async () => {
   await eraseDevice(readFileSync(`${__dirname}/fixtures/release-1/journal.db`));
@@ -99,10 +109,41 @@ test.each([
   ["cameraStore", "useCameraStore", { camera: { lat: 39.27, lon: -111.63, zoom: 9 } }],
   ["draftStore", "useDraftStore", { drafts: [{ placeId: "t1", notes: "Half a thought" }] }],
   ["backupStore", "useBackupStore", { lastBackupAt: "2027-01-06T17:00:00.000Z" }],
-])("a released %s opens whole", async (file, name, state) => {
-  const { setItem } = jest.requireMock("@react-native-async-storage/async-storage");
-  for (const [key, value] of Object.entries({ ...settings1, ...settings2 })) await setItem(key, value);
-  const store = jest.requireActual(`@/stores/${file}`)[name];
-  await store.load();
-  expect(store.getState()).toMatchObject(state);
+])("a released %s opens whole", async (file, name, state) =>
+  expect(await openStore({ ...settings1, ...settings2 }, file, name)).toMatchObject(state)
+);
+
+test.each(["journal.db", "backup.zip"])("release 3's %s opens whole", async (name) => {
+  const bytes = readFileSync(`${__dirname}/fixtures/release-3/${name}`);
+  await eraseDevice(name === "journal.db" ? bytes : undefined);
+  const app = restart();
+  await app.openJournal();
+  if (name === "backup.zip") await restoreFrom(bytes);
+  const { people, visits, placeAliases } = await app.takeSnapshot();
+  expect(people).toMatchObject([
+    { name: "Rosa", templeId: "t1" },
+    { name: "Ana", wanted: { t2: "2027-01-09" } },
+  ]);
+  expect([visits[0].photo, visits[1].photo, ...Object.values(placeAliases)]).toEqual([expect.any(String), visits[0].photo, "h1"]);
+  expect(await wholeJournal(app)).toMatchObject({
+    visits: [
+      { id: "mother", person: "Rosa", title: "Together", notes: "¡Juntas! 😊", names: [{ name: "Karen Hansen", ordinance: "endowment" }] },
+      { id: "daughter", person: "Ana", ordinances: { baptism: 10 } },
+      { person: "Rosa", placeId: "h1", date: "2010-05-05" },
+    ],
+    goals: [{ person: "Ana", year: 2026, type: "baptism", target: 10, announced: true }],
+    achievements: [
+      { person: "Rosa", id: "visits-1", announced: true },
+      { person: "Ana", id: "visits-1", announced: false },
+      { person: "Ana", id: "baptisms-10", visitId: "daughter" },
+    ],
+  });
+  expect((await previewImport("Date,Place\n2010-05-05,The old mill")).counts.same).toBe(1);
 });
+
+test.each([
+  ["settingsStore", "useSettingsStore", { language: "es" }],
+  ["placeListStore", "usePlaceListStore", { visited: "wanted", reversed: true }],
+  ["peopleStore", "useChosenPeopleStore", { currentId: expect.any(String), widgetId: expect.any(String) }],
+  ["promptStore", "usePromptStore", { dismissed: [expect.stringMatching(/temple$/)] }],
+])("release 3's %s opens whole", async (file, name, state) => expect(await openStore(settings3, file, name)).toMatchObject(state));
