@@ -32,7 +32,7 @@ export const selectOwnPlaces = (sql: Sql) => selectList<OwnPlace>(sql, `json_obj
 export const selectPlace = async (sql: Sql, id: string) => (await selectList<Place>(sql, ANY_PLACE, "places WHERE id = ?", id))[0] ?? null;
 
 /** An expression for a place's name in the app's language. */
-export const shownName = () => `coalesce(translations ->> '$.${getLanguage()}.name', name)`;
+export const shownName = () => (getLanguage() === "en" ? "name" : `coalesce(translations ->> '$.${getLanguage()}.name', name)`);
 
 export const selectCategory = async (sql: Sql, id: string) =>
   (await sql.all<Pick<Place, "category">>("SELECT category FROM places WHERE id = ?", id))[0]?.category;

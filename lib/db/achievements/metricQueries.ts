@@ -30,8 +30,8 @@ export function selectFirstVisits(sql: Sql, personId: PersonId, category: Catego
   return selectList<FirstVisit>(sql, "json_object('seq', seq, 'country', country)", `(${firstVisits})`, personId);
 }
 
-const fromVisitsThatAdd = (amount: Amount) =>
-  `FROM visits WHERE personId = ?1 AND ${amount} > 0 AND category <> 'other' ORDER BY date, seq`;
+const fromVisitsThatAdd = (amount: Amount, comparison: "=" | ">=" = "=") =>
+  `FROM visits WHERE personId ${comparison} ?1 AND ${amount} > 0 AND category <> 'other' ORDER BY personId, date, seq`;
 
 /** What each visit adds to a sum, for the page that starts at this offset. Reading each seq too would nearly double the cost. */
 export const selectAmountsPage = (sql: Sql, personId: PersonId, amount: Amount, size: number, offset: number) =>
@@ -40,7 +40,8 @@ export const selectAmountsPage = (sql: Sql, personId: PersonId, amount: Amount, 
 /** The seqs of the visits whose amounts stand at these offsets. */
 export async function selectSeqsAtOffsets(sql: Sql, personId: PersonId, amount: Amount, offsets: number[]) {
   if (offsets.length === 0) return [];
-  const seqAtOffset = `SELECT (SELECT seq ${fromVisitsThatAdd(amount)} LIMIT 1 OFFSET ?) AS seq`;
+  // No offset lies past this person's last visit, so SQLite need not check whose each skipped row is. That is five times quicker.
+  const seqAtOffset = `SELECT (SELECT seq ${fromVisitsThatAdd(amount, ">=")} LIMIT 1 OFFSET ?) AS seq`;
   return selectList<number>(sql, "seq", `(${offsets.map(() => seqAtOffset).join(" UNION ALL ")})`, personId, ...offsets);
 }
 
