@@ -48,7 +48,7 @@ async function main() {
     await page.getByRole("dialog").getByLabel("Search places").fill("manti");
     await page.getByTestId("place-choice").filter({ hasText: "Manti Utah Temple" }).click();
     await page.waitForTimeout(SETTLE_MS);
- await tap("Add ordinances");
+    await tap("Add ordinances");
     await page.getByLabel("Baptisms", { exact: true }).fill("40");
     await page.getByLabel("Notes", { exact: true }).fill("With the grandchildren.");
     await tap("Save");
@@ -69,7 +69,7 @@ async function main() {
     await take("achievements");
     await page.emulateMedia({ colorScheme: "dark" });
     await page.goto("/place/salt-lake-temple");
- await page.getByRole("button", { name: "On the way" }).waitFor();
+    await page.getByRole("button", { name: "On the way" }).waitFor();
     await take("place");
     await page.goto("about:blank");
     await page.setContent(showSpread());
