@@ -185,10 +185,13 @@ test("a year with a visit in every month has its own award, which can be shared 
   expect(readFileSync(await downloadBy(app, page, "Download picture")).toString("latin1", 1, 4)).toBe("PNG");
 
   await app.open("/achievements");
-  await expect(app.heading("Sealings")).toHaveCount(0);
   await expect(page.getByTestId("tile-visits-50")).toHaveCount(0);
   await app.tap(/^Temple visits: \d+ more/);
-  await expect(page.getByTestId("tile-visits-2000")).toContainText("12 of 2,000");
+  await expect(await app.scrollTo(page.getByTestId("tile-visits-2000"), "grid")).toContainText("12 of 2,000");
+  await app.button("Show other achievements").scrollIntoViewIfNeeded();
+  await expect(app.heading("Sealings")).toHaveCount(0);
+  await app.tap("Show other achievements");
+  await app.scrollTo(app.heading("Sealings"), "grid");
   await app.radio("Timeline").click();
   await expect(app.button(/^10 January 2019 Starred Logan/)).toBeVisible();
 });
@@ -202,7 +205,7 @@ test("a yearly award's page outlasts its reset, and the other kept achievements 
   await openAchievements(app);
   await expect(app.heading("5 kept for you")).toBeVisible();
 
-  await page.getByTestId("tile-every_month-2019").click();
+  await (await app.scrollTo(page.getByTestId("tile-every_month-2019"), "grid")).click();
   await app.tap("Reset achievement");
   await app.finishSheet(app.button("Reset"));
   await expect(app.heading("Every month of a year")).toBeVisible();

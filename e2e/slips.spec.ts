@@ -100,7 +100,7 @@ test("correcting a slip marks its achievements as kept, and offers to reset them
   await app.tab("summary");
   await expect(app.button(/^Latest First temple visit/)).toBeVisible();
   await app.tap("See all achievements");
-  await expect(page.getByTestId("tile-ordinances-100")).toContainText("5 of 100");
+  await expect(await app.scrollTo(page.getByTestId("tile-ordinances-100"), "grid")).toContainText("5 of 100");
 });
 
 test("a card that could not be read comes back, and a toast does not follow to the next screen", async ({ app, page }) => {

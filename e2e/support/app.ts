@@ -126,6 +126,16 @@ export function appOn(page) {
       return [...seen];
     },
 
+    /** Scrolls a list down, by half a window at a time, until it has drawn the target. */
+    async scrollTo(target, listId) {
+      await expect(async () => {
+        if (await target.isVisible()) return;
+        await app.rows(listId).evaluate((list) => list.scrollBy(0, innerHeight / 2));
+        throw new Error("Not drawn yet");
+      }).toPass({ intervals: [200] });
+      return target;
+    },
+
     async expectAccessible() {
       const { violations } = await new AxeBuilder({ page }).analyze();
       expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(" | ")}`)).toEqual([]);

@@ -36,7 +36,7 @@ export async function tourEveryScreen(app, page, look, language = "en") {
   await inSheet(button("Year: {year}", { year: "2027" }), "year sheet");
   await tap("See all achievements");
   await tap("Show other achievements");
-  await at("empty achievements", heading("Every month"));
+  await at("empty achievements", await app.scrollTo(heading("Every month"), "grid"));
   await goBack();
   await app.tab("visits");
   await at("empty visits", heading("No visits yet"));

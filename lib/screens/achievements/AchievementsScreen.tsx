@@ -5,35 +5,17 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PillToggle } from "@/components/ui/Choices";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { useAchievements } from "@/hooks/achievements/useAchievements";
 import { recordRoute } from "@/hooks/routes";
 import { useStarredVisits } from "@/hooks/visits/useVisits";
-import { groupByMetric, isUnlocked, type AchievementStatus } from "@/models/achievements/status";
+import { isUnlocked } from "@/models/achievements/status";
 import { WaitingScreen } from "../WaitingScreen";
-import { AllKeptCard } from "./KeptCard";
-import { MetricGrid } from "./MetricGrid";
+import { Grid } from "./Grid";
 import { Timeline } from "./Timeline";
 
 const VIEWS = ["grid", "timeline"] as const;
 const VIEW_NAMES = { grid: msg`Grid`, timeline: msg`Timeline` };
-
-function Grid({ achievements }: { achievements: AchievementStatus[] }) {
-  const [unfolded, setUnfolded] = useState(false);
-  const groups = groupByMetric(achievements);
-  const folded = groups.filter((group) => group.folded);
-  const shown = [...groups.filter((group) => !group.folded), ...(unfolded ? folded : [])];
-  return (
-    <>
-      {shown.map((group) => (
-        <MetricGrid key={group.metric} metric={group.metric} achievements={group.achievements} />
-      ))}
-      {!unfolded && folded.length > 0 && (
-        <Button label={t`Show other achievements`} icon="chevron-down" look="tinted" onPress={() => setUnfolded(true)} />
-      )}
-    </>
-  );
-}
 
 export function AchievementsScreen() {
   const achievements = useAchievements();
@@ -61,11 +43,7 @@ export function AchievementsScreen() {
       {view === "timeline" && hasStory ? (
         <Timeline header={header} achievements={achievements} starred={starred} />
       ) : (
-        <Page>
-          {header}
-          <AllKeptCard achievements={achievements} />
-          <Grid achievements={achievements} />
-        </Page>
+        <Grid header={header} achievements={achievements} />
       )}
     </ScreenFrame>
   );
