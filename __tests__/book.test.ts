@@ -118,11 +118,23 @@ test("photos keep their shape, a WebP prints, and a missing or damaged one is re
 
 test("writing that cannot be printed is listed beforehand, and marked", async () => {
   await app.save(...AWKWARD.slice(-1), { place: "t1", notes: "The sign said 神殿 in gold." });
-  const { visits } = await tools().findUnprintable(app.getPersonId(), { selection: app.WHOLE_JOURNAL });
+  const { visits } = await tools().findUnprintable(app.getPersonId(), app.WHOLE_JOURNAL);
   expect(visits.map(({ date }) => date)).toEqual(["2020-01-01"]);
   expect(squeeze((await print()).text)).toContain(
     squeeze("The sign said [\ufffd] in gold. [\ufffd] marks writing that this book cannot print.")
   );
+});
+
+test("it is found in a title, a name and a place's name too, oldest first", async () => {
+  const place = await app.saveOwnPlace({ name: "교회", category: "other" });
+  await app.save(
+    { place, date: "2003-01-01" },
+    { place: "t1", date: "2002-01-01", names: [{ name: "山田", ordinance: null }] },
+    { place: "t1", date: "2001-01-01", title: "神殿" },
+    { place: "t1", date: "2000-01-01", title: "[Храм] ^*", notes: "Ça – “sí”" }
+  );
+  const { visits } = await tools().findUnprintable(app.getPersonId(), app.WHOLE_JOURNAL);
+  expect(visits.map(({ date }) => date)).toEqual(["2001-01-01", "2002-01-01", "2003-01-01"]);
 });
 
 test("a year's book, and one visit's page, hold nothing else", async () => {

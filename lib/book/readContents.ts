@@ -19,7 +19,7 @@ import { mapInTurns, type ReportProgress } from "@/utils/progress";
 const NO_LIMIT = -1;
 
 /** Oldest first, each with its place. */
-export async function selectScope(sql: Sql, personId: PersonId, scope: BookScope) {
+async function selectScope(sql: Sql, personId: PersonId, scope: BookScope) {
   const places = new Map((await selectPlaces(sql)).map((place) => [place.id, translatePlace(place)]));
   const visits =
     "visitId" in scope

@@ -83,3 +83,5 @@ export const storeOwnPlaces = (sql: Sql, places: OwnPlace[]) => sql.run(UPSERT_O
 
 export const markNamed = (sql: Sql, id: string) =>
   sql.run("UPDATE places SET updatedAt = ? WHERE own = 1 AND id = ?", new Date().toISOString(), id);
+
+export const selectShownNames = (sql: Sql) => sql.all<{ id: string; name: string }>(`SELECT id, ${shownName()} AS name FROM places`);

@@ -12,7 +12,9 @@ export interface Run {
 export const UNPRINTABLE_MARK = "[\ufffd]";
 
 /** What nearly all text consists of. Each serif face has all of it. */
-const PLAIN = /^[\n -~\xa0-\xac\xae-\u017f–—‘’“”…]*$/;
+export const PLAIN_CHARACTERS = "\n -~\xa0-\xac\xae-\u017f–—‘’“”…";
+
+const PLAIN = new RegExp(`^[${PLAIN_CHARACTERS}]*$`);
 
 const LINE_ENDS = /\r\n?|[\v\f\x85\u2028\u2029]/g;
 

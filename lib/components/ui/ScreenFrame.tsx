@@ -1,7 +1,7 @@
 import { useScrollToTop } from "expo-router";
 import { createContext, use, useRef, useState, type ReactNode, type Ref } from "react";
-import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { ScrollView, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHasTwoPanes } from "@/hooks/useRoom";
 import { Heading } from "./AppText";
@@ -72,35 +72,36 @@ export function ScreenFrame({ title, stacked, wide, controls, toolbar, footer, c
   );
 }
 
-interface PageProps {
-  ref?: Ref<KeyboardAwareScrollViewRef>;
-  children: ReactNode;
+type PageProps = Pick<Props, "wide" | "children">;
+
+const SCROLLING = { testID: "page", tabIndex: 0, keyboardShouldPersistTaps: "handled" } as const;
+
+const Column = ({ wide, children }: PageProps) => <View className={`w-full gap-4 self-center p-4 ${useWidthLimit(wide)}`}>{children}</View>;
+
+/** A screen's scrolling column of cards. */
+export const Page = ({ ref, ...column }: PageProps & { ref?: Ref<ScrollView> }) => (
+  <ScrollView ref={ref} {...SCROLLING}>
+    <Column {...column} />
+  </ScrollView>
+);
+
+/** A page that a tap on its own tab returns to the top. */
+export function TabPage(props: PageProps) {
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
+  return <Page ref={page} {...props} />;
 }
 
 /** Scrolls, and keeps a focused field above the keyboard. */
-export const FormScrollView = ({ ref, children }: PageProps) => (
-  <KeyboardAwareScrollView
-    ref={ref}
-    testID="page"
-    tabIndex={0}
-    mode="layout"
-    bottomOffset={use(FooterHeight) + FIELD_MARGIN}
-    keyboardShouldPersistTaps="handled"
-  >
+export const FormScrollView = ({ children }: Pick<Props, "children">) => (
+  <KeyboardAwareScrollView {...SCROLLING} mode="layout" bottomOffset={use(FooterHeight) + FIELD_MARGIN}>
     {children}
   </KeyboardAwareScrollView>
 );
 
-/** A screen's scrolling column of cards. */
-export const Page = ({ ref, wide, children }: PageProps & Pick<Props, "wide">) => (
-  <FormScrollView ref={ref}>
-    <View className={`w-full gap-4 self-center p-4 ${useWidthLimit(wide)}`}>{children}</View>
+/** A page with fields. */
+export const FormPage = (column: PageProps) => (
+  <FormScrollView>
+    <Column {...column} />
   </FormScrollView>
 );
-
-/** A page that a tap on its own tab returns to the top. */
-export function TabPage(props: Pick<Props, "wide" | "children">) {
-  const page = useRef<KeyboardAwareScrollViewRef>(null);
-  useScrollToTop(page);
-  return <Page ref={page} {...props} />;
-}

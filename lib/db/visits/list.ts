@@ -73,6 +73,18 @@ export async function selectVisitRange(sql: Sql, personId: PersonId, selection: 
   return (await sql.all<VisitRow>(source, ...parameters, count, start)).map(toVisit);
 }
 
+/** Oldest first, the visits at these places, and those whose writing has a character outside `characters`, which may hold ranges. */
+export async function selectUnusualVisits(sql: Sql, personId: PersonId, selection: VisitSelection, placeIds: string[], characters: string) {
+  const { where, parameters } = buildWhere(personId, selection);
+  const [unusual, ...more] = joinConditions("OR", [
+    ...matchAny("placeId", placeIds),
+    ["title || notes || names GLOB ?", `*[^${characters}]*`],
+  ]);
+  return (await sql.all<VisitRow>(`${SELECT_VISITS} WHERE ${where} AND ${unusual} ORDER BY date, seq`, ...parameters, ...more)).map(
+    toVisit
+  );
+}
+
 /** Read together, so that the headings always count what is shown. */
 export async function selectVisitWindow(sql: Sql, personId: PersonId, selection: VisitSelection, start: number, count: number) {
   const years = await selectYearCounts(sql, personId, selection);

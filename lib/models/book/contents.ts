@@ -34,7 +34,7 @@ export interface Entry {
 }
 
 /** All of a visit that someone typed. */
-export const listTexts = ({ visit, place }: Pick<BookVisit, "visit" | "place">) => [
+export const listTexts = ({ visit, place }: { visit: Visit; place: { name: string } }) => [
   visit.title,
   visit.notes,
   place.name,

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { PersonSwitcher } from "@/components/people/PersonSwitcher";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { FormPage, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { readPhoneLocale } from "@/device/locale";
 import { useMakeFile } from "@/hooks/backup/useMakeFile";
 import { useUnprintable } from "@/hooks/book/useUnprintable";
@@ -21,7 +21,7 @@ export function BookScreen() {
   const extent = useExtent();
   const scope = { selection: extent.selection };
   const count = useVisitCount(extent.selection);
-  const unprintable = useUnprintable(scope);
+  const unprintable = useUnprintable(extent.selection);
   const [usual] = useState(() => getUsualOptions(readPhoneLocale().region));
   const [options, setOptions] = useState(usual);
   const maker = useMakeFile();
@@ -37,12 +37,12 @@ export function BookScreen() {
   );
   return (
     <ScreenFrame stacked title={t`Make a book`} toolbar={<PersonSwitcher />} footer={footer}>
-      <Page>
+      <FormPage>
         <AppText tone="muted">{t`Your journal as a book to print and keep, oldest visit first, with every note and photo.`}</AppText>
         <UnprintableCard visits={unprintable.data?.visits ?? []} />
         <ExtentCard {...extent} count={count} />
         <OptionCards options={options} canPrint={unprintable.data?.canPrint} onChange={(change) => setOptions({ ...options, ...change })} />
-      </Page>
+      </FormPage>
       <PdfSheet title={t`Your book`} maker={maker} open={making} onClose={() => setMaking(false)} />
     </ScreenFrame>
   );

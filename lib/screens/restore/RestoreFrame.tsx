@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { FormPage, ScreenFrame } from "@/components/ui/ScreenFrame";
 
 export const RestoreFrame = ({ footer, children }: { footer?: ReactNode; children: ReactNode }) => (
   <ScreenFrame stacked title={t`Restore or import`} footer={footer}>
-    <Page>{children}</Page>
+    <FormPage>{children}</FormPage>
   </ScreenFrame>
 );
