@@ -22,6 +22,9 @@ const FRAMES = { wide: { x: 0, y: 0, width: 200, height: 100 }, square: { x: 50,
 /** How far a building may reach from the middle of its foot. */
 const ROOM = { up: 80, across: { wide: 56, square: 44 } };
 
+/** A third of a point in a list. */
+const THUMBNAIL_SLACK = 0.5;
+
 const drawScene = memoize((site: string, form: string, stone: string, settingName: string, light: Light, format: Format): Drawing => {
   const shape = format === "wide" ? "wide" : "square";
   const setting = SOBER_SITES.includes(site) ? QUIET : (lookUp(SETTINGS, settingName) ?? WOODLAND);
@@ -34,7 +37,8 @@ const drawScene = memoize((site: string, form: string, stone: string, settingNam
   function drawTemple() {
     const patches = listSeen((lookUp(FORMS, form) ?? drawPlainTemple)());
     const { left, right, top } = measure(patches.filter(({ paint }) => !["lawn", "lawnShade", "path", "water"].includes(paint)));
-    return toPaths(patches, Math.min(ROOM.up / top, ROOM.across[shape] / Math.max(-left, right)));
+    const scale = Math.min(ROOM.up / top, ROOM.across[shape] / Math.max(-left, right));
+    return toPaths(patches, scale, format === "thumbnail" ? THUMBNAIL_SLACK : 0);
   }
 
   const paths = [

@@ -18,14 +18,14 @@ function writeOutline({ corners }: Patch, scale: number) {
 
 type Bounds = ReturnType<typeof measure>;
 
-const overlap = (a: Bounds, b: Bounds) => a.left < b.right && b.left < a.right && a.bottom < b.top && b.bottom < a.top;
+const measureOverlap = (a: Bounds, b: Bounds) => Math.min(b.right - a.left, a.right - b.left, b.top - a.bottom, a.top - b.bottom);
 
-/** Few paths draw faster than many. A patch joins the earliest path of its paint that nothing over it has covered since. */
-export function toPaths(patches: Patch[], scale = 1) {
+/** Few paths draw faster than many. A patch joins the earliest path of its paint that nothing has covered since by over `slack`. */
+export function toPaths(patches: Patch[], scale = 1, slack = 0) {
   const layers: { paint: Paint; path: string; covers: Bounds[] }[] = [];
   for (const one of patches) {
     const bounds = measure([one]);
-    const lowest = layers.findLastIndex(({ covers }) => covers.some((other) => overlap(bounds, other)));
+    const lowest = layers.findLastIndex(({ covers }) => covers.some((other) => measureOverlap(bounds, other) > slack));
     const layer = layers.find(({ paint }, index) => index >= lowest && paint === one.paint) ?? { paint: one.paint, path: "", covers: [] };
     if (layer.path === "") layers.push(layer);
     layer.path += writeOutline(one, scale);
