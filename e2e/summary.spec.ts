@@ -114,3 +114,15 @@ test("a year with no visit yet recalls the whole journal", async ({ app, page })
   await expect(page.getByTestId("year-figure")).toContainText("12 visits in all, since 2001");
   await expect(app.button("Restore or import")).toHaveCount(0);
 });
+
+test("a save uncovers Summary with the visit already counted", async ({ app, page }) => {
+  await app.seed([{ place: MANTI, date: "2027-01-02" }]);
+  await app.tap(/^Manti.* again/);
+  await expect(app.rows("year-figure")).toHaveCount(0);
+  const firstSeen = page.getByTestId("year-figure").evaluate(async (figure) => {
+    while (!figure.checkVisibility({ visibilityProperty: true })) await new Promise(requestAnimationFrame);
+    return figure.textContent;
+  });
+  await app.save();
+  expect(await firstSeen).toMatch(/^2temple visits/);
+});

@@ -49,3 +49,16 @@ test("a save leaves a hidden tab alone, which catches up when it is chosen", asy
   await app.tab("visits");
   expect([countListReads(), app.shows("Second")]).toEqual([1, true]);
 });
+
+test("a form reads again after a save only if it stays open", async () => {
+  const app = await launch(`/record?place=${MANTI.id}`);
+  const statements = [];
+  disk.beforeStatement = (source) => statements.push(source);
+  const countFormReads = () => statements.filter((source) => source.includes("personId = ? ORDER BY seq DESC")).length;
+  await app.press("Save and add another");
+  expect(countFormReads()).toBe(1);
+  await app.press("More endowments");
+  await app.press("Save");
+  expect(countFormReads()).toBe(1);
+  expect(app.shows("Save and add another")).toBe(false);
+});

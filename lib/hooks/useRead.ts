@@ -1,11 +1,11 @@
 import { useQuery, type QueryKey, type UseQueryOptions } from "@tanstack/react-query";
 import { createContext, use } from "react";
 
-/** A function, so that changing tabs draws nothing anew. */
-export const IsTabChosen = createContext<() => boolean>(() => true);
+/** False in a hidden tab, and in a form that is about to close. A function, so that a change draws nothing anew. */
+export const NeedsReads = createContext<() => boolean>(() => true);
 
-/** A query that, in a hidden tab, is neither run nor refreshed until that tab is chosen. */
+/** A query that is neither run nor refreshed while its screen has no need of it. `refreshOutdated` catches up. */
 export function useRead<Stored, Data = Stored, Key extends QueryKey = QueryKey>(options: UseQueryOptions<Stored, Error, Data, Key>) {
-  const isTabChosen = use(IsTabChosen);
-  return useQuery({ ...options, enabled: options.enabled === false ? false : isTabChosen });
+  const needsReads = use(NeedsReads);
+  return useQuery({ ...options, enabled: options.enabled === false ? false : needsReads });
 }

@@ -1,11 +1,11 @@
-import { queryOptions, type QueryFilters, type QueryKey } from "@tanstack/react-query";
+import { notifyManager, queryOptions, type QueryFilters, type QueryKey } from "@tanstack/react-query";
 import { read } from "@/db/connection";
 import type { Sql } from "@/db/sql";
 import type { Change } from "@/models/change";
 import type { PersonId } from "@/models/people/person";
 import { appQueryClient } from "./client";
 
-/** Each topic, with the writes that outdate its queries. They refresh in this order, so what a save usually returns to comes first. */
+/** Each topic, with the writes that outdate its queries. */
 const OUTDATED_BY = {
   places: ["all"],
   visitList: ["visits", "all"],
@@ -52,13 +52,14 @@ export const keepPreviousDataOf =
   <Data>(data: Data | undefined, query?: { queryKey: QueryKey }) =>
     query?.queryKey[1] === personId ? data : undefined;
 
-export function refreshAfter(change: Change) {
-  const outdated = Object.entries<Change["kind"][]>(OUTDATED_BY).filter(([, kinds]) => kinds.includes(change.kind));
-  const keys = outdated.flatMap(([topic]) =>
-    "personIds" in change && PERSONAL_TOPICS.some((personal) => personal === topic) ? change.personIds.map((id) => [topic, id]) : [[topic]]
-  );
-  return Promise.all(keys.map((queryKey) => appQueryClient.invalidateQueries({ queryKey })));
+function isOutdatedBy(change: Change, [topic, owner]: QueryKey) {
+  const kinds: Change["kind"][] = OUTDATED_BY[topic as Topic] ?? [];
+  const isOthers = "personIds" in change && PERSONAL_TOPICS.some((one) => one === topic) && !change.personIds.some((id) => id === owner);
+  return kinds.includes(change.kind) && !isOthers;
 }
+
+export const refreshAfter = (change: Change) =>
+  appQueryClient.invalidateQueries({ predicate: ({ queryKey }) => isOutdatedBy(change, queryKey) });
 
 /** For when no earlier result may be shown, not even until the next arrives. */
 export const forgetReads = () => Object.keys(OUTDATED_BY).forEach((topic) => appQueryClient.removeQueries({ queryKey: [topic] }));
@@ -72,4 +73,15 @@ const OUTDATED: QueryFilters = {
 /** Whether a write outdated something of the chosen tab's while it was hidden. */
 export const hasOutdated = () => appQueryClient.getQueryCache().findAll(OUTDATED).length > 0;
 
-export const refreshOutdated = () => appQueryClient.refetchQueries(OUTDATED);
+const waitForDelivery = () => new Promise<void>(notifyManager.schedule);
+
+/** Resolves once the screens have the results. */
+export const refreshOutdated = () => appQueryClient.refetchQueries(OUTDATED).then(waitForDelivery);
+
+const REFRESHING: QueryFilters = {
+  fetchStatus: "fetching",
+  predicate: ({ queryKey, state }) => state.isInvalidated && String(queryKey[0]) in OUTDATED_BY,
+};
+
+/** Joins the reads that the last write set off, and starts none. */
+export const waitForRefresh = () => appQueryClient.refetchQueries(REFRESHING, { cancelRefetch: false }).then(waitForDelivery);

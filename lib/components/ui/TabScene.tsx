@@ -1,7 +1,7 @@
 // A write refreshes only the chosen tab. Another catches up just before it is shown, so that it never shows old figures.
 import { useNavigation, useRoute, type Tabs } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
-import { IsTabChosen } from "@/hooks/useRead";
+import { NeedsReads } from "@/hooks/useRead";
 import { hasOutdated, refreshOutdated } from "@/query/invalidation";
 import { sceneLayout } from "./Scene";
 
@@ -15,7 +15,7 @@ function TabScene({ children }: { children: ReactNode }) {
     const state = navigation.getState();
     return key === comingKey || key === state?.routes[state.index]?.key;
   }
-  return <IsTabChosen value={isChosen}>{sceneLayout({ children })}</IsTabChosen>;
+  return <NeedsReads value={isChosen}>{sceneLayout({ children })}</NeedsReads>;
 }
 
 export const tabLayout = ({ children }: { children: ReactNode }) => <TabScene>{children}</TabScene>;

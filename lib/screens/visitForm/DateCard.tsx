@@ -17,7 +17,11 @@ import type { FormProps } from "./useVisitForm";
 
 const PRECISION_NAMES = { day: msg`Day`, month: msg`Month`, year: msg`Year` };
 
-export function DateCard({ form: { draft, stored, place, review, justSaved, change }, recent }: FormProps & { recent: StoredVisit[] }) {
+export function DateCard({
+  form: { draft, stored, place, review, change },
+  recent,
+  justSaved,
+}: FormProps & { justSaved?: string; recent: StoredVisit[] }) {
   const today = useToday();
   const [precision, setPrecision] = useState(getPrecision(draft.date));
   const [open, setOpen] = useState(precision !== "day" || extrasUsedBy(recent).roughDate);

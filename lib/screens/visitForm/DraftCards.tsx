@@ -8,7 +8,7 @@ import { usePlacesById } from "@/hooks/places/usePlaces";
 import { useAnnounce } from "@/hooks/useAnnounce";
 import { discardDraft } from "@/hooks/visits/offerDrafts";
 import { describeDraft, formatDraftOffer, type StoredDraft } from "@/models/visits/storedDraft";
-import type { FormProps } from "./useVisitForm";
+import type { ActionProps } from "./useFormActions";
 
 const RESUMED = msg`You are continuing what you left unfinished. It is not saved yet.`;
 
@@ -37,7 +37,7 @@ function ResumedCard({ draft }: { draft: StoredDraft }) {
   );
 }
 
-function OfferedCard({ form: { unfinished, busy }, draft }: FormProps & { draft: StoredDraft }) {
+function OfferedCard({ form: { unfinished }, actions: { busy }, draft }: ActionProps & { draft: StoredDraft }) {
   const place = usePlacesById()?.get(draft.placeId ?? "");
   const button = { label: t`Continue`, className: "grow", disabled: busy };
   const resume = () => unfinished.resume(draft);
@@ -57,13 +57,13 @@ function OfferedCard({ form: { unfinished, busy }, draft }: FormProps & { draft:
 }
 
 /** Says which unfinished draft the form holds, and offers the others. */
-export function DraftCards({ form }: FormProps) {
+export function DraftCards({ form, actions }: ActionProps) {
   const { resumed, offered } = form.unfinished;
   return (
     <>
       {resumed && <ResumedCard draft={resumed} />}
       {offered.map((draft) => (
-        <OfferedCard key={draft.key} form={form} draft={draft} />
+        <OfferedCard key={draft.key} form={form} actions={actions} draft={draft} />
       ))}
     </>
   );

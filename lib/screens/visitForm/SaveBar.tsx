@@ -5,10 +5,11 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { InlineError } from "@/components/ui/InlineError";
-import type { FormProps } from "./useVisitForm";
+import type { ActionProps } from "./useFormActions";
 
-export function SaveBar({ form }: FormProps) {
-  const { place, stored, review, failure, picking, busy, justSaved, changed, save, finish } = form;
+export function SaveBar({ form, actions }: ActionProps) {
+  const { place, stored, review, picking, changed } = form;
+  const { failure, busy, justSaved, save, finish } = actions;
   const [asking, setAsking] = useState(false);
   const [addAnother, setAddAnother] = useState(false);
   const status = picking.isPending ? t`Preparing the photo…` : review.obstacle;

@@ -1,17 +1,20 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
+import { useRef } from "react";
 import { VisitAchievements } from "@/components/achievements/VisitAchievements";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
+import { FormPage, ScreenFrame } from "@/components/ui/ScreenFrame";
 import { recordRoute } from "@/hooks/routes";
 import { useAnnounce } from "@/hooks/useAnnounce";
+import { NeedsReads } from "@/hooks/useRead";
 import { useRecentlyEntered } from "@/hooks/visits/useVisits";
 import { wasTyped } from "@/models/visits/habits";
 import type { Visit } from "@/models/visits/visit";
 import type { VisitDraft } from "@/models/visits/visitDraft";
+import { refreshOutdated } from "@/query/invalidation";
 import { WaitingScreen } from "../WaitingScreen";
 import { DateCard } from "./DateCard";
 import { DraftCards } from "./DraftCards";
@@ -22,7 +25,8 @@ import { PhotoCard } from "./PhotoCard";
 import { PlaceCard } from "./PlaceCard";
 import { ReadButton } from "./ReadButton";
 import { SaveBar } from "./SaveBar";
-import { useVisitForm } from "./useVisitForm";
+import { useFormActions } from "./useFormActions";
+import { useVisitForm, type FormProps } from "./useVisitForm";
 import { VisitorsCard } from "./VisitorsCard";
 
 function JustSaved({ text }: { text: string }) {
@@ -41,26 +45,25 @@ const wordDeleteQuestion = () => ({
   cancelLabel: t`Keep visit`,
 });
 
-interface Props {
-  title: string;
-  initial: VisitDraft;
-  /** The visit being edited. */
-  stored: Visit | null;
-}
-
-export function VisitForm({ title, initial, stored }: Props) {
-  const form = useVisitForm(initial, stored);
+function FormScreen({ title, form, setClosing }: FormProps & { title: string; setClosing: (isClosing: boolean) => void }) {
+  const { stored } = form;
+  const actions = useFormActions(form, setClosing);
   const recent = useRecentlyEntered()?.filter(wasTyped);
   if (!form.loaded || !recent) return <WaitingScreen title={title} />;
 
   return (
-    <ScreenFrame stacked title={title} controls={stored && <ReadButton visitId={stored.id} />} footer={<SaveBar form={form} />}>
-      <Page key={form.draftKey}>
-        {form.justSaved && <JustSaved text={form.justSaved} />}
-        <DraftCards form={form} />
+    <ScreenFrame
+      stacked
+      title={title}
+      controls={stored && <ReadButton visitId={stored.id} />}
+      footer={<SaveBar form={form} actions={actions} />}
+    >
+      <FormPage key={form.draftKey}>
+        {actions.justSaved && <JustSaved text={actions.justSaved} />}
+        <DraftCards form={form} actions={actions} />
         <PlaceCard form={form} />
-        <VisitorsCard form={form} />
-        <DateCard form={form} recent={recent} />
+        <VisitorsCard form={form} actions={actions} />
+        <DateCard form={form} recent={recent} justSaved={actions.justSaved} />
         <OrdinancesCard form={form} />
         <NotesCard form={form} />
         <PhotoCard form={form} />
@@ -79,21 +82,44 @@ export function VisitForm({ title, initial, stored }: Props) {
             label={t`Delete visit`}
             icon="trash-outline"
             look="danger"
-            disabled={form.busy}
+            disabled={actions.busy}
             question={wordDeleteQuestion()}
-            onConfirm={form.remove}
+            onConfirm={actions.remove}
           />
         )}
-      </Page>
+      </FormPage>
       <ConfirmSheet
-        open={form.guard.asking}
-        onClose={form.guard.stopAsking}
+        open={actions.guard.asking}
+        onClose={actions.guard.stopAsking}
         title={t`Leave without saving?`}
         message={t`What you entered here will be lost.`}
         confirmLabel={t`Discard changes`}
         cancelLabel={t`Keep editing`}
-        onConfirm={form.discard}
+        onConfirm={actions.discard}
       />
     </ScreenFrame>
+  );
+}
+
+interface Props {
+  title: string;
+  initial: VisitDraft;
+  /** The visit being edited. */
+  stored: Visit | null;
+}
+
+export function VisitForm({ title, initial, stored }: Props) {
+  const form = useVisitForm(initial, stored);
+  const isClosing = useRef(false);
+
+  function setClosing(closing: boolean) {
+    isClosing.current = closing;
+    if (!closing) void refreshOutdated();
+  }
+
+  return (
+    <NeedsReads value={() => !isClosing.current}>
+      <FormScreen title={title} form={form} setClosing={setClosing} />
+    </NeedsReads>
   );
 }

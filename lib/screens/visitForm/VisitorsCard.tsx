@@ -13,6 +13,7 @@ import { NO_ORDINANCES, sumOfOrdinances } from "@/models/visits/ordinances";
 import { readOrdinances, typeOrdinances } from "@/models/visits/visitDraft";
 import type { Visitor } from "@/models/visits/visitors";
 import { useCurrentPerson, usePeopleStore } from "@/stores/peopleStore";
+import type { ActionProps } from "./useFormActions";
 import type { FormProps } from "./useVisitForm";
 
 function WhoWent({ form: { visitors, habits, place, changeVisitors }, people }: FormProps & { people: Person[] }) {
@@ -46,7 +47,7 @@ function WhoWent({ form: { visitors, habits, place, changeVisitors }, people }: 
   );
 }
 
-function WhoseVisit({ form: { review, busy, handOver }, people }: FormProps & { people: Person[] }) {
+function WhoseVisit({ form: { review }, actions: { busy, handOver }, people }: ActionProps & { people: Person[] }) {
   const owner = useCurrentPerson();
   const [open, setOpen] = useState(false);
   const { closeThen, onGone } = useAfterSheet(() => setOpen(false));
@@ -76,8 +77,8 @@ function WhoseVisit({ form: { review, busy, handOver }, people }: FormProps & { 
 }
 
 /** Whose visit this is. Nothing for someone alone. */
-export function VisitorsCard({ form }: FormProps) {
+export function VisitorsCard({ form, actions }: ActionProps) {
   const people = usePeopleStore();
   if (people.length < 2) return null;
-  return form.stored ? <WhoseVisit form={form} people={people} /> : <WhoWent form={form} people={people} />;
+  return form.stored ? <WhoseVisit form={form} actions={actions} people={people} /> : <WhoWent form={form} people={people} />;
 }
