@@ -28,7 +28,10 @@ export const preparePlaceSearch = () =>
 /** Every place ever listed, retired ones too. */
 export const usePlacesById = () => useRead(placesQuery).data?.byId;
 
+/** From the whole catalogue, if that is in memory and current. */
 export async function selectShownPlace(sql: Sql, id: string) {
+  const catalogue = appQueryClient.getQueryState(placesQuery.queryKey);
+  if (catalogue?.data && !catalogue.isInvalidated) return catalogue.data.byId.get(id) ?? null;
   const place = await selectPlace(sql, id);
   return place && translatePlace(place);
 }
