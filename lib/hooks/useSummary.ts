@@ -10,11 +10,12 @@ import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions, sqlQueryOptions } from "@/query/invalidation";
 import { useBackupStore } from "@/stores/backupStore";
 import { getCurrentPerson, getPersonId, usePersonId } from "@/stores/peopleStore";
+import { achievementsQuery } from "./achievements/useAchievements";
 import { backupStatusQuery } from "./backup/useBackupStatus";
 import { templeQuery } from "./places/useTemple";
 import { useRead } from "./useRead";
 import { useThisYear } from "./useToday";
-import { useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
+import { onThisDayQuery, useVisitsPerYear, usualVisitQuery, visitsPerYearQuery } from "./visits/useVisits";
 
 const summaryQuery = (personId: PersonId, period: Period) => personalQueryOptions("summary/period", selectSummary, personId, period);
 const goalsQuery = (personId: PersonId, year: number) => personalQueryOptions("goals/ofYear", selectGoals, personId, year);
@@ -55,6 +56,8 @@ export const readSummaryAhead = (year: number) =>
     appQueryClient.prefetchQuery(goalsQuery(getPersonId(), year - 1)),
     appQueryClient.prefetchQuery(usualVisitQuery(getPersonId())),
     appQueryClient.prefetchQuery(visitsPerYearQuery(getPersonId())),
+    appQueryClient.prefetchQuery(onThisDayQuery(getPersonId(), today())),
+    appQueryClient.prefetchQuery(achievementsQuery(getPersonId())),
   ]);
 
 /** This year and last, every year with a visit or a goal, and any others given, newest first. */

@@ -6,7 +6,7 @@ import { personalQueryOptions } from "@/query/invalidation";
 import { usePersonId } from "@/stores/peopleStore";
 import { useRead } from "../useRead";
 
-const achievementsQuery = (personId: PersonId) => personalQueryOptions("achievements/all", selectEvaluatedAchievements, personId);
+export const achievementsQuery = (personId: PersonId) => personalQueryOptions("achievements/all", selectEvaluatedAchievements, personId);
 
 export const loadAchievements = (personId: PersonId) => appQueryClient.fetchQuery(achievementsQuery(personId));
 

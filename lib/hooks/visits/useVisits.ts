@@ -58,7 +58,10 @@ export const usualVisitQuery = (personId: PersonId) => personalQueryOptions("sum
 
 export const useUsualVisit = () => useRead(usualVisitQuery(usePersonId())).data;
 
-export const useOnThisDay = (today: Day) => useRead(personalQueryOptions("summary/onThisDay", selectOnThisDay, usePersonId(), today)).data;
+export const onThisDayQuery = (personId: PersonId, today: Day) =>
+  personalQueryOptions("summary/onThisDay", selectOnThisDay, personId, today);
+
+export const useOnThisDay = (today: Day) => useRead(onThisDayQuery(usePersonId(), today)).data;
 
 /** Undefined while looking; null when the file is missing. */
 export const useStoredPhoto = (name: string) =>
