@@ -9,6 +9,7 @@ import { appQueryClient } from "@/query/client";
 import { keepPreviousDataOf, personalQueryOptions } from "@/query/invalidation";
 import { getPersonId, usePersonId } from "@/stores/peopleStore";
 import { useVisitListStore } from "@/stores/visitListStore";
+import { memoize } from "@/utils/memoize";
 import { useUnlockedAchievements } from "../achievements/useAchievements";
 import { usePlacesById, useVisitsPerPlace } from "../places/usePlaces";
 import { useDebouncedSearch } from "../useDebouncedSearch";
@@ -36,7 +37,7 @@ export function useVisitSelection(period: Period): VisitSelection {
   const places = usePlacesById();
   const visited = useVisitsPerPlace();
   const achievements = useUnlockedAchievements();
-  const selectionFor = (search: string) => ({
+  const selectionFor = memoize((search: string) => ({
     ...filter,
     period,
     terms: parseSearchTerms(
@@ -44,7 +45,7 @@ export function useVisitSelection(period: Period): VisitSelection {
       [...(visited?.keys() ?? [])].flatMap((id) => places?.get(id) ?? []),
       achievements ?? []
     ),
-  });
+  }));
 
   function readAhead(search: string) {
     // Not while SQLite is busy, or fast typing would queue a search for every letter.

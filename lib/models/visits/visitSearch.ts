@@ -1,4 +1,5 @@
 // A search finds what a visit's row shows. Months and work are found through the functions that word the row.
+import { getLocale } from "@/config/i18n";
 import { memoize } from "@/utils/memoize";
 import { isUnlocked, type AchievementStatus } from "../achievements/status";
 import { formatTitle } from "../achievements/wording";
@@ -62,11 +63,14 @@ function findDates(word: string) {
 const MINUTES_IN: Partial<Record<WorkUnit, number>> = { hours: 60, minutes: 1 };
 
 /** A row's words for one of the unit, and for several. */
-const listWorkWords = (unit: WorkUnit) =>
+const listWorkWordsIn = memoize((_locale: string, unit: WorkUnit) =>
   [1, 2].map((count) => {
     const work = { ordinances: byOrdinance((type) => (type === unit ? count : 0)), minutesServed: count * (MINUTES_IN[unit] ?? 0) };
     return toPlainWords(describeWork(work)).filter((word) => !isNumber(word));
-  });
+  })
+);
+
+const listWorkWords = (unit: WorkUnit) => listWorkWordsIn(getLocale(), unit);
 
 const findWorkUnits = (word: string) => WORK_UNITS.filter((unit) => hasWord(listWorkWords(unit).join(" "), word));
 
