@@ -29,6 +29,7 @@ function sortedFact({ sizeSqFt, dedicationDate }: CataloguePlace, order?: PlaceO
 const openPlace = (id: string) => router.push(placeRoute(id));
 
 export function CatalogueRow({ place, visited, here, order, fact, chosen, onOpen = openPlace }: Props) {
+  const isVisited = visited !== undefined;
   return (
     <PlaceRow
       testID="place-row"
@@ -39,7 +40,7 @@ export function CatalogueRow({ place, visited, here, order, fact, chosen, onOpen
       chosen={chosen}
       onPress={() => onOpen(place.id)}
     >
-      {visited && (
+      {isVisited && (
         <AppText kind="label" tone="emphasis">
           ✓ {t({ message: "Visited", context: "one place" })}
         </AppText>

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { useRef, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { useRef, useState, type RefObject } from "react";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import type { Period } from "@/models/calendar";
 import { Tappable } from "./Tappable";
 import { ChoiceRow } from "./Choices";
@@ -10,6 +10,24 @@ import { AppText } from "./AppText";
 
 /** Leaves a row or two above the chosen one. */
 const ABOVE_CHOSEN = 96;
+
+interface RowProps<Value> {
+  period: Value;
+  label: string;
+  chosen: boolean;
+  list: RefObject<ScrollView | null>;
+  onChoose: (period: Value) => void;
+}
+
+function YearRow<Value>({ period, label, chosen, list, onChoose }: RowProps<Value>) {
+  const scrollHere = ({ nativeEvent }: LayoutChangeEvent) =>
+    list.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_CHOSEN), animated: false });
+  return (
+    <View onLayout={chosen ? scrollHere : undefined}>
+      <ChoiceRow label={label} chosen={chosen} onPress={() => onChoose(period)} />
+    </View>
+  );
+}
 
 interface Props<Value> {
   options: Value[];
@@ -50,16 +68,7 @@ export function YearPicker<Value extends Period>({ options, value, onChange, onO
         <ScrollView ref={list}>
           <View role="radiogroup" aria-label={t`Year`} className="px-4 pb-5">
             {options.map((period) => (
-              <View
-                key={period}
-                onLayout={
-                  period === value
-                    ? ({ nativeEvent }) => list.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_CHOSEN), animated: false })
-                    : undefined
-                }
-              >
-                <ChoiceRow label={nameOf(period)} chosen={period === value} onPress={() => choose(period)} />
-              </View>
+              <YearRow key={period} period={period} label={nameOf(period)} chosen={period === value} list={list} onChoose={choose} />
             ))}
           </View>
         </ScrollView>
