@@ -90,7 +90,7 @@ export async function toIncoming(
     const match = `${placeId}|${place.name}`;
     matches.set(match, { name: place.name, placeId, visits: (matches.get(match)?.visits ?? 0) + 1 });
     const photo = row.photo === "readable" ? String(row.number) : null;
-    const incoming = { ...startRecord({ ...content, id: rowId, placeId, photo }, now), personId: person.id, rowId, sourceIds: [rowId] };
+    const incoming = { personId: person.id, rowId, ...startRecord({ id: rowId, placeId, photo, ...content }, now), sourceIds: [rowId] };
     rows.set(visit, incoming);
     const id = readId(row.cells.id);
     if (id && !byWrittenId.get(id)?.push(incoming)) byWrittenId.set(id, [incoming]);

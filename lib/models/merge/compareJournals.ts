@@ -40,6 +40,7 @@ async function pairEachPerson(stored: SnapshotVisit[], incoming: IncomingVisit[]
   const personIds = [...new Set(incoming.map(({ personId }) => personId))];
   for (const [index, id] of personIds.entries()) {
     const stage = reportStage(report, index / personIds.length, (index + 1) / personIds.length);
+    await stage(0);
     for (const [file, pair] of await pairVisits(belongingTo(id, stored), belongingTo(id, incoming), stage)) pairs.set(file, pair);
   }
   return pairs;
@@ -54,6 +55,7 @@ export async function compareJournals(ours: Snapshot, theirs: IncomingJournal, p
     ...item,
     personId: personIds.get(item.personId) ?? item.personId,
   });
+  await report(0);
   const findMove = trackMoves(ours.visits);
   const incoming = await mapInTurns(theirs.visits, reportStage(report, 0, 0.1), (visit) => {
     const file = withPersonHere(visit);
