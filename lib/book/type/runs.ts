@@ -12,6 +12,7 @@ export interface Run {
 export const UNPRINTABLE_MARK = "[\ufffd]";
 
 /** What nearly all text consists of. Each serif face has all of it. */
+// eslint-disable-next-line lingui/no-unlocalized-strings
 export const PLAIN_CHARACTERS = "\n -~\xa0-\xac\xae-\u017f–—‘’“”…";
 
 const PLAIN = new RegExp(`^[${PLAIN_CHARACTERS}]*$`);
