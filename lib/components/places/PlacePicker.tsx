@@ -2,7 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { useLocationStatus } from "@/hooks/places/useLocationStatus";
-import { preparePlaceSearch, usePlacesById, usePlacesVisitedByAnyone, useVisitsPerPlace } from "@/hooks/places/usePlaces";
+import { usePlacesById, usePlacesVisitedByAnyone, useVisitsPerPlace } from "@/hooks/places/usePlaces";
 import { useTempleId } from "@/hooks/places/useTemple";
 import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
 import { useToday } from "@/hooks/useToday";
@@ -15,10 +15,10 @@ import { Heading } from "../ui/AppText";
 import { Button, IconButton } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { LongList } from "../ui/LongList";
-import { SearchField } from "../ui/SearchField";
 import { Sheet, type SheetControl } from "../ui/Sheet";
 import { OwnPlaceForm } from "./OwnPlaceForm";
 import { PlaceRow } from "./PlaceRow";
+import { PlaceSearchField } from "./PlaceSearchField";
 
 interface Props {
   onPick: (placeId: string, ...morePlaceIds: string[]) => void;
@@ -112,13 +112,7 @@ function PlaceChoices({ onPick, several, only }: Props) {
   return (
     <>
       <View className="px-4 pb-3">
-        <SearchField
-          onFocus={preparePlaceSearch}
-          label={t`Search places`}
-          placeholder={t`Name, city or country`}
-          value={typed}
-          onChange={setTyped}
-        />
+        <PlaceSearchField value={typed} onChange={setTyped} />
       </View>
       <View className="flex-1 bg-ground">
         <LongList

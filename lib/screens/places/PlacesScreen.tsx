@@ -3,32 +3,23 @@ import { useState } from "react";
 import { View } from "react-native";
 import { ActivePlaceFilter } from "@/components/places/ActivePlaceFilter";
 import { PlaceFilterSheet } from "@/components/places/PlaceFilterSheet";
+import { PlaceSearchField } from "@/components/places/PlaceSearchField";
 import { BandButton } from "@/components/ui/Button";
 import { Panes } from "@/components/ui/Panes";
 import { Placeholder } from "@/components/ui/Placeholder";
 import { Page, ScreenFrame } from "@/components/ui/ScreenFrame";
-import { SearchField } from "@/components/ui/SearchField";
 import { useFoundPlaces } from "@/hooks/places/useFoundPlaces";
 import { usePlaceChoice } from "@/hooks/places/usePlaceChoice";
 import { usePlaceOrder } from "@/hooks/places/usePlaceOrder";
-import { preparePlaceSearch } from "@/hooks/places/usePlaces";
 import { usePlaceSearchStore } from "@/stores/placeListStore";
 import { PlacePane } from "../placeDetails/PlacePane";
 import { PlaceList } from "./PlaceList";
 import { SortSheet } from "./SortSheet";
 
-function PlaceSearchField() {
+function SearchBar() {
   const typed = usePlaceSearchStore((state) => state.typed);
   const onChange = (next: string) => usePlaceSearchStore.setState({ typed: next });
-  return (
-    <SearchField
-      onFocus={preparePlaceSearch}
-      label={t`Search places`}
-      placeholder={t`Name, city or country`}
-      value={typed}
-      onChange={onChange}
-    />
-  );
+  return <PlaceSearchField value={typed} onChange={onChange} />;
 }
 
 export function PlacesScreen() {
@@ -49,7 +40,7 @@ export function PlacesScreen() {
       }
       toolbar={
         <>
-          <PlaceSearchField />
+          <SearchBar />
           <ActivePlaceFilter />
         </>
       }
