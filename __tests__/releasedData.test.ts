@@ -64,12 +64,17 @@ test.each(["catalogue", "places", "goals"])("release 1's visits are rescued when
   expect((await outcomeOf(app)).unlocked["ordinances-100"]).toMatchObject({ date: "2010-05-05" });
 });
 
-test.each(["journal.db", "backup.zip"])("release 2's %s opens whole", async (name) => {
-  const bytes = readFileSync(`${__dirname}/fixtures/release-2/${name}`);
+async function openFixture(release, name) {
+  const bytes = readFileSync(`${__dirname}/fixtures/release-${release}/${name}`);
   await eraseDevice(name === "journal.db" ? bytes : undefined);
   const app = restart();
   await app.openJournal();
   if (name === "backup.zip") await restoreFrom(bytes);
+  return app;
+}
+
+test.each(["journal.db", "backup.zip"])("release 2's %s opens whole", async (name) => {
+  const app = await openFixture(2, name);
   expect(await app.takeSnapshot()).toMatchObject({
     visits: [
       { id: "sealing", date: "1974", title: "Our sealing", starred: true, notes: 'Mom & Dad <3 "yes" ]]> 😊', photo: expect.any(String) },
@@ -114,11 +119,7 @@ test.each([
 );
 
 test.each(["journal.db", "backup.zip"])("release 3's %s opens whole", async (name) => {
-  const bytes = readFileSync(`${__dirname}/fixtures/release-3/${name}`);
-  await eraseDevice(name === "journal.db" ? bytes : undefined);
-  const app = restart();
-  await app.openJournal();
-  if (name === "backup.zip") await restoreFrom(bytes);
+  const app = await openFixture(3, name);
   const { people, visits, placeAliases } = await app.takeSnapshot();
   expect(people).toMatchObject([
     { name: "Rosa", templeId: "t1" },
